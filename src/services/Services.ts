@@ -1,0 +1,18 @@
+import type { Database } from './Database';
+import type { BackHandler, Clock, Haptics, KeepAwake, SystemBars } from './device';
+import type { FileService, ShareService } from './files';
+
+/** Everything that differs between the phone, the browser preview and a test. */
+export interface Services {
+  /** Opens the connection and runs no SQL. Is called again after a failure or a remount. */
+  openDatabase(): Database;
+  /** Returns a new lowercase UUID. */
+  createId(): string;
+  clock: Clock;
+  haptics: Haptics;
+  keepAwake: KeepAwake;
+  backHandler: BackHandler;
+  systemBars: SystemBars;
+  shareService: ShareService;
+  fileService: FileService;
+}
