@@ -1,0 +1,26 @@
+import type { Services } from '../services/Services';
+import { createBackHandler } from './createBackHandler';
+import { createDatabaseOpener } from './createDatabaseOpener';
+import { createFileService } from './createFileService';
+import { createShareService } from './createShareService';
+import { createSystemBars } from './createSystemBars';
+import { NativeDevice } from './specs/NativeDevice';
+import { NativeFileSystem } from './specs/NativeFileSystem';
+
+/** Returns the phone's services. Call it once: it owns the only database connection. */
+export function createNativeServices(): Services {
+  return {
+    openDatabase: createDatabaseOpener(),
+    createId: () => NativeDevice.createUuid(),
+    clock: {
+      getWallClockMs: () => Date.now(),
+      getUptimeMs: () => NativeDevice.getUptimeMs(),
+    },
+    haptics: { playPattern: (pattern) => NativeDevice.playHapticPattern(pattern) },
+    keepAwake: { setEnabled: (isEnabled) => NativeDevice.setKeepAwakeEnabled(isEnabled) },
+    backHandler: createBackHandler(),
+    systemBars: createSystemBars(NativeDevice),
+    shareService: createShareService(NativeFileSystem),
+    fileService: createFileService(NativeFileSystem),
+  };
+}

@@ -1,0 +1,67 @@
+import { PixelRatio, Platform, type HostInstance } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import { createShareService } from './createShareService';
+
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+
+const CAPTURE = {
+  view: {} as HostInstance,
+  fileName: 'summary.png',
+  pixelWidth: 1080,
+  pixelHeight: 1350,
+};
+
+const fileSystem = {
+  clearExportDirectory: jest.fn(),
+  writeTextFile: jest.fn(),
+  writeBase64File: jest.fn(),
+  readTextFile: jest.fn(),
+  getFileSize: jest.fn(),
+  shareFile: jest.fn(),
+  shareText: jest.fn(),
+};
+const shareService = createShareService(fileSystem);
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.mocked(captureRef).mockResolvedValue('iVBORw==');
+  fileSystem.writeTextFile.mockResolvedValue('file:///exports/totals.csv');
+  fileSystem.writeBase64File.mockResolvedValue('file:///exports/summary.png');
+});
+
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+
+test('shareFile shares the written file with its MIME type', async () => {
+  await shareService.shareFile({ fileName: 'totals.csv', mimeType: 'text/csv', text: 'team' });
+
+  expect(fileSystem.shareFile).toHaveBeenCalledWith('file:///exports/totals.csv', 'text/csv');
+});
+
+test('shareView shares the capture as a PNG file', async () => {
+  await shareService.shareView(CAPTURE);
+
+  expect(fileSystem.writeBase64File).toHaveBeenCalledWith('summary.png', 'iVBORw==');
+  expect(fileSystem.shareFile).toHaveBeenCalledWith('file:///exports/summary.png', 'image/png');
+});
+
+test.each([
+  { platform: 'ios', unit: 'points', expectedSize: { width: 360, height: 450 } },
+  { platform: 'android', unit: 'pixels', expectedSize: { width: 1080, height: 1350 } },
+] as const)('the capture size is in $unit on $platform', async ({ platform, expectedSize }) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
+
+  await shareService.shareView(CAPTURE);
+
+  expect(captureRef).toHaveBeenCalledWith(CAPTURE.view, expect.objectContaining(expectedSize));
+});
+
+test('a failed write rejects without opening the share sheet', async () => {
+  fileSystem.writeBase64File.mockRejectedValue(new Error('No space left on device'));
+
+  await expect(shareService.shareView(CAPTURE)).rejects.toThrow('No space left on device');
+
+  expect(fileSystem.shareFile).not.toHaveBeenCalled();
+});
