@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">TeamStats</string>
+    <string name="app_name">Team Stats</string>
 </resources>

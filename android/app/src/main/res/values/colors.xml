@@ -1,0 +1,3 @@
+<resources>
+    <color name="launch_background">#12162A</color>
+</resources>
