@@ -1,0 +1,3 @@
+export type Team = 1 | 2;
+
+export type StatEventType = 'goal' | 'shotMiss' | 'shotOnNet' | 'passAttempt' | 'passComplete';
