@@ -1,0 +1,55 @@
+import { createEventCounts } from './events';
+import type { ClockReading, Game, GameSetup } from './game';
+import { chainChange, type GameChange } from './gameChange';
+import { canEndPeriod } from './periods';
+import { pauseClockAndDetectIdle } from './possession';
+
+export function createGame(id: string, setup: GameSetup, reading: ClockReading): Game {
+  return {
+    ...setup,
+    id,
+    state: 'setup',
+    possessionTeam: null,
+    openSegment: null,
+    possessionMs: { 1: 0, 2: 0 },
+    eventCounts: createEventCounts(),
+    currentPeriod: 1,
+    periodStartTimestamps: [],
+    lastSequence: 0,
+    lastTapAt: reading.wallClockMs,
+    createdAt: reading.wallClockMs,
+    updatedAt: reading.wallClockMs,
+    finishedAt: null,
+    clockReference: reading,
+  };
+}
+
+export function endPeriod(game: Game, timestamp: number): GameChange {
+  if (!canEndPeriod(game)) {
+    return { game };
+  }
+  return chainChange(pauseClockAndDetectIdle(game, timestamp), (pausedGame) => ({
+    game: {
+      ...pausedGame,
+      state: 'paused',
+      possessionTeam: null,
+      currentPeriod: game.currentPeriod + 1,
+    },
+  }));
+}
+
+export function finishGame(game: Game, timestamp: number): GameChange {
+  if (game.state === 'finished') {
+    return { game };
+  }
+  return chainChange(pauseClockAndDetectIdle(game, timestamp), (pausedGame) => ({
+    game: { ...pausedGame, state: 'finished', finishedAt: timestamp },
+  }));
+}
+
+export function reopenGame(game: Game): GameChange {
+  if (game.state !== 'finished') {
+    return { game };
+  }
+  return { game: { ...game, state: 'paused', finishedAt: null } };
+}

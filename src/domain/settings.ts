@@ -1,0 +1,7 @@
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+
+export interface Settings {
+  theme: ThemePreference;
+  isHapticsEnabled: boolean;
+}
