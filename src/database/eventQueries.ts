@@ -1,0 +1,133 @@
+import * as v from 'valibot';
+import { createEventCounts, type EventCounts, type Play, type StatEvent } from '../domain/events';
+import {
+  countSchema,
+  eventTypeSchema,
+  periodSchema,
+  teamSchema,
+  timestampSchema,
+} from '../domain/fieldSchemas';
+import type { ByTeam } from '../domain/team';
+import type { Database, SqlValue } from '../services/Database';
+import { booleanColumnSchema } from './booleanColumn';
+import { insertChildRows, selectChildRows, type ChildTable } from './childRows';
+
+const TABLE: ChildTable = {
+  name: 'stat_events',
+  columns: ['sequence', 'team', 'type', 'period', 'occurred_at', 'is_voided', 'is_correction'],
+};
+
+const eventRowsSchema = v.array(
+  v.tuple([
+    countSchema,
+    teamSchema,
+    eventTypeSchema,
+    periodSchema,
+    timestampSchema,
+    booleanColumnSchema,
+    booleanColumnSchema,
+  ]),
+);
+
+const countRowsSchema = v.array(
+  v.object({ team: teamSchema, type: eventTypeSchema, count: countSchema }),
+);
+
+function getEventValues(event: StatEvent): SqlValue[] {
+  const { sequence, team, type, period, occurredAt, isVoided, isCorrection } = event;
+  return [sequence, team, type, period, occurredAt, Number(isVoided), Number(isCorrection)];
+}
+
+function selectEventsWhere(
+  database: Database,
+  clauses: string,
+  parameters: SqlValue[],
+): StatEvent[] {
+  const rows = v.parse(eventRowsSchema, selectChildRows(database, TABLE, clauses, parameters));
+  return rows.map(([sequence, team, type, period, occurredAt, isVoided, isCorrection]) => ({
+    sequence,
+    team,
+    type,
+    period,
+    occurredAt,
+    isVoided,
+    isCorrection,
+  }));
+}
+
+export function selectEvents(database: Database, gameId: string): StatEvent[] {
+  return selectEventsWhere(database, 'game_id = ?', [gameId]);
+}
+
+/** A field that is absent or null matches every event. */
+export interface EventFilter extends Partial<Play> {
+  period?: number | null;
+  beforeSequence?: number;
+}
+
+/** Returns the latest non-voided event that matches `filter`. */
+export function selectLatestEvent(
+  database: Database,
+  gameId: string,
+  filter: EventFilter = {},
+): StatEvent | null {
+  const {
+    team = null,
+    type = null,
+    period = null,
+    beforeSequence = Number.MAX_SAFE_INTEGER,
+  } = filter;
+  const [event] = selectEventsWhere(
+    database,
+    `game_id = ? AND sequence < ? AND NOT is_voided
+       AND team = coalesce(?, team) AND type = coalesce(?, type) AND period = coalesce(?, period)
+     ORDER BY sequence DESC LIMIT 1`,
+    [gameId, beforeSequence, team, type, period],
+  );
+  return event ?? null;
+}
+
+/** Returns null if the event does not exist or is voided. */
+export function selectEvent(
+  database: Database,
+  gameId: string,
+  sequence: number,
+): StatEvent | null {
+  const [event] = selectEventsWhere(database, 'game_id = ? AND sequence = ? AND NOT is_voided', [
+    gameId,
+    sequence,
+  ]);
+  return event ?? null;
+}
+
+/** Counts the events of one period, or of the full game when `period` is null. */
+export function selectEventCounts(
+  database: Database,
+  gameId: string,
+  period: number | null = null,
+): ByTeam<EventCounts> {
+  const rows = database.executeSql(
+    `SELECT team, type, count(*) AS count FROM stat_events
+     WHERE game_id = ?1 AND is_voided = 0 AND (?2 IS NULL OR period = ?2)
+     GROUP BY team, type`,
+    [gameId, period],
+  );
+  const counts = createEventCounts();
+  for (const { team, type, count } of v.parse(countRowsSchema, rows)) {
+    counts[team][type] = count;
+  }
+  return counts;
+}
+
+export function upsertEvent(database: Database, gameId: string, event: StatEvent): void {
+  database.executeSql(
+    `INSERT INTO stat_events (game_id, ${TABLE.columns.join(', ')}) VALUES (?, ?, ?, ?, ?, ?, ?, ?)
+     ON CONFLICT (game_id, sequence)
+     DO UPDATE SET team = excluded.team, type = excluded.type, is_voided = excluded.is_voided`,
+    [gameId, ...getEventValues(event)],
+  );
+}
+
+export function insertEvents(database: Database, gameId: string, events: StatEvent[]): void {
+  insertChildRows(database, TABLE, gameId, events.map(getEventValues));
+}
