@@ -1,0 +1,17 @@
+import type { ClockReading, Game } from '../domain/game';
+import { getGameTimestamp } from '../domain/gameClock';
+import { requireLiveGame, type Stores } from './stores';
+
+export function readClock({ services: { clock } }: Stores): ClockReading {
+  return { wallClockMs: clock.getWallClockMs(), uptimeMs: clock.getUptimeMs() };
+}
+
+export function readGameTimestamp(stores: Stores, game: Game): number {
+  // The live game's clock reference is newer than the stored one if its write failed at launch.
+  const { liveGame } = stores.gameStore.getState();
+  return getGameTimestamp(liveGame?.id === game.id ? liveGame : game, readClock(stores));
+}
+
+export function readLiveTimestamp(stores: Stores): number {
+  return getGameTimestamp(requireLiveGame(stores.gameStore.getState()), readClock(stores));
+}

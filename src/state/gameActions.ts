@@ -1,0 +1,110 @@
+import { selectGameList } from '../database/gameQueries';
+import {
+  deleteAllGames,
+  deleteGame,
+  finishDamagedGame,
+  insertGame,
+  updateTeamName,
+} from '../database/gameWrites';
+import { updateLastTeamNames } from '../database/settingsQueries';
+import type { GameSetup } from '../domain/game';
+import type { GameChange } from '../domain/gameChange';
+import { createGame, finishGame, reopenGame } from '../domain/lifecycle';
+import { getNameKey } from '../domain/names';
+import { mapTeams, TEAMS, type TeamIdentity } from '../domain/team';
+import { readClock } from './clock';
+import { runWrite } from './feedback';
+import { changeGame, commitChanges, invalidateQueries, writeTransition } from './gameChanges';
+import { setSelectedTeam } from './liveActions';
+import { getUnfinishedGame, type Stores } from './stores';
+
+// Each action returns false if its write failed.
+
+/** Finishes the unfinished game, if any, and writes the next one in the same transaction. */
+function replaceLiveGame(stores: Stores, writeNextGame: () => GameChange): boolean {
+  const unfinishedGame = getUnfinishedGame(stores.gameStore.getState());
+  const changes = commitChanges(stores, () => {
+    if (unfinishedGame) {
+      return [writeTransition(stores, unfinishedGame.id, finishGame), writeNextGame()];
+    }
+    finishDamagedGame(stores.database);
+    return [writeNextGame()];
+  });
+  if (changes) {
+    setSelectedTeam(stores, changes.at(-1)?.game.possessionTeam ?? 1);
+  }
+  return changes !== null;
+}
+
+export function startGame(stores: Stores, setup: GameSetup): boolean {
+  const game = createGame(stores.services.createId(), setup, readClock(stores));
+  return replaceLiveGame(stores, () => {
+    insertGame(stores.database, game);
+    updateLastTeamNames(
+      stores.database,
+      mapTeams((team) => setup.teams[team].name),
+    );
+    return { game };
+  });
+}
+
+export function reopenFinishedGame(stores: Stores, gameId: string): boolean {
+  return replaceLiveGame(stores, () => writeTransition(stores, gameId, reopenGame));
+}
+
+export function changeGameSetup(
+  stores: Stores,
+  gameId: string,
+  changes: Partial<Omit<GameSetup, 'regulationPeriodCount'>>,
+): boolean {
+  return changeGame(stores, gameId, (game) => ({ game: { ...game, ...changes } })) !== null;
+}
+
+/** Gives `name` to every team whose name has `nameKey`, in finished and unfinished games. */
+export function renameTeam(stores: Stores, nameKey: string, name: string): boolean {
+  const { database, gameStore } = stores;
+  const isRenamed = (identity: TeamIdentity): boolean => getNameKey(identity.name) === nameKey;
+  const isSaved = runWrite(stores, () => {
+    for (const { id, teams } of selectGameList(database).listings) {
+      TEAMS.filter((team) => isRenamed(teams[team])).forEach((team) =>
+        updateTeamName(database, id, team, name),
+      );
+    }
+  });
+  if (!isSaved) {
+    return false;
+  }
+  const { liveGame } = gameStore.getState();
+  if (liveGame) {
+    const teams = mapTeams((team) => {
+      const identity = liveGame.teams[team];
+      return isRenamed(identity) ? { ...identity, name } : identity;
+    });
+    gameStore.setState({ liveGame: { ...liveGame, teams } });
+  }
+  invalidateQueries(stores);
+  return true;
+}
+
+export function removeGame(stores: Stores, gameId: string): boolean {
+  const isSaved = runWrite(stores, () => deleteGame(stores.database, gameId));
+  if (isSaved) {
+    stores.gameStore.setState(({ liveGame }) => ({
+      liveGame: liveGame?.id === gameId ? null : liveGame,
+    }));
+    invalidateQueries(stores);
+  }
+  return isSaved;
+}
+
+export function removeAllGames(stores: Stores): boolean {
+  const isSaved = runWrite(stores, () => {
+    deleteAllGames(stores.database);
+    updateLastTeamNames(stores.database, { 1: '', 2: '' });
+  });
+  if (isSaved) {
+    stores.gameStore.setState({ liveGame: null });
+    invalidateQueries(stores);
+  }
+  return isSaved;
+}
