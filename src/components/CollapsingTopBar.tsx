@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { useTransitionProgress } from '../navigation/motion';
+import { BackButton } from '../ui/BackButton';
+import { useContentLayout } from '../ui/layout';
+import { SPACING } from '../ui/tokens';
+import { TopBar } from '../ui/TopBar';
+import { HeaderGradient, type HeaderGradientProps } from './HeaderGradient';
+
+/** `scrolling` from the first point of scroll, `collapsed` once the header's content is hidden. */
+export type HeaderPhase = 'expanded' | 'scrolling' | 'collapsed';
+
+export interface CollapsingTopBarProps {
+  gradient: HeaderGradientProps;
+  actions: ReactNode;
+  expandedTitle?: ReactNode;
+  collapsedTitle: ReactNode;
+  backTestID: string;
+}
+
+export function CollapsingTopBar({
+  phase,
+  gradient,
+  actions,
+  expandedTitle,
+  collapsedTitle,
+  backTestID,
+}: CollapsingTopBarProps & { phase: HeaderPhase }): ReactNode {
+  const { paddingTop, paddingHorizontal } = useContentLayout();
+  const opacity = useTransitionProgress(phase !== 'expanded');
+  return (
+    <View style={[styles.bar, { paddingTop, paddingHorizontal: paddingHorizontal - SPACING.xs }]}>
+      <Animated.View style={[StyleSheet.absoluteFill, { opacity }]}>
+        <HeaderGradient {...gradient} />
+      </Animated.View>
+      <TopBar left={<BackButton testID={backTestID} />} right={actions}>
+        {phase === 'collapsed' ? collapsedTitle : expandedTitle}
+      </TopBar>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { position: 'absolute', zIndex: 1, top: 0, left: 0, right: 0, paddingBottom: SPACING.xs },
+});

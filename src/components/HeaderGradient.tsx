@@ -1,0 +1,65 @@
+import { memo, useId, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import type { TeamColor } from '../domain/team';
+import { TEAM_COLOR_TOKENS } from '../ui/teamColors';
+import { FIXED_COLORS } from '../ui/tokens';
+
+// The view box is stretched over the header, which turns each circle into an ellipse whose radii
+// are 78% of the header's width and 190% of its height.
+const GRADIENT_RADIUS = 78;
+const VIEW_BOX_WIDTH = 100;
+const VIEW_BOX_HEIGHT = 41;
+
+function CornerGradient({ color, centerX }: { color: TeamColor; centerX: number }): ReactNode {
+  const id = useId();
+  const stopColor = TEAM_COLOR_TOKENS[color].header;
+  return (
+    <>
+      <Defs>
+        <RadialGradient
+          id={id}
+          gradientUnits="userSpaceOnUse"
+          cx={centerX}
+          cy={0}
+          fx={centerX}
+          fy={0}
+          r={GRADIENT_RADIUS}
+        >
+          <Stop offset={0.2} stopColor={stopColor} stopOpacity={1} />
+          <Stop offset={1} stopColor={stopColor} stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
+      <Rect width={VIEW_BOX_WIDTH} height={VIEW_BOX_HEIGHT} fill={`url(#${id})`} />
+    </>
+  );
+}
+
+export interface HeaderGradientProps {
+  leftColor: TeamColor;
+  rightColor?: TeamColor;
+}
+
+/** Fills its parent with the teams' colors. The parent clips the corners. */
+export const HeaderGradient = memo(function HeaderGradient({
+  leftColor,
+  rightColor,
+}: HeaderGradientProps): ReactNode {
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.base]}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${VIEW_BOX_WIDTH} ${VIEW_BOX_HEIGHT}`}
+        preserveAspectRatio="none"
+      >
+        {rightColor && <CornerGradient color={rightColor} centerX={VIEW_BOX_WIDTH} />}
+        <CornerGradient color={leftColor} centerX={0} />
+      </Svg>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  base: { pointerEvents: 'none', backgroundColor: FIXED_COLORS.headerBase },
+});

@@ -1,0 +1,117 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { formatScoreline } from '../domain/format';
+import type { ByTeam, Team, TeamIdentity } from '../domain/team';
+import { createTiming, useIsMotionReduced } from '../navigation/motion';
+import { Text } from '../ui/Text';
+import { FIXED_COLORS } from '../ui/tokens';
+
+const PULSE_SCALE = 1.25;
+const PULSE_PHASE_MS = 120;
+const LONG_NAME_LENGTH = 9;
+
+interface ScoreNumberProps {
+  goals: number;
+  size: number;
+  testID: string;
+}
+
+/** Pulses when `goals` increases. */
+function ScoreNumber({ goals, size, testID }: ScoreNumberProps): ReactNode {
+  const [scale] = useState(() => new Animated.Value(1));
+  const previousGoals = useRef(goals);
+  const isMotionReduced = useIsMotionReduced();
+
+  useEffect(() => {
+    if (goals > previousGoals.current && !isMotionReduced) {
+      Animated.sequence([
+        createTiming(scale, PULSE_SCALE, PULSE_PHASE_MS),
+        createTiming(scale, 1, PULSE_PHASE_MS),
+      ]).start();
+    }
+    previousGoals.current = goals;
+  }, [goals, isMotionReduced, scale]);
+
+  return (
+    <Animated.View style={{ transform: [{ scale }] }}>
+      <Text
+        variant="score"
+        size={size}
+        color={FIXED_COLORS.onHeader}
+        maxFontSizeMultiplier={1}
+        testID={testID}
+      >
+        {goals}
+      </Text>
+    </Animated.View>
+  );
+}
+
+interface ScoreboardProps {
+  teams: ByTeam<TeamIdentity>;
+  score: ByTeam<number>;
+  /** The row's height, and the font size of a one-digit score. Longer scores are smaller. */
+  scoreSize: number;
+  nameSize: number;
+  testIDPrefix: string;
+}
+
+/** Both names and the score, in white for the header gradient. */
+export function Scoreboard({
+  teams,
+  score,
+  scoreSize,
+  nameSize,
+  testIDPrefix,
+}: ScoreboardProps): ReactNode {
+  const digitCount = `${score[1]}${score[2]}`.length;
+  const digitSize = Math.round(scoreSize * Math.min(1, 7 / (digitCount + 5)));
+  const hasLongName = Math.max(teams[1].name.length, teams[2].name.length) > LONG_NAME_LENGTH;
+
+  function renderName(team: Team): ReactNode {
+    return (
+      <Text
+        variant="heading"
+        size={hasLongName ? Math.round(nameSize * 0.8) : nameSize}
+        color={FIXED_COLORS.onHeader}
+        align={team === 1 ? 'left' : 'right'}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.15}
+        style={styles.name}
+        testID={`${testIDPrefix}.teamName.${team}`}
+      >
+        {teams[team].name}
+      </Text>
+    );
+  }
+
+  return (
+    <View
+      accessible
+      role="heading"
+      aria-label={formatScoreline(teams, score)}
+      style={[styles.row, { height: scoreSize, gap: Math.round(digitSize * 0.17) }]}
+    >
+      {renderName(1)}
+      <ScoreNumber goals={score[1]} size={digitSize} testID={`${testIDPrefix}.score.1`} />
+      <View
+        style={[
+          styles.dash,
+          {
+            width: Math.round(digitSize * 0.19),
+            height: Math.round(digitSize * 0.06),
+            marginTop: digitSize * 0.1,
+          },
+        ]}
+      />
+      <ScoreNumber goals={score[2]} size={digitSize} testID={`${testIDPrefix}.score.2`} />
+      {renderName(2)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 1 },
+  dash: { backgroundColor: FIXED_COLORS.headerSeparator },
+});

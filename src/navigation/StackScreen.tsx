@@ -1,0 +1,55 @@
+import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { Animated, Platform, StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { EdgeSwipe } from './EdgeSwipe';
+import { Layer } from './Layer';
+import { useTransitionEnd, useTransitionProgress } from './motion';
+import { getTopEntry, type StackEntry } from './navigation';
+import {
+  FocusContext,
+  ScreenKeyContext,
+  useNavigation,
+  useNavigationState,
+} from './NavigationContext';
+
+interface StackScreenProps {
+  entry: StackEntry;
+}
+
+/** Slides one screen of the stack in and out, and deactivates it while it is covered. */
+export function StackScreen({ entry, children }: PropsWithChildren<StackScreenProps>): ReactNode {
+  const navigation = useNavigation();
+  const isFocused = useNavigationState((state) => getTopEntry(state)?.key === entry.key);
+  const { width } = useSafeAreaFrame();
+  const progress = useTransitionProgress(entry.status !== 'closing', entry.isInitial ? 1 : 0);
+  const translateX = useMemo(
+    () => progress.interpolate({ inputRange: [0, 1], outputRange: [width, 0] }),
+    [progress, width],
+  );
+  useTransitionEnd(entry.status !== 'open', () => navigation.unmountScreen(entry.key));
+
+  const closeScreen = (): void => navigation.closeScreen(entry.key);
+  // On Live Game a swipe could cancel a tap near the edge.
+  const hasEdgeSwipe = Platform.OS === 'ios' && entry.route.name !== 'liveGame';
+
+  return (
+    <Layer isActive={isFocused}>
+      <Animated.View
+        onAccessibilityEscape={closeScreen}
+        style={[StyleSheet.absoluteFill, { transform: [{ translateX }] }]}
+      >
+        <ScreenKeyContext value={entry.key}>
+          <FocusContext value={isFocused}>
+            {hasEdgeSwipe ? (
+              <EdgeSwipe progress={progress} onComplete={closeScreen}>
+                {children}
+              </EdgeSwipe>
+            ) : (
+              children
+            )}
+          </FocusContext>
+        </ScreenKeyContext>
+      </Animated.View>
+    </Layer>
+  );
+}

@@ -1,0 +1,101 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { Dot } from './Dot';
+import { Pressable, type PressableProps } from './Pressable';
+import type { ChoiceProps } from './SegmentedControl';
+import { Text } from './Text';
+import { createStylesHook, useColors } from './theme';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from './tokens';
+
+interface ChipProps extends Pick<PressableProps, 'label' | 'onPress' | 'isSelected' | 'testID'> {
+  dotColor?: string;
+  /** True inside a card or a sheet, where the default background would not show. */
+  isOnSurface?: boolean;
+}
+
+/** A radio button when `isSelected` is given, otherwise a plain button. */
+export function Chip({ dotColor, isOnSurface = false, ...props }: ChipProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const { label, isSelected } = props;
+  return (
+    <Pressable
+      {...props}
+      role={isSelected === undefined ? 'button' : 'radio'}
+      style={styles.target}
+    >
+      <View
+        style={[
+          styles.pill,
+          isOnSurface && styles.pillOnSurface,
+          isSelected && styles.selectedPill,
+        ]}
+      >
+        {dotColor !== undefined && <Dot color={dotColor} />}
+        <Text variant="label" size={14} color={isSelected ? colors.onPrimary : colors.text}>
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+/** Scrolls sideways, out to the edges of its screen or card. */
+export function ChipRow({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="group" aria-label={label} style={styles.row}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.rowContent}
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+export function ChipChoice<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  testIDPrefix,
+}: ChoiceProps<Value>): ReactNode {
+  return (
+    <ChipRow label={label}>
+      {options.map((option) => {
+        const key = String(option.value ?? 'all');
+        return (
+          <Chip
+            key={key}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+            testID={`${testIDPrefix}.${key}`}
+          />
+        );
+      })}
+    </ChipRow>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  target: { minWidth: MIN_TARGET_SIZE, paddingVertical: SPACING.xs },
+  pill: {
+    minHeight: 40,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
+  },
+  pillOnSurface: { backgroundColor: colors.surfaceMuted },
+  selectedPill: { backgroundColor: colors.primary },
+  row: { marginHorizontal: -SPACING.lg, marginVertical: -SPACING.xs },
+  rowContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+}));

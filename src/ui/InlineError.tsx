@@ -1,0 +1,43 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { createStylesHook, useColors } from './theme';
+import { RADIUS, SPACING } from './tokens';
+
+/** Renders nothing while `message` is null. */
+export function InlineError({ message }: { message: string | null }): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+
+  useEffect(() => {
+    if (message !== null) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
+  if (message === null) {
+    return null;
+  }
+  return (
+    <View role="alert" style={styles.box}>
+      <Icon glyph={CircleAlert} size={17} color={colors.danger} />
+      <Text variant="caption" color={colors.danger} style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  box: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.dangerMuted,
+  },
+  message: { flex: 1 },
+}));

@@ -1,0 +1,87 @@
+import { use, type PropsWithChildren, type ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Touchable } from 'react-native-gesture-handler';
+import { runGuardedPress } from '../navigation/DoubleTapGuard';
+import { useIsMotionReduced } from '../navigation/motion';
+import { NavigationContext } from '../navigation/NavigationContext';
+
+const PRESSED_SCALE = 0.96;
+const PRESSED_OPACITY = 0.6;
+const DISABLED_OPACITY = 0.38;
+/** The pressed state shows at once, so that even the shortest tap is visible. */
+const PRESS_ANIMATION_MS = { in: 0, out: 120 };
+
+export interface PressableProps {
+  /** What a screen reader says. */
+  label: string;
+  onPress(): void;
+  /** Also offered to screen readers as a named action. */
+  longPressAction?: { label: string; onLongPress(): void };
+  role?: 'button' | 'radio' | 'switch' | 'tab';
+  /** The checked state of a radio or a switch, or the selected state of a tab. */
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  feedback?: 'scale' | 'opacity';
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+/** The base of every control. It sets the accessibility properties and the pressed state. */
+export function Pressable({
+  label,
+  onPress,
+  longPressAction,
+  role = 'button',
+  isSelected,
+  isDisabled = false,
+  feedback = 'scale',
+  style,
+  testID,
+  children,
+}: PropsWithChildren<PressableProps>): ReactNode {
+  // Null on the error screens, which are outside the navigator.
+  const navigation = use(NavigationContext);
+  const isMotionReduced = useIsMotionReduced();
+  const isScaled = feedback === 'scale' && !isMotionReduced;
+  const selected = role === 'tab' ? isSelected : undefined;
+  const checked = role === 'tab' ? undefined : isSelected;
+
+  function handlePress(event?: { absoluteX: number; absoluteY: number }): void {
+    if (navigation && event) {
+      runGuardedPress(navigation, { x: event.absoluteX, y: event.absoluteY }, onPress);
+    } else {
+      onPress();
+    }
+  }
+
+  return (
+    <Touchable
+      // Without this, a press is dropped while another finger is on another button.
+      exclusive={false}
+      disabled={isDisabled}
+      onPress={handlePress}
+      onLongPress={longPressAction?.onLongPress}
+      activeScale={isScaled ? PRESSED_SCALE : 1}
+      activeOpacity={isScaled ? 1 : PRESSED_OPACITY}
+      defaultOpacity={isDisabled ? DISABLED_OPACITY : 1}
+      animationDuration={PRESS_ANIMATION_MS}
+      // Unlike View, Touchable does not convert between the accessibility* and ARIA properties.
+      accessible
+      accessibilityLabel={label}
+      accessibilityRole={role}
+      accessibilityState={{ disabled: isDisabled, selected, checked }}
+      accessibilityActions={
+        longPressAction && [{ name: 'longpress', label: longPressAction.label }]
+      }
+      onAccessibilityAction={longPressAction?.onLongPress}
+      role={role}
+      aria-disabled={isDisabled}
+      aria-selected={selected}
+      aria-checked={checked}
+      style={style}
+      testID={testID}
+    >
+      {children}
+    </Touchable>
+  );
+}

@@ -1,0 +1,92 @@
+import { createContext, use, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import { useColors } from './theme';
+import { FONTS } from './tokens';
+
+const WORD_LINE_HEIGHT = 1.3;
+const NUMBER_LINE_HEIGHT = 1.1;
+
+interface TypeStyle extends TextStyle {
+  fontSize: number;
+  lineHeight: number;
+}
+
+function defineWordStyle(fontFamily: string, fontSize: number): TypeStyle {
+  return { fontFamily, fontSize, lineHeight: Math.round(fontSize * WORD_LINE_HEIGHT) };
+}
+
+function defineNumberStyle(fontFamily: string, fontSize: number): TypeStyle {
+  return {
+    fontFamily,
+    fontSize,
+    lineHeight: Math.round(fontSize * NUMBER_LINE_HEIGHT),
+    fontVariant: ['tabular-nums'],
+  };
+}
+
+const TYPOGRAPHY = {
+  score: defineNumberStyle(FONTS.numberBold, 68),
+  count: defineNumberStyle(FONTS.numberBold, 44),
+  clock: defineNumberStyle(FONTS.numberSemiBold, 34),
+  value: defineNumberStyle(FONTS.numberSemiBold, 23),
+  screenTitle: { ...defineWordStyle(FONTS.bold, 30), letterSpacing: -0.6 },
+  title: { ...defineWordStyle(FONTS.bold, 22), letterSpacing: -0.2 },
+  heading: defineWordStyle(FONTS.bold, 17),
+  label: defineWordStyle(FONTS.semiBold, 16),
+  body: defineWordStyle(FONTS.medium, 15),
+  caption: defineWordStyle(FONTS.medium, 13),
+  captionStrong: defineWordStyle(FONTS.semiBold, 13),
+};
+
+const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+/** The most that the system's text size enlarges the text inside the provider. */
+export const MaxFontScaleContext = createContext(2);
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TYPOGRAPHY;
+  /** Replaces the variant's font size. The line height scales with it. */
+  size?: number;
+  color?: string;
+  isMuted?: boolean;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  size,
+  color,
+  isMuted = false,
+  align = 'left',
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const colors = useColors();
+  const { fontSize, lineHeight } = TYPOGRAPHY[variant];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={use(MaxFontScaleContext)}
+      {...props}
+      style={[
+        styles[variant],
+        styles[align],
+        { color: color ?? (isMuted ? colors.textMuted : colors.text) },
+        size !== undefined && {
+          fontSize: size,
+          lineHeight: Math.round((lineHeight * size) / fontSize),
+        },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { hasOpenSheet } from '../navigation/navigation';
+import { useIsFocused, useNavigationState } from '../navigation/NavigationContext';
+import { MaxFontScaleContext } from './Text';
+import { ToastOverlay } from './Toast';
+import { MIN_TARGET_SIZE } from './tokens';
+
+export const TOP_BAR_HEIGHT = MIN_TARGET_SIZE;
+const MAX_FONT_SCALE = 1.2;
+
+interface TopBarProps {
+  left?: ReactNode;
+  right?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The top row of a screen. Toasts appear between its controls, so they never cover one. */
+export function TopBar({
+  left,
+  right,
+  style,
+  children,
+}: PropsWithChildren<TopBarProps>): ReactNode {
+  const isFocused = useIsFocused();
+  const isUnderSheet = useNavigationState(hasOpenSheet);
+  return (
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <View style={[styles.bar, style]}>
+        {left}
+        <View style={styles.center}>
+          {children}
+          {isFocused && !isUnderSheet && <ToastOverlay />}
+        </View>
+        {right}
+      </View>
+    </MaxFontScaleContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { zIndex: 1, flexDirection: 'row', alignItems: 'center' },
+  center: { flex: 1, height: TOP_BAR_HEIGHT, justifyContent: 'center' },
+});
