@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useNavigation } from '../../navigation/NavigationContext';
+import { Button } from '../../ui/Button';
+import { PrivacyNote } from '../../ui/PrivacyNote';
+import { ScreenScrollView } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/tokens';
+import { FieldIllustration } from './FieldIllustration';
+import { NewGameButton } from './NewGameButton';
+
+export function EmptyHistory(): ReactNode {
+  const navigation = useNavigation();
+  const { width, height } = useSafeAreaFrame();
+  return (
+    <ScreenScrollView>
+      <View style={[styles.container, width > height && styles.landscapeContainer]}>
+        <FieldIllustration width={230} />
+        <View style={styles.text}>
+          <Text variant="title" size={21} align="center" testID="history.empty">
+            {'No games yet.\nTap New Game to start.'}
+          </Text>
+          <View style={styles.actions}>
+            <NewGameButton />
+            <Button
+              label="How to track"
+              variant="plain"
+              onPress={() => navigation.pushRoute({ name: 'howToTrack' })}
+              testID="history.howToTrack"
+            />
+          </View>
+          <PrivacyNote text="No account. Everything stays on this phone." />
+        </View>
+      </View>
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xl },
+  landscapeContainer: { flexDirection: 'row' },
+  text: { flexShrink: 1, alignItems: 'center', gap: SPACING.sm },
+  actions: { minWidth: 232, gap: 2, marginTop: SPACING.md },
+});

@@ -1,0 +1,56 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TeamBadge } from '../../components/TeamBadge';
+import { formatDateTime, formatScoreline, joinDetails } from '../../domain/format';
+import type { GameListing } from '../../domain/game';
+import { getOpponent, TEAMS } from '../../domain/team';
+import { useNavigation } from '../../navigation/NavigationContext';
+import { Pressable } from '../../ui/Pressable';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/tokens';
+import { useDeleteAction } from './useDeleteAction';
+
+export const GameRow = memo(function GameRow({ listing }: { listing: GameListing }): ReactNode {
+  const navigation = useNavigation();
+  const { id, teams, score, sport } = listing;
+  const date = formatDateTime(listing.createdAt);
+  return (
+    <Pressable
+      label={joinDetails(formatScoreline(teams, score), date, sport)}
+      onPress={() => navigation.pushRoute({ name: 'summary', gameId: id })}
+      longPressAction={useDeleteAction(listing)}
+      feedback="opacity"
+      style={styles.row}
+      testID="history.gameRow"
+    >
+      <View style={styles.line}>
+        <Text variant="caption" isMuted>
+          {date}
+        </Text>
+        <Text variant="caption" isMuted align="right" numberOfLines={1} style={styles.fill}>
+          {sport}
+        </Text>
+      </View>
+      {TEAMS.map((team) => {
+        const hasLost = score[team] < score[getOpponent(team)];
+        return (
+          <View key={team} style={styles.line}>
+            <TeamBadge identity={teams[team]} size={24} />
+            <Text variant="label" isMuted={hasLost} numberOfLines={1} style={styles.fill}>
+              {teams[team].name}
+            </Text>
+            <Text variant="count" size={24} isMuted={hasLost}>
+              {score[team]}
+            </Text>
+          </View>
+        );
+      })}
+    </Pressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { gap: 5, paddingVertical: SPACING.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,98 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { GameList } from '../../database/gameQueries';
+import { groupByMonth, searchListings } from '../../domain/history';
+import { useNavigation } from '../../navigation/NavigationContext';
+import { getUnfinishedGame } from '../../state/stores';
+import { useGameStore } from '../../state/StoresContext';
+import { Card } from '../../ui/Card';
+import { CardList } from '../../ui/CardList';
+import { EmptyState } from '../../ui/EmptyState';
+import { useContentLayout } from '../../ui/layout';
+import { ActionRow } from '../../ui/ListRow';
+import { FLOATING_SHADOW, RADIUS, SPACING } from '../../ui/tokens';
+import { GameRow } from './GameRow';
+import { NewGameButton } from './NewGameButton';
+import { UnfinishedGameCard } from './UnfinishedGameCard';
+
+/** Lets the last row scroll clear of the New Game button. */
+const BUTTON_CLEARANCE = 92;
+
+interface HistoryListProps {
+  gameList: GameList;
+  query: string;
+}
+
+export function HistoryList({
+  gameList: { listings, damagedGameIds },
+  query,
+}: HistoryListProps): ReactNode {
+  const navigation = useNavigation();
+  const { paddingHorizontal } = useContentLayout();
+  const unfinishedGameId = useGameStore((state) => getUnfinishedGame(state)?.id);
+  const matches = useMemo(() => searchListings(listings, query), [listings, query]);
+  const sections = useMemo(
+    () =>
+      groupByMonth(matches.filter(({ id }) => id !== unfinishedGameId)).map((group) => ({
+        key: group.title,
+        title: group.title,
+        data: group.listings,
+      })),
+    [matches, unfinishedGameId],
+  );
+  const unfinishedListing = matches.find(({ id }) => id === unfinishedGameId);
+  const hasHeaderContent = unfinishedListing !== undefined || damagedGameIds.length > 0;
+
+  const header = (
+    <View style={[styles.header, !hasHeaderContent && styles.emptyHeader, { paddingHorizontal }]}>
+      {unfinishedListing && <UnfinishedGameCard listing={unfinishedListing} />}
+      {damagedGameIds.map((gameId) => (
+        <Card key={gameId}>
+          <ActionRow
+            icon={TriangleAlert}
+            title="A game couldn’t be read"
+            subtitle="Your other games are not affected"
+            onPress={() => navigation.pushRoute({ name: 'summary', gameId })}
+            testID="history.damagedGame"
+          />
+        </Card>
+      ))}
+      {query !== '' && matches.length === 0 && (
+        <EmptyState
+          icon={SearchX}
+          title="No games found"
+          message={`Nothing matches “${query.trim()}”. Try another team or sport.`}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <View style={styles.container}>
+      <CardList
+        sections={sections}
+        getItemKey={(listing) => listing.id}
+        renderItem={(listing) => <GameRow listing={listing} />}
+        header={header}
+        paddingBottom={BUTTON_CLEARANCE}
+        testID="history.list"
+      />
+      <NewGameButton style={[styles.floatingButton, { right: paddingHorizontal }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  header: { gap: SPACING.md, paddingTop: SPACING.xs },
+  emptyHeader: { marginTop: -SPACING.lg },
+  floatingButton: {
+    position: 'absolute',
+    bottom: SPACING.lg,
+    paddingHorizontal: 20,
+    borderRadius: RADIUS.xl,
+    boxShadow: FLOATING_SHADOW,
+  },
+});

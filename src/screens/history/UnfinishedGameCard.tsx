@@ -1,0 +1,79 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { HeaderBadge } from '../../components/HeaderBadge';
+import { HeaderGradient } from '../../components/HeaderGradient';
+import { PossessionSplitBar } from '../../components/PossessionSplitBar';
+import { Scoreboard } from '../../components/Scoreboard';
+import { useLivePossessionMs } from '../../components/useLivePossessionMs';
+import { formatDateTime, formatScoreline, joinDetails } from '../../domain/format';
+import type { GameListing } from '../../domain/game';
+import { getLiveStatus } from '../../domain/gameStatus';
+import { calculatePossessionPct } from '../../domain/totals';
+import { useNavigation } from '../../navigation/NavigationContext';
+import { useLiveGame } from '../../state/StoresContext';
+import { Icon } from '../../ui/Icon';
+import { Pressable } from '../../ui/Pressable';
+import { Text } from '../../ui/Text';
+import { FIXED_COLORS, RADIUS, SPACING } from '../../ui/tokens';
+import { useDeleteAction } from './useDeleteAction';
+
+function LivePossessionBar({ teams }: Pick<GameListing, 'teams'>): ReactNode {
+  const possessionPct = calculatePossessionPct(useLivePossessionMs());
+  return <PossessionSplitBar teams={teams} team1Pct={possessionPct[1]} />;
+}
+
+export function UnfinishedGameCard({ listing }: { listing: GameListing }): ReactNode {
+  const navigation = useNavigation();
+  const statusLabel = useLiveGame((game) => getLiveStatus(game).label);
+  const { teams, score } = listing;
+  const date = formatDateTime(listing.createdAt);
+  return (
+    <Pressable
+      label={joinDetails(formatScoreline(teams, score), 'In progress', statusLabel, date)}
+      onPress={() => navigation.pushRoute({ name: 'liveGame' })}
+      longPressAction={useDeleteAction(listing)}
+      testID="history.gameRow"
+    >
+      <View style={styles.card}>
+        <HeaderGradient leftColor={teams[1].color} rightColor={teams[2].color} />
+        <View style={styles.line}>
+          <HeaderBadge label="In progress" kind="playing" testID="history.inProgress" />
+          <Text variant="caption" color={FIXED_COLORS.onHeaderMuted}>
+            {date}
+          </Text>
+        </View>
+        <Scoreboard
+          teams={teams}
+          score={score}
+          scoreSize={56}
+          nameSize={20}
+          testIDPrefix="history"
+        />
+        <LivePossessionBar teams={teams} />
+        <View style={styles.line}>
+          <Text variant="caption" color={FIXED_COLORS.onHeaderMuted}>
+            {statusLabel}
+          </Text>
+          <View style={styles.link}>
+            <Text variant="captionStrong" color={FIXED_COLORS.onHeader}>
+              Back to game
+            </Text>
+            <Icon glyph={ChevronRight} size={16} color={FIXED_COLORS.onHeader} />
+          </View>
+        </View>
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 9, overflow: 'hidden', padding: SPACING.lg, borderRadius: RADIUS.lg },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  link: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+});

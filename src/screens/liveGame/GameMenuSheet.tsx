@@ -1,0 +1,45 @@
+import Info from 'lucide-react-native/icons/info';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ButtonLayoutPicker } from '../../components/ButtonLayoutPicker';
+import { getScore } from '../../domain/events';
+import { formatScoreline } from '../../domain/format';
+import { useNavigation } from '../../navigation/NavigationContext';
+import { changeGameSetup } from '../../state/gameActions';
+import { useLiveGame, useStores } from '../../state/StoresContext';
+import { Divider } from '../../ui/Card';
+import { ActionRow } from '../../ui/ListRow';
+import { SheetHeading } from '../../ui/SheetHeading';
+
+export function GameMenuSheet(): ReactNode {
+  const stores = useStores();
+  const navigation = useNavigation();
+  const game = useLiveGame((liveGame) => liveGame);
+  return (
+    <>
+      <SheetHeading title={formatScoreline(game.teams, getScore(game.eventCounts))} />
+      <View>
+        <ButtonLayoutPicker
+          setup={game}
+          onChange={(changes) => changeGameSetup(stores, game.id, changes)}
+        />
+        {game.buttonLayout === 'bothTeams' && <Divider />}
+        <ActionRow
+          icon={Pencil}
+          title="Edit Game"
+          subtitle="Names, colours and counts"
+          onPress={() => navigation.pushRoute({ name: 'editGame', gameId: game.id })}
+          testID="menu.editGame"
+        />
+        <Divider />
+        <ActionRow
+          icon={Info}
+          title="How to track"
+          onPress={() => navigation.pushRoute({ name: 'howToTrack' })}
+          testID="menu.howToTrack"
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGameStore } from '../../state/StoresContext';
+import { Screen } from '../../ui/Screen';
+import { MaxFontScaleContext } from '../../ui/Text';
+import { BottomBar } from './BottomBar';
+import { LiveHeader } from './LiveHeader';
+import { calculateLiveLayout, type LiveLayout } from './liveLayout';
+import { StatPad } from './StatPad';
+
+const MAX_FONT_SCALE = 1.1;
+
+function OnePane({ layout }: { layout: LiveLayout }): ReactNode {
+  return (
+    <>
+      <LiveHeader layout={layout} />
+      <View style={styles.padArea}>
+        <StatPad layout={layout} />
+      </View>
+      <BottomBar layout={layout} />
+    </>
+  );
+}
+
+function TwoPanes({ layout }: { layout: LiveLayout }): ReactNode {
+  const { padding, gap } = layout;
+  return (
+    <View
+      style={[
+        styles.panes,
+        {
+          gap,
+          paddingTop: padding.top,
+          paddingBottom: padding.bottom,
+          paddingLeft: padding.left,
+          paddingRight: padding.right,
+        },
+      ]}
+    >
+      <View style={[styles.leftPane, { gap }]}>
+        <LiveHeader layout={layout} />
+        <BottomBar layout={layout} />
+      </View>
+      <StatPad layout={layout} />
+    </View>
+  );
+}
+
+export function LiveGameScreen(): ReactNode {
+  const hasLiveGame = useGameStore((state) => state.liveGame !== null);
+  const layout = calculateLiveLayout(useSafeAreaFrame(), useSafeAreaInsets());
+  if (!hasLiveGame) {
+    return null;
+  }
+  return (
+    <Screen hasDarkHeader={!layout.hasTwoPanes} testID="live">
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        {layout.hasTwoPanes ? <TwoPanes layout={layout} /> : <OnePane layout={layout} />}
+      </MaxFontScaleContext>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  padArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  panes: { flex: 1, flexDirection: 'row' },
+  leftPane: { flex: 1 },
+});

@@ -1,0 +1,67 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { HeaderGradient } from '../../components/HeaderGradient';
+import { Scoreboard } from '../../components/Scoreboard';
+import { getScore } from '../../domain/events';
+import { useNavigation } from '../../navigation/NavigationContext';
+import { useLiveGame } from '../../state/StoresContext';
+import { BackButton } from '../../ui/BackButton';
+import { IconButton } from '../../ui/IconButton';
+import { RADIUS, SPACING } from '../../ui/tokens';
+import { TopBar } from '../../ui/TopBar';
+import { GameMenuSheet } from './GameMenuSheet';
+import type { LiveLayout } from './liveLayout';
+import { PossessionClocks } from './PossessionClocks';
+import { StatusBadge } from './StatusBadge';
+
+export function LiveHeader({ layout }: { layout: LiveLayout }): ReactNode {
+  const navigation = useNavigation();
+  const teams = useLiveGame((game) => game.teams);
+  const score = useLiveGame((game) => getScore(game.eventCounts));
+  const { hasTwoPanes, padding, margin, headerHeight } = layout;
+  const frameStyle = hasTwoPanes
+    ? styles.pane
+    : [styles.banner, { height: padding.top + headerHeight, paddingTop: padding.top }];
+
+  return (
+    <View
+      style={[
+        styles.header,
+        frameStyle,
+        { paddingHorizontal: margin + SPACING.sm, paddingBottom: margin + SPACING.xs },
+      ]}
+    >
+      <HeaderGradient leftColor={teams[1].color} rightColor={teams[2].color} />
+      <TopBar
+        left={<BackButton testID="live.back" />}
+        right={
+          <IconButton
+            icon={Ellipsis}
+            label="Game menu"
+            onPress={() => navigation.openSheet(<GameMenuSheet />)}
+            testID="live.menu"
+          />
+        }
+        style={styles.topBar}
+      >
+        <StatusBadge />
+      </TopBar>
+      <Scoreboard
+        teams={teams}
+        score={score}
+        scoreSize={layout.scoreSize}
+        nameSize={layout.nameSize}
+        testIDPrefix="live"
+      />
+      <PossessionClocks clockSize={layout.clockSize} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { justifyContent: 'space-between', overflow: 'hidden' },
+  banner: { borderBottomLeftRadius: RADIUS.xl, borderBottomRightRadius: RADIUS.xl },
+  pane: { flex: 1, paddingTop: SPACING.sm, borderRadius: RADIUS.lg },
+  topBar: { marginHorizontal: -SPACING.sm },
+});

@@ -1,0 +1,73 @@
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PossessionSplitBar } from '../../components/PossessionSplitBar';
+import { useLivePossessionMs } from '../../components/useLivePossessionMs';
+import { formatDuration, formatPercentage } from '../../domain/format';
+import { getDistinctName } from '../../domain/names';
+import type { Team } from '../../domain/team';
+import { calculatePossessionPct } from '../../domain/totals';
+import { useLiveGame } from '../../state/StoresContext';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { FIXED_COLORS, SPACING } from '../../ui/tokens';
+
+export function PossessionClocks({ clockSize }: { clockSize: number }): ReactNode {
+  const teams = useLiveGame((game) => game.teams);
+  const possessionMs = useLivePossessionMs();
+  const possessionPct = calculatePossessionPct(possessionMs);
+
+  function renderClock(team: Team): ReactNode {
+    const time = formatDuration(possessionMs[team]);
+    const share = formatPercentage(possessionPct[team]);
+    return (
+      <View
+        accessible
+        role="timer"
+        aria-label={`${getDistinctName(teams, team)} possession, ${time}, ${share}`}
+        style={team === 1 ? styles.leftClock : styles.rightClock}
+      >
+        <Text
+          variant="clock"
+          size={clockSize}
+          color={FIXED_COLORS.onHeader}
+          maxFontSizeMultiplier={1}
+          testID={`live.clock.${team}`}
+        >
+          {time}
+        </Text>
+        <Text
+          variant="value"
+          size={Math.round(clockSize * 0.68)}
+          color={FIXED_COLORS.onHeaderMuted}
+          maxFontSizeMultiplier={1}
+          testID={`live.possessionPct.${team}`}
+        >
+          {share}
+        </Text>
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        {renderClock(1)}
+        <Icon
+          glyph={Timer}
+          size={Math.round(clockSize * 0.52)}
+          color={FIXED_COLORS.onHeaderMuted}
+        />
+        {renderClock(2)}
+      </View>
+      <PossessionSplitBar teams={teams} team1Pct={possessionPct[1]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 3 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  leftClock: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  rightClock: { flex: 1, flexDirection: 'row-reverse', alignItems: 'baseline', gap: SPACING.sm },
+});

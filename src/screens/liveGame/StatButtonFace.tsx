@@ -1,0 +1,136 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EVENT_ICONS } from '../../components/eventIcons';
+import { EVENT_LABELS, type StatEventType } from '../../domain/events';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/tokens';
+import type { Size } from './liveLayout';
+import { STAT_HINTS, type StatFigures } from './statFigures';
+
+// Thresholds at a scale of 1.
+const MIN_BANNER_ASPECT_RATIO = 3;
+const MIN_BANNER_WIDTH = 280;
+const MIN_BANNER_WIDTH_WITH_HINT = 340;
+const MIN_TILE_HEIGHT = 90;
+const MIN_TILE_HEIGHT_WITH_HINT = 116;
+const MIN_TILE_WIDTH_WITH_ICON = 166;
+const MAX_COUNT_SIZE = 60;
+
+interface FaceProps extends StatFigures, Size {
+  type: StatEventType;
+  scale: number;
+  textColor: string;
+  accentColor: string;
+  countTestID: string;
+}
+
+function renderLabel({ type, scale, textColor }: FaceProps, size: number): ReactNode {
+  return (
+    <Text variant="label" size={size * scale} color={textColor} numberOfLines={1}>
+      {EVENT_LABELS[type]}
+    </Text>
+  );
+}
+
+function renderHint({ type, scale, accentColor }: FaceProps): ReactNode {
+  return (
+    <Text variant="caption" size={12 * scale} color={accentColor} numberOfLines={1}>
+      {STAT_HINTS[type]}
+    </Text>
+  );
+}
+
+function renderDetail({ detail, scale, accentColor }: FaceProps): ReactNode {
+  return (
+    <Text variant="captionStrong" size={12.5 * scale} color={accentColor} numberOfLines={1}>
+      {detail}
+    </Text>
+  );
+}
+
+function renderCount({ count, scale, textColor, countTestID }: FaceProps, size: number): ReactNode {
+  return (
+    <Text
+      variant="count"
+      size={Math.round(size * scale)}
+      color={textColor}
+      maxFontSizeMultiplier={1}
+      testID={countTestID}
+    >
+      {count}
+    </Text>
+  );
+}
+
+/** The full-width Goal button. */
+function BannerFace(props: FaceProps): ReactNode {
+  const { type, width, height, scale, accentColor } = props;
+  const hasHint = width / scale >= MIN_BANNER_WIDTH_WITH_HINT && props.count < 100;
+  return (
+    <View style={[styles.row, { gap: 10 * scale, paddingHorizontal: 14 * scale }]}>
+      <Icon glyph={EVENT_ICONS[type]} size={28 * scale} color={accentColor} />
+      <View style={styles.rowText}>
+        {renderLabel(props, 19)}
+        {hasHint ? renderHint(props) : renderDetail(props)}
+      </View>
+      {hasHint && renderDetail(props)}
+      {renderCount(props, Math.min(44, height / scale - 18))}
+    </View>
+  );
+}
+
+/** A short button, with the count beside the label. */
+function RowFace(props: FaceProps): ReactNode {
+  const { count, width, scale } = props;
+  const widthPerDigit = (width / scale - 128) / String(count).length;
+  return (
+    <View style={[styles.row, { paddingHorizontal: 11 * scale }]}>
+      <View style={styles.rowText}>
+        {renderLabel(props, 15)}
+        {renderDetail(props)}
+      </View>
+      {renderCount(props, Math.max(16, Math.min(34, widthPerDigit * 2)))}
+    </View>
+  );
+}
+
+/** A tall button, with the count below the label. */
+function TileFace(props: FaceProps): ReactNode {
+  const { type, width, height, scale, accentColor } = props;
+  const hasHint = height / scale >= MIN_TILE_HEIGHT_WITH_HINT;
+  const heightForCount = height / scale - (hasHint ? 78 : 62);
+  return (
+    <View style={[styles.tile, { paddingHorizontal: 14 * scale, paddingVertical: 11 * scale }]}>
+      <View>
+        {renderLabel(props, 16)}
+        {hasHint && renderHint(props)}
+        {width / scale >= MIN_TILE_WIDTH_WITH_ICON && (
+          <View style={styles.tileIcon}>
+            <Icon glyph={EVENT_ICONS[type]} size={21 * scale} color={accentColor} />
+          </View>
+        )}
+      </View>
+      <View>
+        {renderCount(props, Math.min(MAX_COUNT_SIZE, heightForCount * 0.92))}
+        {renderDetail(props)}
+      </View>
+    </View>
+  );
+}
+
+/** The content of a stat button, arranged to suit its size. */
+export function StatButtonFace(props: FaceProps): ReactNode {
+  const { width, height, scale } = props;
+  if (width / scale >= MIN_BANNER_WIDTH && width / height >= MIN_BANNER_ASPECT_RATIO) {
+    return <BannerFace {...props} />;
+  }
+  return height / scale >= MIN_TILE_HEIGHT ? <TileFace {...props} /> : <RowFace {...props} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  rowText: { flex: 1 },
+  tile: { flex: 1, justifyContent: 'space-between' },
+  tileIcon: { position: 'absolute', top: 0, right: 0 },
+});

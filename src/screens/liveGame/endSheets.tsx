@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { getScore } from '../../domain/events';
+import { formatScoreline } from '../../domain/format';
+import type { Game } from '../../domain/game';
+import { getPeriodName, isOvertimeNext } from '../../domain/periods';
+import { useNavigation } from '../../navigation/NavigationContext';
+import { endLiveGame, endLivePeriod } from '../../state/liveActions';
+import { useStores } from '../../state/StoresContext';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
+
+export function EndPeriodSheet({ game }: { game: Game }): ReactNode {
+  const stores = useStores();
+  const navigation = useNavigation();
+  const periodName = getPeriodName(game, game.currentPeriod);
+  const nextPeriodName = getPeriodName(game, game.currentPeriod + 1);
+
+  function handleConfirm(): boolean {
+    const isSaved = endLivePeriod(stores);
+    if (isSaved) {
+      navigation.pushRoute({ name: 'summary', gameId: game.id, initialPeriod: game.currentPeriod });
+    }
+    return isSaved;
+  }
+
+  const text = isOvertimeNext(game)
+    ? {
+        title: 'Go to overtime?',
+        message: `The clock stops. ${nextPeriodName} starts at your next tap. If the game is over, use End Game instead.`,
+        confirmLabel: 'Go to overtime',
+      }
+    : {
+        title: `End the ${periodName}?`,
+        message: `The clock stops. The ${nextPeriodName} starts at your next tap.`,
+        confirmLabel: `End ${periodName}`,
+      };
+  return <ConfirmSheet {...text} onConfirm={handleConfirm} />;
+}
+
+export function EndGameSheet({ game }: { game: Game }): ReactNode {
+  const stores = useStores();
+  const navigation = useNavigation();
+
+  function handleConfirm(): boolean {
+    const isSaved = endLiveGame(stores);
+    if (isSaved) {
+      navigation.replaceStack({ name: 'summary', gameId: game.id });
+    }
+    return isSaved;
+  }
+
+  const scoreline = formatScoreline(game.teams, getScore(game.eventCounts));
+  return (
+    <ConfirmSheet
+      title="End this game?"
+      message={`${scoreline} will be the final score. You can reopen it later.`}
+      confirmLabel="End Game"
+      onConfirm={handleConfirm}
+    />
+  );
+}

@@ -1,0 +1,104 @@
+import type { EdgeInsets } from 'react-native-safe-area-context';
+import { MIN_TARGET_SIZE, SPACING } from '../../ui/tokens';
+
+// Live Game never scrolls, so every size is derived from the window, never from the content.
+
+export interface LiveSizes {
+  /** The space at the edge of the screen and between the header, the pad and the bottom bar. */
+  margin: number;
+  /** The space between buttons. */
+  gap: number;
+  headerHeight: number;
+  scoreSize: number;
+  nameSize: number;
+  clockSize: number;
+  possessionButtonHeight: number;
+  /** Multiplies the text and padding of a stat button. */
+  buttonScale: number;
+}
+
+const COMPACT_SIZES: LiveSizes = {
+  margin: 8,
+  gap: 6,
+  headerHeight: 134,
+  scoreSize: 42,
+  nameSize: 18,
+  clockSize: 26,
+  possessionButtonHeight: 52,
+  buttonScale: 0.9,
+};
+const REGULAR_SIZES: LiveSizes = {
+  margin: 12,
+  gap: 8,
+  headerHeight: 184,
+  scoreSize: 68,
+  nameSize: 20,
+  clockSize: 34,
+  possessionButtonHeight: 60,
+  buttonScale: 1,
+};
+const TABLET_SIZES: LiveSizes = {
+  margin: 16,
+  gap: 12,
+  headerHeight: 250,
+  scoreSize: 108,
+  nameSize: 30,
+  clockSize: 48,
+  possessionButtonHeight: 84,
+  buttonScale: 1.35,
+};
+
+const MIN_TABLET_SIDE = 700;
+const MIN_REGULAR_PANE_WIDTH = 340;
+const MIN_REGULAR_HEIGHT = { onePane: 690, twoPanes: 350 };
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface LiveLayout extends LiveSizes {
+  /** In landscape the header and the bottom bar are on the left and the stat pad is on the right. */
+  hasTwoPanes: boolean;
+  /** The distance from each edge of the window to the content. */
+  padding: EdgeInsets;
+  /** The area of the stat buttons, with the team toggle or the column headings. */
+  padSize: Size;
+}
+
+function chooseSizes({ width, height }: Size, hasTwoPanes: boolean): LiveSizes {
+  if (Math.min(width, height) >= MIN_TABLET_SIDE) {
+    return TABLET_SIZES;
+  }
+  const paneWidth = hasTwoPanes ? width / 2 : width;
+  if (
+    paneWidth < MIN_REGULAR_PANE_WIDTH ||
+    height < MIN_REGULAR_HEIGHT[hasTwoPanes ? 'twoPanes' : 'onePane']
+  ) {
+    return COMPACT_SIZES;
+  }
+  return hasTwoPanes ? { ...REGULAR_SIZES, margin: REGULAR_SIZES.gap } : REGULAR_SIZES;
+}
+
+export function calculateLiveLayout(frame: Size, insets: EdgeInsets): LiveLayout {
+  const hasTwoPanes = frame.width > frame.height;
+  const safeSize = {
+    width: frame.width - insets.left - insets.right,
+    height: frame.height - insets.top - insets.bottom,
+  };
+  const sizes = chooseSizes(safeSize, hasTwoPanes);
+  const { margin, gap } = sizes;
+  const padding = {
+    left: Math.max(insets.left, margin),
+    right: Math.max(insets.right, margin),
+    top: Math.max(insets.top, hasTwoPanes ? margin : SPACING.sm),
+    bottom: Math.max(insets.bottom, hasTwoPanes ? margin : SPACING.xs),
+  };
+  const width = frame.width - padding.left - padding.right;
+  const height = frame.height - padding.top - padding.bottom;
+  const bottomBarHeight = gap + sizes.possessionButtonHeight + MIN_TARGET_SIZE;
+  const padSize = hasTwoPanes
+    ? { width: (width - gap) / 2, height }
+    : { width, height: height - sizes.headerHeight - bottomBarHeight - 2 * margin };
+  return { ...sizes, hasTwoPanes, padding, padSize };
+}

@@ -1,0 +1,119 @@
+import Palette from 'lucide-react-native/icons/palette';
+import type { ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { ColorGrid } from '../../components/ColorGrid';
+import { TeamBadge } from '../../components/TeamBadge';
+import { FALLBACK_NAMES, findNameError, sanitizeName } from '../../domain/names';
+import { getOpponent, type ByTeam, type Team, type TeamIdentity } from '../../domain/team';
+import { useNavigation } from '../../navigation/NavigationContext';
+import { Card } from '../../ui/Card';
+import { Chip, ChipRow } from '../../ui/Chip';
+import { Icon } from '../../ui/Icon';
+import { InlineError } from '../../ui/InlineError';
+import { Pressable } from '../../ui/Pressable';
+import { SheetHeading } from '../../ui/SheetHeading';
+import { TEAM_COLOR_TOKENS } from '../../ui/teamColors';
+import { Text } from '../../ui/Text';
+import { TextField, type TextFieldProps } from '../../ui/TextField';
+import { createStylesHook, useScheme } from '../../ui/theme';
+import { RADIUS, SPACING } from '../../ui/tokens';
+
+interface TeamFieldProps extends Pick<TextFieldProps, 'inputRef' | 'onFocus' | 'onSubmitEditing'> {
+  team: Team;
+  /** Both teams, with their names as typed. */
+  teams: ByTeam<TeamIdentity>;
+  suggestions: TeamIdentity[];
+  onChange(identity: TeamIdentity): void;
+}
+
+export function TeamField({
+  team,
+  teams,
+  suggestions,
+  onChange,
+  ...inputProps
+}: TeamFieldProps): ReactNode {
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const scheme = useScheme();
+  const { name, color } = teams[team];
+  const displayName = sanitizeName(name) || FALLBACK_NAMES[team];
+  const error = findNameError(name);
+
+  function openColorSheet(): void {
+    Keyboard.dismiss();
+    navigation.openSheet(
+      <>
+        <SheetHeading title={`Colour for ${displayName}`} />
+        <ColorGrid
+          selectedColor={color}
+          opponentColor={teams[getOpponent(team)].color}
+          onSelect={(selectedColor) => {
+            onChange({ name, color: selectedColor });
+            navigation.closeSheet();
+          }}
+        />
+      </>,
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Text variant="captionStrong" isMuted>{`Team ${team}`}</Text>
+      <View style={styles.row}>
+        <Pressable
+          label={`Team ${team} colour, ${TEAM_COLOR_TOKENS[color].label}`}
+          onPress={openColorSheet}
+          testID={`newGame.team${team}Color`}
+        >
+          <TeamBadge identity={{ name: sanitizeName(name) || String(team), color }} size={52} />
+          <View style={styles.paletteIcon}>
+            <Icon glyph={Palette} size={14} />
+          </View>
+        </Pressable>
+        <View style={styles.field}>
+          <TextField
+            {...inputProps}
+            label={`Team ${team} name`}
+            placeholder={FALLBACK_NAMES[team]}
+            value={name}
+            onChangeText={(text) => onChange({ name: text, color })}
+            returnKeyType="next"
+            hasError={error !== null}
+            isOnSurface
+            testID={`newGame.team${team}Name`}
+          />
+        </View>
+      </View>
+      <InlineError message={error} />
+      {suggestions.length > 0 && (
+        <ChipRow label="Recent teams">
+          {suggestions.map((suggestion) => (
+            <Chip
+              key={suggestion.name}
+              label={suggestion.name}
+              dotColor={TEAM_COLOR_TOKENS[suggestion.color][scheme].fill}
+              isOnSurface
+              onPress={() => onChange(suggestion)}
+              testID={`newGame.recentTeam.${team}`}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  field: { flex: 1 },
+  paletteIcon: {
+    position: 'absolute',
+    right: -4,
+    bottom: -4,
+    padding: 4,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
+  },
+}));
