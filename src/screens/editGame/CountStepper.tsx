@@ -1,0 +1,85 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { TeamColor } from '../../domain/team';
+import { Icon } from '../../ui/Icon';
+import { Pressable, type PressableProps } from '../../ui/Pressable';
+import { Text } from '../../ui/Text';
+import { useColors, useTeamPalette } from '../../ui/theme';
+import { MIN_TARGET_SIZE, RADIUS } from '../../ui/tokens';
+
+const MAX_COUNT_SIZE = 28;
+/** The font size at which one digit of the count is 1 point wide. */
+const FONT_SIZE_PER_DIGIT_WIDTH = 2;
+
+function StepButton({
+  icon,
+  color,
+  ...props
+}: PressableProps & { icon: LucideIcon; color: TeamColor }): ReactNode {
+  const palette = useTeamPalette(color);
+  const colors = useColors();
+  // The white team's light tint is the card's own color.
+  const backgroundColor = palette.tint === colors.surface ? colors.surfaceMuted : palette.tint;
+  return (
+    <Pressable {...props} style={styles.target}>
+      <View style={[styles.button, { backgroundColor }]}>
+        <Icon glyph={icon} color={palette.text} />
+      </View>
+    </Pressable>
+  );
+}
+
+interface CountStepperProps {
+  /** The team and the total, as a screen reader says them. */
+  label: string;
+  count: number;
+  color: TeamColor;
+  width: number;
+  onDecrement(): void;
+  onIncrement(): void;
+  testID: string;
+}
+
+export function CountStepper({
+  label,
+  count,
+  color,
+  width,
+  onDecrement,
+  onIncrement,
+  testID,
+}: CountStepperProps): ReactNode {
+  const widthPerDigit = (width - 2 * MIN_TARGET_SIZE) / String(count).length;
+  const countSize = Math.min(MAX_COUNT_SIZE, Math.floor(widthPerDigit * FONT_SIZE_PER_DIGIT_WIDTH));
+  return (
+    <View style={[styles.stepper, { width }]}>
+      <StepButton
+        icon={Minus}
+        color={color}
+        label={`Decrease ${label}, ${count}`}
+        isDisabled={count === 0}
+        onPress={onDecrement}
+        testID={`${testID}.decrement`}
+      />
+      <Text variant="value" size={countSize} maxFontSizeMultiplier={1} testID={testID}>
+        {count}
+      </Text>
+      <StepButton
+        icon={Plus}
+        color={color}
+        label={`Increase ${label}, ${count}`}
+        onPress={onIncrement}
+        testID={`${testID}.increment`}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  target: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, padding: 2 },
+  button: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.md },
+});

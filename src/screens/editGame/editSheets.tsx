@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from 'react';
+import { ColorGrid } from '../../components/ColorGrid';
+import { NameForm } from '../../components/NameForm';
+import type { Game } from '../../domain/game';
+import { FALLBACK_NAMES, findNameError, parseSport, parseTeamName } from '../../domain/names';
+import { getOpponent, replaceTeam, type Team } from '../../domain/team';
+import { changeGameSetup } from '../../state/gameActions';
+import { useStores } from '../../state/StoresContext';
+import { SheetHeading } from '../../ui/SheetHeading';
+
+export function EditTeamSheet({ game, team }: { game: Game; team: Team }): ReactNode {
+  const stores = useStores();
+  const [name, setName] = useState(game.teams[team].name);
+  const [color, setColor] = useState(game.teams[team].color);
+
+  function saveTeam(): boolean {
+    const teams = replaceTeam(game.teams, team, { name: parseTeamName(name, team), color });
+    return changeGameSetup(stores, game.id, { teams });
+  }
+
+  return (
+    <>
+      <SheetHeading title="Name and colour" />
+      <NameForm
+        label="Team name"
+        placeholder={FALLBACK_NAMES[team]}
+        value={name}
+        onChangeText={setName}
+        error={findNameError(name)}
+        onSave={saveTeam}
+      >
+        <ColorGrid
+          selectedColor={color}
+          opponentColor={game.teams[getOpponent(team)].color}
+          onSelect={setColor}
+        />
+      </NameForm>
+    </>
+  );
+}
+
+export function EditSportSheet({ game }: { game: Game }): ReactNode {
+  const stores = useStores();
+  const [sport, setSport] = useState(game.sport ?? '');
+  return (
+    <>
+      <SheetHeading title="Sport" />
+      <NameForm
+        label="Sport"
+        placeholder="Optional"
+        value={sport}
+        onChangeText={setSport}
+        autoFocus
+        error={findNameError(sport)}
+        onSave={() => changeGameSetup(stores, game.id, { sport: parseSport(sport) })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTeamPalettes } from '../../components/useTeamPalettes';
+import {
+  formatMetricValue,
+  getBarFractions,
+  getLeadingTeam,
+  METRICS,
+  type MetricKey,
+} from '../../domain/metrics';
+import { getDistinctName } from '../../domain/names';
+import { TEAMS, type ByTeam, type Team, type TeamIdentity } from '../../domain/team';
+import { Text } from '../../ui/Text';
+import { createStylesHook } from '../../ui/theme';
+import { RADIUS } from '../../ui/tokens';
+
+interface ComparisonRowProps {
+  metricKey: MetricKey;
+  team1Value: number | null;
+  team2Value: number | null;
+  teams: ByTeam<TeamIdentity>;
+  /** Multiplies every size. The shared picture is drawn at the scale of its pixels. */
+  scale?: number;
+  testIDPrefix: string;
+}
+
+/** Both teams' values over bars that grow outward from the center. */
+export const ComparisonRow = memo(function ComparisonRow({
+  metricKey,
+  team1Value,
+  team2Value,
+  teams,
+  scale = 1,
+  testIDPrefix,
+}: ComparisonRowProps): ReactNode {
+  const styles = useStyles();
+  const palettes = useTeamPalettes(teams);
+  const values = { 1: team1Value, 2: team2Value };
+  const { label, shortLabel = label } = METRICS[metricKey];
+  const leadingTeam = getLeadingTeam(metricKey, values);
+  const fractions = getBarFractions(metricKey, values);
+  const spokenValues = TEAMS.map(
+    (team) => `${getDistinctName(teams, team)} ${formatMetricValue(metricKey, values[team])}`,
+  );
+
+  function renderValue(team: Team): ReactNode {
+    const isLeading = team === leadingTeam;
+    const { fill, onFill } = palettes[team];
+    return (
+      <View style={[styles.valueCell, team === 2 && styles.rightAligned, { minWidth: 76 * scale }]}>
+        <View
+          style={
+            isLeading && [styles.pill, { paddingHorizontal: 9 * scale, backgroundColor: fill }]
+          }
+        >
+          <Text
+            variant="value"
+            size={22 * scale}
+            color={isLeading ? onFill : undefined}
+            style={styles.value}
+            testID={`${testIDPrefix}.${metricKey}.${team}`}
+          >
+            {formatMetricValue(metricKey, values[team])}
+          </Text>
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${shortLabel}: ${spokenValues.join(', ')}`}
+      style={{ gap: 5 * scale }}
+    >
+      <View style={styles.line}>
+        {renderValue(1)}
+        <Text size={14 * scale} align="center" style={styles.label}>
+          {shortLabel}
+        </Text>
+        {renderValue(2)}
+      </View>
+      <View
+        style={[styles.bars, { height: 8 * scale, gap: 4 * scale }]}
+        testID={`${testIDPrefix}.${metricKey}.bar`}
+      >
+        {TEAMS.map((team) => (
+          <View key={team} style={[styles.track, team === 1 && styles.rightAligned]}>
+            <View
+              style={[
+                styles.bar,
+                { width: `${fractions[team] * 100}%`, backgroundColor: palettes[team].fill },
+              ]}
+            />
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  label: { flex: 1 },
+  valueCell: { alignItems: 'flex-start' },
+  rightAligned: { alignItems: 'flex-end' },
+  pill: { borderRadius: RADIUS.pill },
+  value: { paddingTop: 1, paddingBottom: 3 },
+  bars: { flexDirection: 'row' },
+  track: { flex: 1, borderRadius: RADIUS.pill, backgroundColor: colors.surfaceMuted },
+  bar: { flex: 1, borderRadius: RADIUS.pill },
+}));

@@ -1,0 +1,109 @@
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { CollapsingHeaderList } from '../../components/CollapsingHeaderList';
+import { DamagedGameScreen } from '../../components/DamagedGameScreen';
+import { selectGameRecord } from '../../database/gameQueries';
+import type { GameRecord } from '../../domain/game';
+import { getPeriodName } from '../../domain/periods';
+import { buildTimeline, type TimelineEntry, type TimelineFilter } from '../../domain/timeline';
+import { useCloseScreen } from '../../navigation/NavigationContext';
+import { useFocusedQuery } from '../../navigation/useFocusedQuery';
+import type { Database } from '../../services/Database';
+import { Button } from '../../ui/Button';
+import type { ListSection } from '../../ui/CardList';
+import { Screen, ScreenFooter } from '../../ui/Screen';
+import { SegmentedControl, type Option } from '../../ui/SegmentedControl';
+import { FinishedGameActions } from './FinishedGameActions';
+import { StatsPane } from './stats/StatsPane';
+import { buildSummaryTopBar, SummaryHeader } from './summaryHeader';
+import { TimelineControls } from './timeline/TimelineControls';
+import { TimelineRow } from './timeline/TimelineRow';
+
+type Pane = 'stats' | 'timeline';
+
+const PANE_OPTIONS: Option<Pane>[] = [
+  { value: 'stats', label: 'Stats' },
+  { value: 'timeline', label: 'Timeline' },
+];
+
+function listTimelineSections(
+  record: GameRecord,
+  filter: TimelineFilter,
+): ListSection<TimelineEntry>[] {
+  return buildTimeline(record, filter).map(({ period, entries }) => ({
+    key: String(period),
+    title: getPeriodName(record.game, period),
+    data: entries,
+  }));
+}
+
+interface SummaryProps {
+  record: GameRecord;
+  initialPeriod: number | null;
+}
+
+function Summary({ record, initialPeriod }: SummaryProps): ReactNode {
+  const closeScreen = useCloseScreen();
+  const [pane, setPane] = useState<Pane>('stats');
+  const [period, setPeriod] = useState(initialPeriod);
+  const [filter, setFilter] = useState<TimelineFilter>('shots');
+  const sections = useMemo(
+    () => (pane === 'timeline' ? listTimelineSections(record, filter) : []),
+    [pane, record, filter],
+  );
+  const { game } = record;
+  const isFinished = game.state === 'finished';
+
+  return (
+    <Screen hasDarkHeader testID="summary">
+      <CollapsingHeaderList
+        topBar={buildSummaryTopBar(record)}
+        header={<SummaryHeader game={game} />}
+        sections={sections}
+        getItemKey={(entry) => `${entry.kind}.${entry.sequence}`}
+        renderItem={(entry) => <TimelineRow game={game} entry={entry} />}
+        testID={`summary.${pane}`}
+      >
+        <SegmentedControl
+          label="View"
+          options={PANE_OPTIONS}
+          value={pane}
+          onChange={setPane}
+          testIDPrefix="summary.pane"
+        />
+        {pane === 'stats' && (
+          <StatsPane record={record} period={period} onChangePeriod={setPeriod} />
+        )}
+        {pane === 'stats' && isFinished && <FinishedGameActions game={game} />}
+        {pane === 'timeline' && (
+          <TimelineControls
+            filter={filter}
+            onChangeFilter={setFilter}
+            isEmpty={sections.length === 0}
+          />
+        )}
+      </CollapsingHeaderList>
+      {!isFinished && (
+        <ScreenFooter>
+          <Button label="Back to game" onPress={closeScreen} testID="summary.backToGame" />
+        </ScreenFooter>
+      )}
+    </Screen>
+  );
+}
+
+interface SummaryScreenProps {
+  gameId: string;
+  /** The period that has just ended, or null for the full game. */
+  initialPeriod: number | null;
+}
+
+export function SummaryScreen({ gameId, initialPeriod }: SummaryScreenProps): ReactNode {
+  const record = useFocusedQuery(
+    useCallback((database: Database) => selectGameRecord(database, gameId), [gameId]),
+  );
+  return record ? (
+    <Summary record={record} initialPeriod={initialPeriod} />
+  ) : (
+    <DamagedGameScreen gameId={gameId} />
+  );
+}

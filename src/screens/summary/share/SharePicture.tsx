@@ -1,0 +1,81 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View, type HostInstance } from 'react-native';
+import { HeaderGradient } from '../../../components/HeaderGradient';
+import { Scoreboard } from '../../../components/Scoreboard';
+import { getScore } from '../../../domain/events';
+import type { Game } from '../../../domain/game';
+import { listHeadlineMetricKeys } from '../../../domain/metrics';
+import type { TeamStatistics } from '../../../domain/statistics';
+import type { ByTeam } from '../../../domain/team';
+import { formatShareCaption } from '../../../serialization/summaryText';
+import { MaxFontScaleContext, Text } from '../../../ui/Text';
+import { COLORS, SchemeContext } from '../../../ui/theme';
+import { ComparisonRow } from '../ComparisonRow';
+
+/** The width at which the picture's sizes are defined. */
+const BASE_WIDTH = 360;
+
+interface SharePictureProps {
+  game: Game;
+  statistics: ByTeam<TeamStatistics>;
+  width: number;
+  ref?: Ref<HostInstance>;
+}
+
+/** The same picture at any width, theme and system text size. */
+export function SharePicture({ game, statistics, width, ref }: SharePictureProps): ReactNode {
+  const scale = width / BASE_WIDTH;
+  const { teams } = game;
+  const metricKeys = listHeadlineMetricKeys(statistics);
+  return (
+    <SchemeContext value="dark">
+      <MaxFontScaleContext value={1}>
+        <View ref={ref} collapsable={false} style={[styles.picture, { width }]}>
+          <View
+            style={{
+              gap: 2 * scale,
+              paddingHorizontal: 18 * scale,
+              paddingVertical: (metricKeys.length > 0 ? 14 : 48) * scale,
+            }}
+          >
+            <HeaderGradient leftColor={teams[1].color} rightColor={teams[2].color} />
+            <Text
+              variant="caption"
+              size={13 * scale}
+              color={COLORS.dark.onHeaderMuted}
+              align="center"
+            >
+              {formatShareCaption(game)}
+            </Text>
+            <Scoreboard
+              teams={teams}
+              score={getScore(game.eventCounts)}
+              scoreSize={64 * scale}
+              nameSize={19 * scale}
+              testIDPrefix="share"
+            />
+          </View>
+          {metricKeys.length > 0 && (
+            <View style={{ gap: 10 * scale, padding: 18 * scale }}>
+              {metricKeys.map((key) => (
+                <ComparisonRow
+                  key={key}
+                  metricKey={key}
+                  team1Value={statistics[1][key]}
+                  team2Value={statistics[2][key]}
+                  teams={teams}
+                  scale={scale}
+                  testIDPrefix="share"
+                />
+              ))}
+            </View>
+          )}
+        </View>
+      </MaxFontScaleContext>
+    </SchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { backgroundColor: COLORS.dark.background },
+});

@@ -1,0 +1,108 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import ImageIcon from 'lucide-react-native/icons/image';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { useRef, useState, type ReactNode } from 'react';
+import { PixelRatio, StyleSheet, View, type HostInstance } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useSystemTask } from '../../../components/useSystemTask';
+import { calculateStatistics } from '../../../domain/statistics';
+import { useNavigation } from '../../../navigation/NavigationContext';
+import { getGameFileName } from '../../../serialization/fileNames';
+import { formatSummaryText } from '../../../serialization/summaryText';
+import { useStores } from '../../../state/StoresContext';
+import { Button } from '../../../ui/Button';
+import { Divider } from '../../../ui/Card';
+import { ActionRow } from '../../../ui/ListRow';
+import { SheetHeading } from '../../../ui/SheetHeading';
+import { SHEET_PADDING } from '../../../ui/SheetHost';
+import { RADIUS } from '../../../ui/tokens';
+import { SharePicture } from './SharePicture';
+import { SpreadsheetSheet, type SharedGame } from './SpreadsheetSheet';
+
+const PICTURE_PIXEL_WIDTH = 1080;
+const MAX_PREVIEW_WIDTH = 310;
+/** Keeps the Share picture button in view on a short screen. */
+const MAX_PREVIEW_SHARE_OF_HEIGHT = 0.4;
+
+export function ShareSheet({ record, timestamp }: SharedGame): ReactNode {
+  const navigation = useNavigation();
+  const { shareService } = useStores().services;
+  const runTask = useSystemTask();
+  const frame = useSafeAreaFrame();
+  const pictureRef = useRef<HostInstance>(null);
+  const [aspectRatio, setAspectRatio] = useState(1);
+  const { game } = record;
+  const statistics = calculateStatistics(record, null, timestamp);
+  const previewWidth = Math.min(
+    MAX_PREVIEW_WIDTH,
+    frame.width - 2 * SHEET_PADDING,
+    frame.height * MAX_PREVIEW_SHARE_OF_HEIGHT,
+  );
+
+  async function sharePicture(): Promise<void> {
+    if (pictureRef.current) {
+      await shareService.shareView({
+        view: pictureRef.current,
+        fileName: getGameFileName(game, 'result', 'png'),
+        pixelWidth: PICTURE_PIXEL_WIDTH,
+        pixelHeight: Math.round(PICTURE_PIXEL_WIDTH / aspectRatio),
+      });
+    }
+  }
+
+  return (
+    <>
+      <SheetHeading title="Share this game" />
+      <View style={styles.preview}>
+        <SharePicture game={game} statistics={statistics} width={previewWidth} />
+        {/* The captured copy is laid out at the PNG's own size, so that it is never enlarged. */}
+        <View
+          aria-hidden
+          onLayout={({ nativeEvent: { layout } }) => setAspectRatio(layout.width / layout.height)}
+          style={styles.offscreen}
+        >
+          <SharePicture
+            ref={pictureRef}
+            game={game}
+            statistics={statistics}
+            width={PICTURE_PIXEL_WIDTH / PixelRatio.get()}
+          />
+        </View>
+      </View>
+      <Button
+        label="Share picture"
+        icon={ImageIcon}
+        onPress={() => runTask('Couldn’t share the picture', sharePicture)}
+        testID="share.picture"
+      />
+      <View>
+        <ActionRow
+          icon={MessageSquareText}
+          title="Text"
+          subtitle="For the team chat"
+          onPress={() =>
+            runTask('Couldn’t share the text', () =>
+              shareService.shareText(formatSummaryText(record, timestamp)),
+            )
+          }
+          testID="share.text"
+        />
+        <Divider />
+        <ActionRow
+          icon={FileSpreadsheet}
+          title="Spreadsheet"
+          subtitle="Totals or every event, as CSV"
+          onPress={() =>
+            navigation.openSheet(<SpreadsheetSheet record={record} timestamp={timestamp} />)
+          }
+          testID="share.spreadsheet"
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { alignSelf: 'center', overflow: 'hidden', borderRadius: RADIUS.lg },
+  offscreen: { position: 'absolute', top: '100%', left: 0, alignItems: 'flex-start' },
+});

@@ -1,0 +1,51 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Metric } from '../../../domain/metrics';
+import { useNavigation } from '../../../navigation/NavigationContext';
+import { Button } from '../../../ui/Button';
+import { IconButton } from '../../../ui/IconButton';
+import { SheetHeading } from '../../../ui/SheetHeading';
+import { Text } from '../../../ui/Text';
+
+interface DefinitionsProps {
+  title: string;
+  definitions: Pick<Metric, 'label' | 'definition'>[];
+}
+
+function DefinitionsSheet({ title, definitions }: DefinitionsProps): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <>
+      <SheetHeading title={title} />
+      {definitions.map(({ label, definition }) => (
+        <View key={label} accessible>
+          <Text variant="label" size={15}>
+            {label}
+          </Text>
+          <Text size={14} isMuted>
+            {definition}
+          </Text>
+        </View>
+      ))}
+      <Button
+        label="Done"
+        variant="secondary"
+        onPress={navigation.closeSheet}
+        testID="dialog.cancel"
+      />
+    </>
+  );
+}
+
+export function DefinitionsButton(props: DefinitionsProps): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={Info}
+      variant="plain"
+      label={`About ${props.title}`}
+      onPress={() => navigation.openSheet(<DefinitionsSheet {...props} />)}
+    />
+  );
+}

@@ -1,0 +1,145 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
+import { Circle, G, Line, Rect, Text as SvgText } from 'react-native-svg';
+import type { PeriodFlow } from '../../../domain/gameFlow';
+import type { ByTeam } from '../../../domain/team';
+import { useChartTheme } from '../../../ui/Chart';
+import type { TeamPalette } from '../../../ui/teamColors';
+import { useColors } from '../../../ui/theme';
+import { FONTS } from '../../../ui/tokens';
+
+const PLOT_HEIGHT = 164;
+const MAX_BAR_LENGTH = 52;
+const MARKER_OFFSET = 61;
+const GOAL_COUNT_OFFSET = 75;
+const MAX_BAR_WIDTH = 22;
+/** The padding that chart-kit puts around the plot, which the wrapper's margins cancel. */
+const CHART_PADDING = { top: 18, right: 14, bottom: 12, left: 10 };
+
+type FlowRow = {
+  index: number;
+  team1: number;
+  team2: number;
+  goalCounts: ByTeam<number>;
+  startsLaterPeriod: boolean;
+};
+
+function listFlowRows(flows: PeriodFlow[]): FlowRow[] {
+  return flows
+    .flatMap(({ intervals }, periodIndex) =>
+      intervals.map(({ balance, goalCounts }, intervalIndex) => ({
+        team1: Math.max(0, balance),
+        team2: Math.min(0, balance),
+        goalCounts,
+        startsLaterPeriod: periodIndex > 0 && intervalIndex === 0,
+      })),
+    )
+    .map((row, index) => ({ ...row, index }));
+}
+
+interface GameFlowChartProps {
+  flows: PeriodFlow[];
+  palettes: ByTeam<TeamPalette>;
+  width: number;
+}
+
+/** Team 1's bars and goals are above the center line, and team 2's are below it. */
+export function GameFlowChart({ flows, palettes, width }: GameFlowChartProps): ReactNode {
+  const colors = useColors();
+  const rows = listFlowRows(flows);
+  const slotWidth = width / rows.length;
+  const markerRadius = Math.min(4.5, Math.max(2, slotWidth / 2 - 0.5));
+  const domainLimit = PLOT_HEIGHT / 2 / MAX_BAR_LENGTH;
+
+  function renderBar({ bar }: BarChartRenderBarProps<FlowRow>): ReactNode {
+    const team = bar.seriesIndex === 0 ? 1 : 2;
+    const direction = team === 1 ? -1 : 1;
+    const centerX = bar.x + bar.width / 2;
+    const barWidth = Math.min(bar.width, MAX_BAR_WIDTH);
+    const dividerX = centerX - slotWidth / 2;
+    const goalCount = bar.raw?.goalCounts[team] ?? 0;
+    return (
+      <G>
+        {bar.raw?.startsLaterPeriod && (
+          <Line
+            x1={dividerX}
+            x2={dividerX}
+            y1={bar.baselineY}
+            y2={bar.baselineY + direction * GOAL_COUNT_OFFSET}
+            stroke={colors.textMuted}
+            strokeOpacity={0.45}
+            strokeDasharray="3 3"
+          />
+        )}
+        {bar.height > 0 && (
+          <Rect
+            x={centerX - barWidth / 2}
+            y={bar.y}
+            width={barWidth}
+            height={bar.height}
+            rx={2}
+            fill={bar.color}
+          />
+        )}
+        {goalCount > 0 && (
+          <Circle
+            cx={centerX}
+            cy={bar.baselineY + direction * MARKER_OFFSET}
+            r={markerRadius}
+            fill={colors.surface}
+            stroke={bar.color}
+            strokeWidth={markerRadius * 0.6}
+          />
+        )}
+        {goalCount > 1 && (
+          <SvgText
+            x={centerX}
+            y={bar.baselineY + direction * GOAL_COUNT_OFFSET + 4}
+            fill={palettes[team].text}
+            fontFamily={FONTS.numberSemiBold}
+            fontSize={slotWidth < 8 ? 10 : 13}
+            textAnchor="middle"
+          >
+            {goalCount}
+          </SvgText>
+        )}
+      </G>
+    );
+  }
+
+  return (
+    <View style={styles.plot}>
+      <View style={[styles.centerLine, { backgroundColor: colors.border }]} />
+      <View style={styles.chart}>
+        <BarChart
+          data={rows}
+          xKey="index"
+          series={[
+            { yKey: 'team1', color: palettes[1].fill },
+            { yKey: 'team2', color: palettes[2].fill },
+          ]}
+          mode="stacked"
+          yDomain={[-domainLimit, domainLimit]}
+          width={width + CHART_PADDING.left + CHART_PADDING.right}
+          height={PLOT_HEIGHT + CHART_PADDING.top + CHART_PADDING.bottom}
+          barWidthRatio={0.85}
+          renderBar={renderBar}
+          legend={false}
+          showHorizontalGridLines={false}
+          showXAxisLabels={false}
+          showYAxisLabels={false}
+          // Hidden labels still reserve their size unless it is zero.
+          formatYLabel={() => ''}
+          theme={{ ...useChartTheme(), typography: { axisLabelSize: 0 } }}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { height: PLOT_HEIGHT },
+  centerLine: { position: 'absolute', top: PLOT_HEIGHT / 2 - 0.5, left: 0, right: 0, height: 1 },
+  chart: { position: 'absolute', top: -CHART_PADDING.top, left: -CHART_PADDING.left },
+});

@@ -1,0 +1,128 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTeamPalettes } from '../../../components/useTeamPalettes';
+import type { Game } from '../../../domain/game';
+import { formatMetricValue, METRICS, type MetricKey } from '../../../domain/metrics';
+import { getDistinctName } from '../../../domain/names';
+import { getPeriodName, getPeriodNoun } from '../../../domain/periods';
+import type { PeriodStatistics } from '../../../domain/statistics';
+import { listPeriodMetricKeys } from '../../../domain/summaryCards';
+import { TEAMS } from '../../../domain/team';
+import { Card, Divider, useCardContentWidth } from '../../../ui/Card';
+import { MaxFontScaleContext, Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/tokens';
+
+const LABEL_WIDTH = 92;
+const COLUMN_WIDTH = 104;
+
+interface PeriodTableProps {
+  game: Game;
+  periods: PeriodStatistics[];
+}
+
+interface ColumnGroupProps extends PeriodTableProps {
+  metricKeys: MetricKey[];
+  columnWidth: number;
+}
+
+function ColumnGroup({ game, periods, metricKeys, columnWidth }: ColumnGroupProps): ReactNode {
+  const palettes = useTeamPalettes(game.teams);
+
+  function renderCell(key: MetricKey, { period, statistics }: PeriodStatistics): ReactNode {
+    const spokenValues = TEAMS.map(
+      (team) =>
+        `${getDistinctName(game.teams, team)} ${formatMetricValue(key, statistics[team][key])}`,
+    );
+    return (
+      <View
+        key={period}
+        accessible
+        role="group"
+        aria-label={`${getPeriodName(game, period)} ${METRICS[key].label}: ${spokenValues.join(', ')}`}
+        style={[styles.cell, { width: columnWidth }]}
+      >
+        {TEAMS.map((team) => (
+          <Text
+            key={team}
+            variant="value"
+            size={columnWidth < COLUMN_WIDTH ? 17 : 21}
+            color={palettes[team].text}
+            align={team === 1 ? 'right' : 'left'}
+            maxFontSizeMultiplier={1.1}
+            style={styles.value}
+          >
+            {formatMetricValue(key, statistics[team][key]).replace('%', '')}
+          </Text>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.headings}>
+        {periods.map(({ period }) => (
+          <Text
+            key={period}
+            variant="caption"
+            isMuted
+            align="center"
+            style={{ width: columnWidth }}
+          >
+            {getPeriodName(game, period)}
+          </Text>
+        ))}
+      </View>
+      {metricKeys.map((key) => (
+        <View key={key} style={styles.row}>
+          <Text size={13.5} style={styles.label}>
+            {METRICS[key].label}
+          </Text>
+          {periods.map((period) => renderCell(key, period))}
+        </View>
+      ))}
+    </>
+  );
+}
+
+/** Periods that do not fit side by side continue in another group of columns below. */
+export function PeriodTable({ game, periods }: PeriodTableProps): ReactNode {
+  const columnsWidth = useCardContentWidth() - LABEL_WIDTH;
+  const columnCount = Math.min(
+    periods.length,
+    Math.max(2, Math.floor(columnsWidth / COLUMN_WIDTH)),
+  );
+  const groups = Array.from({ length: Math.ceil(periods.length / columnCount) }, (_, index) =>
+    periods.slice(index * columnCount, (index + 1) * columnCount),
+  );
+  const noun =
+    periods.length > game.regulationPeriodCount
+      ? 'period'
+      : getPeriodNoun(game.regulationPeriodCount);
+  return (
+    <Card title={`By ${noun}`} testID="summary.card.periods">
+      <MaxFontScaleContext value={1.3}>
+        {groups.map((group, index) => (
+          <View key={index} style={styles.group}>
+            {index > 0 && <Divider />}
+            <ColumnGroup
+              game={game}
+              periods={group}
+              metricKeys={listPeriodMetricKeys(periods)}
+              columnWidth={columnsWidth / columnCount}
+            />
+          </View>
+        ))}
+      </MaxFontScaleContext>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 10 },
+  headings: { flexDirection: 'row', paddingLeft: LABEL_WIDTH },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  label: { width: LABEL_WIDTH },
+  cell: { flexDirection: 'row', gap: SPACING.sm },
+  value: { flex: 1 },
+});

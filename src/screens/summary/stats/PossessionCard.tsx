@@ -1,0 +1,121 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DonutChart } from 'react-native-chart-kit/v2';
+import { useTeamPalettes } from '../../../components/useTeamPalettes';
+import { formatDuration, formatPercentage } from '../../../domain/format';
+import { listMetricKeys, METRICS } from '../../../domain/metrics';
+import { getDistinctName } from '../../../domain/names';
+import { TEAMS, type ByTeam, type Team, type TeamIdentity } from '../../../domain/team';
+import type { TeamTotals } from '../../../domain/totals';
+import { Card } from '../../../ui/Card';
+import { ChartFigure, useChartTheme } from '../../../ui/Chart';
+import { useContentLayout } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { useColors } from '../../../ui/theme';
+import { DefinitionsButton } from './DefinitionsButton';
+
+const DEFINITIONS = listMetricKeys('possession').map((key) => METRICS[key]);
+
+interface PossessionProps {
+  teams: ByTeam<TeamIdentity>;
+  totals: ByTeam<TeamTotals>;
+}
+
+function PossessionDonut({ teams, totals, size }: PossessionProps & { size: number }): ReactNode {
+  const colors = useColors();
+  const palettes = useTeamPalettes(teams);
+  const timeInPlay = formatDuration(totals[1].possessionMs + totals[2].possessionMs);
+  const shares = TEAMS.map(
+    (team) => `${getDistinctName(teams, team)} ${formatPercentage(totals[team].possessionPct)}`,
+  );
+  // Slices run clockwise from the top, so the reverse order puts each team on its own side.
+  const slices = TEAMS.map((team) => ({
+    value: totals[team].possessionMs,
+    color: palettes[team].fill,
+  }))
+    .filter((slice) => slice.value > 0)
+    .reverse();
+
+  return (
+    <ChartFigure
+      description={`Possession: ${shares.join(', ')}, ${timeInPlay} in play`}
+      testID="summary.possessionChart"
+    >
+      <DonutChart
+        data={slices.length > 0 ? slices : [{ value: 1, color: colors.surfaceMuted }]}
+        valueKey="value"
+        colorKey="color"
+        width={size}
+        height={size}
+        innerRadiusRatio={0.73}
+        legend={false}
+        sliceSeparator={{ visible: slices.length === 2, color: colors.surface, width: 3 }}
+        theme={useChartTheme()}
+      />
+      <View style={[StyleSheet.absoluteFill, styles.donutLabel]}>
+        <Text variant="value" maxFontSizeMultiplier={1.2}>
+          {timeInPlay}
+        </Text>
+        <Text variant="caption" size={12} isMuted maxFontSizeMultiplier={1.2}>
+          in play
+        </Text>
+      </View>
+    </ChartFigure>
+  );
+}
+
+export function PossessionCard({ teams, totals }: PossessionProps): ReactNode {
+  const palettes = useTeamPalettes(teams);
+  const { isNarrow } = useContentLayout();
+
+  function renderTeam(team: Team): ReactNode {
+    const align = team === 1 ? 'left' : 'right';
+    return (
+      <View accessible style={styles.team}>
+        <Text variant="captionStrong" isMuted align={align} numberOfLines={1}>
+          {teams[team].name}
+        </Text>
+        <Text
+          variant="clock"
+          size={isNarrow ? 24 : 33}
+          color={palettes[team].text}
+          align={align}
+          maxFontSizeMultiplier={1}
+          testID={`summary.possessionPct.${team}`}
+        >
+          {formatPercentage(totals[team].possessionPct)}
+        </Text>
+        <Text
+          variant="value"
+          size={isNarrow ? 19 : 22}
+          align={align}
+          maxFontSizeMultiplier={1.3}
+          testID={`summary.possessionTime.${team}`}
+        >
+          {formatDuration(totals[team].possessionMs)}
+        </Text>
+      </View>
+    );
+  }
+
+  return (
+    <Card
+      title="Possession"
+      accessory={<DefinitionsButton title="Possession" definitions={DEFINITIONS} />}
+      testID="summary.card.possession"
+    >
+      <View style={styles.row}>
+        {renderTeam(1)}
+        <PossessionDonut teams={teams} totals={totals} size={isNarrow ? 120 : 138} />
+        {renderTeam(2)}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin cancels the chart's own padding.
+  row: { flexDirection: 'row', alignItems: 'center', marginVertical: -6 },
+  team: { flex: 1, gap: 2 },
+  donutLabel: { alignItems: 'center', justifyContent: 'center' },
+});

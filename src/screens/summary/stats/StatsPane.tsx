@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { PeriodFilter } from '../../../components/PeriodFilter';
+import { useClockTick } from '../../../components/useClockTick';
+import { formatScore } from '../../../domain/format';
+import type { GameRecord } from '../../../domain/game';
+import { calculatePossessionByInterval } from '../../../domain/gameFlow';
+import { getMetricValues } from '../../../domain/metrics';
+import { calculateStatistics, calculateStatisticsByPeriod } from '../../../domain/statistics';
+import { listSummaryCards, type SummaryCard } from '../../../domain/summaryCards';
+import { readGameTimestamp } from '../../../state/clock';
+import { useStores } from '../../../state/StoresContext';
+import { GameFlowCard } from './GameFlowCard';
+import { MetricCard } from './MetricCard';
+import { PeriodTable } from './PeriodTable';
+import { PossessionCard } from './PossessionCard';
+
+const GROUP_TITLES = { shooting: 'Shooting', passing: 'Passing', control: 'Control' };
+
+interface StatsPaneProps {
+  record: GameRecord;
+  /** Null for the full game. */
+  period: number | null;
+  onChangePeriod(period: number | null): void;
+}
+
+export function StatsPane({ record, period, onChangePeriod }: StatsPaneProps): ReactNode {
+  const { game } = record;
+  const timestamp = readGameTimestamp(useStores(), game);
+  const statistics = calculateStatistics(record, period, timestamp);
+  const periods = calculateStatisticsByPeriod(record, timestamp);
+  const periodScores = periods.map((row) => formatScore(getMetricValues(row.statistics, 'goals')));
+  const isSelected = (row: { period: number }): boolean => period === null || row.period === period;
+  useClockTick(
+    game.openSegment && isSelected(game.openSegment)
+      ? statistics[game.openSegment.team].possessionMs
+      : null,
+  );
+
+  function renderCard(card: SummaryCard): ReactNode {
+    switch (card) {
+      case 'possession':
+        return <PossessionCard key={card} teams={game.teams} totals={statistics} />;
+      case 'periods':
+        return <PeriodTable key={card} game={game} periods={periods} />;
+      case 'gameFlow':
+        return (
+          <GameFlowCard
+            key={card}
+            game={game}
+            flows={calculatePossessionByInterval(record, timestamp).filter(isSelected)}
+          />
+        );
+      default:
+        return (
+          <MetricCard
+            key={card}
+            title={GROUP_TITLES[card]}
+            group={card}
+            teams={game.teams}
+            statistics={statistics}
+          />
+        );
+    }
+  }
+
+  return (
+    <>
+      <PeriodFilter
+        game={game}
+        period={period}
+        onChange={onChangePeriod}
+        details={periodScores}
+        testIDPrefix="summary.period"
+      />
+      {listSummaryCards(statistics, period === null && periods.length > 1).map(renderCard)}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EVENT_LABELS, STAT_EVENT_TYPES } from '../../../domain/events';
+import type { Game } from '../../../domain/game';
+import type { EventEntry } from '../../../domain/timeline';
+import { editTimelineEvent, removeTimelineEvent } from '../../../state/correctionActions';
+import { useStores } from '../../../state/StoresContext';
+import { Chip } from '../../../ui/Chip';
+import { SPACING } from '../../../ui/tokens';
+import { CorrectionForm } from './CorrectionForm';
+
+interface EventSheetProps {
+  game: Game;
+  entry: EventEntry;
+}
+
+export function EventSheet({ game, entry }: EventSheetProps): ReactNode {
+  const stores = useStores();
+  const [team, setTeam] = useState(entry.team);
+  const [type, setType] = useState(entry.type);
+  return (
+    <CorrectionForm
+      title={EVENT_LABELS[entry.type]}
+      game={game}
+      entry={entry}
+      selectedTeam={team}
+      onSelectTeam={setTeam}
+      onRemove={() => removeTimelineEvent(stores, game.id, entry.sequence)}
+      onSave={() => editTimelineEvent(stores, game.id, entry.sequence, { team, type })}
+    >
+      <View role="radiogroup" aria-label="Play" style={styles.types}>
+        {STAT_EVENT_TYPES.map((option) => (
+          <Chip
+            key={option}
+            label={EVENT_LABELS[option]}
+            isSelected={option === type}
+            isOnSurface
+            onPress={() => setType(option)}
+            testID={`timeline.type.${option}`}
+          />
+        ))}
+      </View>
+    </CorrectionForm>
+  );
+}
+
+const styles = StyleSheet.create({
+  types: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    marginTop: -SPACING.xs,
+    marginBottom: SPACING.sm,
+  },
+});

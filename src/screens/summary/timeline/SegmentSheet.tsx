@@ -1,0 +1,72 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatDuration } from '../../../domain/format';
+import type { Game } from '../../../domain/game';
+import { createLengthInput, parseLengthInput } from '../../../domain/segmentLength';
+import type { SegmentEntry } from '../../../domain/timeline';
+import { editTimelineSegment, removeTimelineSegment } from '../../../state/correctionActions';
+import { useStores } from '../../../state/StoresContext';
+import { InlineError } from '../../../ui/InlineError';
+import { Text } from '../../../ui/Text';
+import type { TextFieldRef } from '../../../ui/TextField';
+import { SPACING } from '../../../ui/tokens';
+import { CorrectionForm } from './CorrectionForm';
+import { NumberField } from './NumberField';
+
+interface SegmentSheetProps {
+  game: Game;
+  entry: SegmentEntry;
+  recordedMs: number;
+}
+
+export function SegmentSheet({ game, entry, recordedMs }: SegmentSheetProps): ReactNode {
+  const stores = useStores();
+  const [team, setTeam] = useState(entry.team);
+  const [length, setLength] = useState(() => createLengthInput(recordedMs));
+  const secondsInputRef: TextFieldRef = useRef(null);
+  const { durationMs, error } = parseLengthInput(length, recordedMs);
+  return (
+    <CorrectionForm
+      title="Possession"
+      game={game}
+      entry={entry}
+      selectedTeam={team}
+      onSelectTeam={setTeam}
+      onRemove={() => removeTimelineSegment(stores, game.id, entry.sequence)}
+      onSave={
+        durationMs === null
+          ? null
+          : () => editTimelineSegment(stores, game.id, entry.sequence, { team, durationMs })
+      }
+    >
+      <View style={styles.row}>
+        <View style={styles.label}>
+          <Text variant="label">Length</Text>
+          <Text variant="caption" isMuted>{`Recorded as ${formatDuration(recordedMs)}`}</Text>
+        </View>
+        <NumberField
+          label="Minutes"
+          unit="min"
+          value={length.minutes}
+          onChangeText={(minutes) => setLength({ ...length, minutes })}
+          onSubmitEditing={() => secondsInputRef.current?.focus()}
+          testID="timeline.minutes"
+        />
+        <NumberField
+          label="Seconds"
+          unit="sec"
+          value={length.seconds}
+          onChangeText={(seconds) => setLength({ ...length, seconds })}
+          inputRef={secondsInputRef}
+          testID="timeline.seconds"
+        />
+      </View>
+      <InlineError message={error} />
+    </CorrectionForm>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: SPACING.xs },
+  label: { flex: 1 },
+});

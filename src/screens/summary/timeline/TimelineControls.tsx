@@ -1,0 +1,49 @@
+import List from 'lucide-react-native/icons/list';
+import type { ReactNode } from 'react';
+import type { TimelineFilter } from '../../../domain/timeline';
+import { ChipChoice } from '../../../ui/Chip';
+import { EmptyState } from '../../../ui/EmptyState';
+import type { Option } from '../../../ui/SegmentedControl';
+
+const FILTER_OPTIONS: Option<TimelineFilter>[] = [
+  { value: 'shots', label: 'Goals and shots' },
+  { value: 'passes', label: 'Passes' },
+  { value: 'possession', label: 'Possession' },
+];
+
+const EMPTY_TITLES: Record<TimelineFilter, string> = {
+  shots: 'No goals or shots',
+  passes: 'No passes',
+  possession: 'No possession',
+};
+
+interface TimelineControlsProps {
+  filter: TimelineFilter;
+  onChangeFilter(filter: TimelineFilter): void;
+  isEmpty: boolean;
+}
+
+export function TimelineControls({
+  filter,
+  onChangeFilter,
+  isEmpty,
+}: TimelineControlsProps): ReactNode {
+  return (
+    <>
+      <ChipChoice
+        label="Show"
+        options={FILTER_OPTIONS}
+        value={filter}
+        onChange={onChangeFilter}
+        testIDPrefix="timeline.filter"
+      />
+      {isEmpty && (
+        <EmptyState
+          icon={List}
+          title={EMPTY_TITLES[filter]}
+          message="What you track appears here, newest first. Tap any line to correct it."
+        />
+      )}
+    </>
+  );
+}

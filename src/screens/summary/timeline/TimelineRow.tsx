@@ -1,0 +1,174 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Timer from 'lucide-react-native/icons/timer';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EVENT_ICONS } from '../../../components/eventIcons';
+import { useClockTick } from '../../../components/useClockTick';
+import { EVENT_LABELS } from '../../../domain/events';
+import { formatDuration, formatScore } from '../../../domain/format';
+import type { Game } from '../../../domain/game';
+import { getDistinctName } from '../../../domain/names';
+import { closeSegment, getDurationMs } from '../../../domain/possession';
+import {
+  formatEntryTime,
+  type EventEntry,
+  type SegmentEntry,
+  type TimelineEntry,
+} from '../../../domain/timeline';
+import { useNavigation } from '../../../navigation/NavigationContext';
+import { readGameTimestamp } from '../../../state/clock';
+import { useStores } from '../../../state/StoresContext';
+import { Dot } from '../../../ui/Dot';
+import { Icon } from '../../../ui/Icon';
+import { Pressable } from '../../../ui/Pressable';
+import { Text } from '../../../ui/Text';
+import { useColors, useTeamPalette } from '../../../ui/theme';
+import { RADIUS, SPACING } from '../../../ui/tokens';
+import { EventSheet } from './EventSheet';
+import { SegmentSheet } from './SegmentSheet';
+
+interface EntryProps<Entry> {
+  game: Game;
+  entry: Entry;
+}
+
+interface EntryRowProps extends EntryProps<TimelineEntry> {
+  icon: LucideIcon;
+  title: string;
+  /** The score after a goal, or the length of a possession. */
+  value: string | null;
+  isHighlighted: boolean;
+  /** The sheet that corrects the entry. Null for the open segment, which cannot be corrected. */
+  sheet: ReactNode;
+}
+
+function EntryRow({
+  game,
+  entry,
+  icon,
+  title,
+  value,
+  isHighlighted,
+  sheet,
+}: EntryRowProps): ReactNode {
+  const navigation = useNavigation();
+  const colors = useColors();
+  const { name, color } = game.teams[entry.team];
+  const palette = useTeamPalette(color);
+  const time = formatEntryTime(entry);
+  const label = [title, getDistinctName(game.teams, entry.team), time, value]
+    .filter(Boolean)
+    .join(', ');
+
+  const content = (
+    <>
+      <Text
+        variant={entry.elapsedMs === null ? 'caption' : 'value'}
+        size={entry.elapsedMs === null ? 12 : 19}
+        isMuted
+        maxFontSizeMultiplier={1}
+        style={styles.time}
+      >
+        {time}
+      </Text>
+      <View style={[styles.icon, { backgroundColor: isHighlighted ? palette.fill : palette.tint }]}>
+        <Icon glyph={icon} size={20} color={isHighlighted ? palette.onFill : palette.text} />
+      </View>
+      <View style={styles.text}>
+        <Text variant="label">{title}</Text>
+        <Text variant="captionStrong" color={palette.text} numberOfLines={1}>
+          {name}
+        </Text>
+      </View>
+      {value !== null && (
+        <Text variant="count" size={23}>
+          {value}
+        </Text>
+      )}
+      <View style={styles.accessory}>
+        {sheet ? (
+          <Icon glyph={Ellipsis} size={18} color={colors.textMuted} />
+        ) : (
+          <Dot color={colors.success} />
+        )}
+      </View>
+    </>
+  );
+
+  if (!sheet) {
+    return (
+      <View accessible role="group" aria-label={`${label}, still running`} style={styles.row}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      label={label}
+      onPress={() => navigation.openSheet(sheet)}
+      feedback="opacity"
+      style={styles.row}
+      testID="timeline.row"
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+function EventRow(props: EntryProps<EventEntry>): ReactNode {
+  const { type, score } = props.entry;
+  const isGoal = type === 'goal';
+  return (
+    <EntryRow
+      {...props}
+      icon={EVENT_ICONS[type]}
+      title={EVENT_LABELS[type]}
+      value={isGoal ? formatScore(score) : null}
+      isHighlighted={isGoal}
+      sheet={<EventSheet {...props} />}
+    />
+  );
+}
+
+function SegmentRow(props: EntryProps<SegmentEntry>): ReactNode {
+  const { game, entry } = props;
+  const isOpen = entry.endedAt === null;
+  const durationMs = getDurationMs(closeSegment(entry, readGameTimestamp(useStores(), game)));
+  useClockTick(isOpen ? durationMs : null);
+  return (
+    <EntryRow
+      {...props}
+      icon={Timer}
+      title="Possession"
+      value={formatDuration(durationMs)}
+      isHighlighted={isOpen}
+      sheet={isOpen ? null : <SegmentSheet {...props} recordedMs={durationMs} />}
+    />
+  );
+}
+
+export const TimelineRow = memo(function TimelineRow({
+  game,
+  entry,
+}: EntryProps<TimelineEntry>): ReactNode {
+  return entry.kind === 'event' ? (
+    <EventRow game={game} entry={entry} />
+  ) : (
+    <SegmentRow game={game} entry={entry} />
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
+  time: { minWidth: 46, maxWidth: 60 },
+  icon: { padding: 9, borderRadius: RADIUS.pill },
+  text: { flex: 1, paddingLeft: SPACING.xs },
+  accessory: { width: 20, alignItems: 'center' },
+});
