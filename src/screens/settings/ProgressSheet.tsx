@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore, type StoreApi } from 'zustand';
+import { formatCount } from '../../domain/format';
+import { SheetHeading } from '../../ui/SheetHeading';
+import { createStylesHook } from '../../ui/theme';
+import { RADIUS, SPACING } from '../../ui/tokens';
+
+export interface Progress {
+  completedCount: number;
+  /** 0 until the number of games is known. */
+  totalCount: number;
+}
+
+interface ProgressSheetProps {
+  title: string;
+  progressStore: StoreApi<Progress>;
+}
+
+export function ProgressSheet({ title, progressStore }: ProgressSheetProps): ReactNode {
+  const styles = useStyles();
+  const { completedCount, totalCount } = useStore(progressStore);
+  const percentage = totalCount === 0 ? 0 : Math.round((completedCount * 100) / totalCount);
+  return (
+    <>
+      <SheetHeading
+        title={title}
+        message={
+          totalCount === 0
+            ? 'Getting ready…'
+            : `${completedCount} of ${formatCount(totalCount, 'game')}`
+        }
+      />
+      <View
+        accessible
+        role="progressbar"
+        aria-label={title}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percentage}
+        style={styles.track}
+      >
+        <View style={[styles.fill, { width: `${percentage}%` }]} />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  track: {
+    marginBottom: SPACING.xl,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surfaceMuted,
+  },
+  fill: { height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
+}));

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCount, joinDetails } from '../../domain/format';
+import {
+  calculateSeasonRecord,
+  GAME_RESULTS,
+  RESULT_LABELS,
+  type Season,
+} from '../../domain/seasons';
+import { Text } from '../../ui/Text';
+import { FIXED_COLORS, SPACING } from '../../ui/tokens';
+
+const LONG_NAME_LENGTH = 10;
+
+export function TeamHeader({ season: { identity, games } }: { season: Season }): ReactNode {
+  const record = calculateSeasonRecord(games);
+  return (
+    <View style={styles.row}>
+      <View style={styles.name}>
+        <Text
+          role="heading"
+          variant="screenTitle"
+          size={identity.name.length > LONG_NAME_LENGTH ? 22 : 30}
+          color={FIXED_COLORS.onHeader}
+          testID="team.name"
+        >
+          {identity.name}
+        </Text>
+        <Text variant="caption" color={FIXED_COLORS.onHeaderMuted}>
+          {joinDetails(
+            formatCount(games.length, 'game'),
+            `${record.goalsFor} for, ${record.goalsAgainst}\u00A0against`,
+          )}
+        </Text>
+      </View>
+      <View style={styles.record}>
+        {GAME_RESULTS.map((result) => (
+          <View key={result} accessible style={styles.result}>
+            <Text
+              variant="count"
+              color={FIXED_COLORS.onHeader}
+              maxFontSizeMultiplier={1.2}
+              testID={`team.${result}`}
+            >
+              {record[result]}
+            </Text>
+            <Text variant="caption" color={FIXED_COLORS.onHeaderMuted}>
+              {RESULT_LABELS[result].word}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    gap: SPACING.sm,
+    paddingTop: SPACING.xs,
+  },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  record: { flexDirection: 'row', gap: SPACING.lg },
+  result: { alignItems: 'center' },
+});

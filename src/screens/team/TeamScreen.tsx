@@ -1,0 +1,98 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { CollapsingHeaderList } from '../../components/CollapsingHeaderList';
+import { useSeasons } from '../../components/useSeasons';
+import { readUnlessDamaged } from '../../database/databaseErrors';
+import { selectEventCounts } from '../../database/eventQueries';
+import type { Season } from '../../domain/seasons';
+import { calculateSeasonStatistics, type CountedSeasonGame } from '../../domain/seasonStatistics';
+import { useCloseScreen, useIsFocused, useNavigation } from '../../navigation/NavigationContext';
+import type { Database } from '../../services/Database';
+import { useStores } from '../../state/StoresContext';
+import { IconButton } from '../../ui/IconButton';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { FIXED_COLORS } from '../../ui/tokens';
+import { RenameTeamSheet } from './RenameTeamSheet';
+import { SeasonGameRow } from './SeasonGameRow';
+import { SeasonTiles } from './SeasonTiles';
+import { TeamHeader } from './TeamHeader';
+import { TrendCard } from './TrendCard';
+
+function selectCountedGames(database: Database, season: Season): CountedSeasonGame[] {
+  return season.games.flatMap((game) => {
+    const eventCounts = readUnlessDamaged(() => selectEventCounts(database, game.listing.id));
+    return eventCounts ? [{ ...game, eventCounts }] : [];
+  });
+}
+
+interface TeamPageProps {
+  season: Season;
+  onRenamePress(): void;
+}
+
+function TeamPage({ season, onRenamePress }: TeamPageProps): ReactNode {
+  const { database } = useStores();
+  const countedGames = useMemo(() => selectCountedGames(database, season), [database, season]);
+  const { name, color } = season.identity;
+  return (
+    <CollapsingHeaderList
+      topBar={{
+        gradient: { leftColor: color },
+        actions: (
+          <IconButton
+            icon={Pencil}
+            label={`Rename ${name}`}
+            onPress={onRenamePress}
+            testID="team.rename"
+          />
+        ),
+        collapsedTitle: (
+          <Text variant="heading" color={FIXED_COLORS.onHeader} align="center" numberOfLines={1}>
+            {name}
+          </Text>
+        ),
+        backTestID: 'team.back',
+      }}
+      header={<TeamHeader season={season} />}
+      sections={[{ key: 'games', title: 'Games', data: season.games }]}
+      getItemKey={(game) => game.listing.id}
+      renderItem={(game) => <SeasonGameRow game={game} />}
+      testID="team.list"
+    >
+      <SeasonTiles statistics={calculateSeasonStatistics(countedGames)} />
+      <TrendCard games={countedGames} color={color} />
+    </CollapsingHeaderList>
+  );
+}
+
+export function TeamScreen({ initialNameKey }: { initialNameKey: string }): ReactNode {
+  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
+  const [nameKey, setNameKey] = useState(initialNameKey);
+  const seasons = useSeasons();
+  const season = seasons.find((candidate) => candidate.nameKey === nameKey);
+  // The team no longer exists once its last game is deleted or given other names.
+  const shouldClose = useIsFocused() && season === undefined;
+
+  useEffect(() => {
+    if (shouldClose) {
+      closeScreen();
+    }
+  }, [shouldClose, closeScreen]);
+
+  return (
+    <Screen hasDarkHeader testID="team">
+      {season && (
+        <TeamPage
+          season={season}
+          onRenamePress={() =>
+            navigation.openSheet(
+              <RenameTeamSheet season={season} allSeasons={seasons} onRenamed={setNameKey} />,
+            )
+          }
+        />
+      )}
+    </Screen>
+  );
+}

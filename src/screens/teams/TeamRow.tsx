@@ -1,0 +1,65 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ResultBadge } from '../../components/ResultBadge';
+import { TeamBadge } from '../../components/TeamBadge';
+import { formatCount, joinDetails } from '../../domain/format';
+import {
+  calculateSeasonRecord,
+  GAME_RESULTS,
+  RESULT_LABELS,
+  type Season,
+} from '../../domain/seasons';
+import { useNavigation } from '../../navigation/NavigationContext';
+import { Pressable } from '../../ui/Pressable';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/tokens';
+
+const FORM_GAME_COUNT = 3;
+
+export const TeamRow = memo(function TeamRow({
+  season: { nameKey, identity, games },
+}: {
+  season: Season;
+}): ReactNode {
+  const navigation = useNavigation();
+  const record = calculateSeasonRecord(games);
+  const results = GAME_RESULTS.filter((result) => record[result] > 0);
+  const recentGames = games.slice(0, FORM_GAME_COUNT).reverse();
+  const gameCount = formatCount(games.length, 'game');
+  const spokenRecord = results.map((result) => `${record[result]} ${result}`).join(', ');
+  const spokenForm = recentGames.map((game) => game.result).join(', ');
+  const recordText = results
+    .map((result) => `${record[result]}\u00A0${RESULT_LABELS[result].letter}`)
+    .join(', ');
+
+  return (
+    <Pressable
+      label={`${identity.name}, ${gameCount}, ${spokenRecord}. Recent form: ${spokenForm}`}
+      onPress={() => navigation.pushRoute({ name: 'team', nameKey })}
+      feedback="opacity"
+      style={styles.row}
+      testID="teams.teamRow"
+    >
+      <TeamBadge identity={identity} size={44} />
+      <View style={styles.text}>
+        <Text variant="label" numberOfLines={2}>
+          {identity.name}
+        </Text>
+        <Text variant="caption" isMuted>
+          {joinDetails(gameCount, recordText)}
+        </Text>
+      </View>
+      <View style={styles.form}>
+        {recentGames.map(({ listing, result }) => (
+          <ResultBadge key={listing.id} result={result} />
+        ))}
+      </View>
+    </Pressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  text: { flex: 1 },
+  form: { flexDirection: 'row', gap: SPACING.xs },
+});
