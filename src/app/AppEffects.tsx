@@ -1,0 +1,94 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { MAX_SEGMENT_MS } from '../domain/possession';
+import { hasOpenSheet } from '../navigation/navigation';
+import { useNavigation, useNavigationState } from '../navigation/NavigationContext';
+import { useIsForeground } from '../navigation/useIsForeground';
+import { readLiveTimestamp } from '../state/clock';
+import { clearIdleClockNotice } from '../state/correctionActions';
+import { hideToast } from '../state/feedback';
+import { enforceSegmentCap } from '../state/liveActions';
+import { getUnfinishedGame } from '../state/stores';
+import { useGameStore, useStores, useToast } from '../state/StoresContext';
+import { IdleClockSheet } from './IdleClockSheet';
+
+const TOAST_DURATION_MS = { undo: 2000, success: 3000, error: 4000 };
+/** A timer can fire slightly before the uptime clock reaches its deadline. */
+const CAP_TIMER_MARGIN_MS = 500;
+
+function useSystemBack(): void {
+  const { backHandler } = useStores().services;
+  const navigation = useNavigation();
+  useEffect(() => backHandler.addListener(navigation.goBack), [backHandler, navigation]);
+}
+
+function useKeepAwake(): void {
+  const { keepAwake } = useStores().services;
+  const hasUnfinishedGame = useGameStore((state) => getUnfinishedGame(state) !== null);
+  const isLiveGameInStack = useNavigationState(({ stack }) =>
+    stack.some(({ route, status }) => route.name === 'liveGame' && status === 'open'),
+  );
+  useEffect(() => {
+    if (!hasUnfinishedGame || !isLiveGameInStack) {
+      return;
+    }
+    keepAwake.setEnabled(true);
+    return () => keepAwake.setEnabled(false);
+  }, [keepAwake, hasUnfinishedGame, isLiveGameInStack]);
+}
+
+/** Applies the 6-hour cap on return to the foreground, and when it is reached in the foreground. */
+function useSegmentCap(): void {
+  const stores = useStores();
+  const isForeground = useIsForeground();
+  const segmentStartedAt = useGameStore((state) => state.liveGame?.openSegment?.startedAt);
+  useEffect(() => {
+    if (segmentStartedAt === undefined || !isForeground) {
+      return;
+    }
+    const remainingMs = segmentStartedAt + MAX_SEGMENT_MS - readLiveTimestamp(stores);
+    if (remainingMs <= 0) {
+      enforceSegmentCap(stores);
+      return;
+    }
+    const timer = setTimeout(() => enforceSegmentCap(stores), remainingMs + CAP_TIMER_MARGIN_MS);
+    return () => clearTimeout(timer);
+  }, [stores, segmentStartedAt, isForeground]);
+}
+
+/** Waits for any other sheet to close, so that it never discards typed text or hides progress. */
+function useIdleClockSheet(): void {
+  const stores = useStores();
+  const navigation = useNavigation();
+  const notice = useGameStore((state) => state.idleClockNotice);
+  const isSheetOpen = useNavigationState(hasOpenSheet);
+  useEffect(() => {
+    if (notice && !isSheetOpen) {
+      navigation.openSheet(<IdleClockSheet notice={notice} />);
+      clearIdleClockNotice(stores);
+    }
+  }, [stores, navigation, notice, isSheetOpen]);
+}
+
+function useToastLifetime(): void {
+  const stores = useStores();
+  const toast = useToast();
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => hideToast(stores), TOAST_DURATION_MS[toast.kind]);
+    return () => clearTimeout(timer);
+  }, [stores, toast]);
+}
+
+/** Runs the effects that belong to no single screen. As a leaf, it re-renders nothing else. */
+export function AppEffects(): null {
+  useSystemBack();
+  useKeepAwake();
+  useSegmentCap();
+  useIdleClockSheet();
+  useToastLifetime();
+  return null;
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { formatDurationInWords } from '../domain/format';
+import { getDistinctName } from '../domain/names';
+import { removeIdleTime } from '../state/correctionActions';
+import type { IdleClockNotice } from '../state/stores';
+import { useGameStore, useStores } from '../state/StoresContext';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+
+export function IdleClockSheet({ notice }: { notice: IdleClockNotice }): ReactNode {
+  const stores = useStores();
+  const { game, segment, idleMs } = notice;
+  const isPreviousGame = useGameStore((state) => state.liveGame?.id !== game.id);
+  const subject = isPreviousGame ? 'In the game you just finished, it' : 'It';
+  return (
+    <ConfirmSheet
+      title="The clock was left running"
+      message={`${subject} ran for ${getDistinctName(game.teams, segment.team)} for ${formatDurationInWords(idleMs)} after your last tap.`}
+      confirmLabel="Remove that time"
+      cancelLabel="Keep it"
+      onConfirm={() => removeIdleTime(stores, notice)}
+    />
+  );
+}
