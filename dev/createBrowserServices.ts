@@ -1,0 +1,46 @@
+import type { Database } from '../src/services/Database';
+import type { BackHandler, Clock } from '../src/services/device';
+import type { Services } from '../src/services/Services';
+import { browserFileService, browserShareService } from './browserFiles';
+
+/** A reload resets the uptime, so the app treats it as a reboot. */
+export const browserClock: Clock = {
+  getWallClockMs: () => Date.now(),
+  getUptimeMs: () => Math.round(performance.now()),
+};
+
+/** The Escape key stands in for Android's Back. */
+const browserBackHandler: BackHandler = {
+  addListener(listener) {
+    function handleKeyDown(event: KeyboardEvent): void {
+      if (event.key === 'Escape') {
+        listener();
+      }
+    }
+    window.addEventListener('keydown', handleKeyDown, { capture: true });
+    return () => window.removeEventListener('keydown', handleKeyDown, { capture: true });
+  },
+};
+
+/** Shows the state of hardware that a browser lacks as a data attribute of the html element. */
+function showDeviceState(name: string, value: string | boolean): void {
+  document.documentElement.dataset[name] = String(value);
+}
+
+export function createBrowserServices(openDatabase: () => Database): Services {
+  return {
+    openDatabase,
+    createId: () => crypto.randomUUID(),
+    clock: browserClock,
+    haptics: { playPattern: (pattern) => showDeviceState('lastHaptic', pattern) },
+    keepAwake: { setEnabled: (isEnabled) => showDeviceState('keepAwake', isEnabled) },
+    backHandler: browserBackHandler,
+    systemBars: {
+      setStatusBarScheme: (scheme) => showDeviceState('statusBar', scheme),
+      setNavigationBarScheme: (scheme) => showDeviceState('navigationBar', scheme),
+      setAppearance: (preference) => showDeviceState('appearance', preference),
+    },
+    shareService: browserShareService,
+    fileService: browserFileService,
+  };
+}

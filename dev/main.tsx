@@ -1,0 +1,25 @@
+import initializeSqlite from '@sqlite.org/sqlite-wasm';
+import { createRoot } from 'react-dom/client';
+import { App } from '../src/app/App';
+import type { Database } from '../src/services/Database';
+import { browserClock, createBrowserServices } from './createBrowserServices';
+import './preview.css';
+import { loadScenario } from './scenarios';
+import { wrapWasmDatabase } from './wasmDatabase';
+
+const sqlite = await initializeSqlite();
+const parameters = new URLSearchParams(location.search);
+
+function createDatabase(): Database {
+  if (!parameters.has('scenario')) {
+    return wrapWasmDatabase(new sqlite.oo1.JsStorageDb('local'));
+  }
+  return loadScenario(wrapWasmDatabase(new sqlite.oo1.DB(':memory:')), browserClock, parameters);
+}
+
+const database = createDatabase();
+const services = createBrowserServices(() => database);
+
+// The benchmark measures the launch from this mark, which excludes generating the sample games.
+performance.mark('appLaunch');
+createRoot(document.querySelector('#root') ?? document.body).render(<App services={services} />);

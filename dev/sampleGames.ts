@@ -1,0 +1,83 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
+import { insertGameRecord } from '../src/database/gameWrites';
+import { runInTransaction } from '../src/database/transaction';
+import type { GameSetup } from '../src/domain/game';
+import { setClockReference } from '../src/domain/gameClock';
+import { createDefaultSetup } from '../src/domain/gameSetup';
+import type { TeamIdentity } from '../src/domain/team';
+import type { Database } from '../src/services/Database';
+import type { Clock } from '../src/services/device';
+import type { RandomGenerator } from './random';
+import { simulateGame, type SimulationOptions } from './simulateGame';
+
+export const SAMPLE_SETUP: GameSetup = {
+  ...createDefaultSetup({ 1: 'Hawks', 2: 'Owls' }),
+  sport: 'Soccer',
+};
+
+const OPPONENTS: TeamIdentity[] = [
+  { name: 'Owls', color: 'orange' },
+  { name: 'Riverside United', color: 'red' },
+  { name: 'Northgate', color: 'green' },
+  { name: 'Lakeview Lions', color: 'yellow' },
+  { name: 'Storm', color: 'purple' },
+  { name: 'Harbour City', color: 'sky' },
+  { name: 'Westfield Rovers', color: 'black' },
+];
+
+const KICK_OFF_MINUTES = [845, 630, 1080, 555];
+
+export interface SampleContext {
+  database: Database;
+  clock: Clock;
+  getRandom: RandomGenerator;
+}
+
+interface SampleOptions extends Partial<SimulationOptions> {
+  /** How long the clock has been running since the last tap of an unfinished game. */
+  idleMs?: number;
+}
+
+export function insertSampleGame(
+  { database, clock, getRandom }: SampleContext,
+  { idleMs = 0, ...options }: SampleOptions,
+): void {
+  const reading = { wallClockMs: clock.getWallClockMs(), uptimeMs: clock.getUptimeMs() };
+  const record = simulateGame(getRandom, {
+    setup: SAMPLE_SETUP,
+    createdAt: addMinutes(reading.wallClockMs, -90).getTime(),
+    playCount: 600,
+    periodCount: 2,
+    periodMinutes: 35,
+    shotRate: 0.04,
+    isFinished: true,
+    ...options,
+  });
+  const game = setClockReference(record.game, record.game.updatedAt + idleMs, reading);
+  runInTransaction(database, () => insertGameRecord(database, { ...record, game }));
+}
+
+/** Inserts finished games of one team, about two a week. One in ten tracks only shots. */
+export function insertSampleSeason(
+  context: SampleContext,
+  gameCount: number,
+  playCount: number,
+): void {
+  const today = startOfDay(context.clock.getWallClockMs());
+  for (let index = gameCount - 1; index >= 0; index -= 1) {
+    const opponent = OPPONENTS[index % OPPONENTS.length] ?? SAMPLE_SETUP.teams[2];
+    const day = subDays(today, Math.floor(3 + index * 3.5));
+    insertSampleGame(context, {
+      setup: {
+        ...SAMPLE_SETUP,
+        teams: { 1: SAMPLE_SETUP.teams[1], 2: opponent },
+        buttonLayout: index % 10 === 4 ? 'shotsOnly' : 'oneTeam',
+      },
+      createdAt: addMinutes(day, KICK_OFF_MINUTES[index % KICK_OFF_MINUTES.length] ?? 0).getTime(),
+      playCount,
+      shotRate: 0.025,
+    });
+  }
+}

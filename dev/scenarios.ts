@@ -1,0 +1,120 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { prepareDatabase } from '../src/database/prepareDatabase';
+import type { GameSetup } from '../src/domain/game';
+import type { Database } from '../src/services/Database';
+import type { Clock } from '../src/services/device';
+import { createRandomGenerator } from './random';
+import {
+  insertSampleGame,
+  insertSampleSeason,
+  SAMPLE_SETUP,
+  type SampleContext,
+} from './sampleGames';
+
+const SEASON_PLAY_COUNT = 1000;
+
+const LONG_NAMES_SETUP: GameSetup = {
+  ...SAMPLE_SETUP,
+  teams: {
+    1: { name: 'Saint-Étienne Juniors U14 West', color: 'green' },
+    2: { name: 'Lakeview Lions Academy Women B', color: 'purple' },
+  },
+  sport: 'Wheelchair basketball, indoors',
+  regulationPeriodCount: 4,
+};
+
+interface ScenarioContext extends SampleContext {
+  getNumberParameter(name: string, defaultValue: number): number;
+}
+
+interface Scenario {
+  fill?(context: ScenarioContext): void;
+  /** Statements that match `pattern` throw `message`, as SQLite would. */
+  failure?: { pattern: RegExp; message: string };
+}
+
+function fillSeason(context: ScenarioContext): void {
+  insertSampleSeason(context, context.getNumberParameter('games', 24), SEASON_PLAY_COUNT);
+}
+
+function fillLive(context: ScenarioContext): void {
+  fillSeason(context);
+  insertSampleGame(context, {
+    playCount: context.getNumberParameter('events', 420),
+    isFinished: false,
+  });
+}
+
+function fillExtremes(context: ScenarioContext): void {
+  const longGame = {
+    setup: LONG_NAMES_SETUP,
+    playCount: 9000,
+    periodCount: 7,
+    periodMinutes: 50,
+    shotRate: 0.3,
+  };
+  insertSampleGame(context, longGame);
+  insertSampleGame(context, { playCount: 1400, periodMinutes: 24, shotRate: 0.4 });
+  insertSampleGame(context, {
+    setup: { ...SAMPLE_SETUP, regulationPeriodCount: 1 },
+    playCount: 70,
+    periodCount: 1,
+    periodMinutes: 4,
+    shotRate: 0.15,
+  });
+  insertSampleGame(context, { ...longGame, isFinished: false });
+}
+
+function fillDamagedGame(context: ScenarioContext): void {
+  fillSeason(context);
+  context.database.executeSql(`UPDATE games SET team1_color = 'unknown' WHERE rowid = 1`);
+}
+
+const SCENARIOS: Record<string, Scenario> = {
+  empty: {},
+  live: { fill: fillLive },
+  season: { fill: fillSeason },
+  extremes: { fill: fillExtremes },
+  idleClock: {
+    fill: (context) =>
+      insertSampleGame(context, { isFinished: false, idleMs: 7 * millisecondsInHour }),
+  },
+  damagedGame: { fill: fillDamagedGame },
+  failedWrite: { fill: fillLive, failure: { pattern: /^COMMIT/, message: 'disk I/O error' } },
+  failedQuery: { failure: { pattern: /team1_goals/, message: 'disk I/O error' } },
+  fullDatabase: { failure: { pattern: /^PRAGMA/, message: 'database or disk is full' } },
+  damagedDatabase: { failure: { pattern: /^PRAGMA/, message: 'file is not a database' } },
+  newerDatabase: { fill: ({ database }) => database.executeSql('PRAGMA user_version = 999') },
+};
+
+/** Fills an empty database as the `scenario`, `games`, `events` and `seed` parameters describe. */
+export function loadScenario(
+  database: Database,
+  clock: Clock,
+  parameters: URLSearchParams,
+): Database {
+  const name = parameters.get('scenario') ?? '';
+  const scenario = SCENARIOS[name];
+  if (!scenario) {
+    throw new Error(
+      `Unknown scenario "${name}"; expected one of ${Object.keys(SCENARIOS).join(', ')}`,
+    );
+  }
+  const getNumberParameter = (key: string, defaultValue: number): number =>
+    Number(parameters.get(key) ?? defaultValue);
+  prepareDatabase(database);
+  scenario.fill?.({
+    database,
+    clock,
+    getRandom: createRandomGenerator(getNumberParameter('seed', 1)),
+    getNumberParameter,
+  });
+  return {
+    executeSql(sql, sqlParameters) {
+      if (scenario.failure?.pattern.test(sql)) {
+        throw new Error(scenario.failure.message);
+      }
+      return database.executeSql(sql, sqlParameters);
+    },
+  };
+}

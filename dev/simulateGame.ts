@@ -1,0 +1,96 @@
+import { isPass, type StatEvent, type StatEventType } from '../src/domain/events';
+import type { GameRecord, GameSetup, PossessionSegment } from '../src/domain/game';
+import type { GameChange } from '../src/domain/gameChange';
+import { createGame, endPeriod, finishGame } from '../src/domain/lifecycle';
+import { logPlay } from '../src/domain/logging';
+import { givePossession, pauseClock } from '../src/domain/possession';
+import { getOpponent, type Team } from '../src/domain/team';
+import { createRandomUuid, type RandomGenerator } from './random';
+
+const BREAK_MS = 10 * 60_000;
+const STOPPAGE_RATE = 0.25;
+
+export interface SimulationOptions {
+  setup: GameSetup;
+  createdAt: number;
+  /** The number of plays. A shots-only game logs only those that are shots. */
+  playCount: number;
+  periodCount: number;
+  periodMinutes: number;
+  /** The share of plays that are shots. */
+  shotRate: number;
+  /** False leaves the clock running in the last period. */
+  isFinished: boolean;
+}
+
+function choosePlay(
+  getRandom: RandomGenerator,
+  shotRate: number,
+  passAccuracy: number,
+): StatEventType {
+  if (getRandom() >= shotRate) {
+    return getRandom() < passAccuracy ? 'passComplete' : 'passAttempt';
+  }
+  if (getRandom() < 0.48) {
+    return 'shotMiss';
+  }
+  return getRandom() < 0.3 ? 'goal' : 'shotOnNet';
+}
+
+/** Plays a random game through the domain's own rules. The result has no clock reference. */
+export function simulateGame(getRandom: RandomGenerator, options: SimulationOptions): GameRecord {
+  const { setup, playCount, periodCount } = options;
+  const isShotsOnly = setup.buttonLayout === 'shotsOnly';
+  const passAccuracy = { 1: 0.7 + getRandom() * 0.14, 2: 0.64 + getRandom() * 0.16 };
+  const playsPerPeriod = Math.ceil(playCount / periodCount);
+  // Stoppages take about a quarter of a period.
+  const meanPlayMs = (options.periodMinutes * 60_000 * 0.75) / playsPerPeriod;
+  const events: StatEvent[] = [];
+  const segmentsBySequence = new Map<number, PossessionSegment>();
+  let timestamp = options.createdAt;
+  let game = createGame(createRandomUuid(getRandom), setup, {
+    wallClockMs: timestamp,
+    uptimeMs: 0,
+  });
+  let team: Team = 1;
+
+  function applyChange(change: GameChange): void {
+    game = change.game;
+    change.segments?.forEach((segment) => segmentsBySequence.set(segment.sequence, segment));
+    if (change.event) {
+      events.push(change.event);
+    }
+  }
+
+  for (let playNumber = 1; playNumber <= playCount; playNumber += 1) {
+    const type = choosePlay(getRandom, options.shotRate, passAccuracy[team]);
+    if (!isShotsOnly) {
+      applyChange(givePossession(game, team, timestamp));
+    }
+    timestamp += Math.round(meanPlayMs * (0.3 + getRandom() * 1.4));
+    if (!isShotsOnly || !isPass(type)) {
+      applyChange(logPlay(game, { team, type }, timestamp));
+    }
+    if (playNumber === playCount) {
+      break;
+    }
+    if (playNumber % playsPerPeriod === 0) {
+      applyChange(endPeriod(game, timestamp));
+      timestamp += BREAK_MS;
+    } else if (type !== 'passComplete') {
+      team = getOpponent(team);
+      if (type === 'goal' || getRandom() < STOPPAGE_RATE) {
+        applyChange(pauseClock(game, timestamp));
+        timestamp += Math.round(meanPlayMs * 5);
+      }
+    }
+  }
+  if (options.isFinished) {
+    applyChange(finishGame(game, timestamp));
+  }
+  return {
+    game: { ...game, updatedAt: timestamp, clockReference: null },
+    events,
+    segments: Array.from(segmentsBySequence.values()),
+  };
+}
