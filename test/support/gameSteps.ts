@@ -1,0 +1,40 @@
+import { enterText, pressControl, renderApp } from './renderApp';
+
+/** From History, starts a game and leaves Live Game open. `choices` are chips or options to press. */
+export async function startGame({ team1Name = 'Hawks', team2Name = 'Owls', choices = [] } = {}) {
+  await pressControl('New Game');
+  await enterText('Team 1 name', team1Name);
+  await enterText('Team 2 name', team2Name);
+  for (const choice of choices) {
+    await pressControl(choice);
+  }
+  await pressControl('Start');
+}
+
+export async function renderLiveGame(options) {
+  const phone = await renderApp();
+  await startGame(options);
+  return phone;
+}
+
+/** Matches an accessible name that starts with `prefix`. */
+export function matchPrefix(prefix) {
+  return new RegExp(`^${prefix.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
+}
+
+/** Presses a stat button by its team and name, such as "Hawks Shot (miss)". */
+export async function pressStat(teamAndStat, tapCount = 1) {
+  for (let tapIndex = 0; tapIndex < tapCount; tapIndex += 1) {
+    await pressControl(matchPrefix(`${teamAndStat},`));
+  }
+}
+
+export async function givePossession(teamName) {
+  await pressControl(`${teamName}, Give possession`);
+}
+
+/** From Live Game, ends the game and leaves Summary open. */
+export async function endGame() {
+  await pressControl('End Game');
+  await pressControl('End Game');
+}

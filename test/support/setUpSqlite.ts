@@ -1,0 +1,4 @@
+import { closeTestDatabases, loadSqlite } from './testDatabase';
+
+beforeAll(loadSqlite);
+afterEach(closeTestDatabases);
