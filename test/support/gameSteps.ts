@@ -1,14 +1,11 @@
-import { enterText, pressControl, renderApp } from './renderApp';
+import { enterText, pressControl, pressControls, renderApp } from './renderApp';
 
 /** From History, starts a game and leaves Live Game open. `choices` are chips or options to press. */
 export async function startGame({ team1Name = 'Hawks', team2Name = 'Owls', choices = [] } = {}) {
   await pressControl('New Game');
   await enterText('Team 1 name', team1Name);
   await enterText('Team 2 name', team2Name);
-  for (const choice of choices) {
-    await pressControl(choice);
-  }
-  await pressControl('Start');
+  await pressControls([...choices, 'Start']);
 }
 
 export async function renderLiveGame(options) {
@@ -37,4 +34,9 @@ export async function givePossession(teamName) {
 export async function endGame() {
   await pressControl('End Game');
   await pressControl('End Game');
+}
+
+/** From Live Game, ends the 1st half and returns from Summary to Live Game. */
+export async function endFirstHalf() {
+  await pressControls(['End half', 'End 1st half', 'Back to game']);
 }

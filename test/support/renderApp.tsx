@@ -57,6 +57,12 @@ export async function pressControl(name) {
   await runAction(() => fireEvent.press(control));
 }
 
+export async function pressControls(names) {
+  for (const name of names) {
+    await pressControl(name);
+  }
+}
+
 export async function longPressControl(name) {
   await runAction(() => fireEvent(getControl(name), 'longPress'));
 }
@@ -72,4 +78,17 @@ export async function doublePressControl(name) {
 
 export async function enterText(label, text) {
   await runAction(() => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+export async function pressReturnKey(label) {
+  await runAction(() => fireEvent(screen.getByLabelText(label), 'submitEditing'));
+}
+
+/** Returns false if the app would exit. */
+export async function pressSystemBack(phone) {
+  let isHandled;
+  await runAction(() => {
+    isHandled = phone.backHandler.emitBack();
+  });
+  return isHandled;
 }
