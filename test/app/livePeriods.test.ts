@@ -1,0 +1,164 @@
+import { MINUTE, SECOND } from '../support/createTestPhone';
+import { endFirstHalf, endGame, givePossession, pressStat } from '../support/gameSteps';
+import { listVisibleScreens, readBothTeams, readText } from '../support/readScreen';
+import { advanceTimers, getControl, pressControl, pressControls } from '../support/renderApp';
+import {
+  advanceClock,
+  END_PERIOD,
+  logEvents,
+  renderRunningGame,
+  renderSummary,
+  renderUnfinishedGame,
+} from './support/seedGames';
+
+/** Returns the steps that play and end `periodCount` periods. */
+function completePeriods(periodCount) {
+  return Array.from({ length: periodCount }, () => [logEvents(1, 'shotMiss'), END_PERIOD]).flat();
+}
+
+describe('the status badge', () => {
+  test.each([
+    { regulationPeriodCount: 2, endedCount: 0, expectedStatus: 'Not started' },
+    { regulationPeriodCount: 2, endedCount: 1, expectedStatus: 'Half-time' },
+    { regulationPeriodCount: 2, endedCount: 2, expectedStatus: 'Break' },
+    { regulationPeriodCount: 4, endedCount: 1, expectedStatus: 'Break' },
+    { regulationPeriodCount: 4, endedCount: 2, expectedStatus: 'Half-time' },
+  ])(
+    'reads $expectedStatus after $endedCount of $regulationPeriodCount periods',
+    async ({ regulationPeriodCount, endedCount, expectedStatus }) => {
+      await renderUnfinishedGame({ regulationPeriodCount, steps: completePeriods(endedCount) });
+
+      expect(readText('live.status')).toContain(expectedStatus);
+    },
+  );
+
+  test('counts from the first tap, without possession', async () => {
+    await renderUnfinishedGame();
+    await advanceTimers(5 * MINUTE);
+
+    await pressStat('Hawks Shot (miss)');
+    await advanceTimers(65 * SECOND);
+
+    expect(readText('live.status')).toBe('1st half · 1:05');
+  });
+
+  test('reads Paused after Pause', async () => {
+    await renderRunningGame();
+
+    await pressControl('Pause');
+
+    expect(readText('live.status')).toContain('Paused');
+  });
+
+  test('includes stoppages in the elapsed time', async () => {
+    await renderRunningGame(10 * SECOND);
+    await pressControl('Pause');
+    await advanceTimers(20 * SECOND);
+
+    await pressControl('Resume');
+
+    expect(readText('live.status')).toBe('1st half · 0:30');
+  });
+
+  test('does not read Paused in a reopened game that never tracked possession', async () => {
+    await renderSummary({ steps: [logEvents(1, 'goal'), advanceClock(MINUTE)] });
+
+    await pressControl('Reopen');
+
+    expect(readText('live.status')).toBe('1st half · 1:00');
+  });
+});
+
+describe('the period action', () => {
+  test.each([
+    { regulationPeriodCount: 1, expectedLabel: 'Overtime' },
+    { regulationPeriodCount: 2, expectedLabel: 'End half' },
+    { regulationPeriodCount: 3, expectedLabel: 'End period' },
+    { regulationPeriodCount: 4, expectedLabel: 'End quarter' },
+  ])(
+    'is a disabled "$expectedLabel" before the first of $regulationPeriodCount periods starts',
+    async ({ regulationPeriodCount, expectedLabel }) => {
+      await renderUnfinishedGame({ regulationPeriodCount });
+
+      expect(getControl(expectedLabel)).toBeDisabled();
+    },
+  );
+
+  test('leaves the clock running when cancelled', async () => {
+    await renderRunningGame();
+
+    await pressControls(['End half', 'Cancel']);
+
+    expect(getControl('Hawks, In possession')).toBeChecked();
+  });
+
+  test('opens Summary for the team talk', async () => {
+    await renderRunningGame();
+
+    await pressControls(['End half', 'End 1st half']);
+
+    expect(listVisibleScreens()).toEqual(['summary']);
+  });
+});
+
+describe('after a 10-minute half-time', () => {
+  beforeEach(async () => {
+    await renderRunningGame(30 * SECOND);
+    await endFirstHalf();
+    await advanceTimers(10 * MINUTE);
+  });
+
+  test('the clocks have not moved', () => {
+    expect(readBothTeams('live.clock')).toEqual(['0:30', '0:00']);
+  });
+
+  test('no team has possession to resume', () => {
+    expect(getControl(/^(Pause|Resume)$/)).toBeDisabled();
+  });
+
+  test('the 2nd half starts at 0:00', async () => {
+    await givePossession('Owls');
+
+    expect(readText('live.status')).toBe('2nd half · 0:00');
+  });
+});
+
+describe('overtime', () => {
+  test.each([
+    { endedCount: 1, expectedStatus: 'Overtime · 0:00' },
+    { endedCount: 2, expectedStatus: 'Overtime 2 · 0:00' },
+  ])('starts at the next tap as "$expectedStatus"', async ({ endedCount, expectedStatus }) => {
+    await renderUnfinishedGame({ steps: [...completePeriods(endedCount), logEvents(1, 'goal')] });
+
+    await pressControls(['Overtime', 'Go to overtime', 'Back to game']);
+    await pressStat('Hawks Goal');
+
+    expect(readText('live.status')).toBe(expectedStatus);
+  });
+
+  test('is not offered in the 12th period', async () => {
+    await renderUnfinishedGame({ steps: [...completePeriods(11), logEvents(1, 'goal')] });
+
+    expect(readText('live.status')).toContain('Overtime 10');
+    expect(getControl('Overtime')).toBeDisabled();
+  });
+});
+
+describe('End Game', () => {
+  test('leaves the clock running when cancelled', async () => {
+    await renderRunningGame();
+
+    await pressControls(['End Game', 'Cancel']);
+
+    expect(getControl('Hawks, In possession')).toBeChecked();
+  });
+
+  test('stops the clock', async () => {
+    await renderRunningGame(30 * SECOND);
+
+    await endGame();
+    await advanceTimers(MINUTE);
+
+    expect(readBothTeams('summary.possessionTime')).toEqual(['0:30', '0:00']);
+  });
+});
