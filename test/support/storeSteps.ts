@@ -1,0 +1,90 @@
+import { selectGameIds, selectGameRecord } from '../../src/database/gameQueries';
+import { getPossessionMs } from '../../src/domain/possession';
+import { calculateStatistics } from '../../src/domain/statistics';
+import { readLiveTimestamp } from '../../src/state/clock';
+import { exportBackup } from '../../src/state/exportActions';
+import { startGame } from '../../src/state/gameActions';
+import { launchStores } from '../../src/state/launch';
+import { recordPlay, setPossession } from '../../src/state/liveActions';
+import { planRestore, restoreGames } from '../../src/state/restoreActions';
+import { buildSetup } from './builders';
+import { createPickedFile, createTestPhone } from './createTestPhone';
+
+// These steps drive the stores and a real database without rendering anything.
+
+export const AUTOMATIC_POSSESSION = { buttonLayout: 'bothTeams', isAutomaticPossession: true };
+export const SAVE_ERROR_TOAST = { kind: 'error', message: "Couldn't save — try again" };
+
+export function ignoreProgress() {}
+
+export function launchTestStores() {
+  return launchStores(createTestPhone());
+}
+
+/** Returns new stores on the same database and clock. */
+export function relaunchStores(stores) {
+  return launchStores(stores.services);
+}
+
+/** Returns the stores of a new installation with one game, Hawks against Owls by default. */
+export function startTestGame(setupOverrides = {}) {
+  const stores = launchTestStores();
+  startGame(stores, buildSetup(setupOverrides));
+  return stores;
+}
+
+export function advanceTime(stores, durationMs) {
+  stores.services.clock.advanceTime(durationMs);
+}
+
+export function holdPossession(stores, team, durationMs) {
+  setPossession(stores, team);
+  advanceTime(stores, durationMs);
+}
+
+export function recordPlays(stores, team, ...types) {
+  types.forEach((type) => recordPlay(stores, { team, type }));
+}
+
+export function getLiveGame(stores) {
+  return stores.gameStore.getState().liveGame;
+}
+
+export function getToast(stores) {
+  return stores.toastStore.getState().toast;
+}
+
+export function getIdleClockNotice(stores) {
+  return stores.gameStore.getState().idleClockNotice;
+}
+
+export function readPossessionMs(stores) {
+  return getPossessionMs(getLiveGame(stores), readLiveTimestamp(stores));
+}
+
+export function readRecord(stores, gameId = getLiveGame(stores).id) {
+  return selectGameRecord(stores.database, gameId);
+}
+
+/** Returns every game, oldest first. */
+export function readAllRecords(stores) {
+  return selectGameIds(stores.database).map((gameId) => readRecord(stores, gameId));
+}
+
+export function readStatistics(stores, period = null) {
+  return calculateStatistics(readRecord(stores), period, readLiveTimestamp(stores));
+}
+
+export async function exportBackupText(stores) {
+  const { file } = await exportBackup(stores, ignoreProgress);
+  return file.text;
+}
+
+export function planRestoreOfText(stores, text) {
+  return planRestore(stores, createPickedFile(text), ignoreProgress);
+}
+
+export async function restoreBackupText(stores, text) {
+  const { newRecords } = await planRestoreOfText(stores, text);
+  return restoreGames(stores, newRecords, ignoreProgress);
+}
