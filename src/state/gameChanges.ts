@@ -17,24 +17,31 @@ function loadGame({ database, gameStore }: Stores, gameId: string): Game {
   return game;
 }
 
-/** Applies the 6-hour cap, then `transition`, and writes the result. Call inside a transaction. */
+/**
+ * Applies and writes the 6-hour cap, then `transition`, which can therefore query the capped
+ * segment. Call inside a transaction.
+ */
 export function writeTransition(
   stores: Stores,
   gameId: string,
   transition: GameTransition,
 ): GameChange {
-  const game = loadGame(stores, gameId);
+  const initialGame = loadGame(stores, gameId);
   const reading = readClock(stores);
-  const timestamp = getGameTimestamp(game, reading);
-  const change = chainChange(applySegmentCap(game, timestamp), (cappedGame) =>
-    transition(cappedGame, timestamp),
-  );
-  if (change.game === game) {
-    return change;
+  const timestamp = getGameTimestamp(initialGame, reading);
+
+  function applyAndWrite(game: Game, getChange: GameTransition): GameChange {
+    const change = getChange(game, timestamp);
+    if (change.game === game) {
+      return change;
+    }
+    const timedChange = { ...change, game: setClockReference(change.game, timestamp, reading) };
+    writeGameChange(stores.database, timedChange);
+    return timedChange;
   }
-  const timedChange = { ...change, game: setClockReference(change.game, timestamp, reading) };
-  writeGameChange(stores.database, timedChange);
-  return timedChange;
+
+  const capChange = applyAndWrite(initialGame, applySegmentCap);
+  return chainChange(capChange, (cappedGame) => applyAndWrite(cappedGame, transition));
 }
 
 function publishChange({ gameStore }: Stores, { game, idleClock }: GameChange): void {
