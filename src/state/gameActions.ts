@@ -49,6 +49,9 @@ export function startGame(stores: Stores, setup: GameSetup): boolean {
 }
 
 export function reopenFinishedGame(stores: Stores, gameId: string): boolean {
+  if (getUnfinishedGame(stores.gameStore.getState())?.id === gameId) {
+    return true;
+  }
   return replaceLiveGame(stores, () => writeTransition(stores, gameId, reopenGame));
 }
 
