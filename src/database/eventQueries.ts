@@ -1,5 +1,11 @@
 import * as v from 'valibot';
-import { createEventCounts, type EventCounts, type Play, type StatEvent } from '../domain/events';
+import {
+  createEventCounts,
+  STAT_EVENT_TYPES,
+  type EventCounts,
+  type Play,
+  type StatEvent,
+} from '../domain/events';
 import {
   countSchema,
   eventTypeSchema,
@@ -59,32 +65,43 @@ export function selectEvents(database: Database, gameId: string): StatEvent[] {
   return selectEventsWhere(database, 'game_id = ?', [gameId]);
 }
 
-/** A field that is absent or null matches every event. */
-export interface EventFilter extends Partial<Play> {
-  period?: number | null;
-  beforeSequence?: number;
+/** Returns the latest non-voided event. */
+export function selectLatestEvent(database: Database, gameId: string): StatEvent | null {
+  const clauses = 'game_id = ? AND NOT is_voided ORDER BY sequence DESC LIMIT 1';
+  return selectEventsWhere(database, clauses, [gameId])[0] ?? null;
 }
 
-/** Returns the latest non-voided event that matches `filter`. */
-export function selectLatestEvent(
+/** Returns the latest non-voided event of a team and type. A null `period` matches every period. */
+export function selectLatestMatchingEvent(
   database: Database,
   gameId: string,
-  filter: EventFilter = {},
+  { team, type }: Play,
+  period: number | null,
 ): StatEvent | null {
-  const {
-    team = null,
-    type = null,
-    period = null,
-    beforeSequence = Number.MAX_SAFE_INTEGER,
-  } = filter;
   const [event] = selectEventsWhere(
     database,
-    `game_id = ? AND sequence < ? AND NOT is_voided
-       AND team = coalesce(?, team) AND type = coalesce(?, type) AND period = coalesce(?, period)
+    `game_id = ? AND team = ? AND type = ? AND period = coalesce(?, period) AND is_voided = 0
      ORDER BY sequence DESC LIMIT 1`,
-    [gameId, beforeSequence, team, type, period],
+    [gameId, team, type, period],
   );
   return event ?? null;
+}
+
+/** Returns true if the period of `event` has another non-voided event. */
+export function hasOtherEventInPeriod(
+  database: Database,
+  gameId: string,
+  event: StatEvent,
+): boolean {
+  // Listing every team and type lets SQLite seek to the period in the counted_events index.
+  const rows = database.executeSql(
+    `SELECT 1 FROM stat_events
+     WHERE game_id = ? AND team IN (1, 2) AND type IN (${STAT_EVENT_TYPES.map(() => '?').join(', ')})
+       AND period = ? AND sequence <> ? AND is_voided = 0
+     LIMIT 1`,
+    [gameId, ...STAT_EVENT_TYPES, event.period, event.sequence],
+  );
+  return rows.length > 0;
 }
 
 /** Returns null if the event does not exist or is voided. */

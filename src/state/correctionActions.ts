@@ -1,4 +1,4 @@
-import { selectEvent, selectLatestEvent } from '../database/eventQueries';
+import { selectEvent, selectLatestMatchingEvent } from '../database/eventQueries';
 import { selectClosedSegment, selectLatestClosedSegment } from '../database/segmentQueries';
 import {
   addCorrection,
@@ -55,7 +55,7 @@ export function decrementCount(
     changeRow(
       stores,
       gameId,
-      () => selectLatestEvent(stores.database, gameId, { ...play, period }),
+      () => selectLatestMatchingEvent(stores.database, gameId, play, period),
       voidEvent,
     )
   ) {

@@ -1,4 +1,4 @@
-import { selectLatestEvent } from '../database/eventQueries';
+import { hasOtherEventInPeriod, selectLatestEvent } from '../database/eventQueries';
 import { selectLatestClosedSegment } from '../database/segmentQueries';
 import type { Play } from '../domain/events';
 import type { GameChange, GameTransition } from '../domain/gameChange';
@@ -65,13 +65,9 @@ function selectUndoTarget(database: Database, gameId: string): UndoTarget | null
   if (!event) {
     return null;
   }
-  const earlierEvent = selectLatestEvent(database, gameId, {
-    period: event.period,
-    beforeSequence: event.sequence,
-  });
   return {
     event,
-    isOnlyEventInPeriod: earlierEvent === null,
+    isOnlyEventInPeriod: !hasOtherEventInPeriod(database, gameId, event),
     latestClosedSegment: selectLatestClosedSegment(database, gameId),
   };
 }

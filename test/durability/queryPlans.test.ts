@@ -1,0 +1,49 @@
+import { selectGameList } from '../../src/database/gameQueries';
+import { pausePossession, setPossession, undoLastEvent } from '../../src/state/liveActions';
+import { recordStatements } from '../support/databaseProbes';
+import { AUTOMATIC_POSSESSION, recordPlays, startTestGame } from '../support/storeSteps';
+
+let stores;
+
+beforeEach(() => {
+  stores = startTestGame(AUTOMATIC_POSSESSION);
+  recordPlays(stores, 1, 'passComplete');
+  recordPlays(stores, 2, 'passComplete');
+});
+
+/** Returns each distinct way in which the statements of `action` look up events and segments. */
+async function listRowLookups(action) {
+  const { database } = stores;
+  const statements = await recordStatements(database, action);
+  const details = statements
+    .flatMap(({ sql, parameters }) => database.executeSql(`EXPLAIN QUERY PLAN ${sql}`, parameters))
+    .map(({ detail }) => detail)
+    .filter((detail) => /stat_events|possession_segments/.test(detail));
+  return [...new Set(details)];
+}
+
+test.each([
+  ['a stat tap', () => recordPlays(stores, 1, 'goal')],
+  ['a pass that takes possession', () => recordPlays(stores, 1, 'passComplete')],
+  ['a possession tap', () => setPossession(stores, 1)],
+  ['Pause', () => pausePossession(stores)],
+])('%s reads nothing from the database', async (_description, runAction) => {
+  const statements = await recordStatements(stores.database, runAction);
+
+  expect(statements.filter(({ sql }) => sql.includes('SELECT'))).toEqual([]);
+});
+
+test("Undo reads the game's last rows and seeks to their period", async () => {
+  expect(await listRowLookups(() => undoLastEvent(stores))).toEqual([
+    'SEARCH stat_events USING PRIMARY KEY (game_id=?)',
+    'SEARCH stat_events USING COVERING INDEX counted_events (game_id=? AND team=? AND type=? AND period=?)',
+    'SEARCH possession_segments USING PRIMARY KEY (game_id=?)',
+    'SEARCH possession_segments USING PRIMARY KEY (game_id=? AND sequence=?)',
+  ]);
+});
+
+test('the History list reads only the index entries of goals', async () => {
+  expect(await listRowLookups(() => selectGameList(stores.database))).toEqual([
+    'SEARCH stat_events USING COVERING INDEX counted_events (game_id=? AND team=? AND type=?)',
+  ]);
+});
