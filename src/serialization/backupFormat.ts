@@ -12,11 +12,15 @@ import {
   timestampSchema,
 } from '../domain/fieldSchemas';
 import type { GameRecord } from '../domain/game';
+import { REPLACEMENT_CHARACTER } from '../domain/names';
 import { closeSegment, sumSegmentTimes } from '../domain/possession';
 
 export const BACKUP_FORMAT = 'team-stats-backup';
 export const BACKUP_FORMAT_VERSION = 1;
 export const MAX_BACKUP_BYTES = 100_000_000;
+
+// A replacement character means that the file was saved in an encoding other than UTF-8.
+const backupNameSchema = v.pipe(v.string(), v.excludes(REPLACEMENT_CHARACTER), nonEmptyNameSchema);
 
 const eventSchema = v.object({
   team: teamSchema,
@@ -36,11 +40,11 @@ const segmentSchema = v.object({
 
 export const backupGameSchema = v.object({
   id: gameIdSchema,
-  team1Name: nonEmptyNameSchema,
+  team1Name: backupNameSchema,
   team1Color: teamColorSchema,
-  team2Name: nonEmptyNameSchema,
+  team2Name: backupNameSchema,
   team2Color: teamColorSchema,
-  sport: v.nullable(nonEmptyNameSchema),
+  sport: v.nullable(backupNameSchema),
   regulationPeriodCount: regulationPeriodCountSchema,
   buttonLayout: buttonLayoutSchema,
   isAutomaticPossession: v.boolean(),
