@@ -1,0 +1,138 @@
+import fc from 'fast-check';
+import { calculateStatistics, calculateStatisticsByPeriod } from '../../src/domain/statistics';
+import { TEAMS } from '../../src/domain/team';
+import { serializeBackupGame } from '../../src/serialization/backupWriter';
+import { readGameTimestamp } from '../../src/state/clock';
+import { removeAllGames } from '../../src/state/gameActions';
+import { pausePossession } from '../../src/state/liveActions';
+import { createStores, getUnfinishedGame } from '../../src/state/stores';
+import {
+  exportBackupText,
+  getLiveGame,
+  getToast,
+  readAllRecords,
+  restoreBackupText,
+  SAVE_ERROR_TOAST,
+} from '../support/storeSteps';
+import { closeTestDatabases } from '../support/testDatabase';
+import { runScenario, scenarioArbitrary } from './arbitrarySteps';
+
+const PARAMETERS = { seed: 20241012, numRuns: 25 };
+const SUMMED_KEYS = [
+  'goals',
+  'shotsOnNet',
+  'shotAttempts',
+  'passesCompleted',
+  'passAttempts',
+  'possessionMs',
+  'possessionCount',
+];
+
+function sumValues(values) {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+function expectAfterEveryStep(checkStores) {
+  fc.assert(
+    fc
+      .property(scenarioArbitrary, (scenario) => {
+        runScenario(scenario, checkStores);
+      })
+      .afterEach(closeTestDatabases),
+    PARAMETERS,
+  );
+}
+
+function expectOfEveryGame(checkRecord) {
+  expectAfterEveryStep((stores) => {
+    for (const record of readAllRecords(stores)) {
+      checkRecord(record, readGameTimestamp(stores, record.game));
+    }
+  });
+}
+
+test('no action is refused by the database', () => {
+  expectAfterEveryStep((stores) => expect(getToast(stores)).not.toEqual(SAVE_ERROR_TOAST));
+});
+
+test('a launch loads the unfinished game exactly as it is shown', () => {
+  expectAfterEveryStep((stores) => {
+    const loadedGame = getLiveGame(createStores(stores.services, stores.database));
+
+    expect(loadedGame).toEqual(getUnfinishedGame(stores.gameStore.getState()));
+  });
+});
+
+test('goals ≤ shots on net ≤ shot attempts, and completions ≤ pass attempts', () => {
+  expectOfEveryGame((record, timestamp) => {
+    for (const totals of Object.values(calculateStatistics(record, null, timestamp))) {
+      expect(totals.goals).toBeLessThanOrEqual(totals.shotsOnNet);
+      expect(totals.shotsOnNet).toBeLessThanOrEqual(totals.shotAttempts);
+      expect(totals.passesCompleted).toBeLessThanOrEqual(totals.passAttempts);
+    }
+  });
+});
+
+test('the periods sum to the game', () => {
+  expectOfEveryGame((record, timestamp) => {
+    const periods = calculateStatisticsByPeriod(record, timestamp);
+    const totals = calculateStatistics(record, null, timestamp);
+    for (const team of TEAMS) {
+      const sums = SUMMED_KEYS.map((key) =>
+        sumValues(periods.map(({ statistics }) => statistics[team][key])),
+      );
+
+      expect(sums).toEqual(SUMMED_KEYS.map((key) => totals[team][key]));
+    }
+  });
+});
+
+test('the stored possession times equal the closed segments', () => {
+  expectOfEveryGame(({ game, segments }) => {
+    for (const team of TEAMS) {
+      const durations = segments
+        .filter((segment) => segment.team === team && segment.endedAt !== null)
+        .map(({ startedAt, endedAt }) => endedAt - startedAt);
+
+      expect(game.possessionMs[team]).toBe(sumValues(durations));
+    }
+  });
+});
+
+test('a segment is open exactly while the game runs, for the team in possession', () => {
+  expectOfEveryGame(({ game }) => {
+    expect(game.openSegment?.team).toBe(game.state === 'running' ? game.possessionTeam : undefined);
+  });
+});
+
+test('the backup writer accepts every reachable game', () => {
+  expectOfEveryGame((record, timestamp) => {
+    expect(serializeBackupGame(record, timestamp)).not.toBeNull();
+  });
+});
+
+/** Returns each game without what a backup omits: sequences, clock references and Undo's links. */
+function readPortableGames(stores) {
+  return readAllRecords(stores).map(({ game, events, segments }) => ({
+    game: { ...game, lastSequence: null, lastTapAt: null, clockReference: null },
+    events: events.map((event) => ({ ...event, sequence: null })),
+    segments: segments.map((segment) => ({ ...segment, sequence: null, openedBy: null })),
+  }));
+}
+
+test('a backup, Delete all games and a restore give the same games', async () => {
+  const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
+    const stores = runScenario(scenario);
+    const text = await exportBackupText(stores);
+    // A running game is written as paused at the moment of the backup.
+    pausePossession(stores);
+    const expectedGames = readPortableGames(stores);
+
+    removeAllGames(stores);
+    await restoreBackupText(stores, text);
+
+    expect(readPortableGames(stores)).toEqual(expectedGames);
+  });
+
+  await fc.assert(property.afterEach(closeTestDatabases), PARAMETERS);
+});
