@@ -1,0 +1,61 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import {
+  endLiveGame,
+  endLivePeriod,
+  pausePossession,
+  recordPlay,
+  resumePossession,
+  setPossession,
+} from '../../src/state/liveActions';
+import { buildTeams } from '../support/builders';
+import { advanceTime, readAllRecords, startTestGame } from '../support/storeSteps';
+
+const ACTION_HANDLERS = {
+  setPossession: (stores, { team }) => setPossession(stores, team),
+  logEvent: (stores, { team, type }) => recordPlay(stores, { team, type }),
+  pause: pausePossession,
+  resume: resumePossession,
+  endPeriod: endLivePeriod,
+  endGame: endLiveGame,
+};
+
+/**
+ * Returns `[fileName, match]` for each JSON file in MATCH_DIRECTORY. A match has `team1Name`,
+ * `team2Name`, `sport`, `periodCount`, `actions` (each an `action` at `offsetMs` from the first)
+ * and `expected` (the totals `team1` and `team2`, and the same for each of `periods`).
+ */
+export function loadMatches() {
+  const directory = process.env.MATCH_DIRECTORY;
+  if (!directory) {
+    throw new Error('MATCH_DIRECTORY is not set. Set it to a directory of match JSON files.');
+  }
+  const fileNames = existsSync(directory)
+    ? readdirSync(directory).filter((fileName) => fileName.endsWith('.json'))
+    : [];
+  if (fileNames.length === 0) {
+    throw new Error(`MATCH_DIRECTORY (${directory}) does not exist or has no .json match file.`);
+  }
+  return fileNames.map((fileName) => [
+    fileName,
+    JSON.parse(readFileSync(join(directory, fileName), 'utf8')),
+  ]);
+}
+
+/** Returns the stored game. `getNextStores` runs after each action and can replace the stores. */
+export function replayMatch(match, { setup = {}, getNextStores = (stores) => stores } = {}) {
+  let stores = startTestGame({
+    teams: buildTeams(match.team1Name, match.team2Name),
+    sport: match.sport,
+    regulationPeriodCount: match.periodCount,
+    ...setup,
+  });
+  let elapsedMs = 0;
+  for (const step of match.actions) {
+    advanceTime(stores, step.offsetMs - elapsedMs);
+    elapsedMs = step.offsetMs;
+    ACTION_HANDLERS[step.action](stores, step);
+    stores = getNextStores(stores);
+  }
+  return readAllRecords(stores)[0];
+}
