@@ -74,7 +74,6 @@ export function Pressable({
         longPressAction && [{ name: 'longpress', label: longPressAction.label }]
       }
       onAccessibilityAction={longPressAction?.onLongPress}
-      role={role}
       aria-disabled={isDisabled}
       aria-selected={selected}
       aria-checked={checked}
