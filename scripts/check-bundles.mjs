@@ -12,6 +12,9 @@ const HERMESC_BINARIES = {
   win32: 'win64-bin/hermesc.exe',
 };
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_BINARIES[getHostPlatform()]}`;
+/** The flags of both release builds. -output-source-map moves debug information out of the bytecode. */
+const HERMESC_FLAGS = ['-emit-binary', '-O', '-output-source-map'];
+const MAX_BYTECODE_MEGABYTES = 2.5;
 
 const DEVELOPMENT_SOURCE = /^(bench|dev|e2e|test)\/|^src\/.*\.test\.tsx?$/;
 const PREVIEW_LIBRARY =
@@ -30,12 +33,15 @@ for (const platform of ['android', 'ios']) {
       modulePaths = buildBundle(platform, bundlePath);
     });
 
-    test('compiles with hermesc', (context) => {
+    test(`compiles to at most ${MAX_BYTECODE_MEGABYTES} MB of bytecode`, (context) => {
       const bytecodePath = `${bundlePath}.hbc`;
-      execFileSync(HERMESC_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
 
-      const sizeMegabytes = (statSync(bytecodePath).size / 1e6).toFixed(2);
-      context.diagnostic(`${sizeMegabytes} MB of bytecode from ${modulePaths.length} modules`);
+      execFileSync(HERMESC_PATH, [...HERMESC_FLAGS, '-w', '-out', bytecodePath, bundlePath]);
+
+      const sizeMegabytes = statSync(bytecodePath).size / 1e6;
+      const summary = `${sizeMegabytes.toFixed(2)} MB from ${modulePaths.length} modules`;
+      context.diagnostic(summary);
+      assert.ok(sizeMegabytes <= MAX_BYTECODE_MEGABYTES, summary);
     });
 
     test('contains the native services', () => {

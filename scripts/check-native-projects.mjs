@@ -134,6 +134,11 @@ describe('the iOS project', () => {
     assert.deepEqual(getBuildPhaseFileNames('Resources'), expectedFileNames.sort());
   });
 
+  // check-bundles.mjs measures the bytecode with the hermesc flag that this variable enables.
+  test('writes a source map for its bundle', () => {
+    assertIncludes(xcodeProject, 'export SOURCEMAP_FILE=');
+  });
+
   test('registers every font', () => {
     assert.deepEqual(getInfoPlistStrings('UIAppFonts').sort(), fontFileNames);
   });
