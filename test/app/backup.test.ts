@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createPickedFile, SECOND, setReadOnly } from '../support/createTestPhone';
+import { dumpDatabase } from '../support/databaseProbes';
 import { listHeadings, listLabels, listVisibleScreens, readText } from '../support/readScreen';
 import {
   advanceTimers,
@@ -8,7 +9,7 @@ import {
   pressControls,
   pressSystemBack,
 } from '../support/renderApp';
-import { countGames, dumpDatabase } from './support/readDatabase';
+import { countGames } from './support/readDatabase';
 import { holdPossession, logEvents, renderWithGames } from './support/seedGames';
 
 const GAMES = [
@@ -118,7 +119,7 @@ describe('a restore', () => {
     await pickBackup(phone, text);
 
     expect(listHeadings()).toEqual(['Restore 2 games?']);
-    expect(countGames(phone)).toBe(0);
+    expect(countGames(phone.database)).toBe(0);
   });
 
   test('says how many games are already here and how many of those differ', async () => {
@@ -177,9 +178,9 @@ describe('a long restore', () => {
   });
 
   test('shows how many games are written', () => {
-    expect(screen.getByText(`${countGames(phone)} of 25 games`)).toBeOnTheScreen();
+    expect(screen.getByText(`${countGames(phone.database)} of 25 games`)).toBeOnTheScreen();
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({
-      now: (countGames(phone) * 100) / 25,
+      now: (countGames(phone.database) * 100) / 25,
     });
   });
 
@@ -193,7 +194,7 @@ describe('a long restore', () => {
     await waitForTransfer();
 
     expect(readText('toast')).toBe('Restored 25 games');
-    expect(countGames(phone)).toBe(25);
+    expect(countGames(phone.database)).toBe(25);
   });
 });
 
@@ -221,12 +222,12 @@ describe('a rejected file', () => {
   ])('$name gets its cause and changes nothing', async ({ corrupt, cause }) => {
     const text = corrupt(await createBackupText());
     const phone = await renderSettings([{}]);
-    const previousRows = dumpDatabase(phone);
+    const previousRows = dumpDatabase(phone.database);
 
     await pickBackup(phone, text);
 
     expect(screen.getByText(cause)).toBeOnTheScreen();
-    expect(dumpDatabase(phone)).toEqual(previousRows);
+    expect(dumpDatabase(phone.database)).toEqual(previousRows);
   });
 
   test('a file over 100 MB gets its cause without being read', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { TEAM_COLOR_TOKENS } from '../../src/ui/teamColors';
 import { MINUTE } from '../support/createTestPhone';
+import { dumpDatabase } from '../support/databaseProbes';
 import { matchPrefix } from '../support/gameSteps';
 import { listLabels, readBothTeams, readText } from '../support/readScreen';
 import {
@@ -11,7 +12,6 @@ import {
   pressControls,
   pressReturnKey,
 } from '../support/renderApp';
-import { dumpDatabase } from './support/readDatabase';
 import {
   advanceClock,
   END_PERIOD,
@@ -93,12 +93,12 @@ describe('a decrement below another total', () => {
     'of $stepper is rejected and names $blockingTotal',
     async ({ type, stepper, blockingTotal }) => {
       const phone = await renderEditGame({ steps: [logEvents(1, type)] });
-      const previousRows = dumpDatabase(phone);
+      const previousRows = dumpDatabase(phone.database);
 
       await pressControl(`Decrease Hawks ${stepper}, 1`);
 
       expect(screen.getByText(`Lower ${blockingTotal} first`, { exact: false })).toBeOnTheScreen();
-      expect(dumpDatabase(phone)).toEqual(previousRows);
+      expect(dumpDatabase(phone.database)).toEqual(previousRows);
     },
   );
 

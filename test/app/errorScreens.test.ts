@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { SECOND } from '../support/createTestPhone';
+import { dumpDatabase } from '../support/databaseProbes';
 import { listHeadings, listVisibleScreens } from '../support/readScreen';
 import { createAppPhone, getControl, pressControl, renderApp } from '../support/renderApp';
-import { dumpDatabase } from './support/readDatabase';
 import {
   createPhoneWithGames,
   holdPossession,
@@ -35,13 +35,13 @@ describe('a database that does not open', () => {
   test('is left untouched when it is from a newer version', async () => {
     const phone = createPhoneWithGames([{ steps: [logEvents(1, 'goal')] }]);
     phone.database.executeSql('PRAGMA user_version = 999');
-    const previousRows = dumpDatabase(phone);
+    const previousRows = dumpDatabase(phone.database);
 
     await renderApp(phone);
     await pressControl('Try again');
 
     expect(screen.getByText(/newer version of Team Stats/)).toBeOnTheScreen();
-    expect(dumpDatabase(phone)).toEqual(previousRows);
+    expect(dumpDatabase(phone.database)).toEqual(previousRows);
     expect(phone.database.executeSql('PRAGMA user_version')).toEqual([{ user_version: 999 }]);
   });
 

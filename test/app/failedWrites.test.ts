@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { HOUR, SECOND, setReadOnly } from '../support/createTestPhone';
+import { dumpDatabase } from '../support/databaseProbes';
 import { endGame, pressStat } from '../support/gameSteps';
 import { listLabels, readText } from '../support/readScreen';
 import { enterText, longPressControl, pressControl, pressControls } from '../support/renderApp';
-import { dumpDatabase } from './support/readDatabase';
 import {
   advanceClock,
   holdPossession,
@@ -23,7 +23,7 @@ const GAME_ROW = /^Hawks 1–0 Owls/;
 /** Returns the stored rows, and the label and state of everything on the screen. */
 function captureState(phone) {
   return {
-    rows: dumpDatabase(phone),
+    rows: dumpDatabase(phone.database),
     labels: listLabels(/./),
     states: screen.getAllByLabelText(/./).map(({ props }) => props.accessibilityState),
   };

@@ -234,7 +234,7 @@ describe('the cost of tracking', () => {
     const phone = await renderWithGames([{}, { isFinished: false }]);
     await pressControls(['Teams', 'Settings', 'History', /In progress/]);
 
-    const keywords = await recordSqlKeywords(phone, () => pressStat('Hawks Goal'));
+    const keywords = await recordSqlKeywords(phone.database, () => pressStat('Hawks Goal'));
 
     expect(keywords.join(' ')).toMatch(/^BEGIN( INSERT| UPDATE)+ COMMIT$/);
   });

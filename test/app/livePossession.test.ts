@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { MINUTE, SECOND } from '../support/createTestPhone';
+import { dumpDatabase } from '../support/databaseProbes';
 import { givePossession, pressStat, renderLiveGame } from '../support/gameSteps';
 import { readBothTeams, readText } from '../support/readScreen';
 import {
@@ -9,7 +10,6 @@ import {
   pressControls,
   renderApp,
 } from '../support/renderApp';
-import { dumpDatabase } from './support/readDatabase';
 import { renderRunningGame, renderUnfinishedGame } from './support/seedGames';
 
 describe('before any team has had possession', () => {
@@ -44,11 +44,11 @@ test('a time is rounded down and its minutes run past 59', async () => {
 test('tapping the team in possession does nothing', async () => {
   const phone = await renderRunningGame(5 * SECOND);
   await pressControl('Owls');
-  const previousRows = dumpDatabase(phone);
+  const previousRows = dumpDatabase(phone.database);
 
   await pressControl('Hawks, In possession');
 
-  expect(dumpDatabase(phone)).toEqual(previousRows);
+  expect(dumpDatabase(phone.database)).toEqual(previousRows);
   expect(getControl('Owls')).toBeChecked();
   expect(phone.haptics.playPattern).not.toHaveBeenCalled();
 });

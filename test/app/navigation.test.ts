@@ -116,7 +116,7 @@ describe('a double tap', () => {
 
     await doublePressControl('Start');
 
-    expect(countGames(phone)).toBe(1);
+    expect(countGames(phone.database)).toBe(1);
     expect(listVisibleScreens()).toEqual(['live']);
   });
 
@@ -153,7 +153,7 @@ describe('a double tap', () => {
     const phone = await renderRunningGame();
     await pressControls(path);
 
-    const keywords = await recordSqlKeywords(phone, () => doublePressControl(controlName));
+    const keywords = await recordSqlKeywords(phone.database, () => doublePressControl(controlName));
 
     expect(keywords.filter((keyword) => keyword === 'BEGIN')).toHaveLength(1);
     expect(listVisibleScreens()).toEqual([expectedScreen]);

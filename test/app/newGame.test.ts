@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { TEAM_COLOR_TOKENS } from '../../src/ui/teamColors';
+import { dumpDatabase } from '../support/databaseProbes';
 import { renderLiveGame } from '../support/gameSteps';
 import {
   getFocusedFieldLabel,
@@ -17,7 +18,6 @@ import {
   pressReturnKey,
   runAction,
 } from '../support/renderApp';
-import { dumpDatabase } from './support/readDatabase';
 import { logEvents, renderWithGames } from './support/seedGames';
 
 const LAST_GAME = {
@@ -75,13 +75,13 @@ test('a repeat fixture starts in two taps', async () => {
 
 test('Cancel returns to History and saves nothing', async () => {
   const phone = await renderNewGame();
-  const previousRows = dumpDatabase(phone);
+  const previousRows = dumpDatabase(phone.database);
   await enterText('Team 1 name', 'Hawks');
 
   await pressControl('Cancel');
 
   expect(listVisibleScreens()).toEqual(['history']);
-  expect(dumpDatabase(phone)).toEqual(previousRows);
+  expect(dumpDatabase(phone.database)).toEqual(previousRows);
 });
 
 describe('names', () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { COLORS } from '../../src/ui/theme';
 import { SECOND } from '../support/createTestPhone';
+import { dumpDatabase } from '../support/databaseProbes';
 import { listVisibleScreens } from '../support/readScreen';
 import {
   getControl,
@@ -10,7 +11,7 @@ import {
   relaunchApp,
   renderApp,
 } from '../support/renderApp';
-import { countGames, dumpDatabase } from './support/readDatabase';
+import { countGames } from './support/readDatabase';
 import { recordFrames } from './support/recordFrames';
 import {
   createPhoneWithGames,
@@ -104,13 +105,13 @@ describe('Delete all games, with a clock running', () => {
   test('deletes nothing on Cancel', async () => {
     await pressControl('Cancel');
 
-    expect(countGames(phone)).toBe(2);
+    expect(countGames(phone.database)).toBe(2);
   });
 
   test('leaves the database as on a fresh install', async () => {
     await pressControl('Delete all games');
 
-    expect(dumpDatabase(phone)).toEqual(dumpDatabase(createPhoneWithGames([])));
+    expect(dumpDatabase(phone.database)).toEqual(dumpDatabase(createPhoneWithGames([]).database));
   });
 
   test.each([

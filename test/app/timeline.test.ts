@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { MINUTE, SECOND } from '../support/createTestPhone';
+import { dumpDatabase } from '../support/databaseProbes';
 import { pressStat } from '../support/gameSteps';
 import {
   getFocusedFieldLabel,
@@ -15,7 +16,6 @@ import {
   pressControls,
   pressReturnKey,
 } from '../support/renderApp';
-import { dumpDatabase } from './support/readDatabase';
 import {
   advanceClock,
   END_PERIOD,
@@ -136,11 +136,11 @@ describe('an early goal', () => {
   });
 
   test('is unchanged when the sheet is closed without Done', async () => {
-    const previousRows = dumpDatabase(phone);
+    const previousRows = dumpDatabase(phone.database);
 
     await pressControls(['Owls', 'Close']);
 
-    expect(dumpDatabase(phone)).toEqual(previousRows);
+    expect(dumpDatabase(phone.database)).toEqual(previousRows);
   });
 });
 
