@@ -2,7 +2,7 @@ import type { EventCounts, StatEvent } from './events';
 import type { ByTeam, Team, TeamIdentity } from './team';
 
 export const GAME_STATES = ['setup', 'running', 'paused', 'finished'] as const;
-export type GameState = (typeof GAME_STATES)[number];
+type GameState = (typeof GAME_STATES)[number];
 
 export const BUTTON_LAYOUTS = ['oneTeam', 'bothTeams', 'shotsOnly'] as const;
 export type ButtonLayout = (typeof BUTTON_LAYOUTS)[number];

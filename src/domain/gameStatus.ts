@@ -1,7 +1,7 @@
 import type { Game } from './game';
 import { getPeriodName, getPeriodStart } from './periods';
 
-export type LiveStatus =
+type LiveStatus =
   | { kind: 'waiting' | 'paused'; label: string }
   | { kind: 'playing'; label: string; periodStartedAt: number };
 

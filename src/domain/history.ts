@@ -4,7 +4,7 @@ import type { GameListing } from './game';
 import { getNameKey, isFallbackName, isSameName, sanitizeName } from './names';
 import { TEAMS, type ByTeam, type Team, type TeamIdentity } from './team';
 
-export interface MonthGroup {
+interface MonthGroup {
   title: string;
   listings: [GameListing, ...GameListing[]];
 }

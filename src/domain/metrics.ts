@@ -5,7 +5,7 @@ import type { TeamTotals } from './totals';
 
 export type MetricKey = keyof TeamStatistics;
 export type MetricGroup = 'possession' | 'shooting' | 'passing' | 'control';
-export type MetricValues = ByTeam<number | null>;
+type MetricValues = ByTeam<number | null>;
 
 export interface Metric {
   label: string;

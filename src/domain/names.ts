@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { TEAMS, type ByTeam, type Team, type TeamIdentity } from './team';
 
-export const MAX_NAME_LENGTH = 30;
+const MAX_NAME_LENGTH = 30;
 export const FALLBACK_NAMES: ByTeam<string> = { 1: 'Team 1', 2: 'Team 2' };
 
 // Control characters, unpaired surrogates, zero-width spaces and text direction marks.

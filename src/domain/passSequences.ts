@@ -2,7 +2,7 @@ import { isTimedEvent, type StatEvent } from './events';
 import type { PossessionSegment } from './game';
 import type { Team } from './team';
 
-export interface PassSequence {
+interface PassSequence {
   team: Team;
   period: number;
   passCount: number;

@@ -38,7 +38,7 @@ export function getPeriodElapsedMs(game: Game, period: number, timestamp: number
   return timestamp - (getPeriodStart(game, period) ?? timestamp);
 }
 
-export function hasCurrentPeriodStarted(game: Game): boolean {
+function hasCurrentPeriodStarted(game: Game): boolean {
   return getPeriodStart(game, game.currentPeriod) !== null;
 }
 

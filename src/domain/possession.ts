@@ -7,7 +7,7 @@ import type { ByTeam, Team } from './team';
 export const MAX_SEGMENT_MS = 6 * millisecondsInHour;
 const IDLE_THRESHOLD_MS = 10 * millisecondsInMinute;
 
-export type PossessionClock = Pick<Game, 'possessionMs' | 'openSegment'>;
+type PossessionClock = Pick<Game, 'possessionMs' | 'openSegment'>;
 
 export function isClosedSegment(segment: PossessionSegment): segment is ClosedSegment {
   return segment.endedAt !== null;

@@ -28,12 +28,12 @@ export interface Season {
   games: SeasonGame[];
 }
 
-export interface SeasonRecord extends Record<GameResult, number> {
+interface SeasonRecord extends Record<GameResult, number> {
   goalsFor: number;
   goalsAgainst: number;
 }
 
-export function getResult(goalsFor: number, goalsAgainst: number): GameResult {
+function getResult(goalsFor: number, goalsAgainst: number): GameResult {
   if (goalsFor === goalsAgainst) {
     return 'drawn';
   }

@@ -1,13 +1,12 @@
 import { formatDuration } from './format';
 
 /** The length of a possession as typed in the timeline's two fields. */
-export interface LengthInput {
+interface LengthInput {
   minutes: string;
   seconds: string;
 }
 
-export type ParsedLength =
-  { durationMs: number; error: null } | { durationMs: null; error: string };
+type ParsedLength = { durationMs: number; error: null } | { durationMs: null; error: string };
 
 export function createLengthInput(durationMs: number): LengthInput {
   const totalSeconds = Math.floor(durationMs / 1000);

@@ -21,7 +21,7 @@ export interface SegmentEntry extends PossessionSegment {
 
 export type TimelineEntry = EventEntry | SegmentEntry;
 
-export interface TimelineSection {
+interface TimelineSection {
   period: number;
   entries: TimelineEntry[];
 }

@@ -59,7 +59,7 @@ export const backupGameSchema = v.object({
   segments: v.array(segmentSchema),
 });
 
-export type BackupGame = v.InferOutput<typeof backupGameSchema>;
+type BackupGame = v.InferOutput<typeof backupGameSchema>;
 
 /** A running game is converted as if it had been paused at `timestamp`. */
 export function convertToBackupGame(

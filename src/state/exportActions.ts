@@ -8,7 +8,7 @@ import type { TextFile } from '../services/files';
 import { readClock, readGameTimestamp } from './clock';
 import type { Stores } from './stores';
 
-export interface HistoryExport {
+interface HistoryExport {
   file: TextFile;
   /** The number of games left out of `file` because they are damaged. */
   damagedCount: number;
