@@ -4,15 +4,13 @@ import { TEAMS, type ByTeam, type Team, type TeamIdentity } from './team';
 const MAX_NAME_LENGTH = 30;
 export const FALLBACK_NAMES: ByTeam<string> = { 1: 'Team 1', 2: 'Team 2' };
 
-// Control characters, unpaired surrogates, zero-width spaces and text direction marks.
+// Control characters, unpaired surrogates, zero-width spaces, text direction marks and U+FFFD.
 // The joiners U+200C and U+200D stay, because emoji and several scripts need them.
-const INVISIBLE_CHARACTERS = /[\p{Cc}\p{Cs}\u200B\u200E\u200F\u2028-\u202E\u2060-\u2069\uFEFF]/gu;
-
-/** What a decoder puts in place of invalid bytes. A sanitized name never contains it. */
-export const REPLACEMENT_CHARACTER = '\uFFFD';
+const DISALLOWED_CHARACTERS =
+  /[\p{Cc}\p{Cs}\u200B\u200E\u200F\u2028-\u202E\u2060-\u2069\uFEFF\uFFFD]/gu;
 
 export function sanitizeName(text: string): string {
-  return text.replace(INVISIBLE_CHARACTERS, '').replaceAll(REPLACEMENT_CHARACTER, '').trim();
+  return text.replace(DISALLOWED_CHARACTERS, '').trim();
 }
 
 function countCodePoints(text: string): number {

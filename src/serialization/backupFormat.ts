@@ -12,15 +12,14 @@ import {
   timestampSchema,
 } from '../domain/fieldSchemas';
 import type { GameRecord } from '../domain/game';
-import { REPLACEMENT_CHARACTER } from '../domain/names';
 import { closeSegment, sumSegmentTimes } from '../domain/possession';
 
 export const BACKUP_FORMAT = 'team-stats-backup';
 export const BACKUP_FORMAT_VERSION = 1;
 export const MAX_BACKUP_BYTES = 100_000_000;
 
-// A replacement character means that the file was saved in an encoding other than UTF-8.
-const backupNameSchema = v.pipe(v.string(), v.excludes(REPLACEMENT_CHARACTER), nonEmptyNameSchema);
+// `sanitizeName` removes U+FFFD, so in a file it can only stand for bytes that are not UTF-8.
+const backupNameSchema = v.pipe(v.string(), v.excludes('\uFFFD'), nonEmptyNameSchema);
 
 const eventSchema = v.object({
   team: teamSchema,
