@@ -11,8 +11,6 @@ import {
   type SampleContext,
 } from './sampleGames';
 
-const SEASON_PLAY_COUNT = 1000;
-
 const LONG_NAMES_SETUP: GameSetup = {
   ...SAMPLE_SETUP,
   teams: {
@@ -34,7 +32,11 @@ interface Scenario {
 }
 
 function fillSeason(context: ScenarioContext): void {
-  insertSampleSeason(context, context.getNumberParameter('games', 24), SEASON_PLAY_COUNT);
+  insertSampleSeason(
+    context,
+    context.getNumberParameter('games', 24),
+    context.getNumberParameter('plays', 1000),
+  );
 }
 
 function fillLive(context: ScenarioContext): void {
@@ -57,10 +59,10 @@ function fillExtremes(context: ScenarioContext): void {
   insertSampleGame(context, { playCount: 1400, periodMinutes: 24, shotRate: 0.4 });
   insertSampleGame(context, {
     setup: { ...SAMPLE_SETUP, regulationPeriodCount: 1 },
-    playCount: 70,
+    playCount: 90,
     periodCount: 1,
-    periodMinutes: 4,
-    shotRate: 0.15,
+    periodMinutes: 4.5,
+    shotRate: 0.2,
   });
   insertSampleGame(context, { ...longGame, isFinished: false });
 }
@@ -87,7 +89,10 @@ const SCENARIOS: Record<string, Scenario> = {
   newerDatabase: { fill: ({ database }) => database.executeSql('PRAGMA user_version = 999') },
 };
 
-/** Fills an empty database as the `scenario`, `games`, `events` and `seed` parameters describe. */
+/**
+ * Fills an empty database from the URL's parameters: `scenario`, `seed`, `games` (the number of
+ * finished games), `plays` (the size of each) and `events` (the size of the running game).
+ */
 export function loadScenario(
   database: Database,
   clock: Clock,

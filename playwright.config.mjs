@@ -1,0 +1,40 @@
+import { defineConfig } from '@playwright/test';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const port = Number(process.env.PREVIEW_PORT ?? 4317);
+
+function findChromium() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    process.env.PATH.split(path.delimiter)
+      .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
+      .find(existsSync);
+  if (!executablePath) {
+    throw new Error(
+      `None of ${CHROMIUM_NAMES.join(', ')} is on PATH. Install one or set CHROMIUM_PATH.`,
+    );
+  }
+  return executablePath;
+}
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: { command: `npm run build:preview && vite preview --port ${port} --strictPort`, port },
+  projects: [
+    { name: 'browser', testDir: 'test/browser' },
+    { name: 'screenshots', testDir: 'test/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'bench', testDir: 'bench', timeout: 900_000 },
+  ],
+});

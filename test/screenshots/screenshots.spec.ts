@@ -1,0 +1,25 @@
+import { expect, test } from '@playwright/test';
+import { DEVICES, emulateDevice } from '../browser/support/devices';
+import { openScenario, tapControls } from '../browser/support/steps';
+import { STATES } from './states';
+
+for (const [deviceName, device] of Object.entries(DEVICES)) {
+  for (const [stateName, [scenario, ...steps]] of Object.entries(STATES)) {
+    test(`${deviceName}/${stateName}`, async ({ page }) => {
+      await emulateDevice(page, device);
+      await page.emulateMedia({ reducedMotion: 'reduce' });
+      await openScenario(page, scenario);
+      for (const step of steps) {
+        await (typeof step === 'string' ? tapControls(page, step) : step(page));
+      }
+
+      for (const colorScheme of ['light', 'dark']) {
+        await page.emulateMedia({ colorScheme });
+        await expect(page.getByTestId(`app.theme.${colorScheme}`)).toBeVisible();
+        await page.screenshot({
+          path: `screenshots/${deviceName}/${stateName}-${colorScheme}.png`,
+        });
+      }
+    });
+  }
+}
