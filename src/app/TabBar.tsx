@@ -2,7 +2,7 @@ import History from 'lucide-react-native/icons/history';
 import Settings from 'lucide-react-native/icons/settings';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TAB_NAMES, type TabName } from '../navigation/routes';
 import { Icon } from '../ui/Icon';
@@ -29,7 +29,10 @@ export function TabBar({ selectedTab, onSelect }: TabBarProps): ReactNode {
   const { paddingHorizontal } = useContentLayout();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.sm);
   return (
-    <View role="tablist" style={[styles.bar, { paddingHorizontal, paddingBottom }]}>
+    <View
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+      style={[styles.bar, { paddingHorizontal, paddingBottom }]}
+    >
       {TAB_NAMES.map((tab) => {
         const { label, icon } = TABS[tab];
         const isSelected = tab === selectedTab;

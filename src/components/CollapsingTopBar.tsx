@@ -3,7 +3,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { useTransitionProgress } from '../navigation/motion';
 import { BackButton } from '../ui/BackButton';
 import { useContentLayout } from '../ui/layout';
-import { SPACING } from '../ui/tokens';
+import { FIXED_COLORS, SPACING } from '../ui/tokens';
 import { TopBar } from '../ui/TopBar';
 import { HeaderGradient, type HeaderGradientProps } from './HeaderGradient';
 
@@ -30,7 +30,7 @@ export function CollapsingTopBar({
   const opacity = useTransitionProgress(phase !== 'expanded');
   return (
     <View style={[styles.bar, { paddingTop, paddingHorizontal: paddingHorizontal - SPACING.xs }]}>
-      <Animated.View style={[StyleSheet.absoluteFill, { opacity }]}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.background, { opacity }]}>
         <HeaderGradient {...gradient} />
       </Animated.View>
       <TopBar left={<BackButton testID={backTestID} />} right={actions}>
@@ -42,4 +42,6 @@ export function CollapsingTopBar({
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', zIndex: 1, top: 0, left: 0, right: 0, paddingBottom: SPACING.xs },
+  // On Android, gesture-handler passes touches through a view that has no background.
+  background: { backgroundColor: FIXED_COLORS.headerBase },
 });

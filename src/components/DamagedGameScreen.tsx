@@ -5,7 +5,7 @@ import { useCloseScreen, useNavigation } from '../navigation/NavigationContext';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen, ScreenScrollView } from '../ui/Screen';
-import { StackTitleBar } from '../ui/TitleBar';
+import { DoneButton, StackTitleBar } from '../ui/TitleBar';
 import { DeleteGameSheet } from './DeleteGameSheet';
 
 /** Replaces Summary or Edit Game when the game's rows cannot be read. */
@@ -14,7 +14,7 @@ export function DamagedGameScreen({ gameId }: { gameId: string }): ReactNode {
   const closeScreen = useCloseScreen();
   return (
     <Screen testID="damagedGame">
-      <StackTitleBar title="Game" closeLabel="Done" closeTestID="damagedGame.done" />
+      <StackTitleBar title="Game" right={<DoneButton testID="damagedGame.done" />} />
       <ScreenScrollView>
         <EmptyState
           icon={TriangleAlert}

@@ -8,10 +8,17 @@ import { FIXED_COLORS } from '../ui/tokens';
 // The view box is stretched over the header, which turns each circle into an ellipse whose radii
 // are 78% of the header's width and 190% of its height.
 const GRADIENT_RADIUS = 78;
+const SINGLE_GRADIENT_RADIUS = 115;
 const VIEW_BOX_WIDTH = 100;
 const VIEW_BOX_HEIGHT = 41;
 
-function CornerGradient({ color, centerX }: { color: TeamColor; centerX: number }): ReactNode {
+interface CornerGradientProps {
+  color: TeamColor;
+  centerX: number;
+  radius: number;
+}
+
+function CornerGradient({ color, centerX, radius }: CornerGradientProps): ReactNode {
   const id = useId();
   const stopColor = TEAM_COLOR_TOKENS[color].header;
   return (
@@ -24,7 +31,7 @@ function CornerGradient({ color, centerX }: { color: TeamColor; centerX: number 
           cy={0}
           fx={centerX}
           fy={0}
-          r={GRADIENT_RADIUS}
+          r={radius}
         >
           <Stop offset={0.2} stopColor={stopColor} stopOpacity={1} />
           <Stop offset={1} stopColor={stopColor} stopOpacity={0} />
@@ -53,8 +60,14 @@ export const HeaderGradient = memo(function HeaderGradient({
         viewBox={`0 0 ${VIEW_BOX_WIDTH} ${VIEW_BOX_HEIGHT}`}
         preserveAspectRatio="none"
       >
-        {rightColor && <CornerGradient color={rightColor} centerX={VIEW_BOX_WIDTH} />}
-        <CornerGradient color={leftColor} centerX={0} />
+        {rightColor && (
+          <CornerGradient color={rightColor} centerX={VIEW_BOX_WIDTH} radius={GRADIENT_RADIUS} />
+        )}
+        <CornerGradient
+          color={leftColor}
+          centerX={0}
+          radius={rightColor ? GRADIENT_RADIUS : SINGLE_GRADIENT_RADIUS}
+        />
       </Svg>
     </View>
   );

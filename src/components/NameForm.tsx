@@ -1,9 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useNavigation, useSubmitSheet } from '../navigation/NavigationContext';
 import { Button } from '../ui/Button';
 import { ButtonPair } from '../ui/ButtonPair';
 import { InlineError } from '../ui/InlineError';
+import { useContentLayout } from '../ui/layout';
 import { TextField, type TextFieldProps } from '../ui/TextField';
+import { SPACING } from '../ui/tokens';
 
 interface NameFormProps extends Pick<
   TextFieldProps,
@@ -15,7 +18,7 @@ interface NameFormProps extends Pick<
   onSave(): boolean;
 }
 
-/** The body of a sheet that edits one name. `children` go between the field and the buttons. */
+/** The body of a sheet that edits one name. The buttons stay next to the field, above the keyboard. */
 export function NameForm({
   error,
   saveLabel = 'Save',
@@ -26,31 +29,44 @@ export function NameForm({
   const navigation = useNavigation();
   const submitSheet = useSubmitSheet();
   const handleSave = (): void => submitSheet(() => error === null && onSave());
+  const { isShort } = useContentLayout();
   return (
     <>
-      <TextField
-        {...fieldProps}
-        hasError={error !== null}
-        isOnSurface
-        onSubmitEditing={handleSave}
-        testID="dialog.name"
-      />
-      <InlineError message={error} />
       {children}
-      <ButtonPair>
-        <Button
-          label="Cancel"
-          variant="secondary"
-          onPress={navigation.closeSheet}
-          testID="dialog.cancel"
-        />
-        <Button
-          label={saveLabel}
-          isDisabled={error !== null}
-          onPress={handleSave}
-          testID="dialog.confirm"
-        />
-      </ButtonPair>
+      <View style={[styles.group, isShort && styles.row]}>
+        <View style={[styles.group, isShort && styles.cell]}>
+          <TextField
+            {...fieldProps}
+            hasError={error !== null}
+            isOnSurface
+            onSubmitEditing={handleSave}
+            testID="dialog.name"
+          />
+          <InlineError message={error} />
+        </View>
+        <View style={isShort && styles.cell}>
+          <ButtonPair>
+            <Button
+              label="Cancel"
+              variant="secondary"
+              onPress={navigation.closeSheet}
+              testID="dialog.cancel"
+            />
+            <Button
+              label={saveLabel}
+              isDisabled={error !== null}
+              onPress={handleSave}
+              testID="dialog.confirm"
+            />
+          </ButtonPair>
+        </View>
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  group: { gap: SPACING.md },
+  row: { flexDirection: 'row' },
+  cell: { flex: 1 },
+});

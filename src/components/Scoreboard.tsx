@@ -3,12 +3,20 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { formatScoreline } from '../domain/format';
 import type { ByTeam, Team, TeamIdentity } from '../domain/team';
 import { createTiming, useIsMotionReduced } from '../navigation/motion';
-import { Text } from '../ui/Text';
+import { Text, WORD_LINE_HEIGHT } from '../ui/Text';
 import { FIXED_COLORS } from '../ui/tokens';
 
 const PULSE_SCALE = 1.25;
 const PULSE_PHASE_MS = 120;
-const LONG_NAME_LENGTH = 9;
+
+/** Longer names are set smaller, so that more of each one shows. */
+function getNameScale(teams: ByTeam<TeamIdentity>): number {
+  const longestLength = Math.max(teams[1].name.length, teams[2].name.length);
+  if (longestLength > 18) {
+    return 0.72;
+  }
+  return longestLength > 9 ? 0.8 : 1;
+}
 
 interface ScoreNumberProps {
   goals: number;
@@ -39,6 +47,7 @@ function ScoreNumber({ goals, size, testID }: ScoreNumberProps): ReactNode {
         size={size}
         color={FIXED_COLORS.onHeader}
         maxFontSizeMultiplier={1}
+        style={{ marginVertical: -0.1 * size }}
         testID={testID}
       >
         {goals}
@@ -66,16 +75,16 @@ export function Scoreboard({
 }: ScoreboardProps): ReactNode {
   const digitCount = `${score[1]}${score[2]}`.length;
   const digitSize = Math.round(scoreSize * Math.min(1, 7 / (digitCount + 5)));
-  const hasLongName = Math.max(teams[1].name.length, teams[2].name.length) > LONG_NAME_LENGTH;
+  const fittedNameSize = Math.round(nameSize * getNameScale(teams));
 
   function renderName(team: Team): ReactNode {
     return (
       <Text
         variant="heading"
-        size={hasLongName ? Math.round(nameSize * 0.8) : nameSize}
+        size={fittedNameSize}
         color={FIXED_COLORS.onHeader}
         align={team === 1 ? 'left' : 'right'}
-        numberOfLines={2}
+        numberOfLines={Math.floor(scoreSize / (fittedNameSize * WORD_LINE_HEIGHT))}
         maxFontSizeMultiplier={1.15}
         style={styles.name}
         testID={`${testIDPrefix}.teamName.${team}`}

@@ -1,4 +1,3 @@
-import { Keyboard } from 'react-native';
 import { getScore } from '../domain/events';
 import { formatScoreline } from '../domain/format';
 import { getTopEntry } from '../navigation/navigation';
@@ -34,7 +33,6 @@ export function useOpenLiveGame(): (makeGameLive: () => boolean) => void {
       return;
     }
     const scoreline = formatScoreline(unfinishedGame.teams, getScore(unfinishedGame.eventCounts));
-    Keyboard.dismiss();
     navigation.openSheet(
       <ConfirmSheet
         title="Finish current game?"

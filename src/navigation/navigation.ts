@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Route, TabName } from './routes';
 
@@ -107,10 +108,13 @@ export function createNavigation(initialRoutes: Route[]): Navigation {
   }
 
   function openSheet(content: ReactNode, { isDismissible } = { isDismissible: true }): void {
+    // A sheet would open behind a keyboard that is already showing.
+    Keyboard.dismiss();
     store.setState({ sheet: { key: createKey(), content, isOpen: true, isDismissible } });
   }
 
   function closeSheet(): void {
+    Keyboard.dismiss();
     store.setState(({ sheet }) => ({ sheet: sheet && { ...sheet, isOpen: false } }));
   }
 

@@ -26,7 +26,7 @@ export function Card({
   return (
     <View style={[styles.card, title !== undefined && styles.titledCard, style]} testID={testID}>
       {title !== undefined && (
-        <Text role="heading" variant="heading" style={styles.title}>
+        <Text role="heading" variant="heading" style={accessory !== undefined && styles.title}>
           {title}
         </Text>
       )}

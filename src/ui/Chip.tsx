@@ -1,7 +1,15 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import {
+  useRef,
+  useState,
+  type ComponentRef,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { View, type LayoutChangeEvent, type ScrollView as NativeScrollView } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { Dot } from './Dot';
+import { useContentLayout } from './layout';
 import { Pressable, type PressableProps } from './Pressable';
 import type { ChoiceProps } from './SegmentedControl';
 import { Text } from './Text';
@@ -41,12 +49,20 @@ export function Chip({ dotColor, isOnSurface = false, ...props }: ChipProps): Re
   );
 }
 
+type ScrollViewInstance = ComponentRef<typeof NativeScrollView>;
+
+interface ChipRowProps {
+  label: string;
+  ref?: Ref<ScrollViewInstance>;
+}
+
 /** Scrolls sideways, out to the edges of its screen or card. */
-export function ChipRow({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
+export function ChipRow({ label, ref, children }: PropsWithChildren<ChipRowProps>): ReactNode {
   const styles = useStyles();
   return (
     <View role="group" aria-label={label} style={styles.row}>
       <ScrollView
+        ref={ref}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -65,18 +81,30 @@ export function ChipChoice<Value>({
   onChange,
   testIDPrefix,
 }: ChoiceProps<Value>): ReactNode {
+  const rowRef = useRef<ScrollViewInstance>(null);
+  const [initialValue] = useState(value);
+  const rowWidth = useContentLayout().width;
+
+  function revealInitialChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    rowRef.current?.scrollTo({
+      x: Math.max(0, layout.x + layout.width - rowWidth),
+      animated: false,
+    });
+  }
+
   return (
-    <ChipRow label={label}>
+    <ChipRow ref={rowRef} label={label}>
       {options.map((option) => {
         const key = String(option.value ?? 'all');
         return (
-          <Chip
-            key={key}
-            label={option.label}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-            testID={`${testIDPrefix}.${key}`}
-          />
+          <View key={key} onLayout={option.value === initialValue ? revealInitialChip : undefined}>
+            <Chip
+              label={option.label}
+              isSelected={option.value === value}
+              onPress={() => onChange(option.value)}
+              testID={`${testIDPrefix}.${key}`}
+            />
+          </View>
         );
       })}
     </ChipRow>

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { AccessibilityInfo, View, type HostInstance } from 'react-native';
+import { useRevealView } from './FormScrollView';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { createStylesHook, useColors } from './theme';
@@ -10,6 +11,8 @@ import { RADIUS, SPACING } from './tokens';
 export function InlineError({ message }: { message: string | null }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const boxRef = useRef<HostInstance>(null);
+  const revealView = useRevealView();
 
   useEffect(() => {
     if (message !== null) {
@@ -21,7 +24,7 @@ export function InlineError({ message }: { message: string | null }): ReactNode 
     return null;
   }
   return (
-    <View role="alert" style={styles.box}>
+    <View ref={boxRef} onLayout={() => revealView(boxRef)} role="alert" style={styles.box}>
       <Icon glyph={CircleAlert} size={17} color={colors.danger} />
       <Text variant="caption" color={colors.danger} style={styles.message}>
         {message}

@@ -1,11 +1,11 @@
 import { use, type PropsWithChildren, type ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { Platform, StyleSheet, type Insets, type StyleProp, type ViewStyle } from 'react-native';
 import { Touchable } from 'react-native-gesture-handler';
 import { runGuardedPress } from '../navigation/DoubleTapGuard';
 import { useIsMotionReduced } from '../navigation/motion';
 import { NavigationContext } from '../navigation/NavigationContext';
 
-const PRESSED_SCALE = 0.96;
+const PRESSED_SCALE = 0.97;
 const PRESSED_OPACITY = 0.6;
 const DISABLED_OPACITY = 0.38;
 /** The pressed state shows at once, so that even the shortest tap is visible. */
@@ -21,6 +21,8 @@ export interface PressableProps {
   /** The checked state of a radio or a switch, or the selected state of a tab. */
   isSelected?: boolean;
   isDisabled?: boolean;
+  /** For a control tapped without looking. A finger may also leave it and come back. */
+  hitSlop?: Insets;
   feedback?: 'scale' | 'opacity';
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -34,6 +36,7 @@ export function Pressable({
   role = 'button',
   isSelected,
   isDisabled = false,
+  hitSlop,
   feedback = 'scale',
   style,
   testID,
@@ -58,17 +61,21 @@ export function Pressable({
     <Touchable
       // Without this, a press is dropped while another finger is on another button.
       exclusive={false}
+      hitSlop={hitSlop}
+      cancelOnLeave={hitSlop === undefined}
       disabled={isDisabled}
       onPress={handlePress}
       onLongPress={longPressAction?.onLongPress}
       activeScale={isScaled ? PRESSED_SCALE : 1}
       activeOpacity={isScaled ? 1 : PRESSED_OPACITY}
+      // On a phone, defaultOpacity applies only after a press, so the style sets it too.
       defaultOpacity={isDisabled ? DISABLED_OPACITY : 1}
       animationDuration={PRESS_ANIMATION_MS}
       // Unlike View, Touchable does not convert between the accessibility* and ARIA properties.
       accessible
       accessibilityLabel={label}
-      accessibilityRole={role}
+      // VoiceOver has no tab trait: it reads a button inside a tab bar as a tab.
+      accessibilityRole={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       accessibilityState={{ disabled: isDisabled, selected, checked }}
       accessibilityActions={
         longPressAction && [{ name: 'longpress', label: longPressAction.label }]
@@ -77,10 +84,15 @@ export function Pressable({
       aria-disabled={isDisabled}
       aria-selected={selected}
       aria-checked={checked}
-      style={style}
+      style={[style, isDisabled ? styles.disabled : styles.enabled]}
       testID={testID}
     >
       {children}
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  enabled: { opacity: 1 },
+  disabled: { opacity: DISABLED_OPACITY },
+});

@@ -1,8 +1,8 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 import { useIsFocused } from '../navigation/NavigationContext';
 import { useStores } from '../state/StoresContext';
+import { FormScrollView } from './FormScrollView';
 import { useContentLayout } from './layout';
 import { createStylesHook, useScheme } from './theme';
 import { SPACING } from './tokens';
@@ -52,12 +52,9 @@ export function ScreenScrollView({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const { paddingHorizontal, paddingBottom } = useContentLayout();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingHorizontal, paddingBottom }]}
-    >
+    <FormScrollView contentStyle={[styles.content, { paddingHorizontal, paddingBottom }]}>
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 
@@ -74,7 +71,7 @@ export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.xs },
+  content: { gap: SPACING.md, paddingTop: SPACING.xs },
   footer: {
     paddingTop: SPACING.md,
     borderTopWidth: 1,

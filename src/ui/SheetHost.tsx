@@ -1,6 +1,5 @@
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { Animated, Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Layer } from '../navigation/Layer';
 import { useTransitionEnd, useTransitionProgress } from '../navigation/motion';
@@ -10,32 +9,27 @@ import {
   useNavigation,
   useNavigationState,
 } from '../navigation/NavigationContext';
+import { FormScrollView } from './FormScrollView';
 import { useContentLayout } from './layout';
 import { Pressable } from './Pressable';
 import { createStylesHook } from './theme';
 import { ToastOverlay } from './Toast';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from './tokens';
 
-const MAX_SHEET_WIDTH = 480;
+const MAX_SHEET_WIDTH = 560;
 export const SHEET_PADDING = 20;
 
 function SheetPanel({ sheet }: { sheet: SheetEntry }): ReactNode {
   const navigation = useNavigation();
   const styles = useStyles();
   const { height } = useSafeAreaFrame();
-  const { paddingTop, paddingBottom } = useContentLayout();
+  const { paddingTop, paddingBottom, isShort } = useContentLayout();
   const progress = useTransitionProgress(sheet.isOpen);
   const translateY = useMemo(
     () => progress.interpolate({ inputRange: [0, 1], outputRange: [height, 0] }),
     [progress, height],
   );
   useTransitionEnd(!sheet.isOpen, navigation.unmountSheet);
-
-  useEffect(() => {
-    if (!sheet.isOpen) {
-      Keyboard.dismiss();
-    }
-  }, [sheet.isOpen]);
 
   // While the keyboard is open a tap outside only hides it, so typed text is not discarded.
   function handleScrimPress(): void {
@@ -49,35 +43,33 @@ function SheetPanel({ sheet }: { sheet: SheetEntry }): ReactNode {
   return (
     <Layer isActive={sheet.isOpen}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity: progress }]} />
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop }]}>
-        <View style={styles.outside}>
-          {sheet.isDismissible && (
-            <Pressable
-              label="Close"
-              onPress={handleScrimPress}
-              feedback="opacity"
-              style={styles.container}
-              testID="sheet.close"
-            />
-          )}
-          {sheet.isOpen && <ToastOverlay />}
-        </View>
+      {sheet.isDismissible && (
+        <Pressable
+          label="Close"
+          onPress={handleScrimPress}
+          feedback="opacity"
+          style={StyleSheet.absoluteFill}
+          testID="sheet.close"
+        />
+      )}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, { paddingTop: paddingTop + (isShort ? 0 : MIN_TARGET_SIZE) }]}
+      >
         <Animated.View
           role="dialog"
           onAccessibilityEscape={navigation.goBack}
           style={[styles.panel, { transform: [{ translateY }] }]}
           testID="sheet"
         >
-          <ScrollView
-            key={sheet.key}
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom }]}
-          >
+          <FormScrollView key={sheet.key} contentStyle={[styles.content, { paddingBottom }]}>
             <SheetKeyContext value={sheet.key}>{sheet.content}</SheetKeyContext>
-          </ScrollView>
+          </FormScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
+      <View style={[styles.toastAnchor, { top: paddingTop }]}>
+        {sheet.isOpen && <ToastOverlay />}
+      </View>
     </Layer>
   );
 }
@@ -93,8 +85,8 @@ export function SheetHost(): ReactNode {
 
 const useStyles = createStylesHook((colors) => ({
   scrim: { backgroundColor: colors.scrim },
-  container: { flex: 1 },
-  outside: { flexGrow: 1, minHeight: MIN_TARGET_SIZE },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  toastAnchor: { position: 'absolute', left: 0, right: 0 },
   panel: {
     flexShrink: 1,
     alignSelf: 'center',

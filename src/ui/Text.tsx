@@ -8,16 +8,24 @@ import {
 import { useColors } from './theme';
 import { FONTS } from './tokens';
 
-const WORD_LINE_HEIGHT = 1.3;
-const NUMBER_LINE_HEIGHT = 1.1;
+export const WORD_LINE_HEIGHT = 1.3;
+// iOS does not center text in a line shorter than the font's own, so margins tighten numbers.
+const NUMBER_LINE_HEIGHT = 1.2;
+const NUMBER_MARGIN = -0.05;
 
 interface TypeStyle extends TextStyle {
   fontSize: number;
   lineHeight: number;
+  marginVertical: number;
 }
 
 function defineWordStyle(fontFamily: string, fontSize: number): TypeStyle {
-  return { fontFamily, fontSize, lineHeight: Math.round(fontSize * WORD_LINE_HEIGHT) };
+  return {
+    fontFamily,
+    fontSize,
+    lineHeight: Math.round(fontSize * WORD_LINE_HEIGHT),
+    marginVertical: 0,
+  };
 }
 
 function defineNumberStyle(fontFamily: string, fontSize: number): TypeStyle {
@@ -25,7 +33,17 @@ function defineNumberStyle(fontFamily: string, fontSize: number): TypeStyle {
     fontFamily,
     fontSize,
     lineHeight: Math.round(fontSize * NUMBER_LINE_HEIGHT),
+    marginVertical: fontSize * NUMBER_MARGIN,
     fontVariant: ['tabular-nums'],
+  };
+}
+
+function resizeStyle({ fontSize, lineHeight, marginVertical }: TypeStyle, size: number): TypeStyle {
+  const scale = size / fontSize;
+  return {
+    fontSize: size,
+    lineHeight: Math.round(lineHeight * scale),
+    marginVertical: marginVertical * scale,
   };
 }
 
@@ -72,7 +90,6 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
-  const { fontSize, lineHeight } = TYPOGRAPHY[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={use(MaxFontScaleContext)}
@@ -81,10 +98,7 @@ export function Text({
         styles[variant],
         styles[align],
         { color: color ?? (isMuted ? colors.textMuted : colors.text) },
-        size !== undefined && {
-          fontSize: size,
-          lineHeight: Math.round((lineHeight * size) / fontSize),
-        },
+        size !== undefined && resizeStyle(TYPOGRAPHY[variant], size),
         style,
       ]}
     />

@@ -1,10 +1,11 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
-import { use, useRef, useState, type ComponentRef, type ReactNode, type RefObject } from 'react';
+import { use, useEffect, useRef, type ComponentRef, type ReactNode, type RefObject } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { IconButton } from './IconButton';
 import { MaxFontScaleContext } from './Text';
 import { createStylesHook, useColors } from './theme';
 import { FONTS, MIN_TARGET_SIZE, RADIUS, SPACING } from './tokens';
+import { useFieldFocus } from './useFieldFocus';
 
 export type TextFieldRef = RefObject<ComponentRef<typeof TextInput> | null>;
 
@@ -24,6 +25,7 @@ export interface TextFieldProps extends Pick<
 
 export function TextField({
   label,
+  autoFocus = false,
   onFocus,
   hasError = false,
   isOnSurface = false,
@@ -32,14 +34,16 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, frameRef, handleFocus, handleBlur } = useFieldFocus(onFocus);
   const ownRef: TextFieldRef = useRef(null);
   const ref = inputRef ?? ownRef;
 
-  function handleFocus(): void {
-    setIsFocused(true);
-    onFocus?.();
-  }
+  // TextInput's own autoFocus does not select the text on iOS.
+  useEffect(() => {
+    if (autoFocus) {
+      ref.current?.focus();
+    }
+  }, [autoFocus, ref]);
 
   function clearText(): void {
     props.onChangeText('');
@@ -48,6 +52,7 @@ export function TextField({
 
   return (
     <View
+      ref={frameRef}
       style={[
         styles.field,
         isOnSurface && styles.fieldOnSurface,
@@ -69,7 +74,7 @@ export function TextField({
         maxFontSizeMultiplier={use(MaxFontScaleContext)}
         placeholderTextColor={colors.textMuted}
         onFocus={handleFocus}
-        onBlur={() => setIsFocused(false)}
+        onBlur={handleBlur}
         style={styles.input}
       />
       {props.value !== '' && (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useCloseScreen } from '../navigation/NavigationContext';
 import { useContentLayout } from './layout';
-import { Pressable } from './Pressable';
+import { Pressable, type PressableProps } from './Pressable';
 import { Text } from './Text';
 import { MIN_TARGET_SIZE, SPACING } from './tokens';
 import { TopBar } from './TopBar';
@@ -28,36 +28,37 @@ export function TabTitleBar({ title, action }: TabTitleBarProps): ReactNode {
   );
 }
 
-interface StackTitleBarProps {
-  title: string;
-  /** Cancel is on the left and Done on the right. Both close the screen. */
-  closeLabel: 'Cancel' | 'Done';
-  closeTestID: string;
+interface TitleBarButtonProps extends Pick<
+  PressableProps,
+  'label' | 'onPress' | 'isDisabled' | 'testID'
+> {
+  side: 'left' | 'right';
 }
 
-export function StackTitleBar({ title, closeLabel, closeTestID }: StackTitleBarProps): ReactNode {
-  const closeScreen = useCloseScreen();
-  const isCancel = closeLabel === 'Cancel';
-  const spacer = <View style={styles.side} />;
-  const closeButton = (
-    <Pressable
-      label={closeLabel}
-      onPress={closeScreen}
-      feedback="opacity"
-      style={styles.side}
-      testID={closeTestID}
-    >
-      <Text variant="label" isMuted={isCancel} align={isCancel ? 'left' : 'right'}>
-        {closeLabel}
+export function TitleBarButton({ side, ...props }: TitleBarButtonProps): ReactNode {
+  return (
+    <Pressable {...props} feedback="opacity" style={styles.side}>
+      <Text variant="label" isMuted={props.label === 'Cancel'} align={side}>
+        {props.label}
       </Text>
     </Pressable>
   );
+}
+
+export function DoneButton({ testID }: { testID: string }): ReactNode {
+  return <TitleBarButton side="right" label="Done" onPress={useCloseScreen()} testID={testID} />;
+}
+
+interface StackTitleBarProps {
+  title: string;
+  left?: ReactNode;
+  right?: ReactNode;
+}
+
+export function StackTitleBar({ title, left, right }: StackTitleBarProps): ReactNode {
+  const spacer = <View style={styles.side} />;
   return (
-    <TopBar
-      left={isCancel ? closeButton : spacer}
-      right={isCancel ? spacer : closeButton}
-      style={useTitleBarPadding()}
-    >
+    <TopBar left={left ?? spacer} right={right ?? spacer} style={useTitleBarPadding()}>
       <Text role="heading" variant="heading" align="center" numberOfLines={1}>
         {title}
       </Text>

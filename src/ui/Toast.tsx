@@ -7,6 +7,7 @@ import { useTransitionProgress } from '../navigation/motion';
 import type { Toast } from '../state/stores';
 import { useToast } from '../state/StoresContext';
 import { Icon } from './Icon';
+import { useContentLayout } from './layout';
 import { Text } from './Text';
 import { COLORS } from './theme';
 import { FLOATING_SHADOW, SPACING } from './tokens';
@@ -28,13 +29,14 @@ const APPEARANCES = {
 
 function ToastPill({ kind, message }: Toast): ReactNode {
   const opacity = useTransitionProgress(true);
+  const { isNarrow } = useContentLayout();
   const { glyph, backgroundColor, color } = APPEARANCES[kind];
   return (
     <Animated.View role="alert" style={[styles.pill, { backgroundColor, opacity }]} testID="toast">
       <Icon glyph={glyph} size={17} color={color} />
       <Text
         variant="label"
-        size={14}
+        size={isNarrow ? 12.5 : 14}
         color={color}
         maxFontSizeMultiplier={1.3}
         style={styles.message}
@@ -71,9 +73,9 @@ const styles = StyleSheet.create({
     minHeight: 42,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: 14,
-    paddingVertical: 3,
+    gap: 6,
+    paddingHorizontal: 11,
+    paddingVertical: SPACING.xs,
     borderRadius: 21,
     boxShadow: FLOATING_SHADOW,
   },

@@ -2,12 +2,28 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { hasOpenSheet } from '../navigation/navigation';
 import { useIsFocused, useNavigationState } from '../navigation/NavigationContext';
+import { useToast } from '../state/StoresContext';
 import { MaxFontScaleContext } from './Text';
 import { ToastOverlay } from './Toast';
 import { MIN_TARGET_SIZE } from './tokens';
 
 export const TOP_BAR_HEIGHT = MIN_TARGET_SIZE;
 const MAX_FONT_SCALE = 1.2;
+
+/** A toast takes the place of `children`. While a sheet is open, the sheet shows the toast. */
+function BarCenter({ children }: PropsWithChildren): ReactNode {
+  const isFocused = useIsFocused();
+  const isUnderSheet = useNavigationState(hasOpenSheet);
+  const hasToast = useToast() !== null && isFocused && !isUnderSheet;
+  return (
+    <View style={styles.center}>
+      <View collapsable={false} style={hasToast && styles.hidden}>
+        {children}
+      </View>
+      {hasToast && <ToastOverlay />}
+    </View>
+  );
+}
 
 interface TopBarProps {
   left?: ReactNode;
@@ -22,16 +38,11 @@ export function TopBar({
   style,
   children,
 }: PropsWithChildren<TopBarProps>): ReactNode {
-  const isFocused = useIsFocused();
-  const isUnderSheet = useNavigationState(hasOpenSheet);
   return (
     <MaxFontScaleContext value={MAX_FONT_SCALE}>
       <View style={[styles.bar, style]}>
         {left}
-        <View style={styles.center}>
-          {children}
-          {isFocused && !isUnderSheet && <ToastOverlay />}
-        </View>
+        <BarCenter>{children}</BarCenter>
         {right}
       </View>
     </MaxFontScaleContext>
@@ -41,4 +52,5 @@ export function TopBar({
 const styles = StyleSheet.create({
   bar: { zIndex: 1, flexDirection: 'row', alignItems: 'center' },
   center: { flex: 1, height: TOP_BAR_HEIGHT, justifyContent: 'center' },
+  hidden: { opacity: 0 },
 });

@@ -3,6 +3,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { MAX_CONTENT_WIDTH, SPACING } from './tokens';
 
 const NARROW_CONTENT_WIDTH = 340;
+const SHORT_WINDOW_HEIGHT = 500;
 const LARGE_FONT_SCALE = 1.3;
 
 export interface ContentLayout {
@@ -10,6 +11,8 @@ export interface ContentLayout {
   width: number;
   /** True on the smallest phones, where some text is set smaller. */
   isNarrow: boolean;
+  /** True on a phone in landscape, where fixed bars would leave too little room. */
+  isShort: boolean;
   /** The padding that centers the column and keeps it inside the safe area. */
   paddingHorizontal: number;
   /** The padding that keeps a top bar below the status bar. */
@@ -25,6 +28,7 @@ export function useContentLayout(): ContentLayout {
   const width = Math.min(MAX_CONTENT_WIDTH, frame.width - 2 * margin);
   return {
     width,
+    isShort: frame.height < SHORT_WINDOW_HEIGHT,
     isNarrow: width < NARROW_CONTENT_WIDTH,
     paddingHorizontal: (frame.width - width) / 2,
     paddingTop: Math.max(SPACING.sm, insets.top),

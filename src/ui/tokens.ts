@@ -15,6 +15,9 @@ export const FONTS = {
   numberBold: 'BarlowCondensed-Bold',
 };
 
+/** The size of the number fonts at which a digit is 1 point wide. */
+export const FONT_SIZE_PER_DIGIT_WIDTH = 2;
+
 export const SCHEME_COLORS = {
   light: {
     background: '#F1F3F7',

@@ -8,11 +8,9 @@ import { Icon } from '../../ui/Icon';
 import { Pressable, type PressableProps } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 import { useColors, useTeamPalette } from '../../ui/theme';
-import { MIN_TARGET_SIZE, RADIUS } from '../../ui/tokens';
+import { FONT_SIZE_PER_DIGIT_WIDTH, MIN_TARGET_SIZE, RADIUS } from '../../ui/tokens';
 
 const MAX_COUNT_SIZE = 28;
-/** The font size at which one digit of the count is 1 point wide. */
-const FONT_SIZE_PER_DIGIT_WIDTH = 2;
 
 function StepButton({
   icon,

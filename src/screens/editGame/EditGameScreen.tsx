@@ -16,7 +16,7 @@ import { Pressable } from '../../ui/Pressable';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { createStylesHook, useColors } from '../../ui/theme';
-import { StackTitleBar } from '../../ui/TitleBar';
+import { DoneButton, StackTitleBar } from '../../ui/TitleBar';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { EditSportSheet, EditTeamSheet } from './editSheets';
 import { SteppersCard } from './SteppersCard';
@@ -74,7 +74,7 @@ export function EditGameScreen({ gameId }: { gameId: string }): ReactNode {
   const sport = game.sport ?? 'None';
   return (
     <Screen testID="edit">
-      <StackTitleBar title="Edit Game" closeLabel="Done" closeTestID="edit.done" />
+      <StackTitleBar title="Edit Game" right={<DoneButton testID="edit.done" />} />
       <ScreenScrollView>
         <ButtonPair>
           <TeamField game={game} team={1} />

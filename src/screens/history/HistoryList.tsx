@@ -43,7 +43,9 @@ export function HistoryList({
     [matches, unfinishedGameId],
   );
   const unfinishedListing = matches.find(({ id }) => id === unfinishedGameId);
-  const hasHeaderContent = unfinishedListing !== undefined || damagedGameIds.length > 0;
+  const hasNoResults = query !== '' && matches.length === 0;
+  const hasHeaderContent =
+    unfinishedListing !== undefined || damagedGameIds.length > 0 || hasNoResults;
 
   const header = (
     <View style={[styles.header, !hasHeaderContent && styles.emptyHeader, { paddingHorizontal }]}>
@@ -59,7 +61,7 @@ export function HistoryList({
           />
         </Card>
       ))}
-      {query !== '' && matches.length === 0 && (
+      {hasNoResults && (
         <EmptyState
           icon={SearchX}
           title="No games found"

@@ -13,6 +13,7 @@ import { calculatePossessionPct } from '../../domain/totals';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { useLiveGame } from '../../state/StoresContext';
 import { Icon } from '../../ui/Icon';
+import { useContentLayout } from '../../ui/layout';
 import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 import { FIXED_COLORS, RADIUS, SPACING } from '../../ui/tokens';
@@ -26,6 +27,7 @@ function LivePossessionBar({ teams }: Pick<GameListing, 'teams'>): ReactNode {
 export function UnfinishedGameCard({ listing }: { listing: GameListing }): ReactNode {
   const navigation = useNavigation();
   const statusLabel = useLiveGame((game) => getLiveStatus(game).label);
+  const { isNarrow } = useContentLayout();
   const { teams, score } = listing;
   const date = formatDateTime(listing.createdAt);
   return (
@@ -46,8 +48,8 @@ export function UnfinishedGameCard({ listing }: { listing: GameListing }): React
         <Scoreboard
           teams={teams}
           score={score}
-          scoreSize={56}
-          nameSize={20}
+          scoreSize={isNarrow ? 44 : 56}
+          nameSize={isNarrow ? 17 : 20}
           testIDPrefix="history"
         />
         <LivePossessionBar teams={teams} />

@@ -15,7 +15,7 @@ import { Icon } from '../../ui/Icon';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme';
-import { StackTitleBar } from '../../ui/TitleBar';
+import { DoneButton, StackTitleBar } from '../../ui/TitleBar';
 import { RADIUS, SPACING } from '../../ui/tokens';
 
 interface Tip {
@@ -89,7 +89,7 @@ export function HowToTrackScreen(): ReactNode {
   const styles = useStyles();
   return (
     <Screen testID="howToTrack">
-      <StackTitleBar title="How to track" closeLabel="Done" closeTestID="howToTrack.done" />
+      <StackTitleBar title="How to track" right={<DoneButton testID="howToTrack.done" />} />
       <ScreenScrollView>
         {TOPICS.map((topic) => (
           <Card key={topic.title} title={topic.title}>

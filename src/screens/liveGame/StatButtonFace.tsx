@@ -4,7 +4,7 @@ import { EVENT_ICONS } from '../../components/eventIcons';
 import { EVENT_LABELS, type StatEventType } from '../../domain/events';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/tokens';
+import { FONT_SIZE_PER_DIGIT_WIDTH, SPACING } from '../../ui/tokens';
 import type { Size } from './liveLayout';
 import { STAT_HINTS, type StatFigures } from './statFigures';
 
@@ -12,10 +12,18 @@ import { STAT_HINTS, type StatFigures } from './statFigures';
 const MIN_BANNER_ASPECT_RATIO = 3;
 const MIN_BANNER_WIDTH = 280;
 const MIN_BANNER_WIDTH_WITH_HINT = 340;
-const MIN_TILE_HEIGHT = 90;
+const MIN_TILE_HEIGHT = 82;
 const MIN_TILE_HEIGHT_WITH_HINT = 116;
 const MIN_TILE_WIDTH_WITH_ICON = 166;
 const MAX_COUNT_SIZE = 60;
+/** The width that a short button needs for its padding, label and longest detail. */
+const ROW_TEXT_WIDTHS: Record<StatEventType, number> = {
+  goal: 122,
+  shotMiss: 130,
+  shotOnNet: 116,
+  passAttempt: 128,
+  passComplete: 132,
+};
 
 interface FaceProps extends StatFigures, Size {
   type: StatEventType;
@@ -53,7 +61,7 @@ function renderCount({ count, scale, textColor, countTestID }: FaceProps, size: 
   return (
     <Text
       variant="count"
-      size={Math.round(size * scale)}
+      size={Math.floor(size * scale)}
       color={textColor}
       maxFontSizeMultiplier={1}
       testID={countTestID}
@@ -82,15 +90,15 @@ function BannerFace(props: FaceProps): ReactNode {
 
 /** A short button, with the count beside the label. */
 function RowFace(props: FaceProps): ReactNode {
-  const { count, width, scale } = props;
-  const widthPerDigit = (width / scale - 128) / String(count).length;
+  const { type, count, width, scale } = props;
+  const widthPerDigit = (width / scale - ROW_TEXT_WIDTHS[type]) / String(count).length;
   return (
-    <View style={[styles.row, { paddingHorizontal: 11 * scale }]}>
+    <View style={[styles.row, { paddingHorizontal: 10 * scale }]}>
       <View style={styles.rowText}>
-        {renderLabel(props, 15)}
+        {renderLabel(props, 14.5)}
         {renderDetail(props)}
       </View>
-      {renderCount(props, Math.max(16, Math.min(34, widthPerDigit * 2)))}
+      {renderCount(props, Math.min(34, widthPerDigit * FONT_SIZE_PER_DIGIT_WIDTH))}
     </View>
   );
 }
@@ -99,9 +107,14 @@ function RowFace(props: FaceProps): ReactNode {
 function TileFace(props: FaceProps): ReactNode {
   const { type, width, height, scale, accentColor } = props;
   const hasHint = height / scale >= MIN_TILE_HEIGHT_WITH_HINT;
-  const heightForCount = height / scale - (hasHint ? 78 : 62);
+  const heightForCount = height / scale - (hasHint ? 78 : 54);
   return (
-    <View style={[styles.tile, { paddingHorizontal: 14 * scale, paddingVertical: 11 * scale }]}>
+    <View
+      style={[
+        styles.tile,
+        { paddingHorizontal: 14 * scale, paddingVertical: (hasHint ? 11 : 8) * scale },
+      ]}
+    >
       <View>
         {renderLabel(props, 16)}
         {hasHint && renderHint(props)}

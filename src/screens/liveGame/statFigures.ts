@@ -16,6 +16,11 @@ export interface StatFigures {
   detail: string;
 }
 
+/** From three digits on, the full wording no longer fits a narrow button. */
+function formatShotAttempts(count: number): string {
+  return formatCount(count, count < 100 ? 'shot attempt' : 'shot');
+}
+
 export function getStatFigures(type: StatEventType, counts: EventCounts): StatFigures {
   const totals = calculateEventTotals(counts);
   switch (type) {
@@ -24,7 +29,7 @@ export function getStatFigures(type: StatEventType, counts: EventCounts): StatFi
     case 'shotMiss':
       return {
         count: totals.shotsMissed,
-        detail: formatCount(totals.shotAttempts, 'shot attempt'),
+        detail: formatShotAttempts(totals.shotAttempts),
       };
     case 'shotOnNet':
       return { count: totals.shotsOnNet, detail: `${formatPercentage(totals.onNetPct)} on net` };

@@ -5,14 +5,16 @@ import type { GameSetup } from '../../domain/game';
 import { parseSetup } from '../../domain/gameSetup';
 import { suggestTeams } from '../../domain/history';
 import { replaceTeam, TEAMS, type Team } from '../../domain/team';
+import { useCloseScreen } from '../../navigation/NavigationContext';
 import { startGame } from '../../state/gameActions';
 import { useStores } from '../../state/StoresContext';
 import { Button } from '../../ui/Button';
+import { useContentLayout } from '../../ui/layout';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import type { TextFieldRef } from '../../ui/TextField';
-import { StackTitleBar } from '../../ui/TitleBar';
+import { StackTitleBar, TitleBarButton } from '../../ui/TitleBar';
 import { loadInitialForm } from './initialForm';
 import { SportField } from './SportField';
 import { TeamField } from './TeamField';
@@ -26,6 +28,8 @@ const PERIOD_OPTIONS = [
 
 export function NewGameScreen(): ReactNode {
   const stores = useStores();
+  const closeScreen = useCloseScreen();
+  const { isShort } = useContentLayout();
   const openLiveGame = useOpenLiveGame();
   const [initialForm] = useState(() => loadInitialForm(stores.database));
   const [form, setForm] = useState(initialForm.setup);
@@ -45,9 +49,26 @@ export function NewGameScreen(): ReactNode {
     }
   }
 
+  const startProps = {
+    label: 'Start',
+    isDisabled: setup === null,
+    onPress: handleStart,
+    testID: 'newGame.start',
+  };
   return (
     <Screen hasTextField testID="newGame">
-      <StackTitleBar title="New Game" closeLabel="Cancel" closeTestID="newGame.cancel" />
+      <StackTitleBar
+        title="New Game"
+        left={
+          <TitleBarButton
+            side="left"
+            label="Cancel"
+            onPress={closeScreen}
+            testID="newGame.cancel"
+          />
+        }
+        right={isShort ? <TitleBarButton side="right" {...startProps} /> : null}
+      />
       <ScreenScrollView>
         {TEAMS.map((team) => (
           <TeamField
@@ -77,14 +98,11 @@ export function NewGameScreen(): ReactNode {
           <ButtonLayoutPicker setup={form} onChange={updateForm} />
         </Section>
       </ScreenScrollView>
-      <ScreenFooter>
-        <Button
-          label="Start"
-          isDisabled={setup === null}
-          onPress={handleStart}
-          testID="newGame.start"
-        />
-      </ScreenFooter>
+      {!isShort && (
+        <ScreenFooter>
+          <Button {...startProps} />
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import Palette from 'lucide-react-native/icons/palette';
 import type { ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { ColorGrid } from '../../components/ColorGrid';
 import { TeamBadge } from '../../components/TeamBadge';
 import { FALLBACK_NAMES, findNameError, sanitizeName } from '../../domain/names';
@@ -41,7 +41,6 @@ export function TeamField({
   const error = findNameError(name);
 
   function openColorSheet(): void {
-    Keyboard.dismiss();
     navigation.openSheet(
       <>
         <SheetHeading title={`Colour for ${displayName}`} />

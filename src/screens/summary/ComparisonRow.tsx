@@ -36,7 +36,7 @@ export const ComparisonRow = memo(function ComparisonRow({
   const styles = useStyles();
   const palettes = useTeamPalettes(teams);
   const values = { 1: team1Value, 2: team2Value };
-  const { label, shortLabel = label } = METRICS[metricKey];
+  const { label, shortLabel = label, unit } = METRICS[metricKey];
   const leadingTeam = getLeadingTeam(metricKey, values);
   const fractions = getBarFractions(metricKey, values);
   const spokenValues = TEAMS.map(
@@ -47,7 +47,13 @@ export const ComparisonRow = memo(function ComparisonRow({
     const isLeading = team === leadingTeam;
     const { fill, onFill } = palettes[team];
     return (
-      <View style={[styles.valueCell, team === 2 && styles.rightAligned, { minWidth: 76 * scale }]}>
+      <View
+        style={[
+          styles.valueCell,
+          team === 2 && styles.rightAligned,
+          { minWidth: (unit === 'percentage' ? 76 : 58) * scale },
+        ]}
+      >
         <View
           style={
             isLeading && [styles.pill, { paddingHorizontal: 9 * scale, backgroundColor: fill }]

@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { CollapsingHeaderList } from '../../components/CollapsingHeaderList';
 import { DamagedGameScreen } from '../../components/DamagedGameScreen';
 import { selectGameRecord } from '../../database/gameQueries';
@@ -10,8 +11,10 @@ import { useFocusedQuery } from '../../navigation/useFocusedQuery';
 import type { Database } from '../../services/Database';
 import { Button } from '../../ui/Button';
 import type { ListSection } from '../../ui/CardList';
+import { useContentLayout } from '../../ui/layout';
 import { Screen, ScreenFooter } from '../../ui/Screen';
 import { SegmentedControl, type Option } from '../../ui/SegmentedControl';
+import { MIN_TARGET_SIZE, SPACING } from '../../ui/tokens';
 import { FinishedGameActions } from './FinishedGameActions';
 import { StatsPane } from './stats/StatsPane';
 import { buildSummaryTopBar, SummaryHeader } from './summaryHeader';
@@ -52,6 +55,15 @@ function Summary({ record, initialPeriod }: SummaryProps): ReactNode {
   );
   const { game } = record;
   const isFinished = game.state === 'finished';
+  const { isShort } = useContentLayout();
+  const backToGameButton = (
+    <Button
+      label="Back to game"
+      onPress={closeScreen}
+      style={isShort && styles.inlineButton}
+      testID="summary.backToGame"
+    />
+  );
 
   return (
     <Screen hasDarkHeader testID="summary">
@@ -63,13 +75,18 @@ function Summary({ record, initialPeriod }: SummaryProps): ReactNode {
         renderItem={(entry) => <TimelineRow game={game} entry={entry} />}
         testID={`summary.${pane}`}
       >
-        <SegmentedControl
-          label="View"
-          options={PANE_OPTIONS}
-          value={pane}
-          onChange={setPane}
-          testIDPrefix="summary.pane"
-        />
+        <View style={styles.paneRow}>
+          <View style={styles.paneControl}>
+            <SegmentedControl
+              label="View"
+              options={PANE_OPTIONS}
+              value={pane}
+              onChange={setPane}
+              testIDPrefix="summary.pane"
+            />
+          </View>
+          {!isFinished && isShort && backToGameButton}
+        </View>
         {pane === 'stats' && (
           <StatsPane record={record} period={period} onChangePeriod={setPeriod} />
         )}
@@ -82,11 +99,7 @@ function Summary({ record, initialPeriod }: SummaryProps): ReactNode {
           />
         )}
       </CollapsingHeaderList>
-      {!isFinished && (
-        <ScreenFooter>
-          <Button label="Back to game" onPress={closeScreen} testID="summary.backToGame" />
-        </ScreenFooter>
-      )}
+      {!isFinished && !isShort && <ScreenFooter>{backToGameButton}</ScreenFooter>}
     </Screen>
   );
 }
@@ -107,3 +120,9 @@ export function SummaryScreen({ gameId, initialPeriod }: SummaryScreenProps): Re
     <DamagedGameScreen gameId={gameId} />
   );
 }
+
+const styles = StyleSheet.create({
+  paneRow: { flexDirection: 'row', gap: SPACING.sm },
+  paneControl: { flex: 1 },
+  inlineButton: { minHeight: MIN_TARGET_SIZE },
+});

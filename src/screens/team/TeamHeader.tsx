@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingTop: SPACING.xs,
   },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   record: { flexDirection: 'row', gap: SPACING.lg },
   result: { alignItems: 'center' },
 });

@@ -6,9 +6,9 @@ import { useCardContentWidth } from '../../ui/Card';
 import { useChartTheme } from '../../ui/Chart';
 import { useTeamPalette } from '../../ui/theme';
 
-const CHART_HEIGHT = 170;
+const CHART_HEIGHT = 150;
 /** The part of chart-kit's padding that the wrapper's margins cancel. */
-const CHART_PADDING = { top: 8, right: 12, bottom: 26, left: 10 };
+const CHART_PADDING = { top: 2, right: 12, left: 10 };
 
 /** Returns round limits with room around the values, so that one value or equal values sit inside. */
 function getDomain(values: number[], isPercentage: boolean): [number, number] {
@@ -57,7 +57,6 @@ const styles = StyleSheet.create({
   chart: {
     marginTop: -CHART_PADDING.top,
     marginRight: -CHART_PADDING.right,
-    marginBottom: -CHART_PADDING.bottom,
     marginLeft: -CHART_PADDING.left,
   },
 });

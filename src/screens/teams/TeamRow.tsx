@@ -10,6 +10,7 @@ import {
   type Season,
 } from '../../domain/seasons';
 import { useNavigation } from '../../navigation/NavigationContext';
+import { useContentLayout } from '../../ui/layout';
 import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
@@ -22,6 +23,7 @@ export const TeamRow = memo(function TeamRow({
   season: Season;
 }): ReactNode {
   const navigation = useNavigation();
+  const { isNarrow } = useContentLayout();
   const record = calculateSeasonRecord(games);
   const results = GAME_RESULTS.filter((result) => record[result] > 0);
   const recentGames = games.slice(0, FORM_GAME_COUNT).reverse();
@@ -40,13 +42,13 @@ export const TeamRow = memo(function TeamRow({
       style={styles.row}
       testID="teams.teamRow"
     >
-      <TeamBadge identity={identity} size={44} />
+      <TeamBadge identity={identity} size={isNarrow ? 32 : 44} />
       <View style={styles.text}>
         <Text variant="label" numberOfLines={2}>
           {identity.name}
         </Text>
         <Text variant="caption" isMuted>
-          {joinDetails(gameCount, recordText)}
+          {isNarrow ? recordText : joinDetails(gameCount, recordText)}
         </Text>
       </View>
       <View style={styles.form}>

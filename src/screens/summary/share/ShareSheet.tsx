@@ -12,17 +12,16 @@ import { formatSummaryText } from '../../../serialization/summaryText';
 import { useStores } from '../../../state/StoresContext';
 import { Button } from '../../../ui/Button';
 import { Divider } from '../../../ui/Card';
+import { useContentLayout } from '../../../ui/layout';
 import { ActionRow } from '../../../ui/ListRow';
 import { SheetHeading } from '../../../ui/SheetHeading';
 import { SHEET_PADDING } from '../../../ui/SheetHost';
-import { RADIUS } from '../../../ui/tokens';
+import { RADIUS, SPACING } from '../../../ui/tokens';
 import { SharePicture } from './SharePicture';
 import { SpreadsheetSheet, type SharedGame } from './SpreadsheetSheet';
 
 const PICTURE_PIXEL_WIDTH = 1080;
 const MAX_PREVIEW_WIDTH = 310;
-/** Keeps the Share picture button in view on a short screen. */
-const MAX_PREVIEW_SHARE_OF_HEIGHT = 0.4;
 
 export function ShareSheet({ record, timestamp }: SharedGame): ReactNode {
   const navigation = useNavigation();
@@ -33,10 +32,12 @@ export function ShareSheet({ record, timestamp }: SharedGame): ReactNode {
   const [aspectRatio, setAspectRatio] = useState(1);
   const { game } = record;
   const statistics = calculateStatistics(record, null, timestamp);
+  const { isShort } = useContentLayout();
+  // The limit from the height keeps the actions in view.
   const previewWidth = Math.min(
     MAX_PREVIEW_WIDTH,
     frame.width - 2 * SHEET_PADDING,
-    frame.height * MAX_PREVIEW_SHARE_OF_HEIGHT,
+    frame.height * (isShort ? 0.58 : 0.38),
   );
 
   async function sharePicture(): Promise<void> {
@@ -53,56 +54,63 @@ export function ShareSheet({ record, timestamp }: SharedGame): ReactNode {
   return (
     <>
       <SheetHeading title="Share this game" />
-      <View style={styles.preview}>
-        <SharePicture game={game} statistics={statistics} width={previewWidth} />
-        {/* The captured copy is laid out at the PNG's own size, so that it is never enlarged. */}
-        <View
-          aria-hidden
-          onLayout={({ nativeEvent: { layout } }) => setAspectRatio(layout.width / layout.height)}
-          style={styles.offscreen}
-        >
-          <SharePicture
-            ref={pictureRef}
-            game={game}
-            statistics={statistics}
-            width={PICTURE_PIXEL_WIDTH / PixelRatio.get()}
-          />
+      <View style={[styles.group, isShort && styles.row]}>
+        <View style={styles.preview}>
+          <SharePicture game={game} statistics={statistics} width={previewWidth} />
+          {/* The captured copy is laid out at the PNG's own size, so that it is never enlarged. */}
+          <View
+            aria-hidden
+            onLayout={({ nativeEvent: { layout } }) => setAspectRatio(layout.width / layout.height)}
+            style={styles.offscreen}
+          >
+            <SharePicture
+              ref={pictureRef}
+              game={game}
+              statistics={statistics}
+              width={PICTURE_PIXEL_WIDTH / PixelRatio.get()}
+            />
+          </View>
         </View>
-      </View>
-      <Button
-        label="Share picture"
-        icon={ImageIcon}
-        onPress={() => runTask('Couldn’t share the picture', sharePicture)}
-        testID="share.picture"
-      />
-      <View>
-        <ActionRow
-          icon={MessageSquareText}
-          title="Text"
-          subtitle="For the team chat"
-          onPress={() =>
-            runTask('Couldn’t share the text', () =>
-              shareService.shareText(formatSummaryText(record, timestamp)),
-            )
-          }
-          testID="share.text"
-        />
-        <Divider />
-        <ActionRow
-          icon={FileSpreadsheet}
-          title="Spreadsheet"
-          subtitle="Totals or every event, as CSV"
-          onPress={() =>
-            navigation.openSheet(<SpreadsheetSheet record={record} timestamp={timestamp} />)
-          }
-          testID="share.spreadsheet"
-        />
+        <View style={[styles.group, isShort && styles.actions]}>
+          <Button
+            label="Share picture"
+            icon={ImageIcon}
+            onPress={() => runTask('Couldn’t share the picture', sharePicture)}
+            testID="share.picture"
+          />
+          <View>
+            <ActionRow
+              icon={MessageSquareText}
+              title="Text"
+              subtitle="For the team chat"
+              onPress={() =>
+                runTask('Couldn’t share the text', () =>
+                  shareService.shareText(formatSummaryText(record, timestamp)),
+                )
+              }
+              testID="share.text"
+            />
+            <Divider />
+            <ActionRow
+              icon={FileSpreadsheet}
+              title="Spreadsheet"
+              subtitle="Totals or every event, as CSV"
+              onPress={() =>
+                navigation.openSheet(<SpreadsheetSheet record={record} timestamp={timestamp} />)
+              }
+              testID="share.spreadsheet"
+            />
+          </View>
+        </View>
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  group: { gap: SPACING.md },
+  row: { flexDirection: 'row', gap: SPACING.xl },
+  actions: { flex: 1 },
   preview: { alignSelf: 'center', overflow: 'hidden', borderRadius: RADIUS.lg },
   offscreen: { position: 'absolute', top: '100%', left: 0, alignItems: 'flex-start' },
 });

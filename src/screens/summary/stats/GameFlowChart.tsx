@@ -11,11 +11,13 @@ import { FONTS } from '../../../ui/tokens';
 
 const PLOT_HEIGHT = 164;
 const MAX_BAR_LENGTH = 52;
-const MARKER_OFFSET = 61;
-const GOAL_COUNT_OFFSET = 75;
+/** The longest bar fills the plot, unless that would exaggerate a game closer than this. */
+const MIN_FULL_BALANCE = 0.25;
+const MARKER_GAP = 10;
+const GOAL_COUNT_GAP = 23;
 const MAX_BAR_WIDTH = 22;
 /** The padding that chart-kit puts around the plot, which the wrapper's margins cancel. */
-const CHART_PADDING = { top: 18, right: 14, bottom: 12, left: 10 };
+const CHART_PADDING = { top: 18, right: 14, bottom: 34, left: 10 };
 
 type FlowRow = {
   index: number;
@@ -49,8 +51,9 @@ export function GameFlowChart({ flows, palettes, width }: GameFlowChartProps): R
   const colors = useColors();
   const rows = listFlowRows(flows);
   const slotWidth = width / rows.length;
-  const markerRadius = Math.min(4.5, Math.max(2, slotWidth / 2 - 0.5));
-  const domainLimit = PLOT_HEIGHT / 2 / MAX_BAR_LENGTH;
+  const markerRadius = Math.min(4.5, Math.max(2.5, slotWidth * 0.42));
+  const fullBalance = Math.max(MIN_FULL_BALANCE, ...rows.map((row) => row.team1 - row.team2));
+  const domainLimit = (fullBalance * PLOT_HEIGHT) / 2 / MAX_BAR_LENGTH;
 
   function renderBar({ bar }: BarChartRenderBarProps<FlowRow>): ReactNode {
     const team = bar.seriesIndex === 0 ? 1 : 2;
@@ -66,7 +69,7 @@ export function GameFlowChart({ flows, palettes, width }: GameFlowChartProps): R
             x1={dividerX}
             x2={dividerX}
             y1={bar.baselineY}
-            y2={bar.baselineY + direction * GOAL_COUNT_OFFSET}
+            y2={bar.baselineY + direction * (MAX_BAR_LENGTH + GOAL_COUNT_GAP)}
             stroke={colors.textMuted}
             strokeOpacity={0.45}
             strokeDasharray="3 3"
@@ -85,7 +88,7 @@ export function GameFlowChart({ flows, palettes, width }: GameFlowChartProps): R
         {goalCount > 0 && (
           <Circle
             cx={centerX}
-            cy={bar.baselineY + direction * MARKER_OFFSET}
+            cy={bar.baselineY + direction * (bar.height + MARKER_GAP)}
             r={markerRadius}
             fill={colors.surface}
             stroke={bar.color}
@@ -95,7 +98,7 @@ export function GameFlowChart({ flows, palettes, width }: GameFlowChartProps): R
         {goalCount > 1 && (
           <SvgText
             x={centerX}
-            y={bar.baselineY + direction * GOAL_COUNT_OFFSET + 4}
+            y={bar.baselineY + direction * (bar.height + GOAL_COUNT_GAP) + 4}
             fill={palettes[team].text}
             fontFamily={FONTS.numberSemiBold}
             fontSize={slotWidth < 8 ? 10 : 13}
@@ -129,9 +132,9 @@ export function GameFlowChart({ flows, palettes, width }: GameFlowChartProps): R
           showHorizontalGridLines={false}
           showXAxisLabels={false}
           showYAxisLabels={false}
-          // Hidden labels still reserve their size unless it is zero.
+          // Hidden labels still reserve their width unless they are empty.
           formatYLabel={() => ''}
-          theme={{ ...useChartTheme(), typography: { axisLabelSize: 0 } }}
+          theme={useChartTheme()}
         />
       </View>
     </View>

@@ -1,22 +1,23 @@
-import { useState, type ReactNode } from 'react';
-import { TextInput } from 'react-native';
+import type { ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
 import { Text } from '../../../ui/Text';
 import type { TextFieldProps } from '../../../ui/TextField';
 import { createStylesHook } from '../../../ui/theme';
 import { FONTS, RADIUS } from '../../../ui/tokens';
+import { useFieldFocus } from '../../../ui/useFieldFocus';
 
 interface NumberFieldProps extends Pick<
   TextFieldProps,
-  'label' | 'value' | 'onChangeText' | 'onSubmitEditing' | 'inputRef' | 'testID'
+  'label' | 'value' | 'onChangeText' | 'returnKeyType' | 'onSubmitEditing' | 'inputRef' | 'testID'
 > {
   unit: string;
 }
 
 export function NumberField({ label, unit, inputRef, ...props }: NumberFieldProps): ReactNode {
   const styles = useStyles();
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, frameRef, handleFocus, handleBlur } = useFieldFocus();
   return (
-    <>
+    <View ref={frameRef} style={styles.field}>
       <TextInput
         {...props}
         ref={inputRef}
@@ -25,20 +26,21 @@ export function NumberField({ label, unit, inputRef, ...props }: NumberFieldProp
         maxLength={3}
         disableFullscreenUI
         selectTextOnFocus
-        submitBehavior={props.onSubmitEditing ? 'submit' : 'blurAndSubmit'}
+        submitBehavior={props.returnKeyType === 'next' ? 'submit' : 'blurAndSubmit'}
         maxFontSizeMultiplier={1.3}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={handleFocus}
+        onBlur={handleBlur}
         style={[styles.input, isFocused && styles.focusedInput]}
       />
       <Text aria-hidden variant="label" maxFontSizeMultiplier={1.3}>
         {unit}
       </Text>
-    </>
+    </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
+  field: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   input: {
     width: 58,
     height: 52,

@@ -47,6 +47,7 @@ export function SegmentSheet({ game, entry, recordedMs }: SegmentSheetProps): Re
         <NumberField
           label="Minutes"
           unit="min"
+          returnKeyType="next"
           value={length.minutes}
           onChangeText={(minutes) => setLength({ ...length, minutes })}
           onSubmitEditing={() => secondsInputRef.current?.focus()}
@@ -55,6 +56,7 @@ export function SegmentSheet({ game, entry, recordedMs }: SegmentSheetProps): Re
         <NumberField
           label="Seconds"
           unit="sec"
+          returnKeyType="done"
           value={length.seconds}
           onChangeText={(seconds) => setLength({ ...length, seconds })}
           inputRef={secondsInputRef}

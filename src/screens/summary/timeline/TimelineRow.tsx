@@ -21,6 +21,7 @@ import { readGameTimestamp } from '../../../state/clock';
 import { useStores } from '../../../state/StoresContext';
 import { Dot } from '../../../ui/Dot';
 import { Icon } from '../../../ui/Icon';
+import { useContentLayout, useHasLargeText } from '../../../ui/layout';
 import { Pressable } from '../../../ui/Pressable';
 import { Text } from '../../../ui/Text';
 import { useColors, useTeamPalette } from '../../../ui/theme';
@@ -56,6 +57,8 @@ function EntryRow({
   const colors = useColors();
   const { name, color } = game.teams[entry.team];
   const palette = useTeamPalette(color);
+  const { isNarrow } = useContentLayout();
+  const hasRoomForAccessory = !useHasLargeText() && !isNarrow;
   const time = formatEntryTime(entry);
   const label = [title, getDistinctName(game.teams, entry.team), time, value]
     .filter(Boolean)
@@ -86,13 +89,15 @@ function EntryRow({
           {value}
         </Text>
       )}
-      <View style={styles.accessory}>
-        {sheet ? (
-          <Icon glyph={Ellipsis} size={18} color={colors.textMuted} />
-        ) : (
-          <Dot color={colors.success} />
-        )}
-      </View>
+      {hasRoomForAccessory && (
+        <View style={styles.accessory}>
+          {sheet ? (
+            <Icon glyph={Ellipsis} size={18} color={colors.textMuted} />
+          ) : (
+            <Dot color={colors.success} />
+          )}
+        </View>
+      )}
     </>
   );
 
@@ -167,7 +172,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
-  time: { minWidth: 46, maxWidth: 60 },
+  time: { width: 52, marginRight: -SPACING.xs },
   icon: { padding: 9, borderRadius: RADIUS.pill },
   text: { flex: 1, paddingLeft: SPACING.xs },
   accessory: { width: 20, alignItems: 'center' },
