@@ -10,17 +10,21 @@ export const browserClock: Clock = {
 };
 
 /** The Escape key stands in for Android's Back. */
-const browserBackHandler: BackHandler = {
-  addListener(listener) {
-    function handleKeyDown(event: KeyboardEvent): void {
-      if (event.key === 'Escape') {
-        listener();
-      }
+function createBrowserBackHandler(): BackHandler {
+  const listeners = new Set<() => boolean>();
+  function handleKeyDown(event: KeyboardEvent): void {
+    if (event.key === 'Escape') {
+      [...listeners].reverse().some((listener) => listener());
     }
-    window.addEventListener('keydown', handleKeyDown, { capture: true });
-    return () => window.removeEventListener('keydown', handleKeyDown, { capture: true });
-  },
-};
+  }
+  window.addEventListener('keydown', handleKeyDown, { capture: true });
+  return {
+    addListener(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
 
 /** Shows the state of hardware that a browser lacks as a data attribute of the html element. */
 function showDeviceState(name: string, value: string | boolean): void {
@@ -31,10 +35,11 @@ export function createBrowserServices(openDatabase: () => Database): Services {
   return {
     openDatabase,
     createId: () => crypto.randomUUID(),
+    logError: console.error,
     clock: browserClock,
     haptics: { playPattern: (pattern) => showDeviceState('lastHaptic', pattern) },
     keepAwake: { setEnabled: (isEnabled) => showDeviceState('keepAwake', isEnabled) },
-    backHandler: browserBackHandler,
+    backHandler: createBrowserBackHandler(),
     systemBars: {
       setStatusBarScheme: (scheme) => showDeviceState('statusBar', scheme),
       setNavigationBarScheme: (scheme) => showDeviceState('navigationBar', scheme),

@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../src/app/App';
 import type { Database } from '../src/services/Database';
 import { browserClock, createBrowserServices } from './createBrowserServices';
+import { measureTransactions } from './measureTransactions';
 import './preview.css';
 import { loadScenario } from './scenarios';
 import { wrapWasmDatabase } from './wasmDatabase';
@@ -17,7 +18,9 @@ function createDatabase(): Database {
   return loadScenario(wrapWasmDatabase(new sqlite.oo1.DB(':memory:')), browserClock, parameters);
 }
 
-const database = createDatabase();
+const database = parameters.has('timeTransactions')
+  ? measureTransactions(createDatabase())
+  : createDatabase();
 const services = createBrowserServices(() => database);
 
 // The benchmark measures the launch from this mark, which excludes generating the sample games.

@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { classifyDatabaseError, type DatabaseErrorCause } from '../database/databaseErrors';
 import { ReduceMotionProvider } from '../navigation/motion';
+import type { Route } from '../navigation/routes';
 import type { Services } from '../services/Services';
 import { launchStores } from '../state/launch';
 import type { Stores } from '../state/stores';
@@ -23,11 +24,16 @@ function attemptLaunch(services: Services): LaunchResult {
 }
 
 function LaunchedApp(): ReactNode {
-  const { systemBars } = useStores().services;
+  const { services, gameStore } = useStores();
+  const { systemBars } = services;
+  const [initialRoutes, setInitialRoutes] = useState<Route[]>(() =>
+    gameStore.getState().liveGame?.state === 'running' ? [{ name: 'liveGame' }] : [],
+  );
   return (
     <ThemeProvider preference={useSettings().theme} systemBars={systemBars}>
-      <ErrorBoundary systemBars={systemBars}>
-        <Navigator />
+      {/* A retry starts from History, in case the error is in Live Game. */}
+      <ErrorBoundary systemBars={systemBars} onRetry={() => setInitialRoutes([])}>
+        <Navigator initialRoutes={initialRoutes} />
       </ErrorBoundary>
     </ThemeProvider>
   );

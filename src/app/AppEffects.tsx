@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { MAX_SEGMENT_MS } from '../domain/possession';
-import { hasOpenSheet } from '../navigation/navigation';
+import { hasOpenSheet, isLiveGameInStack } from '../navigation/navigation';
 import { useNavigation, useNavigationState } from '../navigation/NavigationContext';
 import { useIsForeground } from '../navigation/useIsForeground';
 import { readLiveTimestamp } from '../state/clock';
@@ -25,16 +25,14 @@ function useSystemBack(): void {
 function useKeepAwake(): void {
   const { keepAwake } = useStores().services;
   const hasUnfinishedGame = useGameStore((state) => getUnfinishedGame(state) !== null);
-  const isLiveGameInStack = useNavigationState(({ stack }) =>
-    stack.some(({ route, status }) => route.name === 'liveGame' && status === 'open'),
-  );
+  const isTracking = useNavigationState(isLiveGameInStack) && hasUnfinishedGame;
   useEffect(() => {
-    if (!hasUnfinishedGame || !isLiveGameInStack) {
+    if (!isTracking) {
       return;
     }
     keepAwake.setEnabled(true);
     return () => keepAwake.setEnabled(false);
-  }, [keepAwake, hasUnfinishedGame, isLiveGameInStack]);
+  }, [keepAwake, isTracking]);
 }
 
 /** Applies the 6-hour cap on return to the foreground, and when it is reached in the foreground. */

@@ -11,7 +11,6 @@ import { LiveGameScreen } from '../screens/liveGame/LiveGameScreen';
 import { NewGameScreen } from '../screens/newGame/NewGameScreen';
 import { SummaryScreen } from '../screens/summary/SummaryScreen';
 import { TeamScreen } from '../screens/team/TeamScreen';
-import { useStores } from '../state/StoresContext';
 import { SheetHost } from '../ui/SheetHost';
 import { AppEffects } from './AppEffects';
 import { Tabs } from './Tabs';
@@ -48,12 +47,8 @@ function Screens(): ReactNode {
   );
 }
 
-export function Navigator(): ReactNode {
-  const { gameStore } = useStores();
-  const [navigation] = useState(() => {
-    const isClockRunning = gameStore.getState().liveGame?.state === 'running';
-    return createNavigation(isClockRunning ? [{ name: 'liveGame' }] : []);
-  });
+export function Navigator({ initialRoutes }: { initialRoutes: Route[] }): ReactNode {
+  const [navigation] = useState(() => createNavigation(initialRoutes));
   return (
     <NavigationContext value={navigation}>
       <Screens />

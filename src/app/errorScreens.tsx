@@ -1,9 +1,11 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { DatabaseErrorCause } from '../database/databaseErrors';
 import type { SystemBars } from '../services/device';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { useContentLayout } from '../ui/layout';
 import { ScreenScrollView } from '../ui/Screen';
 import { useScheme } from '../ui/theme';
 
@@ -16,7 +18,7 @@ const CAUSE_MESSAGES: Record<DatabaseErrorCause, string> = {
   unknown: 'The phone’s storage didn’t respond. Restart the phone, then try again.',
 };
 
-interface RetryProps {
+export interface RetryProps {
   systemBars: SystemBars;
   onRetry(): void;
 }
@@ -34,16 +36,19 @@ function ErrorScreen({
   systemBars,
   onRetry,
 }: ErrorScreenProps): ReactNode {
+  const { paddingTop } = useContentLayout();
   const scheme = useScheme();
   useEffect(() => {
     systemBars.setStatusBarScheme(scheme);
   }, [systemBars, scheme]);
   return (
-    <ScreenScrollView>
-      <EmptyState icon={TriangleAlert} isWarning title={title} message={message}>
-        <Button label={actionLabel} onPress={onRetry} testID="error.retry" />
-      </EmptyState>
-    </ScreenScrollView>
+    <View style={[styles.screen, { paddingTop }]}>
+      <ScreenScrollView>
+        <EmptyState icon={TriangleAlert} isWarning title={title} message={message}>
+          <Button label={actionLabel} onPress={onRetry} testID="error.retry" />
+        </EmptyState>
+      </ScreenScrollView>
+    </View>
   );
 }
 
@@ -71,3 +76,7 @@ export function RenderErrorScreen(props: RetryProps): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

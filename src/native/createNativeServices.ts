@@ -12,6 +12,7 @@ export function createNativeServices(): Services {
   return {
     openDatabase: createDatabaseOpener(),
     createId: () => NativeDevice.createUuid(),
+    logError: console.error,
     clock: {
       getWallClockMs: () => Date.now(),
       getUptimeMs: () => NativeDevice.getUptimeMs(),

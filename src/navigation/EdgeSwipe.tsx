@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, type Animated } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { createTiming } from './motion';
+import { createTiming, useIsMotionReduced } from './motion';
 
 const EDGE_WIDTH = 28;
 const ACTIVATION_DISTANCE = 10;
@@ -21,6 +21,7 @@ export function EdgeSwipe({
   children,
 }: PropsWithChildren<EdgeSwipeProps>): ReactNode {
   const { width } = useSafeAreaFrame();
+  const isMotionReduced = useIsMotionReduced();
   const gesture = usePanGesture({
     testID: 'edgeSwipe',
     hitSlop: { left: 0, width: EDGE_WIDTH },
@@ -30,6 +31,8 @@ export function EdgeSwipe({
       const projectedDistance = translationX + velocityX * VELOCITY_PROJECTION_SECONDS;
       if (!canceled && projectedDistance > width / 2) {
         onComplete();
+      } else if (isMotionReduced) {
+        progress.setValue(1);
       } else {
         createTiming(progress, 1).start();
       }

@@ -52,6 +52,10 @@ export function getTopEntry({ stack }: NavigationState): StackEntry | undefined 
   return stack.filter((entry) => entry.status === 'open').at(-1);
 }
 
+export function isLiveGameInStack({ stack }: NavigationState): boolean {
+  return stack.some(({ route, status }) => route.name === 'liveGame' && status === 'open');
+}
+
 export function hasOpenSheet({ sheet }: NavigationState): boolean {
   return sheet?.isOpen === true;
 }

@@ -8,6 +8,8 @@ export interface Services {
   openDatabase(): Database;
   /** Returns a new lowercase UUID. */
   createId(): string;
+  /** Writes a handled error to the device's own log, for a developer. */
+  logError(error: unknown): void;
   clock: Clock;
   haptics: Haptics;
   keepAwake: KeepAwake;

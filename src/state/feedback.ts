@@ -20,10 +20,15 @@ export function hideToast({ toastStore }: Stores): void {
 export function runWrite(stores: Stores, work: () => void): boolean {
   try {
     runInTransaction(stores.database, work);
-    return true;
-  } catch {
+  } catch (error) {
+    stores.services.logError(error);
     showToast(stores, { kind: 'error', message: "Couldn't save — try again" });
     playHaptic(stores, 'error');
     return false;
   }
+  // A stale "try again" would invite a duplicate tap.
+  if (stores.toastStore.getState().toast?.kind === 'error') {
+    hideToast(stores);
+  }
+  return true;
 }

@@ -40,6 +40,7 @@ export function createTestPhone(getTimerMs = () => 0) {
     database,
     openDatabase: jest.fn(() => database),
     createId: randomUUID,
+    logError: jest.fn(),
     clock: createTestClock(getTimerMs),
     haptics: { playPattern: jest.fn() },
     keepAwake: { setEnabled: jest.fn() },

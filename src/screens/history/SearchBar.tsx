@@ -1,5 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { hasOpenSheet } from '../../navigation/navigation';
+import { useIsFocused, useNavigationState } from '../../navigation/NavigationContext';
+import { useStores } from '../../state/StoresContext';
 import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
@@ -14,6 +17,20 @@ interface SearchBarProps {
 }
 
 export function SearchBar({ query, onChangeQuery, onCancel }: SearchBarProps): ReactNode {
+  const { backHandler } = useStores().services;
+  const isUnderSheet = useNavigationState(hasOpenSheet);
+  const handlesBack = useIsFocused() && !isUnderSheet;
+
+  useEffect(() => {
+    if (!handlesBack) {
+      return;
+    }
+    return backHandler.addListener(() => {
+      onCancel();
+      return true;
+    });
+  }, [backHandler, handlesBack, onCancel]);
+
   const cancelButton = (
     <Pressable
       label="Cancel search"

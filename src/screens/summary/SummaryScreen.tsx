@@ -6,15 +6,14 @@ import { selectGameRecord } from '../../database/gameQueries';
 import type { GameRecord } from '../../domain/game';
 import { getPeriodName } from '../../domain/periods';
 import { buildTimeline, type TimelineEntry, type TimelineFilter } from '../../domain/timeline';
-import { useCloseScreen } from '../../navigation/NavigationContext';
 import { useFocusedQuery } from '../../navigation/useFocusedQuery';
 import type { Database } from '../../services/Database';
-import { Button } from '../../ui/Button';
 import type { ListSection } from '../../ui/CardList';
 import { useContentLayout } from '../../ui/layout';
 import { Screen, ScreenFooter } from '../../ui/Screen';
 import { SegmentedControl, type Option } from '../../ui/SegmentedControl';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/tokens';
+import { BackToGameButton } from './BackToGameButton';
 import { FinishedGameActions } from './FinishedGameActions';
 import { StatsPane } from './stats/StatsPane';
 import { buildSummaryTopBar, SummaryHeader } from './summaryHeader';
@@ -45,7 +44,6 @@ interface SummaryProps {
 }
 
 function Summary({ record, initialPeriod }: SummaryProps): ReactNode {
-  const closeScreen = useCloseScreen();
   const [pane, setPane] = useState<Pane>('stats');
   const [period, setPeriod] = useState(initialPeriod);
   const [filter, setFilter] = useState<TimelineFilter>('shots');
@@ -56,14 +54,6 @@ function Summary({ record, initialPeriod }: SummaryProps): ReactNode {
   const { game } = record;
   const isFinished = game.state === 'finished';
   const { isShort } = useContentLayout();
-  const backToGameButton = (
-    <Button
-      label="Back to game"
-      onPress={closeScreen}
-      style={isShort && styles.inlineButton}
-      testID="summary.backToGame"
-    />
-  );
 
   return (
     <Screen hasDarkHeader testID="summary">
@@ -85,7 +75,7 @@ function Summary({ record, initialPeriod }: SummaryProps): ReactNode {
               testIDPrefix="summary.pane"
             />
           </View>
-          {!isFinished && isShort && backToGameButton}
+          {!isFinished && isShort && <BackToGameButton style={styles.inlineButton} />}
         </View>
         {pane === 'stats' && (
           <StatsPane record={record} period={period} onChangePeriod={setPeriod} />
@@ -99,7 +89,11 @@ function Summary({ record, initialPeriod }: SummaryProps): ReactNode {
           />
         )}
       </CollapsingHeaderList>
-      {!isFinished && !isShort && <ScreenFooter>{backToGameButton}</ScreenFooter>}
+      {!isFinished && !isShort && (
+        <ScreenFooter>
+          <BackToGameButton />
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }

@@ -32,7 +32,7 @@ export function RenameTeamSheet({
   const nameKey = getNameKey(name);
   const mergedSeason = allSeasons.find((other) => other !== season && other.nameKey === nameKey);
   const message = mergedSeason
-    ? `${mergedSeason.identity.name} already exists. The two will become one team, and this can’t be undone.`
+    ? `${mergedSeason.identity.name} already exists. The two will become one team, and games between them won’t count. This can’t be undone.`
     : 'The new name is used in all of this team’s games.';
 
   function saveName(): boolean {

@@ -1,14 +1,16 @@
+import { getYear } from 'date-fns/getYear';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { CollapsingHeaderList } from '../../components/CollapsingHeaderList';
 import { useSeasons } from '../../components/useSeasons';
 import { readUnlessDamaged } from '../../database/databaseErrors';
 import { selectEventCounts } from '../../database/eventQueries';
-import type { Season } from '../../domain/seasons';
+import type { Season, SeasonGame } from '../../domain/seasons';
 import { calculateSeasonStatistics, type CountedSeasonGame } from '../../domain/seasonStatistics';
 import { useCloseScreen, useIsFocused, useNavigation } from '../../navigation/NavigationContext';
 import type { Database } from '../../services/Database';
 import { useStores } from '../../state/StoresContext';
+import type { ListSection } from '../../ui/CardList';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -24,6 +26,16 @@ function selectCountedGames(database: Database, season: Season): CountedSeasonGa
     const eventCounts = readUnlessDamaged(() => selectEventCounts(database, game.listing.id));
     return eventCounts ? [{ ...game, eventCounts }] : [];
   });
+}
+
+/** A row's date has no year, so games from several years get a section for each. */
+function listGameSections({ games }: Season): ListSection<SeasonGame>[] {
+  const years = Array.from(new Set(games.map((game) => getYear(game.listing.createdAt))));
+  return years.map((year) => ({
+    key: String(year),
+    title: years.length === 1 ? 'Games' : `Games in ${year}`,
+    data: games.filter((game) => getYear(game.listing.createdAt) === year),
+  }));
 }
 
 interface TeamPageProps {
@@ -55,7 +67,7 @@ function TeamPage({ season, onRenamePress }: TeamPageProps): ReactNode {
         backTestID: 'team.back',
       }}
       header={<TeamHeader season={season} />}
-      sections={[{ key: 'games', title: 'Games', data: season.games }]}
+      sections={listGameSections(season)}
       getItemKey={(game) => game.listing.id}
       renderItem={(game) => <SeasonGameRow game={game} />}
       testID="team.list"

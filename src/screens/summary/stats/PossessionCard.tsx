@@ -70,8 +70,15 @@ export function PossessionCard({ teams, totals }: PossessionProps): ReactNode {
 
   function renderTeam(team: Team): ReactNode {
     const align = team === 1 ? 'left' : 'right';
+    const share = formatPercentage(totals[team].possessionPct);
+    const time = formatDuration(totals[team].possessionMs);
     return (
-      <View accessible style={styles.team}>
+      <View
+        accessible
+        role="group"
+        aria-label={`${getDistinctName(teams, team)} possession, ${share}, ${time}`}
+        style={styles.team}
+      >
         <Text variant="captionStrong" isMuted align={align} numberOfLines={1}>
           {teams[team].name}
         </Text>
@@ -83,7 +90,7 @@ export function PossessionCard({ teams, totals }: PossessionProps): ReactNode {
           maxFontSizeMultiplier={1}
           testID={`summary.possessionPct.${team}`}
         >
-          {formatPercentage(totals[team].possessionPct)}
+          {share}
         </Text>
         <Text
           variant="value"
@@ -92,7 +99,7 @@ export function PossessionCard({ teams, totals }: PossessionProps): ReactNode {
           maxFontSizeMultiplier={1.3}
           testID={`summary.possessionTime.${team}`}
         >
-          {formatDuration(totals[team].possessionMs)}
+          {time}
         </Text>
       </View>
     );
