@@ -1,7 +1,8 @@
 import { memo, useState, type ReactNode } from 'react';
 import { DoubleTapGuard } from '../navigation/DoubleTapGuard';
 import { Layer } from '../navigation/Layer';
-import { createNavigation, hasOpenSheet } from '../navigation/navigation';
+import { useTransitionEnd } from '../navigation/motion';
+import { createNavigation, getTopEntry, hasOpenSheet } from '../navigation/navigation';
 import { NavigationContext, useNavigationState } from '../navigation/NavigationContext';
 import type { Route } from '../navigation/routes';
 import { StackScreen } from '../navigation/StackScreen';
@@ -32,12 +33,29 @@ const RouteScreen = memo(function RouteScreen({ route }: { route: Route }): Reac
   }
 });
 
+/** Returns true from the end of Live Game's slide in until the start of its slide out. */
+function useIsCoveredByLiveGame(): boolean {
+  const hasLiveGame = useNavigationState(
+    (state) =>
+      getTopEntry(state) !== undefined &&
+      state.stack.some(({ route, status }) => route.name === 'liveGame' && status !== 'closing'),
+  );
+  const [isCovered, setIsCovered] = useState(hasLiveGame);
+  useTransitionEnd(hasLiveGame, () => setIsCovered(true));
+  if (isCovered && !hasLiveGame) {
+    setIsCovered(false);
+  }
+  return isCovered;
+}
+
 function Screens(): ReactNode {
   const stack = useNavigationState((state) => state.stack);
   const isUnderSheet = useNavigationState(hasOpenSheet);
+  const isCoveredByLiveGame = useIsCoveredByLiveGame();
   return (
     <Layer isActive={!isUnderSheet}>
-      <Tabs />
+      {/* Unmounted during play, so that neither a tap nor a relaunch pays for a long history. */}
+      {!isCoveredByLiveGame && <Tabs />}
       {stack.map((entry) => (
         <StackScreen key={entry.key} entry={entry}>
           <RouteScreen route={entry.route} />

@@ -35,8 +35,10 @@ const eventRowsSchema = v.array(
   ]),
 );
 
-const countRowsSchema = v.array(
-  v.object({ team: teamSchema, type: eventTypeSchema, count: countSchema }),
+const countRowsSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.array(v.tuple([v.string(), teamSchema, eventTypeSchema, countSchema])),
 );
 
 function getEventValues(event: StatEvent): SqlValue[] {
@@ -117,23 +119,39 @@ export function selectEvent(
   return event ?? null;
 }
 
-/** Counts the events of one period, or of the full game when `period` is null. */
+/**
+ * Counts the events of one period, or of the full game when `period` is null.
+ * A game that has no such event is absent from the result.
+ */
+export function selectEventCountsByGame(
+  database: Database,
+  gameIds: string[],
+  period: number | null = null,
+): Map<string, ByTeam<EventCounts>> {
+  const [row] = database.executeSql(
+    `SELECT json_group_array(json_array(game_id, team, type, count)) AS json FROM (
+       SELECT game_id, team, type, count(*) AS count FROM stat_events
+       WHERE game_id IN (SELECT value FROM json_each(?1))
+         AND is_voided = 0 AND (?2 IS NULL OR period = ?2)
+       GROUP BY game_id, team, type
+     )`,
+    [JSON.stringify(gameIds), period],
+  );
+  const countsByGame = new Map<string, ByTeam<EventCounts>>();
+  for (const [gameId, team, type, count] of v.parse(countRowsSchema, row?.json)) {
+    const counts = countsByGame.get(gameId) ?? createEventCounts();
+    counts[team][type] = count;
+    countsByGame.set(gameId, counts);
+  }
+  return countsByGame;
+}
+
 export function selectEventCounts(
   database: Database,
   gameId: string,
   period: number | null = null,
 ): ByTeam<EventCounts> {
-  const rows = database.executeSql(
-    `SELECT team, type, count(*) AS count FROM stat_events
-     WHERE game_id = ?1 AND is_voided = 0 AND (?2 IS NULL OR period = ?2)
-     GROUP BY team, type`,
-    [gameId, period],
-  );
-  const counts = createEventCounts();
-  for (const { team, type, count } of v.parse(countRowsSchema, rows)) {
-    counts[team][type] = count;
-  }
-  return counts;
+  return selectEventCountsByGame(database, [gameId], period).get(gameId) ?? createEventCounts();
 }
 
 export function upsertEvent(database: Database, gameId: string, event: StatEvent): void {

@@ -72,12 +72,17 @@ function buildGoalCountColumn(team: Team): string {
   ) AS team${team}_goals`;
 }
 
-export function selectGameList(database: Database): GameList {
+/** Returns the unfinished game, however old, and the newest `limit` games. SQLite reads -1 as all. */
+export function selectGameList(database: Database, limit: number = -1): GameList {
   const columns = [...COMMON_COLUMNS, buildGoalCountColumn(1), buildGoalCountColumn(2)];
   const gameList: GameList = { listings: [], damagedGameIds: [] };
-  for (const row of database.executeSql(
-    `SELECT ${columns.join(', ')} FROM games ${NEWEST_FIRST}`,
-  )) {
+  const rows = database.executeSql(
+    `SELECT ${columns.join(', ')} FROM games
+     WHERE state <> 'finished' OR rowid IN (SELECT rowid FROM games ${NEWEST_FIRST} LIMIT ?)
+     ${NEWEST_FIRST}`,
+    [limit],
+  );
+  for (const row of rows) {
     const listing = readUnlessDamaged(() => parseListingRow(row));
     if (listing) {
       gameList.listings.push(listing);

@@ -10,7 +10,7 @@ import {
   teamSchema,
   timestampSchema,
 } from '../domain/fieldSchemas';
-import { GAME_STATES, type Game, type GameListing } from '../domain/game';
+import { GAME_STATES, type Game, type GameListing, type GameSetup } from '../domain/game';
 import type { SqlRow, SqlValue } from '../services/Database';
 import { booleanColumnSchema } from './booleanColumn';
 
@@ -90,8 +90,7 @@ export function parseGameRow(row: SqlRow): StoredGame {
   };
 }
 
-/** Returns the value of every column except `id`, by column name. */
-export function getGameColumns(game: StoredGame): Record<string, SqlValue> {
+export function getSetupColumns(game: GameSetup): Record<string, SqlValue> {
   return {
     team1_name: game.teams[1].name,
     team2_name: game.teams[2].name,
@@ -101,6 +100,12 @@ export function getGameColumns(game: StoredGame): Record<string, SqlValue> {
     regulation_period_count: game.regulationPeriodCount,
     button_layout: game.buttonLayout,
     is_automatic_possession: Number(game.isAutomaticPossession),
+  };
+}
+
+/** Returns the columns that a tap can change. */
+export function getProgressColumns(game: StoredGame): Record<string, SqlValue> {
+  return {
     state: game.state,
     possession_team: game.possessionTeam,
     team1_possession_ms: game.possessionMs[1],
@@ -109,7 +114,6 @@ export function getGameColumns(game: StoredGame): Record<string, SqlValue> {
     period_start_timestamps: JSON.stringify(game.periodStartTimestamps),
     last_sequence: game.lastSequence,
     last_tap_at: game.lastTapAt,
-    created_at: game.createdAt,
     updated_at: game.updatedAt,
     finished_at: game.finishedAt,
     reference_wall_clock_ms: game.clockReference?.wallClockMs ?? null,

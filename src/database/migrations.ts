@@ -28,6 +28,7 @@ export const MIGRATIONS: string[][] = [
       reference_wall_clock_ms INTEGER CHECK ((reference_wall_clock_ms IS NULL) = (state = 'finished')),
       reference_uptime_ms INTEGER CHECK ((reference_uptime_ms IS NULL) = (state = 'finished'))
     ) STRICT`,
+    `CREATE INDEX games_by_date ON games (created_at)`,
     `CREATE UNIQUE INDEX one_unfinished_game ON games ((state <> 'finished'))
       WHERE state <> 'finished'`,
 

@@ -1,5 +1,5 @@
 import type { StatEvent } from './events';
-import type { ClosedSegment, Game, PossessionSegment } from './game';
+import type { ClosedSegment, Game, GameSetup, PossessionSegment } from './game';
 
 /** A segment that ran on long after the last tap, probably because nobody stopped the clock. */
 export interface IdleClock {
@@ -10,6 +10,8 @@ export interface IdleClock {
 /** The next value of a game, and the rows to write with it in one transaction. */
 export interface GameChange {
   game: Game;
+  /** The setup is written only when this is set, which halves the UPDATE of a tap. */
+  setup?: GameSetup;
   /** Inserted, or updated if the sequence exists. */
   event?: StatEvent;
   /** Inserted or updated in this order, after `removedSegment` is deleted. */

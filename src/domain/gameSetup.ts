@@ -1,4 +1,5 @@
-import type { GameSetup } from './game';
+import type { Game, GameSetup } from './game';
+import type { GameChange } from './gameChange';
 import { findNameError, parseSport, parseTeamName } from './names';
 import { mapTeams, type ByTeam, type TeamColor } from './team';
 
@@ -43,4 +44,12 @@ export function parseSetup(form: GameSetup): GameSetup | null {
     name: parseTeamName(form.teams[team].name, team),
   }));
   return { ...form, teams, sport: parseSport(sport) };
+}
+
+/** The number of periods is fixed once a game exists. */
+export type SetupChanges = Partial<Omit<GameSetup, 'regulationPeriodCount'>>;
+
+export function changeSetup(game: Game, changes: SetupChanges): GameChange {
+  const setup = { ...pickSetup(game), ...changes };
+  return { game: { ...game, ...setup }, setup };
 }

@@ -45,22 +45,22 @@ export function incrementCount(
   }
 }
 
+/** Voids the latest event of `play`. The result is `noSuchEvent` when the period has none. */
 export function decrementCount(
   stores: Stores,
   gameId: string,
   play: Play,
   period: number | null,
-): void {
-  if (
-    changeRow(
-      stores,
-      gameId,
-      () => selectLatestMatchingEvent(stores.database, gameId, play, period),
-      voidEvent,
-    )
-  ) {
-    playHaptic(stores, 'undo');
+): 'saved' | 'failed' | 'noSuchEvent' {
+  const change = changeGame(stores, gameId, (game) => {
+    const event = selectLatestMatchingEvent(stores.database, gameId, play, period);
+    return event ? voidEvent(game, event) : { game };
+  });
+  if (!change) {
+    return 'failed';
   }
+  playHaptic(stores, change.event ? 'undo' : 'error');
+  return change.event ? 'saved' : 'noSuchEvent';
 }
 
 export function editTimelineEvent(

@@ -9,6 +9,7 @@ import {
 import { updateLastTeamNames } from '../database/settingsQueries';
 import type { GameSetup } from '../domain/game';
 import type { GameChange } from '../domain/gameChange';
+import { changeSetup, type SetupChanges } from '../domain/gameSetup';
 import { createGame, finishGame, reopenGame } from '../domain/lifecycle';
 import { getNameKey } from '../domain/names';
 import { mapTeams, TEAMS, type TeamIdentity } from '../domain/team';
@@ -55,12 +56,8 @@ export function reopenFinishedGame(stores: Stores, gameId: string): boolean {
   return replaceLiveGame(stores, () => writeTransition(stores, gameId, reopenGame));
 }
 
-export function changeGameSetup(
-  stores: Stores,
-  gameId: string,
-  changes: Partial<Omit<GameSetup, 'regulationPeriodCount'>>,
-): boolean {
-  return changeGame(stores, gameId, (game) => ({ game: { ...game, ...changes } })) !== null;
+export function changeGameSetup(stores: Stores, gameId: string, changes: SetupChanges): boolean {
+  return changeGame(stores, gameId, (game) => changeSetup(game, changes)) !== null;
 }
 
 /** Gives `name` to every team whose name has `nameKey`, in finished and unfinished games. */

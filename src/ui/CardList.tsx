@@ -25,6 +25,7 @@ interface CardListProps<Item>
   /** Spans the full width, unlike the sections. */
   header?: ReactElement;
   paddingBottom: number;
+  onEndReached?(): void;
 }
 
 function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
@@ -71,7 +72,8 @@ export function CardList<Item>({
       renderScrollComponent={renderScrollView}
       keyboardShouldPersistTaps="handled"
       stickySectionHeadersEnabled={false}
-      windowSize={9}
+      initialNumToRender={9}
+      windowSize={7}
       contentContainerStyle={{ paddingBottom }}
     />
   );

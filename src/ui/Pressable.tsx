@@ -1,5 +1,5 @@
 import { use, type PropsWithChildren, type ReactNode } from 'react';
-import { Platform, StyleSheet, type Insets, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Touchable } from 'react-native-gesture-handler';
 import { runGuardedPress } from '../navigation/DoubleTapGuard';
 import { useIsMotionReduced } from '../navigation/motion';
@@ -10,6 +10,8 @@ const PRESSED_OPACITY = 0.6;
 const DISABLED_OPACITY = 0.38;
 /** The pressed state shows at once, so that even the shortest tap is visible. */
 const PRESS_ANIMATION_MS = { in: 0, out: 120 };
+/** Covers the gaps between buttons, and the edge that a button gives up as it scales down. */
+const RAPID_HIT_SLOP = { top: 6, right: 6, bottom: 6, left: 6 };
 
 export interface PressableProps {
   /** What a screen reader says. */
@@ -21,8 +23,11 @@ export interface PressableProps {
   /** The checked state of a radio or a switch, or the selected state of a tab. */
   isSelected?: boolean;
   isDisabled?: boolean;
-  /** For a control tapped without looking. A finger may also leave it and come back. */
-  hitSlop?: Insets;
+  /**
+   * For a control tapped often and without looking. It accepts a finger that lands just outside
+   * or drifts, and it releases without an animation, so each tap of a burst shows separately.
+   */
+  isRapid?: boolean;
   feedback?: 'scale' | 'opacity';
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -36,7 +41,7 @@ export function Pressable({
   role = 'button',
   isSelected,
   isDisabled = false,
-  hitSlop,
+  isRapid = false,
   feedback = 'scale',
   style,
   testID,
@@ -61,8 +66,8 @@ export function Pressable({
     <Touchable
       // Without this, a press is dropped while another finger is on another button.
       exclusive={false}
-      hitSlop={hitSlop}
-      cancelOnLeave={hitSlop === undefined}
+      hitSlop={isRapid ? RAPID_HIT_SLOP : undefined}
+      cancelOnLeave={!isRapid}
       disabled={isDisabled}
       onPress={handlePress}
       onLongPress={longPressAction?.onLongPress}
@@ -70,7 +75,7 @@ export function Pressable({
       activeOpacity={isScaled ? 1 : PRESSED_OPACITY}
       // On a phone, defaultOpacity applies only after a press, so the style sets it too.
       defaultOpacity={isDisabled ? DISABLED_OPACITY : 1}
-      animationDuration={PRESS_ANIMATION_MS}
+      animationDuration={isRapid ? 0 : PRESS_ANIMATION_MS}
       // Unlike View, Touchable does not convert between the accessibility* and ARIA properties.
       accessible
       accessibilityLabel={label}

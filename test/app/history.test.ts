@@ -10,6 +10,7 @@ import {
   pressControl,
   pressControls,
   renderApp,
+  runAction,
 } from '../support/renderApp';
 import {
   createPhoneWithGames,
@@ -54,6 +55,24 @@ test('a long history mounts only its first rows', async () => {
   await renderWithGames(Array(60).fill({}));
 
   expect(listScorelines().length).toBeLessThan(30);
+});
+
+test('a search finds a game beyond the first page of a long history', async () => {
+  await renderWithGames([{ names: ['Bears', 'Lions'] }, ...Array(40).fill({})]);
+
+  await pressControl('Search games');
+  await enterText('Search', 'bears');
+
+  expect(listScorelines()).toEqual(['Bears 0–0 Lions']);
+});
+
+test('Android Back closes the search field', async () => {
+  const phone = await renderWithGames(GAMES);
+  await pressControl('Search games');
+
+  await runAction(phone.backHandler.emitBack);
+
+  expect(screen.queryByLabelText('Search')).toBeNull();
 });
 
 describe('an unfinished game', () => {

@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TeamColor } from '../../domain/team';
+import type { Stepper } from '../../domain/steppers';
+import type { Team, TeamColor } from '../../domain/team';
 import { Icon } from '../../ui/Icon';
 import { Pressable, type PressableProps } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
@@ -22,7 +23,7 @@ function StepButton({
   // The white team's light tint is the card's own color.
   const backgroundColor = palette.tint === colors.surface ? colors.surfaceMuted : palette.tint;
   return (
-    <Pressable {...props} style={styles.target}>
+    <Pressable {...props} isRapid style={styles.target}>
       <View style={[styles.button, { backgroundColor }]}>
         <Icon glyph={icon} color={palette.text} />
       </View>
@@ -36,20 +37,21 @@ interface CountStepperProps {
   count: number;
   color: TeamColor;
   width: number;
-  onDecrement(): void;
-  onIncrement(): void;
-  testID: string;
+  stepper: Stepper;
+  team: Team;
+  onStep(stepper: Stepper, team: Team, delta: 1 | -1): void;
 }
 
-export function CountStepper({
+export const CountStepper = memo(function CountStepper({
   label,
   count,
   color,
   width,
-  onDecrement,
-  onIncrement,
-  testID,
+  stepper,
+  team,
+  onStep,
 }: CountStepperProps): ReactNode {
+  const testID = `edit.${stepper.total}.${team}`;
   const widthPerDigit = (width - 2 * MIN_TARGET_SIZE) / String(count).length;
   const countSize = Math.min(MAX_COUNT_SIZE, Math.floor(widthPerDigit * FONT_SIZE_PER_DIGIT_WIDTH));
   return (
@@ -59,7 +61,7 @@ export function CountStepper({
         color={color}
         label={`Decrease ${label}, ${count}`}
         isDisabled={count === 0}
-        onPress={onDecrement}
+        onPress={() => onStep(stepper, team, -1)}
         testID={`${testID}.decrement`}
       />
       <Text variant="value" size={countSize} maxFontSizeMultiplier={1} testID={testID}>
@@ -69,12 +71,12 @@ export function CountStepper({
         icon={Plus}
         color={color}
         label={`Increase ${label}, ${count}`}
-        onPress={onIncrement}
+        onPress={() => onStep(stepper, team, 1)}
         testID={`${testID}.increment`}
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

@@ -39,28 +39,26 @@ export function SteppersCard({ game, period }: SteppersCardProps): ReactNode {
   const [rejection, setRejection] = useState<{
     stepper: Stepper;
     period: number | null;
-    message: string;
+    team: Team;
   } | null>(null);
   const stepperWidth = Math.min(
     MAX_STEPPER_WIDTH,
     Math.max(MIN_STEPPER_WIDTH, useCardContentWidth() * STEPPER_SHARE_OF_WIDTH),
   );
 
-  function handleIncrement({ type }: Stepper, team: Team): void {
-    setRejection(null);
-    incrementCount(stores, game.id, { team, type }, period);
-  }
-
-  function handleDecrement(stepper: Stepper, team: Team): void {
-    const message = findDecrementError(stepper, counts[team], getDistinctName(game.teams, team));
-    if (message === null) {
+  // Stable across taps, so that a tap re-renders only the steppers whose count changed.
+  const handleStep = useCallback(
+    (stepper: Stepper, team: Team, delta: 1 | -1) => {
+      const play = { team, type: stepper.type };
       setRejection(null);
-      decrementCount(stores, game.id, { team, type: stepper.type }, period);
-    } else {
-      setRejection({ stepper, period, message });
-      playHaptic(stores, 'error');
-    }
-  }
+      if (delta === 1) {
+        incrementCount(stores, game.id, play, period);
+      } else if (decrementCount(stores, game.id, play, period) === 'noSuchEvent') {
+        setRejection({ stepper, team, period });
+      }
+    },
+    [stores, game.id, period],
+  );
 
   return (
     <Card>
@@ -78,14 +76,20 @@ export function SteppersCard({ game, period }: SteppersCardProps): ReactNode {
                 count={calculateEventTotals(counts[team])[stepper.total]}
                 color={game.teams[team].color}
                 width={stepperWidth}
-                onDecrement={() => handleDecrement(stepper, team)}
-                onIncrement={() => handleIncrement(stepper, team)}
-                testID={`edit.${stepper.total}.${team}`}
+                stepper={stepper}
+                team={team}
+                onStep={handleStep}
               />
             ))}
           </View>
           {rejection?.stepper === stepper && rejection.period === period && (
-            <InlineError message={rejection.message} />
+            <InlineError
+              message={findDecrementError(
+                stepper,
+                counts[rejection.team],
+                getDistinctName(game.teams, rejection.team),
+              )}
+            />
           )}
         </View>
       ))}

@@ -23,11 +23,13 @@ const BUTTON_CLEARANCE = 92;
 interface HistoryListProps {
   gameList: GameList;
   query: string;
+  onEndReached(): void;
 }
 
 export function HistoryList({
   gameList: { listings, damagedGameIds },
   query,
+  onEndReached,
 }: HistoryListProps): ReactNode {
   const navigation = useNavigation();
   const { paddingHorizontal } = useContentLayout();
@@ -78,6 +80,7 @@ export function HistoryList({
         getItemKey={(listing) => listing.id}
         renderItem={(listing) => <GameRow listing={listing} />}
         header={header}
+        onEndReached={onEndReached}
         paddingBottom={BUTTON_CLEARANCE}
         testID="history.list"
       />

@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { selectGameList, type GameList } from '../../database/gameQueries';
 import { useFocusedQuery } from '../../navigation/useFocusedQuery';
+import type { Database } from '../../services/Database';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { TabTitleBar } from '../../ui/TitleBar';
@@ -9,9 +10,27 @@ import { EmptyHistory } from './EmptyHistory';
 import { HistoryList } from './HistoryList';
 import { SearchBar } from './SearchBar';
 
-function SearchableHistory({ gameList }: { gameList: GameList }): ReactNode {
+/** The launch reads only this many games. A search or a scroll to the end reads the rest. */
+const FIRST_PAGE_SIZE = 30;
+
+function selectFirstPage(database: Database): GameList {
+  return selectGameList(database, FIRST_PAGE_SIZE);
+}
+
+interface SearchableHistoryProps {
+  gameList: GameList;
+  onRequestAllGames(): void;
+}
+
+function SearchableHistory({ gameList, onRequestAllGames }: SearchableHistoryProps): ReactNode {
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);
+
+  function openSearch(): void {
+    onRequestAllGames();
+    setQuery('');
+  }
+
   return (
     <>
       {query === null ? (
@@ -22,7 +41,7 @@ function SearchableHistory({ gameList }: { gameList: GameList }): ReactNode {
               icon={Search}
               variant="filled"
               label="Search games"
-              onPress={() => setQuery('')}
+              onPress={openSearch}
               testID="history.search"
             />
           }
@@ -30,13 +49,14 @@ function SearchableHistory({ gameList }: { gameList: GameList }): ReactNode {
       ) : (
         <SearchBar query={query} onChangeQuery={setQuery} onCancel={() => setQuery(null)} />
       )}
-      <HistoryList gameList={gameList} query={query ?? ''} />
+      <HistoryList gameList={gameList} query={query ?? ''} onEndReached={onRequestAllGames} />
     </>
   );
 }
 
 export function HistoryScreen(): ReactNode {
-  const gameList = useFocusedQuery(selectGameList);
+  const [needsAllGames, setNeedsAllGames] = useState(false);
+  const gameList = useFocusedQuery(needsAllGames ? selectGameList : selectFirstPage);
   const isEmpty = gameList.listings.length === 0 && gameList.damagedGameIds.length === 0;
   return (
     <Screen hasTextField testID="history">
@@ -46,7 +66,7 @@ export function HistoryScreen(): ReactNode {
           <EmptyHistory />
         </>
       ) : (
-        <SearchableHistory gameList={gameList} />
+        <SearchableHistory gameList={gameList} onRequestAllGames={() => setNeedsAllGames(true)} />
       )}
     </Screen>
   );

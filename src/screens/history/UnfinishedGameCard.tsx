@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HeaderBadge } from '../../components/HeaderBadge';
 import { HeaderGradient } from '../../components/HeaderGradient';
+import { LiveClock, useLiveTimes } from '../../components/LiveClock';
 import { PossessionSplitBar } from '../../components/PossessionSplitBar';
 import { Scoreboard } from '../../components/Scoreboard';
-import { useLivePossessionMs } from '../../components/useLivePossessionMs';
 import { formatDateTime, formatScoreline, joinDetails } from '../../domain/format';
 import type { GameListing } from '../../domain/game';
 import { getLiveStatus } from '../../domain/gameStatus';
@@ -20,7 +20,7 @@ import { FIXED_COLORS, RADIUS, SPACING } from '../../ui/tokens';
 import { useDeleteAction } from './useDeleteAction';
 
 function LivePossessionBar({ teams }: Pick<GameListing, 'teams'>): ReactNode {
-  const possessionPct = calculatePossessionPct(useLivePossessionMs());
+  const possessionPct = calculatePossessionPct(useLiveTimes().possessionMs);
   return <PossessionSplitBar teams={teams} team1Pct={possessionPct[1]} />;
 }
 
@@ -52,7 +52,9 @@ export function UnfinishedGameCard({ listing }: { listing: GameListing }): React
           nameSize={isNarrow ? 17 : 20}
           testIDPrefix="history"
         />
-        <LivePossessionBar teams={teams} />
+        <LiveClock>
+          <LivePossessionBar teams={teams} />
+        </LiveClock>
         <View style={styles.line}>
           <Text variant="caption" color={FIXED_COLORS.onHeaderMuted}>
             {statusLabel}

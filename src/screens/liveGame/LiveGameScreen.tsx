@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LiveClock } from '../../components/LiveClock';
 import { useGameStore } from '../../state/StoresContext';
 import { Screen } from '../../ui/Screen';
 import { MaxFontScaleContext } from '../../ui/Text';
@@ -56,7 +57,9 @@ export function LiveGameScreen(): ReactNode {
   return (
     <Screen hasDarkHeader={!layout.hasTwoPanes} testID="live">
       <MaxFontScaleContext value={MAX_FONT_SCALE}>
-        {layout.hasTwoPanes ? <TwoPanes layout={layout} /> : <OnePane layout={layout} />}
+        <LiveClock>
+          {layout.hasTwoPanes ? <TwoPanes layout={layout} /> : <OnePane layout={layout} />}
+        </LiveClock>
       </MaxFontScaleContext>
     </Screen>
   );

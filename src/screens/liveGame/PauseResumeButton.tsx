@@ -10,7 +10,6 @@ import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { RADIUS } from '../../ui/tokens';
-import { LIVE_HIT_SLOP } from './liveLayout';
 
 export function PauseResumeButton({ scale }: { scale: number }): ReactNode {
   const stores = useStores();
@@ -24,7 +23,7 @@ export function PauseResumeButton({ scale }: { scale: number }): ReactNode {
     <Pressable
       label={label}
       isDisabled={isDisabled}
-      hitSlop={LIVE_HIT_SLOP}
+      isRapid
       // The action is the one displayed, so a Pause that meets the 6-hour cap never resumes.
       onPress={() => (isResume ? resumePossession(stores) : pausePossession(stores))}
       style={[

@@ -10,7 +10,6 @@ import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 import { useTeamPalette } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
-import { LIVE_HIT_SLOP } from './liveLayout';
 
 interface PossessionButtonProps {
   team: Team;
@@ -30,7 +29,7 @@ export function PossessionButton({ team, scale }: PossessionButtonProps): ReactN
       role="radio"
       label={`${getDistinctName(teams, team)}, ${caption}`}
       isSelected={hasPossession}
-      hitSlop={LIVE_HIT_SLOP}
+      isRapid
       onPress={() => setPossession(stores, team)}
       style={[
         styles.button,

@@ -1,8 +1,8 @@
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLiveTimes } from '../../components/LiveClock';
 import { PossessionSplitBar } from '../../components/PossessionSplitBar';
-import { useLivePossessionMs } from '../../components/useLivePossessionMs';
 import { formatDuration, formatPercentage } from '../../domain/format';
 import { getDistinctName } from '../../domain/names';
 import type { Team } from '../../domain/team';
@@ -14,7 +14,7 @@ import { FIXED_COLORS, SPACING } from '../../ui/tokens';
 
 export function PossessionClocks({ clockSize }: { clockSize: number }): ReactNode {
   const teams = useLiveGame((game) => game.teams);
-  const possessionMs = useLivePossessionMs();
+  const { possessionMs } = useLiveTimes();
   const possessionPct = calculatePossessionPct(possessionMs);
 
   function renderClock(team: Team): ReactNode {

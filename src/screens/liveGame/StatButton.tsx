@@ -8,7 +8,7 @@ import { useLiveGame, useStores } from '../../state/StoresContext';
 import { Pressable } from '../../ui/Pressable';
 import { useColors, useTeamPalette } from '../../ui/theme';
 import { RADIUS } from '../../ui/tokens';
-import { LIVE_HIT_SLOP, type Size } from './liveLayout';
+import type { Size } from './liveLayout';
 import { StatButtonFace } from './StatButtonFace';
 import { getStatFigures } from './statFigures';
 
@@ -37,7 +37,7 @@ export function StatButton({
   return (
     <Pressable
       label={`${getDistinctName(teams, team)} ${EVENT_LABELS[type]}, ${count}, ${detail}`}
-      hitSlop={LIVE_HIT_SLOP}
+      isRapid
       onPress={() => recordPlay(stores, { team, type })}
       style={[
         styles.button,

@@ -3,9 +3,6 @@ import { MIN_TARGET_SIZE, SPACING } from '../../ui/tokens';
 
 // Live Game never scrolls, so every size is derived from the window, never from the content.
 
-/** Covers the gaps between buttons, and the edge that a button gives up as it scales down. */
-export const LIVE_HIT_SLOP = { top: 6, right: 6, bottom: 6, left: 6 };
-
 interface LiveSizes {
   /** The space at the edge of the screen and between the header, the pad and the bottom bar. */
   margin: number;

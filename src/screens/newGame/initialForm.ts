@@ -6,7 +6,9 @@ import { listRecentTeams } from '../../domain/history';
 import type { TeamIdentity } from '../../domain/team';
 import type { Database } from '../../services/Database';
 
-export interface InitialForm {
+const RECENT_GAME_COUNT = 100;
+
+interface InitialForm {
   setup: GameSetup;
   recentTeams: TeamIdentity[];
 }
@@ -16,6 +18,6 @@ export function loadInitialForm(database: Database): InitialForm {
   const latestGame = selectLatestGame(database);
   return {
     setup: latestGame ? pickSetup(latestGame) : createDefaultSetup(selectLastTeamNames(database)),
-    recentTeams: listRecentTeams(selectGameList(database).listings),
+    recentTeams: listRecentTeams(selectGameList(database, RECENT_GAME_COUNT).listings),
   };
 }

@@ -3,8 +3,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { CollapsingHeaderList } from '../../components/CollapsingHeaderList';
 import { useSeasons } from '../../components/useSeasons';
-import { readUnlessDamaged } from '../../database/databaseErrors';
-import { selectEventCounts } from '../../database/eventQueries';
+import { selectEventCountsByGame } from '../../database/eventQueries';
+import { createEventCounts } from '../../domain/events';
 import type { Season, SeasonGame } from '../../domain/seasons';
 import { calculateSeasonStatistics, type CountedSeasonGame } from '../../domain/seasonStatistics';
 import { useCloseScreen, useIsFocused, useNavigation } from '../../navigation/NavigationContext';
@@ -22,10 +22,14 @@ import { TeamHeader } from './TeamHeader';
 import { TrendCard } from './TrendCard';
 
 function selectCountedGames(database: Database, season: Season): CountedSeasonGame[] {
-  return season.games.flatMap((game) => {
-    const eventCounts = readUnlessDamaged(() => selectEventCounts(database, game.listing.id));
-    return eventCounts ? [{ ...game, eventCounts }] : [];
-  });
+  const countsByGame = selectEventCountsByGame(
+    database,
+    season.games.map((game) => game.listing.id),
+  );
+  return season.games.map((game) => ({
+    ...game,
+    eventCounts: countsByGame.get(game.listing.id) ?? createEventCounts(),
+  }));
 }
 
 /** A row's date has no year, so games from several years get a section for each. */

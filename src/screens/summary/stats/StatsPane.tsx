@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { PeriodFilter } from '../../../components/PeriodFilter';
 import { useClockTick } from '../../../components/useClockTick';
 import { formatScore } from '../../../domain/format';
@@ -14,6 +14,9 @@ import { MetricCard } from './MetricCard';
 import { PeriodTable } from './PeriodTable';
 import { PossessionCard } from './PossessionCard';
 
+/** The cards below the fold render right after the first frame. */
+const FIRST_FRAME_CARD_COUNT = 2;
+
 const GROUP_TITLES = { shooting: 'Shooting', passing: 'Passing', control: 'Control' };
 
 interface StatsPaneProps {
@@ -25,6 +28,7 @@ interface StatsPaneProps {
 
 export function StatsPane({ record, period, onChangePeriod }: StatsPaneProps): ReactNode {
   const { game } = record;
+  const cardCount = useDeferredValue(Infinity, FIRST_FRAME_CARD_COUNT);
   const timestamp = readGameTimestamp(useStores(), game);
   const statistics = calculateStatistics(record, period, timestamp);
   const periods = calculateStatisticsByPeriod(record, timestamp);
@@ -72,7 +76,9 @@ export function StatsPane({ record, period, onChangePeriod }: StatsPaneProps): R
         details={periodScores}
         testIDPrefix="summary.period"
       />
-      {listSummaryCards(statistics, period === null && periods.length > 1).map(renderCard)}
+      {listSummaryCards(statistics, period === null && periods.length > 1)
+        .slice(0, cardCount)
+        .map(renderCard)}
     </>
   );
 }
