@@ -3,6 +3,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { formatScoreline } from '../domain/format';
 import type { ByTeam, Team, TeamIdentity } from '../domain/team';
 import { createTiming, useIsMotionReduced } from '../navigation/motion';
+import { useIsFocused } from '../navigation/NavigationContext';
 import { Text, WORD_LINE_HEIGHT } from '../ui/Text';
 import { FIXED_COLORS } from '../ui/tokens';
 
@@ -24,21 +25,22 @@ interface ScoreNumberProps {
   testID: string;
 }
 
-/** Pulses when `goals` increases. */
+/** Pulses when `goals` increases on the focused screen. */
 function ScoreNumber({ goals, size, testID }: ScoreNumberProps): ReactNode {
   const [scale] = useState(() => new Animated.Value(1));
   const previousGoals = useRef(goals);
   const isMotionReduced = useIsMotionReduced();
+  const canPulse = useIsFocused() && !isMotionReduced;
 
   useEffect(() => {
-    if (goals > previousGoals.current && !isMotionReduced) {
+    if (goals > previousGoals.current && canPulse) {
       Animated.sequence([
         createTiming(scale, PULSE_SCALE, PULSE_PHASE_MS),
         createTiming(scale, 1, PULSE_PHASE_MS),
       ]).start();
     }
     previousGoals.current = goals;
-  }, [goals, isMotionReduced, scale]);
+  }, [goals, canPulse, scale]);
 
   return (
     <Animated.View style={{ transform: [{ scale }] }}>

@@ -9,7 +9,7 @@ import {
   startTestGame,
 } from '../../test/support/storeSteps';
 import { pickSetup } from '../domain/gameSetup';
-import { startGame } from '../state/gameActions';
+import { reopenFinishedGame, startGame } from '../state/gameActions';
 import { undoLastEvent } from '../state/liveActions';
 import { selectGameIds, selectGameList, selectGameRecord, selectLatestGame } from './gameQueries';
 
@@ -24,6 +24,21 @@ test('the list is newest first, with scores that leave out undone goals', () => 
   expect(selectGameList(stores.database).listings).toMatchObject([
     { createdAt: START_TIME + HOUR, score: { 1: 2, 2: 0 } },
     { createdAt: START_TIME, score: { 1: 0, 2: 1 } },
+  ]);
+});
+
+test('a limited list includes the unfinished game, however old', () => {
+  const stores = startTestGame();
+  const oldestGameId = getLiveGame(stores).id;
+  startGame(stores, buildSetup());
+  startGame(stores, buildSetup());
+  const newestGameId = getLiveGame(stores).id;
+
+  reopenFinishedGame(stores, oldestGameId);
+
+  expect(selectGameList(stores.database, 1).listings.map(({ id }) => id)).toEqual([
+    newestGameId,
+    oldestGameId,
   ]);
 });
 

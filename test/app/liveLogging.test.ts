@@ -230,7 +230,7 @@ describe('the cost of tracking', () => {
     expect(rerenderedButtons).toEqual(['Hawks Pass attempt', 'Hawks Pass complete']);
   });
 
-  test('a tap is one transaction with no SELECT while every tab is mounted beneath', async () => {
+  test('a tap is one transaction with no SELECT after every tab was visited', async () => {
     const phone = await renderWithGames([{}, { isFinished: false }]);
     await pressControls(['Teams', 'Settings', 'History', /In progress/]);
 

@@ -1,5 +1,5 @@
 import Timer from 'lucide-react-native/icons/timer';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLiveTimes } from '../../components/LiveClock';
 import { PossessionSplitBar } from '../../components/PossessionSplitBar';
@@ -12,40 +12,65 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { FIXED_COLORS, SPACING } from '../../ui/tokens';
 
+interface TeamClockProps {
+  team: Team;
+  name: string;
+  time: string;
+  share: string;
+  size: number;
+}
+
+/** Memoized, because most ticks change only the clock of the team in possession. */
+const TeamClock = memo(function TeamClock({
+  team,
+  name,
+  time,
+  share,
+  size,
+}: TeamClockProps): ReactNode {
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={`${name} possession, ${time}, ${share}`}
+      style={team === 1 ? styles.leftClock : styles.rightClock}
+    >
+      <Text
+        variant="clock"
+        size={size}
+        color={FIXED_COLORS.onHeader}
+        maxFontSizeMultiplier={1}
+        testID={`live.clock.${team}`}
+      >
+        {time}
+      </Text>
+      <Text
+        variant="value"
+        size={Math.round(size * 0.68)}
+        color={FIXED_COLORS.onHeaderMuted}
+        maxFontSizeMultiplier={1}
+        testID={`live.possessionPct.${team}`}
+      >
+        {share}
+      </Text>
+    </View>
+  );
+});
+
 export function PossessionClocks({ clockSize }: { clockSize: number }): ReactNode {
   const teams = useLiveGame((game) => game.teams);
   const { possessionMs } = useLiveTimes();
   const possessionPct = calculatePossessionPct(possessionMs);
 
   function renderClock(team: Team): ReactNode {
-    const time = formatDuration(possessionMs[team]);
-    const share = formatPercentage(possessionPct[team]);
     return (
-      <View
-        accessible
-        role="timer"
-        aria-label={`${getDistinctName(teams, team)} possession, ${time}, ${share}`}
-        style={team === 1 ? styles.leftClock : styles.rightClock}
-      >
-        <Text
-          variant="clock"
-          size={clockSize}
-          color={FIXED_COLORS.onHeader}
-          maxFontSizeMultiplier={1}
-          testID={`live.clock.${team}`}
-        >
-          {time}
-        </Text>
-        <Text
-          variant="value"
-          size={Math.round(clockSize * 0.68)}
-          color={FIXED_COLORS.onHeaderMuted}
-          maxFontSizeMultiplier={1}
-          testID={`live.possessionPct.${team}`}
-        >
-          {share}
-        </Text>
-      </View>
+      <TeamClock
+        team={team}
+        name={getDistinctName(teams, team)}
+        time={formatDuration(possessionMs[team])}
+        share={formatPercentage(possessionPct[team])}
+        size={clockSize}
+      />
     );
   }
 
