@@ -28,6 +28,12 @@ export const browserShareService: ShareService = {
     const canvas = await renderToCanvas(element, {
       scale: pixelWidth / element.offsetWidth,
       logging: false,
+      backgroundColor: getComputedStyle(element).backgroundColor,
+      // A canvas cannot draw tabular figures, so the copy is laid out without them.
+      onclone: (_document, copy) =>
+        copy
+          .querySelectorAll('div')
+          .forEach((text) => text.style.setProperty('font-variant', 'normal')),
     });
     downloadUrl(fileName, canvas.toDataURL('image/png'));
   },

@@ -26,6 +26,13 @@ export function useTeamPalette(color: TeamColor): TeamPalette {
   return TEAM_COLOR_TOKENS[color][useScheme()];
 }
 
+/** Returns a team's tint for use on a card. White's light tint is the card's own color. */
+export function useTintOnSurface(color: TeamColor): string {
+  const { tint } = useTeamPalette(color);
+  const colors = useColors();
+  return tint === colors.surface ? colors.surfaceMuted : tint;
+}
+
 /** Builds a style sheet for each scheme once, and returns the hook that selects the current one. */
 export function createStylesHook<Styles extends Record<string, ViewStyle | TextStyle>>(
   getStyles: (colors: Colors) => Styles,

@@ -8,7 +8,7 @@ import type { Team, TeamColor } from '../../domain/team';
 import { Icon } from '../../ui/Icon';
 import { Pressable, type PressableProps } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
-import { useColors, useTeamPalette } from '../../ui/theme';
+import { useTeamPalette, useTintOnSurface } from '../../ui/theme';
 import { FONT_SIZE_PER_DIGIT_WIDTH, MIN_TARGET_SIZE, RADIUS } from '../../ui/tokens';
 
 const MAX_COUNT_SIZE = 28;
@@ -19,9 +19,7 @@ function StepButton({
   ...props
 }: PressableProps & { icon: LucideIcon; color: TeamColor }): ReactNode {
   const palette = useTeamPalette(color);
-  const colors = useColors();
-  // The white team's light tint is the card's own color.
-  const backgroundColor = palette.tint === colors.surface ? colors.surfaceMuted : palette.tint;
+  const backgroundColor = useTintOnSurface(color);
   return (
     <Pressable {...props} isRapid style={styles.target}>
       <View style={[styles.button, { backgroundColor }]}>

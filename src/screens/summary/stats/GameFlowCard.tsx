@@ -15,7 +15,7 @@ import { DefinitionsButton } from './DefinitionsButton';
 import { describeGameFlow } from './describeGameFlow';
 import { GameFlowChart } from './GameFlowChart';
 
-const MIN_WIDTH_FOR_MINUTES = 116;
+const MIN_WIDTH_FOR_MINUTES = 104;
 const MIN_WIDTH_FOR_FULL_NAME = 70;
 const MIN_WIDTH_FOR_SHORT_NAME = 24;
 

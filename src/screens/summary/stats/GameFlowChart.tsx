@@ -13,8 +13,11 @@ const PLOT_HEIGHT = 164;
 const MAX_BAR_LENGTH = 52;
 /** The longest bar fills the plot, unless that would exaggerate a game closer than this. */
 const MIN_FULL_BALANCE = 0.25;
-const MARKER_GAP = 10;
-const GOAL_COUNT_GAP = 23;
+const MARKER_OFFSET = 62;
+const GOAL_COUNT_OFFSET = 75;
+const MARKER_RADIUS = 4.5;
+/** With more goal markers than this, they shrink to the width of a bar. */
+const MAX_FULL_SIZE_MARKER_COUNT = 10;
 const MAX_BAR_WIDTH = 22;
 /** The padding that chart-kit puts around the plot, which the wrapper's margins cancel. */
 const CHART_PADDING = { top: 18, right: 14, bottom: 34, left: 10 };
@@ -51,7 +54,11 @@ export function GameFlowChart({ flows, palettes, width }: GameFlowChartProps): R
   const colors = useColors();
   const rows = listFlowRows(flows);
   const slotWidth = width / rows.length;
-  const markerRadius = Math.min(4.5, Math.max(2.5, slotWidth * 0.42));
+  const markerCount = rows.filter(({ goalCounts }) => goalCounts[1] + goalCounts[2] > 0).length;
+  const markerRadius =
+    markerCount > MAX_FULL_SIZE_MARKER_COUNT
+      ? Math.min(MARKER_RADIUS, slotWidth * 0.34)
+      : MARKER_RADIUS;
   const fullBalance = Math.max(MIN_FULL_BALANCE, ...rows.map((row) => row.team1 - row.team2));
   const domainLimit = (fullBalance * PLOT_HEIGHT) / 2 / MAX_BAR_LENGTH;
 
@@ -69,7 +76,7 @@ export function GameFlowChart({ flows, palettes, width }: GameFlowChartProps): R
             x1={dividerX}
             x2={dividerX}
             y1={bar.baselineY}
-            y2={bar.baselineY + direction * (MAX_BAR_LENGTH + GOAL_COUNT_GAP)}
+            y2={bar.baselineY + direction * GOAL_COUNT_OFFSET}
             stroke={colors.textMuted}
             strokeOpacity={0.45}
             strokeDasharray="3 3"
@@ -88,7 +95,7 @@ export function GameFlowChart({ flows, palettes, width }: GameFlowChartProps): R
         {goalCount > 0 && (
           <Circle
             cx={centerX}
-            cy={bar.baselineY + direction * (bar.height + MARKER_GAP)}
+            cy={bar.baselineY + direction * MARKER_OFFSET}
             r={markerRadius}
             fill={colors.surface}
             stroke={bar.color}
@@ -98,7 +105,7 @@ export function GameFlowChart({ flows, palettes, width }: GameFlowChartProps): R
         {goalCount > 1 && (
           <SvgText
             x={centerX}
-            y={bar.baselineY + direction * (bar.height + GOAL_COUNT_GAP) + 4}
+            y={bar.baselineY + direction * GOAL_COUNT_OFFSET + 4}
             fill={palettes[team].text}
             fontFamily={FONTS.numberSemiBold}
             fontSize={slotWidth < 8 ? 10 : 13}

@@ -24,7 +24,7 @@ import { Icon } from '../../../ui/Icon';
 import { useContentLayout, useHasLargeText } from '../../../ui/layout';
 import { Pressable } from '../../../ui/Pressable';
 import { Text } from '../../../ui/Text';
-import { useColors, useTeamPalette } from '../../../ui/theme';
+import { useColors, useTeamPalette, useTintOnSurface } from '../../../ui/theme';
 import { RADIUS, SPACING } from '../../../ui/tokens';
 import { EventSheet } from './EventSheet';
 import { SegmentSheet } from './SegmentSheet';
@@ -57,6 +57,7 @@ function EntryRow({
   const colors = useColors();
   const { name, color } = game.teams[entry.team];
   const palette = useTeamPalette(color);
+  const tint = useTintOnSurface(color);
   const { isNarrow } = useContentLayout();
   const hasRoomForAccessory = !useHasLargeText() && !isNarrow;
   const time = formatEntryTime(entry);
@@ -75,7 +76,7 @@ function EntryRow({
       >
         {time}
       </Text>
-      <View style={[styles.icon, { backgroundColor: isHighlighted ? palette.fill : palette.tint }]}>
+      <View style={[styles.icon, { backgroundColor: isHighlighted ? palette.fill : tint }]}>
         <Icon glyph={icon} size={20} color={isHighlighted ? palette.onFill : palette.text} />
       </View>
       <View style={styles.text}>
