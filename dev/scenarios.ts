@@ -68,7 +68,7 @@ function fillExtremes(context: ScenarioContext): void {
 }
 
 function fillDamagedGame(context: ScenarioContext): void {
-  fillSeason(context);
+  insertSampleSeason(context, 3, 1000);
   context.database.executeSql(`UPDATE games SET team1_color = 'unknown' WHERE rowid = 1`);
 }
 

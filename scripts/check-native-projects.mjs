@@ -20,6 +20,10 @@ describe('both projects', () => {
     const [, versionName] = buildGradle.match(/versionName "(.+)"/);
 
     assert.deepEqual(getBuildSettingValues('MARKETING_VERSION'), [versionName]);
+    assertIncludes(
+      readFileSync('src/screens/settings/SettingsScreen.tsx', 'utf8'),
+      `APP_VERSION = '${versionName}'`,
+    );
   });
 
   test('use the display name in app.json', () => {

@@ -19,6 +19,7 @@ function attemptLaunch(services: Services): LaunchResult {
   try {
     return { stores: launchStores(services) };
   } catch (error) {
+    services.logError(error);
     return { stores: null, cause: classifyDatabaseError(error) };
   }
 }

@@ -18,6 +18,8 @@ export function useOpenLiveGame(): (makeGameLive: () => boolean) => void {
     function openLiveGame(): boolean {
       const isSaved = makeGameLive();
       if (isSaved) {
+        // Back then leads to History, the only tab that shows an unfinished game.
+        navigation.selectTab('history');
         navigation.replaceStack({ name: 'liveGame' });
       }
       return isSaved;

@@ -90,16 +90,16 @@ export function parseGameRow(row: SqlRow): StoredGame {
   };
 }
 
-export function getSetupColumns(game: GameSetup): Record<string, SqlValue> {
+export function getSetupColumns(setup: GameSetup): Record<string, SqlValue> {
   return {
-    team1_name: game.teams[1].name,
-    team2_name: game.teams[2].name,
-    team1_color: game.teams[1].color,
-    team2_color: game.teams[2].color,
-    sport: game.sport,
-    regulation_period_count: game.regulationPeriodCount,
-    button_layout: game.buttonLayout,
-    is_automatic_possession: Number(game.isAutomaticPossession),
+    team1_name: setup.teams[1].name,
+    team2_name: setup.teams[2].name,
+    team1_color: setup.teams[1].color,
+    team2_color: setup.teams[2].color,
+    sport: setup.sport,
+    regulation_period_count: setup.regulationPeriodCount,
+    button_layout: setup.buttonLayout,
+    is_automatic_possession: Number(setup.isAutomaticPossession),
   };
 }
 

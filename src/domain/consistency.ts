@@ -30,6 +30,7 @@ function findGameInconsistency({ game, segments }: GameRecord): Inconsistency | 
   const hasUsedClock = segments.length > 0 || game.possessionTeam !== null;
   if (
     (game.state === 'finished') !== (game.finishedAt !== null) ||
+    (game.finishedAt ?? 0) > game.updatedAt ||
     (game.state === 'setup' && hasUsedClock)
   ) {
     return 'stateMismatch';

@@ -1,6 +1,7 @@
 import { formatDuration, formatPercentage, NO_VALUE } from './format';
+import { getDistinctName } from './names';
 import type { TeamStatistics } from './statistics';
-import { mapTeams, TEAMS, type ByTeam, type Team } from './team';
+import { mapTeams, TEAMS, type ByTeam, type Team, type TeamIdentity } from './team';
 import type { TeamTotals } from './totals';
 
 export type MetricKey = keyof TeamStatistics;
@@ -184,6 +185,17 @@ export function formatMetricValue(key: MetricKey, value: number | null): string 
     case 'duration':
       return formatDuration(value);
   }
+}
+
+/** Formats as "Hawks 8, Owls 5", for a screen reader. */
+export function describeMetricValues(
+  key: MetricKey,
+  values: MetricValues,
+  teams: ByTeam<TeamIdentity>,
+): string {
+  return TEAMS.map(
+    (team) => `${getDistinctName(teams, team)} ${formatMetricValue(key, values[team])}`,
+  ).join(', ');
 }
 
 /** Returns the team with the higher displayed value, or null for a tie or a missing value. */

@@ -1,6 +1,6 @@
 import type { EventCounts, StatEventType } from './events';
 import { METRICS } from './metrics';
-import type { CountTotals } from './totals';
+import { calculateEventTotals, type CountTotals } from './totals';
 
 export interface Stepper {
   total: keyof CountTotals;
@@ -24,15 +24,15 @@ function getBlockingTotal({ total }: Stepper, counts: EventCounts): keyof CountT
 }
 
 /**
- * For a total above 0, returns the reason it cannot be lowered, or null when it can.
- * It cannot when it consists only of events that belong to another stepper.
+ * Returns the message for a total above 0 that cannot be lowered, because all of its events belong
+ * to another stepper. Otherwise returns null.
  */
 export function findDecrementError(
   stepper: Stepper,
   counts: EventCounts,
   teamName: string,
 ): string | null {
-  if (counts[stepper.type] > 0) {
+  if (counts[stepper.type] > 0 || calculateEventTotals(counts)[stepper.total] === 0) {
     return null;
   }
   const label = METRICS[stepper.total].label.toLowerCase();

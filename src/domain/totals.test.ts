@@ -13,10 +13,12 @@ test('a completed pass counts as a pass attempt', () => {
   expect(totals[1]).toMatchObject({ passesCompleted: 3, passAttempts: 4, passPct: 75 });
 });
 
-test('goal % divides by shots on net, and on net % by shot attempts', () => {
-  const totals = buildTotals({ goal: 1, shotOnNet: 1, shotMiss: 1 });
+test('goal % divides by shots on net', () => {
+  expect(buildTotals({ goal: 1, shotOnNet: 1, shotMiss: 1 })[1].goalPct).toBe(50);
+});
 
-  expect(totals[1]).toMatchObject({ goalPct: 50, onNetPct: 66.7 });
+test('on net % divides by shot attempts', () => {
+  expect(buildTotals({ goal: 1, shotOnNet: 1, shotMiss: 1 })[1].onNetPct).toBe(66.7);
 });
 
 test("saves are the opponent's shots on net that were not goals", () => {

@@ -42,10 +42,10 @@ function revertAutomaticPossession(game: Game, target: UndoTarget): GameChange {
 /** Stops the period clock if the undone event started it and the period is now empty. */
 function revertPeriodStart(game: Game, target: UndoTarget): GameChange {
   const { event, isOnlyEventInPeriod, latestClosedSegment } = target;
-  const startedPeriod =
+  const hasStartedPeriod =
     event.period === game.currentPeriod && event.occurredAt === getPeriodStart(game, event.period);
   const hasSegment = game.openSegment !== null || latestClosedSegment?.period === event.period;
-  if (!startedPeriod || !isOnlyEventInPeriod || hasSegment) {
+  if (!hasStartedPeriod || !isOnlyEventInPeriod || hasSegment) {
     return { game };
   }
   const periodStartTimestamps = game.periodStartTimestamps.slice(0, -1);
@@ -56,9 +56,11 @@ export function undoEvent(game: Game, target: UndoTarget, timestamp: number): Ga
   if (game.state === 'finished') {
     return { game };
   }
-  const voided = voidEvent({ ...game, lastTapAt: timestamp }, target.event);
-  const reverted = chainChange(voided, (nextGame) => revertAutomaticPossession(nextGame, target));
-  return chainChange(reverted, (nextGame) => revertPeriodStart(nextGame, target));
+  const voidChange = voidEvent({ ...game, lastTapAt: timestamp }, target.event);
+  const possessionChange = chainChange(voidChange, (nextGame) =>
+    revertAutomaticPossession(nextGame, target),
+  );
+  return chainChange(possessionChange, (nextGame) => revertPeriodStart(nextGame, target));
 }
 
 export function formatUndoMessage(game: Game, event: StatEvent): string {

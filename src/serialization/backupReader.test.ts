@@ -108,6 +108,7 @@ test.each([
 test.each([
   ['sharedColor', { team2Color: 'blue' }],
   ['stateMismatch', { finishedAt: null }],
+  ['stateMismatch', { finishedAt: Date.UTC(2100, 0, 1) }],
   ['stateMismatch', { state: 'setup', finishedAt: null }],
   ['periodOrder', { currentPeriod: 3 }],
   ['periodOrder', { periods: [{ startedAt: 999 }] }],

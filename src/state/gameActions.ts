@@ -14,10 +14,10 @@ import { createGame, finishGame, reopenGame } from '../domain/lifecycle';
 import { getNameKey } from '../domain/names';
 import { mapTeams, TEAMS, type TeamIdentity } from '../domain/team';
 import { readClock } from './clock';
-import { runWrite } from './feedback';
 import { changeGame, commitChanges, invalidateQueries, writeTransition } from './gameChanges';
 import { setSelectedTeam } from './liveActions';
-import { getUnfinishedGame, type Stores } from './stores';
+import { runWrite } from './runWrite';
+import { getInitialSelectedTeam, getUnfinishedGame, type Stores } from './stores';
 
 // Each action returns false if its write failed.
 
@@ -32,7 +32,7 @@ function replaceLiveGame(stores: Stores, writeNextGame: () => GameChange): boole
     return [writeNextGame()];
   });
   if (changes) {
-    setSelectedTeam(stores, changes.at(-1)?.game.possessionTeam ?? 1);
+    setSelectedTeam(stores, getInitialSelectedTeam(stores.gameStore.getState().liveGame));
   }
   return changes !== null;
 }

@@ -5,7 +5,7 @@ import { chainChange, type GameChange, type GameTransition } from '../domain/gam
 import { getGameTimestamp, setClockReference } from '../domain/gameClock';
 import { applySegmentCap } from '../domain/possession';
 import { readClock } from './clock';
-import { runWrite } from './feedback';
+import { runWrite } from './runWrite';
 import type { Stores } from './stores';
 
 function loadGame({ database, gameStore }: Stores, gameId: string): Game {

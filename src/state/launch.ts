@@ -3,8 +3,8 @@ import { prepareDatabase } from '../database/prepareDatabase';
 import { recoverFromReboot } from '../domain/gameClock';
 import type { Services } from '../services/Services';
 import { readClock } from './clock';
-import { runWrite } from './feedback';
 import { enforceSegmentCap } from './liveActions';
+import { runWrite } from './runWrite';
 import { createStores, type Stores } from './stores';
 
 function recoverLiveGameClock(stores: Stores): void {

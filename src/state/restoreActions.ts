@@ -11,7 +11,7 @@ import { mapInBatches, type ProgressListener } from '../serialization/batches';
 import type { PickedFile } from '../services/files';
 import { readClock, readGameTimestamp } from './clock';
 import { invalidateQueries } from './gameChanges';
-import { getUnfinishedGame, type Stores } from './stores';
+import { getInitialSelectedTeam, getUnfinishedGame, type Stores } from './stores';
 
 export interface RestorePlan {
   savedAt: number;
@@ -71,7 +71,7 @@ function restoreGame(stores: Stores, record: GameRecord): void {
     finishDamagedGame(database);
     insertGameRecord(database, { ...record, game });
   });
-  gameStore.setState({ liveGame: game, selectedTeam: game.possessionTeam ?? 1 });
+  gameStore.setState({ liveGame: game, selectedTeam: getInitialSelectedTeam(game) });
 }
 
 /** Writes one transaction for each game and stops at the first failure, so it can be repeated. */
@@ -88,6 +88,7 @@ export async function restoreGames(
     });
     return { restoredCount, failureCause: null };
   } catch (error) {
+    stores.services.logError(error);
     return { restoredCount, failureCause: classifyDatabaseError(error) };
   } finally {
     invalidateQueries(stores);

@@ -1,6 +1,7 @@
 import { updateSettings } from '../database/settingsQueries';
 import type { Settings, ThemePreference } from '../domain/settings';
-import { playHaptic, runWrite } from './feedback';
+import { playHaptic } from './feedback';
+import { runWrite } from './runWrite';
 import type { Stores } from './stores';
 
 function saveSettings(stores: Stores, changes: Partial<Settings>): boolean {

@@ -36,6 +36,10 @@ export interface Stores {
   toastStore: StoreApi<{ toast: Toast | null }>;
 }
 
+export function getInitialSelectedTeam(liveGame: Game | null): Team {
+  return liveGame?.possessionTeam ?? 1;
+}
+
 export function createStores(services: Services, database: Database): Stores {
   const liveGame = selectUnfinishedGame(database);
   return {
@@ -43,7 +47,7 @@ export function createStores(services: Services, database: Database): Stores {
     database,
     gameStore: createStore<GameStoreState>(() => ({
       liveGame,
-      selectedTeam: liveGame?.possessionTeam ?? 1,
+      selectedTeam: getInitialSelectedTeam(liveGame),
       revision: 0,
       idleClockNotice: null,
     })),

@@ -22,8 +22,9 @@ export interface CardListContent<Item> {
 
 interface CardListProps<Item>
   extends CardListContent<Item>, Pick<ScrollViewProps, 'onScroll' | 'bounces'> {
-  /** Spans the full width, unlike the sections. */
+  /** The header and the footer span the full width, unlike the sections. */
   header?: ReactElement;
+  footer?: ReactElement;
   paddingBottom: number;
   onEndReached?(): void;
 }
@@ -37,6 +38,7 @@ export function CardList<Item>({
   getItemKey,
   renderItem,
   header,
+  footer,
   paddingBottom,
   ...props
 }: CardListProps<Item>): ReactNode {
@@ -47,6 +49,7 @@ export function CardList<Item>({
       {...props}
       keyExtractor={getItemKey}
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       renderSectionHeader={({ section: { title } }) =>
         title === undefined ? (
           <View style={styles.untitledHeader} />

@@ -33,7 +33,7 @@ interface FormScrollViewProps {
   contentStyle: StyleProp<ViewStyle>;
 }
 
-/** Keeps the last revealed view visible when the keyboard resizes the scroll view, as iOS does not. */
+/** Keeps the last revealed view visible when the keyboard shrinks the scroll view, as iOS does not. */
 export function FormScrollView({
   contentStyle,
   children,
@@ -55,8 +55,10 @@ export function FormScrollView({
   }, []);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const previousHeight = viewportRef.current.height;
+    const hasGrown = previousHeight > 0 && nativeEvent.layout.height >= previousHeight;
     viewportRef.current.height = nativeEvent.layout.height;
-    if (lastRevealedRef.current) {
+    if (lastRevealedRef.current && !hasGrown) {
       revealView(lastRevealedRef.current);
     }
   }

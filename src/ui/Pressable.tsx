@@ -11,7 +11,7 @@ const DISABLED_OPACITY = 0.38;
 /** The pressed state shows at once, so that even the shortest tap is visible. */
 const PRESS_ANIMATION_MS = { in: 0, out: 120 };
 /** Covers the gaps between buttons, and the edge that a button gives up as it scales down. */
-const RAPID_HIT_SLOP = { top: 6, right: 6, bottom: 6, left: 6 };
+const HIT_SLOP = { top: 6, right: 6, bottom: 6, left: 6 };
 
 export interface PressableProps {
   /** What a screen reader says. */
@@ -23,11 +23,10 @@ export interface PressableProps {
   /** The checked state of a radio or a switch, or the selected state of a tab. */
   isSelected?: boolean;
   isDisabled?: boolean;
-  /**
-   * For a control tapped often and without looking. It accepts a finger that lands just outside
-   * or drifts, and it releases without an animation, so each tap of a burst shows separately.
-   */
+  /** For a control tapped in bursts. Skips the release animation, during which iOS drops touches. */
   isRapid?: boolean;
+  /** For a control tapped without looking. Accepts a finger that lands just outside or drifts. */
+  hasHitSlop?: boolean;
   feedback?: 'scale' | 'opacity';
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -42,6 +41,7 @@ export function Pressable({
   isSelected,
   isDisabled = false,
   isRapid = false,
+  hasHitSlop = false,
   feedback = 'scale',
   style,
   testID,
@@ -66,8 +66,8 @@ export function Pressable({
     <Touchable
       // Without this, a press is dropped while another finger is on another button.
       exclusive={false}
-      hitSlop={isRapid ? RAPID_HIT_SLOP : undefined}
-      cancelOnLeave={!isRapid}
+      hitSlop={hasHitSlop ? HIT_SLOP : undefined}
+      cancelOnLeave={!hasHitSlop}
       disabled={isDisabled}
       onPress={handlePress}
       onLongPress={longPressAction?.onLongPress}

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
 /** The most that the system's text size enlarges the text inside the provider. */
 export const MaxFontScaleContext = createContext(2);
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
   /** Replaces the variant's font size. The line height scales with it. */
   size?: number;
@@ -86,13 +86,14 @@ export function Text({
   color,
   isMuted = false,
   align = 'left',
+  maxFontSizeMultiplier,
   style,
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={use(MaxFontScaleContext)}
+      maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier ?? Infinity, use(MaxFontScaleContext))}
       {...props}
       style={[
         styles[variant],

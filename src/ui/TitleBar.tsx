@@ -38,7 +38,7 @@ interface TitleBarButtonProps extends Pick<
 export function TitleBarButton({ side, ...props }: TitleBarButtonProps): ReactNode {
   return (
     <Pressable {...props} feedback="opacity" style={styles.side}>
-      <Text variant="label" isMuted={props.label === 'Cancel'} align={side}>
+      <Text variant="label" isMuted={side === 'left'} align={side}>
         {props.label}
       </Text>
     </Pressable>

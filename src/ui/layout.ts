@@ -1,12 +1,14 @@
+import { use } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MaxFontScaleContext } from './Text';
 import { MAX_CONTENT_WIDTH, SPACING } from './tokens';
 
 const NARROW_CONTENT_WIDTH = 340;
 const SHORT_WINDOW_HEIGHT = 500;
 const LARGE_FONT_SCALE = 1.3;
 
-export interface ContentLayout {
+interface ContentLayout {
   /** The width of the centered content column. */
   width: number;
   /** True on the smallest phones, where some text is set smaller. */
@@ -37,5 +39,5 @@ export function useContentLayout(): ContentLayout {
 }
 
 export function useHasLargeText(): boolean {
-  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  return Math.min(useWindowDimensions().fontScale, use(MaxFontScaleContext)) > LARGE_FONT_SCALE;
 }

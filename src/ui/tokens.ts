@@ -1,6 +1,6 @@
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
-export const RADIUS = { sm: 10, md: 14, lg: 20, xl: 28, pill: 999 };
+export const RADIUS = { md: 14, lg: 20, xl: 28, pill: 999 };
 
 export const MIN_TARGET_SIZE = 48;
 

@@ -56,6 +56,14 @@ describe('a stepper', () => {
     expect(getControl('Decrease Hawks Goals, 0')).toBeDisabled();
   });
 
+  test('shows no error when a second tap meets a total of 0', async () => {
+    await renderEditGame({ steps: [logEvents(1, 'goal')] });
+
+    await doublePressControl('Decrease Hawks Goals, 1');
+
+    expect(screen.queryByText(/can’t have fewer/)).toBeNull();
+  });
+
   test('voids the latest event of its type', async () => {
     const steps = [logEvents(1, 'goal'), advanceClock(MINUTE), logEvents(1, 'goal')];
     await renderEditGame({ steps: [...steps, logEvents(1, 'shotMiss')] });

@@ -76,6 +76,23 @@ test('Android Back closes the search field', async () => {
 });
 
 describe('an unfinished game', () => {
+  test('unmounts History once its Live Game has slid in', async () => {
+    await renderWithGames([{ isFinished: false }]);
+
+    await pressControl(/In progress/);
+    await advanceTimers(SECOND);
+
+    expect(screen.queryByTestId('history', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test("is shown by Back after it was reopened from a team's page", async () => {
+    await renderWithGames([{}]);
+
+    await pressControls(['Teams', /^Hawks, 1 game/, /^Drawn 0–0/, 'Reopen', 'Back']);
+
+    expect(getControl(/In progress/)).toBeOnTheScreen();
+  });
+
   test('is pinned above newer games', async () => {
     await renderWithGames(GAMES);
 

@@ -171,13 +171,20 @@ describe('the guard against a second tap on the next screen', () => {
     return listNativeButtons().some(({ props }) => !props.accessibilityLabel);
   }
 
-  test('follows a tap that navigates, for less than half a second', async () => {
+  test('follows a tap that navigates', async () => {
     await renderRunningGame();
 
     await pressAtPoint('End Game');
+
     expect(hasGuard()).toBe(true);
+  });
+
+  test('expires within half a second', async () => {
+    await renderRunningGame();
+    await pressAtPoint('End Game');
 
     await advanceTimers(SECOND / 2);
+
     expect(hasGuard()).toBe(false);
   });
 

@@ -47,7 +47,7 @@ function EditableField({
   );
 }
 
-function TeamField({ game, team }: { game: Game; team: Team }): ReactNode {
+function EditableTeamField({ game, team }: { game: Game; team: Team }): ReactNode {
   return (
     <EditableField
       label={`Edit name and colour, ${getDistinctName(game.teams, team)}`}
@@ -77,8 +77,8 @@ export function EditGameScreen({ gameId }: { gameId: string }): ReactNode {
       <StackTitleBar title="Edit Game" right={<DoneButton testID="edit.done" />} />
       <ScreenScrollView>
         <ButtonPair>
-          <TeamField game={game} team={1} />
-          <TeamField game={game} team={2} />
+          <EditableTeamField game={game} team={1} />
+          <EditableTeamField game={game} team={2} />
         </ButtonPair>
         <PeriodFilter game={game} period={period} onChange={setPeriod} testIDPrefix="edit.period" />
         <SteppersCard game={game} period={period} />

@@ -10,7 +10,6 @@ import { calculateEventTotals } from '../../domain/totals';
 import { useFocusedQuery } from '../../navigation/useFocusedQuery';
 import type { Database } from '../../services/Database';
 import { decrementCount, incrementCount } from '../../state/correctionActions';
-import { playHaptic } from '../../state/feedback';
 import { useStores } from '../../state/StoresContext';
 import { Card, Divider, useCardContentWidth } from '../../ui/Card';
 import { InlineError } from '../../ui/InlineError';

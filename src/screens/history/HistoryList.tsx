@@ -18,7 +18,7 @@ import { NewGameButton } from './NewGameButton';
 import { UnfinishedGameCard } from './UnfinishedGameCard';
 
 /** Lets the last row scroll clear of the New Game button. */
-const BUTTON_CLEARANCE = 92;
+const BUTTON_CLEARANCE = 84;
 
 interface HistoryListProps {
   gameList: GameList;
@@ -46,12 +46,24 @@ export function HistoryList({
   );
   const unfinishedListing = matches.find(({ id }) => id === unfinishedGameId);
   const hasNoResults = query !== '' && matches.length === 0;
-  const hasHeaderContent =
-    unfinishedListing !== undefined || damagedGameIds.length > 0 || hasNoResults;
+  const hasHeaderContent = unfinishedListing !== undefined || hasNoResults;
 
   const header = (
     <View style={[styles.header, !hasHeaderContent && styles.emptyHeader, { paddingHorizontal }]}>
       {unfinishedListing && <UnfinishedGameCard listing={unfinishedListing} />}
+      {hasNoResults && (
+        <EmptyState
+          icon={SearchX}
+          title="No games found"
+          message={`Nothing matches “${query.trim()}”. Try another team or sport.`}
+        />
+      )}
+    </View>
+  );
+
+  const footer = (
+    <View style={[styles.footer, { paddingHorizontal }]}>
+      {' '}
       {damagedGameIds.map((gameId) => (
         <Card key={gameId}>
           <ActionRow
@@ -63,13 +75,6 @@ export function HistoryList({
           />
         </Card>
       ))}
-      {hasNoResults && (
-        <EmptyState
-          icon={SearchX}
-          title="No games found"
-          message={`Nothing matches “${query.trim()}”. Try another team or sport.`}
-        />
-      )}
     </View>
   );
 
@@ -80,6 +85,7 @@ export function HistoryList({
         getItemKey={(listing) => listing.id}
         renderItem={(listing) => <GameRow listing={listing} />}
         header={header}
+        footer={footer}
         onEndReached={onEndReached}
         paddingBottom={BUTTON_CLEARANCE}
         testID="history.list"
@@ -91,7 +97,8 @@ export function HistoryList({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  header: { gap: SPACING.md, paddingTop: SPACING.xs },
+  header: { paddingTop: SPACING.xs },
+  footer: { gap: SPACING.md, paddingTop: SPACING.md },
   emptyHeader: { marginTop: -SPACING.lg },
   floatingButton: {
     position: 'absolute',

@@ -20,7 +20,7 @@ import { EndGameSheet, EndPeriodSheet } from './endSheets';
 
 function ActionButton({ icon, ...props }: PressableProps & { icon: LucideIcon }): ReactNode {
   return (
-    <Pressable {...props} feedback="opacity" style={styles.action}>
+    <Pressable {...props} isRapid feedback="opacity" style={styles.action}>
       <Icon glyph={icon} size={20} />
       <Text variant="captionStrong" size={12} numberOfLines={1}>
         {props.label}

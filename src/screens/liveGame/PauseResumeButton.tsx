@@ -24,6 +24,7 @@ export function PauseResumeButton({ scale }: { scale: number }): ReactNode {
       label={label}
       isDisabled={isDisabled}
       isRapid
+      hasHitSlop
       // The action is the one displayed, so a Pause that meets the 6-hour cap never resumes.
       onPress={() => (isResume ? resumePossession(stores) : pausePossession(stores))}
       style={[

@@ -30,6 +30,7 @@ export function PossessionButton({ team, scale }: PossessionButtonProps): ReactN
       label={`${getDistinctName(teams, team)}, ${caption}`}
       isSelected={hasPossession}
       isRapid
+      hasHitSlop
       onPress={() => setPossession(stores, team)}
       style={[
         styles.button,

@@ -38,6 +38,7 @@ export function StatButton({
     <Pressable
       label={`${getDistinctName(teams, team)} ${EVENT_LABELS[type]}, ${count}, ${detail}`}
       isRapid
+      hasHitSlop
       onPress={() => recordPlay(stores, { team, type })}
       style={[
         styles.button,

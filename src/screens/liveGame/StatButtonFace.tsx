@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { EVENT_ICONS } from '../../components/eventIcons';
 import { EVENT_LABELS, type StatEventType } from '../../domain/events';
 import { Icon } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
+import { MaxFontScaleContext, Text } from '../../ui/Text';
 import { FONT_SIZE_PER_DIGIT_WIDTH, SPACING } from '../../ui/tokens';
 import type { Size } from './liveLayout';
 import { STAT_HINTS, type StatFigures } from './statFigures';
@@ -95,8 +95,10 @@ function RowFace(props: FaceProps): ReactNode {
   return (
     <View style={[styles.row, { paddingHorizontal: 10 * scale }]}>
       <View style={styles.rowText}>
-        {renderLabel(props, 14.5)}
-        {renderDetail(props)}
+        <MaxFontScaleContext value={1}>
+          {renderLabel(props, 14.5)}
+          {renderDetail(props)}
+        </MaxFontScaleContext>
       </View>
       {renderCount(props, Math.min(34, widthPerDigit * FONT_SIZE_PER_DIGIT_WIDTH))}
     </View>

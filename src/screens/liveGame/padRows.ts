@@ -33,7 +33,7 @@ const ROW_DEFINITIONS: Record<ButtonLayout, RowDefinition[]> = {
   ],
 };
 
-export interface PadRow {
+interface PadRow {
   types: StatEventType[];
   height: number;
 }

@@ -2,14 +2,15 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTeamPalettes } from '../../components/useTeamPalettes';
 import {
+  describeMetricValues,
   formatMetricValue,
   getBarFractions,
   getLeadingTeam,
   METRICS,
   type MetricKey,
 } from '../../domain/metrics';
-import { getDistinctName } from '../../domain/names';
 import { TEAMS, type ByTeam, type Team, type TeamIdentity } from '../../domain/team';
+import { useHasLargeText } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme';
 import { RADIUS } from '../../ui/tokens';
@@ -39,9 +40,7 @@ export const ComparisonRow = memo(function ComparisonRow({
   const { label, shortLabel = label, unit } = METRICS[metricKey];
   const leadingTeam = getLeadingTeam(metricKey, values);
   const fractions = getBarFractions(metricKey, values);
-  const spokenValues = TEAMS.map(
-    (team) => `${getDistinctName(teams, team)} ${formatMetricValue(metricKey, values[team])}`,
-  );
+  const isLabelAbove = useHasLargeText();
 
   function renderValue(team: Team): ReactNode {
     const isLeading = team === leadingTeam;
@@ -73,18 +72,22 @@ export const ComparisonRow = memo(function ComparisonRow({
     );
   }
 
+  const labelText = (
+    <Text size={14 * scale} align="center">
+      {shortLabel}
+    </Text>
+  );
   return (
     <View
       accessible
       role="group"
-      aria-label={`${shortLabel}: ${spokenValues.join(', ')}`}
+      aria-label={`${shortLabel}: ${describeMetricValues(metricKey, values, teams)}`}
       style={{ gap: 5 * scale }}
     >
+      {isLabelAbove && labelText}
       <View style={styles.line}>
         {renderValue(1)}
-        <Text size={14 * scale} align="center" style={styles.label}>
-          {shortLabel}
-        </Text>
+        <View style={styles.label}>{!isLabelAbove && labelText}</View>
         {renderValue(2)}
       </View>
       <View

@@ -10,7 +10,7 @@ import {
   type Season,
 } from '../../domain/seasons';
 import { useNavigation } from '../../navigation/NavigationContext';
-import { useContentLayout } from '../../ui/layout';
+import { useContentLayout, useHasLargeText } from '../../ui/layout';
 import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
@@ -24,6 +24,7 @@ export const TeamRow = memo(function TeamRow({
 }): ReactNode {
   const navigation = useNavigation();
   const { isNarrow } = useContentLayout();
+  const hasLargeText = useHasLargeText();
   const record = calculateSeasonRecord(games);
   const results = GAME_RESULTS.filter((result) => record[result] > 0);
   const recentGames = games.slice(0, FORM_GAME_COUNT).reverse();
@@ -33,6 +34,14 @@ export const TeamRow = memo(function TeamRow({
   const recordText = results
     .map((result) => `${record[result]}\u00A0${RESULT_LABELS[result].letter}`)
     .join(', ');
+
+  const form = (
+    <View style={styles.form}>
+      {recentGames.map(({ listing, result }) => (
+        <ResultBadge key={listing.id} result={result} />
+      ))}
+    </View>
+  );
 
   return (
     <Pressable
@@ -50,12 +59,9 @@ export const TeamRow = memo(function TeamRow({
         <Text variant="caption" isMuted>
           {isNarrow ? recordText : joinDetails(gameCount, recordText)}
         </Text>
+        {hasLargeText && form}
       </View>
-      <View style={styles.form}>
-        {recentGames.map(({ listing, result }) => (
-          <ResultBadge key={listing.id} result={result} />
-        ))}
-      </View>
+      {!hasLargeText && form}
     </Pressable>
   );
 });

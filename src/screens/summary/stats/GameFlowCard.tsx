@@ -48,9 +48,7 @@ function AxisLabel({ game, flow: { period, intervals }, width }: AxisLabelProps)
   return (
     <View style={[styles.axisLabel, hasMinutes && styles.axisLabelWithMinutes, { width }]}>
       {hasMinutes && (
-        <Text variant="caption" size={12} isMuted>
-          0′
-        </Text>
+        <Text variant="caption" size={12} isMuted>{`${intervals[0]?.startMinute}′`}</Text>
       )}
       {width >= MIN_WIDTH_FOR_SHORT_NAME && (
         <Text variant="caption" size={12} isMuted numberOfLines={1}>

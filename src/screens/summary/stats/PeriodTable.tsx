@@ -2,8 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTeamPalettes } from '../../../components/useTeamPalettes';
 import type { Game } from '../../../domain/game';
-import { formatMetricValue, METRICS, type MetricKey } from '../../../domain/metrics';
-import { getDistinctName } from '../../../domain/names';
+import {
+  describeMetricValues,
+  formatMetricValue,
+  getMetricValues,
+  METRICS,
+  type MetricKey,
+} from '../../../domain/metrics';
 import { getPeriodName, getPeriodNoun } from '../../../domain/periods';
 import type { PeriodStatistics } from '../../../domain/statistics';
 import { listPeriodMetricKeys } from '../../../domain/summaryCards';
@@ -29,16 +34,13 @@ function ColumnGroup({ game, periods, metricKeys, columnWidth }: ColumnGroupProp
   const palettes = useTeamPalettes(game.teams);
 
   function renderCell(key: MetricKey, { period, statistics }: PeriodStatistics): ReactNode {
-    const spokenValues = TEAMS.map(
-      (team) =>
-        `${getDistinctName(game.teams, team)} ${formatMetricValue(key, statistics[team][key])}`,
-    );
+    const spokenValues = describeMetricValues(key, getMetricValues(statistics, key), game.teams);
     return (
       <View
         key={period}
         accessible
         role="group"
-        aria-label={`${getPeriodName(game, period)} ${METRICS[key].label}: ${spokenValues.join(', ')}`}
+        aria-label={`${getPeriodName(game, period)} ${METRICS[key].label}: ${spokenValues}`}
         style={[styles.cell, { width: columnWidth }]}
       >
         {TEAMS.map((team) => (
@@ -101,7 +103,7 @@ export function PeriodTable({ game, periods }: PeriodTableProps): ReactNode {
       : getPeriodNoun(game.regulationPeriodCount);
   return (
     <Card title={`By ${noun}`} testID="summary.card.periods">
-      <MaxFontScaleContext value={1.3}>
+      <MaxFontScaleContext value={1.2}>
         {groups.map((group, index) => (
           <View key={index} style={styles.group}>
             {index > 0 && <Divider />}

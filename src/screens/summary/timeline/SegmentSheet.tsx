@@ -7,6 +7,7 @@ import type { SegmentEntry } from '../../../domain/timeline';
 import { editTimelineSegment, removeTimelineSegment } from '../../../state/correctionActions';
 import { useStores } from '../../../state/StoresContext';
 import { InlineError } from '../../../ui/InlineError';
+import { useHasLargeText } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import type { TextFieldRef } from '../../../ui/TextField';
 import { SPACING } from '../../../ui/tokens';
@@ -40,7 +41,7 @@ export function SegmentSheet({ game, entry, recordedMs }: SegmentSheetProps): Re
       }
     >
       <View style={styles.row}>
-        <View style={styles.label}>
+        <View style={useHasLargeText() ? styles.fullWidthLabel : styles.label}>
           <Text variant="label">Length</Text>
           <Text variant="caption" isMuted>{`Recorded as ${formatDuration(recordedMs)}`}</Text>
         </View>
@@ -69,6 +70,13 @@ export function SegmentSheet({ game, entry, recordedMs }: SegmentSheetProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: SPACING.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+    marginBottom: SPACING.xs,
+  },
   label: { flex: 1 },
+  fullWidthLabel: { width: '100%' },
 });

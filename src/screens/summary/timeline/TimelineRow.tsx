@@ -59,12 +59,18 @@ function EntryRow({
   const palette = useTeamPalette(color);
   const tint = useTintOnSurface(color);
   const { isNarrow } = useContentLayout();
-  const hasRoomForAccessory = !useHasLargeText() && !isNarrow;
+  const hasLargeText = useHasLargeText();
+  const hasRoomForAccessory = !hasLargeText && !isNarrow;
   const time = formatEntryTime(entry);
   const label = [title, getDistinctName(game.teams, entry.team), time, value]
     .filter(Boolean)
     .join(', ');
 
+  const valueText = value !== null && (
+    <Text variant="count" size={23}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
       <Text
@@ -80,16 +86,15 @@ function EntryRow({
         <Icon glyph={icon} size={20} color={isHighlighted ? palette.onFill : palette.text} />
       </View>
       <View style={styles.text}>
-        <Text variant="label">{title}</Text>
+        <Text variant="label" maxFontSizeMultiplier={isNarrow ? 1.6 : undefined}>
+          {title}
+        </Text>
         <Text variant="captionStrong" color={palette.text} numberOfLines={1}>
           {name}
         </Text>
+        {hasLargeText && valueText}
       </View>
-      {value !== null && (
-        <Text variant="count" size={23}>
-          {value}
-        </Text>
-      )}
+      {!hasLargeText && valueText}
       {hasRoomForAccessory && (
         <View style={styles.accessory}>
           {sheet ? (
