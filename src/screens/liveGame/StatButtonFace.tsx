@@ -43,7 +43,13 @@ function renderLabel({ type, scale, textColor }: FaceProps, size: number): React
 
 function renderHint({ type, scale, accentColor }: FaceProps): ReactNode {
   return (
-    <Text variant="caption" size={12 * scale} color={accentColor} numberOfLines={1}>
+    <Text
+      variant="caption"
+      size={12 * scale}
+      color={accentColor}
+      numberOfLines={1}
+      maxFontSizeMultiplier={1}
+    >
       {STAT_HINTS[type]}
     </Text>
   );
