@@ -32,6 +32,7 @@ test.each([
   ['Red  Hawks', 'Red Hawks', true],
   ['Ünïon'.normalize('NFC'), 'ünïon'.normalize('NFD'), true],
   ['St Mary’s', "St Mary's", true],
+  ['Hawks “A”', 'Hawks "A"', true],
   ['Ünïon', 'Union', false],
   ['Hawks', 'Hawks 2', false],
 ])('"%s" and "%s" are one team: %p', (first, second, expected) => {

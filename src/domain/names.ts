@@ -41,9 +41,15 @@ export function parseSport(text: string): string | null {
   return v.parse(nameSchema, text) || null;
 }
 
-/** Returns one key for names that differ in case, Unicode form, spacing or apostrophe style. */
+/** Returns one key for names that differ in case, Unicode form, spacing or style of quotes. */
 export function getNameKey(name: string): string {
-  return name.normalize('NFKD').toUpperCase().replace(/[‘’]/g, "'").replace(/\s+/g, ' ').trim();
+  return name
+    .normalize('NFKD')
+    .toUpperCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 export function isSameName(first: string, second: string): boolean {

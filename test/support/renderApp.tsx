@@ -17,7 +17,8 @@ export async function runAction(action) {
 }
 
 export async function renderApp(phone = createAppPhone()) {
-  render(<App services={phone} />);
+  // A string outside Text is an error on a phone, and the test renderer accepts it by default.
+  render(<App services={phone} />, { unstable_validateStringsRenderedWithinText: true });
   await runAction(() => {});
   return phone;
 }

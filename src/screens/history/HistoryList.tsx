@@ -63,7 +63,6 @@ export function HistoryList({
 
   const footer = (
     <View style={[styles.footer, { paddingHorizontal }]}>
-      {' '}
       {damagedGameIds.map((gameId) => (
         <Card key={gameId}>
           <ActionRow
