@@ -14,7 +14,6 @@ import { Screen, ScreenFooter } from '../../ui/Screen';
 import { SegmentedControl, type Option } from '../../ui/SegmentedControl';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/tokens';
 import { BackToGameButton } from './BackToGameButton';
-import { FinishedGameActions } from './FinishedGameActions';
 import { StatsPane } from './stats/StatsPane';
 import { buildSummaryTopBar, SummaryHeader } from './summaryHeader';
 import { TimelineControls } from './timeline/TimelineControls';
@@ -80,7 +79,6 @@ function Summary({ record, initialPeriod }: SummaryProps): ReactNode {
         {pane === 'stats' && (
           <StatsPane record={record} period={period} onChangePeriod={setPeriod} />
         )}
-        {pane === 'stats' && isFinished && <FinishedGameActions game={game} />}
         {pane === 'timeline' && (
           <TimelineControls
             filter={filter}

@@ -9,6 +9,7 @@ import { calculateStatistics, calculateStatisticsByPeriod } from '../../../domai
 import { listSummaryCards, type SummaryCard } from '../../../domain/summaryCards';
 import { readGameTimestamp } from '../../../state/clock';
 import { useStores } from '../../../state/StoresContext';
+import { FinishedGameActions } from '../FinishedGameActions';
 import { GameFlowCard } from './GameFlowCard';
 import { MetricCard } from './MetricCard';
 import { PeriodTable } from './PeriodTable';
@@ -28,7 +29,7 @@ interface StatsPaneProps {
 
 export function StatsPane({ record, period, onChangePeriod }: StatsPaneProps): ReactNode {
   const { game } = record;
-  const cardCount = useDeferredValue(Infinity, FIRST_FRAME_CARD_COUNT);
+  const isFirstFrame = useDeferredValue(false, true);
   const timestamp = readGameTimestamp(useStores(), game);
   const statistics = calculateStatistics(record, period, timestamp);
   const periods = calculateStatisticsByPeriod(record, timestamp);
@@ -77,8 +78,9 @@ export function StatsPane({ record, period, onChangePeriod }: StatsPaneProps): R
         testIDPrefix="summary.period"
       />
       {listSummaryCards(statistics, period === null && periods.length > 1)
-        .slice(0, cardCount)
+        .slice(0, isFirstFrame ? FIRST_FRAME_CARD_COUNT : undefined)
         .map(renderCard)}
+      {!isFirstFrame && game.state === 'finished' && <FinishedGameActions game={game} />}
     </>
   );
 }
