@@ -75,7 +75,6 @@ export function CardList<Item>({
       renderScrollComponent={renderScrollView}
       keyboardShouldPersistTaps="handled"
       stickySectionHeadersEnabled={false}
-      initialNumToRender={9}
       windowSize={7}
       contentContainerStyle={{ paddingBottom }}
     />

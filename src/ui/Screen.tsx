@@ -30,10 +30,14 @@ export function Screen({
   useEffect(() => {
     if (isFocused) {
       systemBars.setStatusBarScheme(hasDarkHeader ? 'dark' : scheme);
-    } else {
-      Keyboard.dismiss();
     }
   }, [systemBars, isFocused, hasDarkHeader, scheme]);
+
+  useEffect(() => {
+    if (!isFocused) {
+      Keyboard.dismiss();
+    }
+  }, [isFocused]);
 
   return (
     <KeyboardAvoidingView

@@ -103,7 +103,7 @@ export function TrendCard({ games, color }: TrendCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  dates: { flexDirection: 'row', justifyContent: 'space-between', paddingLeft: SPACING.xl },
+  dates: { flexDirection: 'row', justifyContent: 'space-between', paddingLeft: 32 },
   singleDate: { justifyContent: 'center' },
   empty: { paddingHorizontal: SPACING.lg, paddingVertical: 56 },
 });

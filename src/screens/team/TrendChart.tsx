@@ -8,7 +8,7 @@ import { useTeamPalette } from '../../ui/theme';
 
 const CHART_HEIGHT = 150;
 /** The part of chart-kit's padding that the wrapper's margins cancel. */
-const CHART_PADDING = { top: 2, right: 12, left: 10 };
+const CHART_PADDING = { top: 2, right: 12, left: 3 };
 
 /** Returns round limits with room around the values, so that one value or equal values sit inside. */
 function getDomain(values: number[], isPercentage: boolean): [number, number] {
