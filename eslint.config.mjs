@@ -138,6 +138,11 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: "Literal[value='web']", message: 'src has no branch for the preview.' },
+        {
+          selector:
+            "JSXElement:not([openingElement.name.name=/Text$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type='Literal'])",
+          message: 'A string outside Text is an error on a phone.',
+        },
       ],
     },
   },

@@ -17,8 +17,7 @@ export async function runAction(action) {
 }
 
 export async function renderApp(phone = createAppPhone()) {
-  // A string outside Text is an error on a phone, and the test renderer accepts it by default.
-  render(<App services={phone} />, { unstable_validateStringsRenderedWithinText: true });
+  render(<App services={phone} />);
   await runAction(() => {});
   return phone;
 }
