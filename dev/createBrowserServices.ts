@@ -2,6 +2,7 @@ import type { Database } from '../src/services/Database';
 import type { BackHandler, Clock } from '../src/services/device';
 import type { Services } from '../src/services/Services';
 import { browserFileService, browserShareService } from './browserFiles';
+import { createRandomUuid } from './random';
 
 /** A reload resets the uptime, so the app treats it as a reboot. */
 export const browserClock: Clock = {
@@ -34,7 +35,8 @@ function showDeviceState(name: string, value: string | boolean): void {
 export function createBrowserServices(openDatabase: () => Database): Services {
   return {
     openDatabase,
-    createId: () => crypto.randomUUID(),
+    // crypto.randomUUID is missing when a phone opens the preview over plain HTTP.
+    createId: () => createRandomUuid(Math.random),
     logError: console.error,
     clock: browserClock,
     haptics: { playPattern: (pattern) => showDeviceState('lastHaptic', pattern) },
