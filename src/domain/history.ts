@@ -16,20 +16,22 @@ function getSearchKey(text: string): string {
   return getNameKey(sanitizeName(text)).replace(COMBINING_ACCENTS, '');
 }
 
-/** Returns true when `text` contains every word of `query`, ignoring case and accents. */
-function matchesQuery(text: string, query: string): boolean {
-  const searchKey = getSearchKey(text);
-  return getSearchKey(query)
-    .split(' ')
-    .every((word) => searchKey.includes(word));
+/** Returns a predicate for text that contains every word of `query`, ignoring case and accents. */
+function createQueryMatcher(query: string): (text: string) => boolean {
+  const words = getSearchKey(query).split(' ');
+  return (text) => {
+    const searchKey = getSearchKey(text);
+    return words.every((word) => searchKey.includes(word));
+  };
 }
 
 export function searchListings(listings: GameListing[], query: string): GameListing[] {
   if (query === '') {
     return listings;
   }
+  const matchesQuery = createQueryMatcher(query);
   return listings.filter(({ teams, sport }) =>
-    matchesQuery(`${teams[1].name} ${teams[2].name} ${sport ?? ''}`, query),
+    matchesQuery(`${teams[1].name} ${teams[2].name} ${sport ?? ''}`),
   );
 }
 
@@ -71,8 +73,9 @@ export function suggestTeams(
   const typedName = enteredTeams[team].name;
   const isComplete =
     isFallbackName(typedName) || recentTeams.some(({ name }) => isSameName(name, typedName));
+  const matchesTypedName = createQueryMatcher(typedName);
   return recentTeams
     .filter(({ name }) => !TEAMS.some((side) => isSameName(name, enteredTeams[side].name)))
-    .filter(({ name }) => isComplete || matchesQuery(name, typedName))
+    .filter(({ name }) => isComplete || matchesTypedName(name))
     .slice(0, MAX_SUGGESTION_COUNT);
 }

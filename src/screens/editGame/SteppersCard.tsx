@@ -29,12 +29,14 @@ interface SteppersCardProps {
 
 export function SteppersCard({ game, period }: SteppersCardProps): ReactNode {
   const stores = useStores();
-  const counts = useFocusedQuery(
+  const periodCounts = useFocusedQuery(
     useCallback(
-      (database: Database) => selectEventCounts(database, game.id, period),
+      (database: Database) =>
+        period === null ? null : selectEventCounts(database, game.id, period),
       [game.id, period],
     ),
   );
+  const counts = periodCounts ?? game.eventCounts;
   const [rejection, setRejection] = useState<{
     stepper: Stepper;
     period: number | null;
