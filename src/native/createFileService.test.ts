@@ -1,4 +1,5 @@
 import { pick, releaseSecureAccess, saveDocuments } from '@react-native-documents/picker';
+import { createFileSystemMock } from '../../test/support/createFileSystemMock';
 import { createFileService } from './createFileService';
 
 jest.mock('@react-native-documents/picker', () => ({
@@ -15,15 +16,7 @@ const DOCUMENT_URI = 'content://documents/1';
 
 const pickMock = pick as jest.Mock;
 const saveDocumentsMock = saveDocuments as jest.Mock;
-const fileSystem = {
-  clearExportDirectory: jest.fn(),
-  writeTextFile: jest.fn(),
-  writeBase64File: jest.fn(),
-  readTextFile: jest.fn(),
-  getFileSize: jest.fn(),
-  shareFile: jest.fn(),
-  shareText: jest.fn(),
-};
+const fileSystem = createFileSystemMock();
 
 function buildPickerError(code: string) {
   return Object.assign(new Error(code), { code });

@@ -1,5 +1,6 @@
 import { PixelRatio, Platform, type HostInstance } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
+import { createFileSystemMock } from '../../test/support/createFileSystemMock';
 import { createShareService } from './createShareService';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
@@ -11,15 +12,7 @@ const CAPTURE = {
   pixelHeight: 1350,
 };
 
-const fileSystem = {
-  clearExportDirectory: jest.fn(),
-  writeTextFile: jest.fn(),
-  writeBase64File: jest.fn(),
-  readTextFile: jest.fn(),
-  getFileSize: jest.fn(),
-  shareFile: jest.fn(),
-  shareText: jest.fn(),
-};
+const fileSystem = createFileSystemMock();
 const shareService = createShareService(fileSystem);
 
 beforeEach(() => {

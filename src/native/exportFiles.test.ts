@@ -1,3 +1,4 @@
+import { createFileSystemMock } from '../../test/support/createFileSystemMock';
 import { writeBase64Export, writeTextExport } from './exportFiles';
 
 const CSV_FILE = { fileName: 'totals.csv', mimeType: 'text/csv', text: 'team,goals' } as const;
@@ -10,13 +11,10 @@ function createFileSystem(existingFileNames: string[] = []) {
   }
   return {
     fileNames,
+    ...createFileSystemMock(),
     clearExportDirectory: () => Promise.resolve(fileNames.clear()),
     writeTextFile: jest.fn(writeFile),
     writeBase64File: jest.fn(writeFile),
-    readTextFile: jest.fn(),
-    getFileSize: jest.fn(),
-    shareFile: jest.fn(),
-    shareText: jest.fn(),
   };
 }
 

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { DonutChart } from 'react-native-chart-kit/v2';
 import { useTeamPalettes } from '../../../components/useTeamPalettes';
 import { formatDuration, formatPercentage } from '../../../domain/format';
-import { listMetricKeys, METRICS } from '../../../domain/metrics';
+import { describeMetricValues, listMetricKeys, METRICS } from '../../../domain/metrics';
 import { getDistinctName } from '../../../domain/names';
-import { TEAMS, type ByTeam, type Team, type TeamIdentity } from '../../../domain/team';
+import { mapTeams, TEAMS, type ByTeam, type Team, type TeamIdentity } from '../../../domain/team';
 import type { TeamTotals } from '../../../domain/totals';
 import { Card } from '../../../ui/Card';
 import { ChartFigure, useChartTheme } from '../../../ui/Chart';
@@ -25,8 +25,10 @@ function PossessionDonut({ teams, totals, size }: PossessionProps & { size: numb
   const colors = useColors();
   const palettes = useTeamPalettes(teams);
   const timeInPlay = formatDuration(totals[1].possessionMs + totals[2].possessionMs);
-  const shares = TEAMS.map(
-    (team) => `${getDistinctName(teams, team)} ${formatPercentage(totals[team].possessionPct)}`,
+  const shares = describeMetricValues(
+    'possessionPct',
+    mapTeams((team) => totals[team].possessionPct),
+    teams,
   );
   // Slices run clockwise from the top, so the reverse order puts each team on its own side.
   const slices = TEAMS.map((team) => ({
@@ -38,7 +40,7 @@ function PossessionDonut({ teams, totals, size }: PossessionProps & { size: numb
 
   return (
     <ChartFigure
-      description={`Possession: ${shares.join(', ')}, ${timeInPlay} in play`}
+      description={`Possession: ${shares}, ${timeInPlay} in play`}
       testID="summary.possessionChart"
     >
       <DonutChart
