@@ -12,8 +12,8 @@ const LAYERS = [
   'app',
   'screens',
   'components',
-  'ui',
   'navigation',
+  'ui',
   'state',
   'serialization',
   'database',
@@ -35,6 +35,16 @@ const IMPORT_ZONES = [
     except: [screen],
     message: 'A screen never imports another screen.',
   })),
+  {
+    target: ['src/screens', 'src/components', 'src/navigation'],
+    from: ['src/database', 'src/state/queries/useFocusedQuery.ts'],
+    message: 'Read through a named hook in src/state/queries.',
+  },
+  {
+    target: 'src/ui',
+    from: ['src/state', 'src/serialization', 'src/database'],
+    message: 'src/ui imports no store and no storage code.',
+  },
   {
     target: 'src/native',
     from: 'src',

@@ -1,9 +1,17 @@
 const ES_MODULE_PACKAGES = ['react-native', '@react-native', 'lucide-react-native'];
+const UNIT_DIRECTORIES = [
+  'src/domain',
+  'src/database',
+  'src/serialization',
+  'src/state',
+  'test/durability',
+];
+const MATCH_DIRECTORY = 'test/matches';
 
-function createNodeProject(displayName, testMatch) {
+function createNodeProject(displayName, directories) {
   return {
     displayName,
-    testMatch,
+    testMatch: directories.map((directory) => `<rootDir>/${directory}/**/*.test.ts?(x)`),
     testEnvironment: 'node',
     restoreMocks: true,
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpSqlite.ts'],
@@ -13,10 +21,11 @@ function createNodeProject(displayName, testMatch) {
 function createPhoneProject(platform) {
   return {
     displayName: platform,
-    testMatch: [
-      '<rootDir>/test/app/**/*.test.ts?(x)',
-      '<rootDir>/src/{native,navigation,screens,ui}/**/*.test.ts?(x)',
-    ],
+    // Every test that no Node project takes, so that a new directory needs no entry here.
+    testMatch: ['<rootDir>/{src,dev,test}/**/*.test.ts?(x)'],
+    testPathIgnorePatterns: [...UNIT_DIRECTORIES, MATCH_DIRECTORY].map(
+      (directory) => `<rootDir>/${directory}/`,
+    ),
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     transform: { '\\.mjs$': 'babel-jest' },
@@ -33,12 +42,9 @@ module.exports = {
   // The first render in a file compiles React Native, which is slow on an empty cache.
   testTimeout: 120_000,
   projects: [
-    createNodeProject('unit', [
-      '<rootDir>/src/{domain,database,serialization,state}/**/*.test.ts',
-      '<rootDir>/test/durability/**/*.test.ts',
-    ]),
+    createNodeProject('unit', UNIT_DIRECTORIES),
     createPhoneProject('ios'),
     createPhoneProject('android'),
-    createNodeProject('matches', ['<rootDir>/test/matches/**/*.test.ts']),
+    createNodeProject('matches', [MATCH_DIRECTORY]),
   ],
 };

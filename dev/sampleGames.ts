@@ -1,12 +1,12 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
-import { insertGameRecord } from '../src/database/gameWrites';
+import { insertGameRecord } from '../src/database/queries/gameWrites';
 import { runInTransaction } from '../src/database/transaction';
-import type { GameSetup } from '../src/domain/game';
-import { setClockReference } from '../src/domain/gameClock';
-import { createDefaultSetup } from '../src/domain/gameSetup';
-import type { TeamIdentity } from '../src/domain/team';
+import type { GameSetup } from '../src/domain/game/game';
+import { setClockReference } from '../src/domain/game/gameClock';
+import { createDefaultSetup } from '../src/domain/game/gameSetup';
+import type { TeamIdentity } from '../src/domain/teams/team';
 import type { Database } from '../src/services/Database';
 import type { Clock } from '../src/services/device';
 import type { RandomGenerator } from './random';

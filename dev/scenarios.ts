@@ -1,6 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { prepareDatabase } from '../src/database/prepareDatabase';
-import type { GameSetup } from '../src/domain/game';
+import type { GameSetup } from '../src/domain/game/game';
 import type { Database } from '../src/services/Database';
 import type { Clock } from '../src/services/device';
 import { createRandomGenerator } from './random';

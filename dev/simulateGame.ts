@@ -1,10 +1,10 @@
-import { isPass, type StatEvent, type StatEventType } from '../src/domain/events';
-import type { GameRecord, GameSetup, PossessionSegment } from '../src/domain/game';
-import type { GameChange } from '../src/domain/gameChange';
-import { createGame, endPeriod, finishGame } from '../src/domain/lifecycle';
-import { logPlay } from '../src/domain/logging';
-import { givePossession, pauseClock } from '../src/domain/possession';
-import { getOpponent, type Team } from '../src/domain/team';
+import { isPass, type StatEvent, type StatEventType } from '../src/domain/game/events';
+import type { GameRecord, GameSetup, PossessionSegment } from '../src/domain/game/game';
+import type { GameChange } from '../src/domain/game/gameChange';
+import { createGame, endPeriod, finishGame } from '../src/domain/game/lifecycle';
+import { logPlay } from '../src/domain/game/recording';
+import { givePossession, pauseClock } from '../src/domain/game/possession';
+import { getOpponent, type Team } from '../src/domain/teams/team';
 import { createRandomUuid, type RandomGenerator } from './random';
 
 const BREAK_MS = 10 * 60_000;

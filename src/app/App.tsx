@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { classifyDatabaseError, type DatabaseErrorCause } from '../database/databaseErrors';
-import { ReduceMotionProvider } from '../navigation/motion';
+import { ReduceMotionProvider } from '../ui/theme/motion';
 import type { Route } from '../navigation/routes';
 import type { Services } from '../services/Services';
 import { launchStores } from '../state/launch';

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { MAX_SEGMENT_MS } from '../domain/possession';
+import { MAX_SEGMENT_MS } from '../domain/game/possession';
 import { hasOpenSheet, isLiveGameInStack } from '../navigation/navigation';
 import { useNavigation, useNavigationState } from '../navigation/NavigationContext';
 import { useIsForeground } from '../navigation/useIsForeground';
 import { readLiveTimestamp } from '../state/clock';
-import { clearIdleClockNotice } from '../state/correctionActions';
-import { hideToast } from '../state/feedback';
-import { enforceSegmentCap } from '../state/liveActions';
+import { clearIdleClockNotice } from '../state/actions/correctionActions';
+import { hideToast } from '../state/actions/feedback';
+import { enforceSegmentCap } from '../state/actions/liveActions';
 import { getUnfinishedGame } from '../state/stores';
 import { useGameStore, useStores, useToast } from '../state/StoresContext';
 import { IdleClockSheet } from './IdleClockSheet';

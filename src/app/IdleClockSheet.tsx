@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { formatDurationInWords } from '../domain/format';
-import { getDistinctName } from '../domain/names';
-import { removeIdleTime } from '../state/correctionActions';
+import { formatDurationInWords } from '../domain/formatting/format';
+import { getDistinctName } from '../domain/teams/names';
+import { removeIdleTime } from '../state/actions/correctionActions';
 import type { IdleClockNotice } from '../state/stores';
 import { useGameStore, useStores } from '../state/StoresContext';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { ConfirmSheet } from '../components/sheets/ConfirmSheet';
 
 export function IdleClockSheet({ notice }: { notice: IdleClockNotice }): ReactNode {
   const stores = useStores();

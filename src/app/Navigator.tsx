@@ -1,10 +1,11 @@
-import { memo, useState, type ReactNode } from 'react';
-import { DoubleTapGuard } from '../navigation/DoubleTapGuard';
+import { memo, useCallback, useState, type ReactNode } from 'react';
+import { ToastOverlay } from '../components/Toast';
+import { DoubleTapGuard, runGuardedPress } from '../navigation/DoubleTapGuard';
 import { Layer } from '../navigation/Layer';
-import { useTransitionEnd } from '../navigation/motion';
 import { createNavigation, getTopEntry, hasOpenSheet } from '../navigation/navigation';
 import { NavigationContext, useNavigationState } from '../navigation/NavigationContext';
 import type { Route } from '../navigation/routes';
+import { SheetHost } from '../navigation/SheetHost';
 import { StackScreen } from '../navigation/StackScreen';
 import { EditGameScreen } from '../screens/editGame/EditGameScreen';
 import { HowToTrackScreen } from '../screens/howToTrack/HowToTrackScreen';
@@ -12,7 +13,8 @@ import { LiveGameScreen } from '../screens/liveGame/LiveGameScreen';
 import { NewGameScreen } from '../screens/newGame/NewGameScreen';
 import { SummaryScreen } from '../screens/summary/SummaryScreen';
 import { TeamScreen } from '../screens/team/TeamScreen';
-import { SheetHost } from '../ui/SheetHost';
+import { PressDispatcherContext, type PressDispatcher } from '../ui/controls/Pressable';
+import { useTransitionEnd } from '../ui/theme/motion';
 import { AppEffects } from './AppEffects';
 import { Tabs } from './Tabs';
 
@@ -67,10 +69,16 @@ function Screens(): ReactNode {
 
 export function Navigator({ initialRoutes }: { initialRoutes: Route[] }): ReactNode {
   const [navigation] = useState(() => createNavigation(initialRoutes));
+  const dispatchPress = useCallback<PressDispatcher>(
+    (point, handlePress) => runGuardedPress(navigation, point, handlePress),
+    [navigation],
+  );
   return (
     <NavigationContext value={navigation}>
-      <Screens />
-      <SheetHost />
+      <PressDispatcherContext value={dispatchPress}>
+        <Screens />
+        <SheetHost toastOverlay={<ToastOverlay />} />
+      </PressDispatcherContext>
       <DoubleTapGuard />
       <AppEffects />
     </NavigationContext>

@@ -5,12 +5,12 @@ import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TAB_NAMES, type TabName } from '../navigation/routes';
-import { Icon } from '../ui/Icon';
-import { useContentLayout } from '../ui/layout';
-import { Pressable } from '../ui/Pressable';
-import { Text } from '../ui/Text';
-import { createStylesHook, useColors } from '../ui/theme';
-import { RADIUS, SPACING } from '../ui/tokens';
+import { Icon } from '../ui/theme/Icon';
+import { useContentLayout } from '../ui/layout/layout';
+import { Pressable } from '../ui/controls/Pressable';
+import { Text } from '../ui/theme/Text';
+import { createStylesHook, useColors } from '../ui/theme/theme';
+import { RADIUS, SPACING } from '../ui/theme/tokens';
 
 const TABS = {
   history: { label: 'History', icon: History },

@@ -3,11 +3,12 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { TabView } from 'react-native-tab-view';
 import { Layer } from '../navigation/Layer';
 import { getTopEntry } from '../navigation/navigation';
-import { FocusContext, useNavigation, useNavigationState } from '../navigation/NavigationContext';
+import { useNavigation, useNavigationState } from '../navigation/NavigationContext';
 import { TAB_NAMES, type TabName } from '../navigation/routes';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TeamsScreen } from '../screens/teams/TeamsScreen';
+import { FocusContext } from '../state/FocusContext';
 import { TabBar } from './TabBar';
 
 // The routes never change, because iOS rebuilds the pager when the page count does.

@@ -2,7 +2,7 @@ import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import type { ThemePreference } from '../domain/settings';
 import type { SystemBars } from '../services/device';
-import { COLORS, SchemeContext } from '../ui/theme';
+import { COLORS, SchemeContext } from '../ui/theme/theme';
 
 interface ThemeProviderProps {
   preference: ThemePreference;

@@ -3,11 +3,11 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DatabaseErrorCause } from '../database/databaseErrors';
 import type { SystemBars } from '../services/device';
-import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
-import { useContentLayout } from '../ui/layout';
-import { ScreenScrollView } from '../ui/Screen';
-import { useScheme } from '../ui/theme';
+import { Button } from '../ui/controls/Button';
+import { EmptyState } from '../ui/layout/EmptyState';
+import { useContentLayout } from '../ui/layout/layout';
+import { ScreenScrollView } from '../components/Screen';
+import { useScheme } from '../ui/theme/theme';
 
 const CAUSE_MESSAGES: Record<DatabaseErrorCause, string> = {
   storageFull: 'This phone is out of storage. Free some space, then try again.',

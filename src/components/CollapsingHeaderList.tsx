@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
-import { CardList, type CardListContent } from '../ui/CardList';
-import { useContentLayout } from '../ui/layout';
-import { RADIUS, SPACING } from '../ui/tokens';
-import { TOP_BAR_HEIGHT } from '../ui/TopBar';
+import { CardList, type CardListContent } from '../ui/layout/CardList';
+import { useContentLayout } from '../ui/layout/layout';
+import { RADIUS, SPACING } from '../ui/theme/tokens';
+import { TOP_BAR_HEIGHT } from './TopBar';
 import { CollapsingTopBar, type CollapsingTopBarProps, type HeaderPhase } from './CollapsingTopBar';
 import { HeaderGradient } from './HeaderGradient';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { useTransitionProgress } from '../navigation/motion';
-import { BackButton } from '../ui/BackButton';
-import { useContentLayout } from '../ui/layout';
-import { FIXED_COLORS, SPACING } from '../ui/tokens';
-import { TopBar } from '../ui/TopBar';
+import { useTransitionProgress } from '../ui/theme/motion';
+import { BackButton } from './BackButton';
+import { useContentLayout } from '../ui/layout/layout';
+import { FIXED_COLORS, SPACING } from '../ui/theme/tokens';
+import { TopBar } from './TopBar';
 import { HeaderGradient, type HeaderGradientProps } from './HeaderGradient';
 
 /** `scrolling` from the first point of scroll, `collapsed` once the header's content is hidden. */

@@ -1,10 +1,10 @@
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Dot } from '../ui/Dot';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { FIXED_COLORS, RADIUS, SPACING } from '../ui/tokens';
+import { Dot } from '../ui/layout/Dot';
+import { Icon } from '../ui/theme/Icon';
+import { Text } from '../ui/theme/Text';
+import { FIXED_COLORS, RADIUS, SPACING } from '../ui/theme/tokens';
 
 interface HeaderBadgeProps {
   label: string;

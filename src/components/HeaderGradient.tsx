@@ -1,9 +1,9 @@
 import { memo, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
-import type { TeamColor } from '../domain/team';
-import { TEAM_COLOR_TOKENS } from '../ui/teamColors';
-import { FIXED_COLORS } from '../ui/tokens';
+import type { TeamColor } from '../domain/teams/team';
+import { TEAM_COLOR_TOKENS } from '../ui/theme/teamColors';
+import { FIXED_COLORS } from '../ui/theme/tokens';
 
 // The view box is stretched over the header, which turns each circle into an ellipse whose radii
 // are 78% of the header's width and 190% of its height.

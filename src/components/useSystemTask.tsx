@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useNavigation } from '../navigation/NavigationContext';
-import { NoticeSheet } from '../ui/NoticeSheet';
+import { NoticeSheet } from './sheets/NoticeSheet';
 
 export function describeSystemError(error: unknown): string {
   const reason = error instanceof Error ? error.message : String(error);

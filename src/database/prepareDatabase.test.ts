@@ -1,7 +1,7 @@
 import { recordStatements, setFreePageCount } from '../../test/support/databaseProbes';
 import { openTestDatabase } from '../../test/support/testDatabase';
 import { NewerDatabaseError } from './databaseErrors';
-import { MIGRATIONS } from './migrations';
+import { MIGRATIONS } from './migrations/migrations';
 import { prepareDatabase } from './prepareDatabase';
 
 function readSchema(database) {

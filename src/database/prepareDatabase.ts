@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { Database } from '../services/Database';
 import { NewerDatabaseError } from './databaseErrors';
-import { MIGRATIONS } from './migrations';
+import { MIGRATIONS } from './migrations/migrations';
 import { runInTransaction } from './transaction';
 
 const CONNECTION_PRAGMAS = [

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
-import { STAT_EVENT_TYPES } from './events';
-import { BUTTON_LAYOUTS } from './game';
-import { nameSchema } from './names';
-import { MAX_PERIOD_COUNT, MAX_REGULATION_PERIOD_COUNT } from './periods';
-import { TEAM_COLORS, TEAMS } from './team';
+import { STAT_EVENT_TYPES } from './game/events';
+import { BUTTON_LAYOUTS } from './game/game';
+import { nameSchema } from './teams/names';
+import { MAX_PERIOD_COUNT, MAX_REGULATION_PERIOD_COUNT } from './game/periods';
+import { TEAM_COLORS, TEAMS } from './teams/team';
 
 // Database rows and backup files are both validated with these schemas.
 

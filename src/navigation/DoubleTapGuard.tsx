@@ -2,7 +2,8 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from 'react-native-gesture-handler';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import type { Navigation, Point } from './navigation';
+import type { Point } from '../ui/controls/Pressable';
+import type { Navigation } from './navigation';
 import { useNavigation, useNavigationState } from './NavigationContext';
 
 const DOUBLE_TAP_MS = 300;

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, type Animated } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { createTiming, useIsMotionReduced } from './motion';
+import { createTiming, useIsMotionReduced } from '../ui/theme/motion';
 
 const EDGE_WIDTH = 28;
 const ACTIVATION_DISTANCE = 10;

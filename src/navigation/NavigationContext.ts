@@ -3,7 +3,6 @@ import { useStore } from 'zustand';
 import type { Navigation, NavigationState } from './navigation';
 
 export const NavigationContext = createContext<Navigation | null>(null);
-export const FocusContext = createContext(true);
 export const ScreenKeyContext = createContext(0);
 export const SheetKeyContext = createContext(0);
 
@@ -17,11 +16,6 @@ export function useNavigation(): Navigation {
 
 export function useNavigationState<Value>(selector: (state: NavigationState) => Value): Value {
   return useStore(useNavigation().store, selector);
-}
-
-/** Returns false while another screen covers this one. A sheet does not take the focus. */
-export function useIsFocused(): boolean {
-  return use(FocusContext);
 }
 
 /** Returns a function that closes this screen of the stack. A second call does nothing. */

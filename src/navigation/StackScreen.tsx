@@ -1,16 +1,12 @@
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { Animated, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { FocusContext } from '../state/FocusContext';
+import { useTransitionEnd, useTransitionProgress } from '../ui/theme/motion';
 import { EdgeSwipe } from './EdgeSwipe';
 import { Layer } from './Layer';
-import { useTransitionEnd, useTransitionProgress } from './motion';
 import { getTopEntry, type StackEntry } from './navigation';
-import {
-  FocusContext,
-  ScreenKeyContext,
-  useNavigation,
-  useNavigationState,
-} from './NavigationContext';
+import { ScreenKeyContext, useNavigation, useNavigationState } from './NavigationContext';
 
 interface StackScreenProps {
   entry: StackEntry;

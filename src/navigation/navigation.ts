@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Point } from '../ui/controls/Pressable';
 import type { Route, TabName } from './routes';
 
 export interface StackEntry {
@@ -17,11 +18,6 @@ export interface SheetEntry {
   /** False while the sheet animates out. */
   isOpen: boolean;
   isDismissible: boolean;
-}
-
-export interface Point {
-  x: number;
-  y: number;
 }
 
 export interface NavigationState {

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import type { Game } from '../domain/game';
+import type { Game } from '../domain/game/game';
 
 // Two names of this many 4-byte characters stay under the 255-byte limit of a file name.
 const MAX_SLUG_LENGTH = 24;

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { Game } from '../domain/game';
+import type { Game } from '../domain/game/game';
 import type { Settings } from '../domain/settings';
 import { requireLiveGame, type GameStoreState, type Stores, type Toast } from './stores';
 

@@ -1,5 +1,5 @@
-import type { ClockReading, Game } from '../domain/game';
-import { getGameTimestamp } from '../domain/gameClock';
+import type { ClockReading, Game } from '../domain/game/game';
+import { getGameTimestamp } from '../domain/game/gameClock';
 import { requireLiveGame, type Stores } from './stores';
 
 export function readClock({ services: { clock } }: Stores): ClockReading {

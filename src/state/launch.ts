@@ -1,10 +1,10 @@
-import { writeGameChange } from '../database/gameWrites';
+import { writeGameChange } from '../database/queries/gameWrites';
 import { prepareDatabase } from '../database/prepareDatabase';
-import { recoverFromReboot } from '../domain/gameClock';
+import { recoverFromReboot } from '../domain/game/gameClock';
 import type { Services } from '../services/Services';
 import { readClock } from './clock';
-import { enforceSegmentCap } from './liveActions';
-import { runWrite } from './runWrite';
+import { enforceSegmentCap } from './actions/liveActions';
+import { runWrite } from './actions/runWrite';
 import { createStores, type Stores } from './stores';
 
 function recoverLiveGameClock(stores: Stores): void {

@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { selectUnfinishedGame } from '../database/gameQueries';
-import { selectSettings } from '../database/settingsQueries';
-import type { Game } from '../domain/game';
-import type { IdleClock } from '../domain/gameChange';
+import { selectUnfinishedGame } from '../database/queries/gameQueries';
+import { selectSettings } from '../database/queries/settingsQueries';
+import type { Game } from '../domain/game/game';
+import type { IdleClock } from '../domain/game/gameChange';
 import type { Settings } from '../domain/settings';
-import type { Team } from '../domain/team';
+import type { Team } from '../domain/teams/team';
 import type { Database } from '../services/Database';
 import type { Services } from '../services/Services';
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { COLORS } from '../../src/ui/theme';
+import { COLORS } from '../../src/ui/theme/theme';
 import { SECOND } from '../support/createTestPhone';
 import {
   endGame,

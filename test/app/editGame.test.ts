@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { TEAM_COLOR_TOKENS } from '../../src/ui/teamColors';
+import { TEAM_COLOR_TOKENS } from '../../src/ui/theme/teamColors';
 import { MINUTE } from '../support/createTestPhone';
 import { dumpDatabase } from '../support/databaseProbes';
 import { matchPrefix } from '../support/gameSteps';

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { TEAM_COLOR_TOKENS } from '../../src/ui/teamColors';
+import { TEAM_COLOR_TOKENS } from '../../src/ui/theme/teamColors';
 import { SECOND } from '../support/createTestPhone';
 import { givePossession, pressStat, renderLiveGame } from '../support/gameSteps';
 import { listLabels, listNativeButtons, readBothTeams, readText } from '../support/readScreen';

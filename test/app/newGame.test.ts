@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { TEAM_COLOR_TOKENS } from '../../src/ui/teamColors';
+import { TEAM_COLOR_TOKENS } from '../../src/ui/theme/teamColors';
 import { dumpDatabase } from '../support/databaseProbes';
 import { renderLiveGame } from '../support/gameSteps';
 import {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet, useColorScheme } from 'react-native';
-import { COLORS } from '../../src/ui/theme';
+import { COLORS } from '../../src/ui/theme/theme';
 import { SECOND } from '../support/createTestPhone';
 import { dumpDatabase } from '../support/databaseProbes';
 import { listVisibleScreens } from '../support/readScreen';

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { selectGameIds } from '../../src/database/gameQueries';
-import { STAT_EVENT_TYPES } from '../../src/domain/events';
-import { parseSetup } from '../../src/domain/gameSetup';
-import { listShownPeriods } from '../../src/domain/periods';
-import { TEAMS } from '../../src/domain/team';
+import { selectGameIds } from '../../src/database/queries/gameQueries';
+import { STAT_EVENT_TYPES } from '../../src/domain/game/events';
+import { parseSetup } from '../../src/domain/game/gameSetup';
+import { listShownPeriods } from '../../src/domain/game/periods';
+import { TEAMS } from '../../src/domain/teams/team';
 import {
   clearIdleClockNotice,
   decrementCount,
@@ -13,8 +13,8 @@ import {
   removeIdleTime,
   removeTimelineEvent,
   removeTimelineSegment,
-} from '../../src/state/correctionActions';
-import { reopenFinishedGame, startGame } from '../../src/state/gameActions';
+} from '../../src/state/actions/correctionActions';
+import { reopenFinishedGame, startGame } from '../../src/state/actions/gameActions';
 import {
   endLiveGame,
   endLivePeriod,
@@ -23,7 +23,7 @@ import {
   resumePossession,
   setPossession,
   undoLastEvent,
-} from '../../src/state/liveActions';
+} from '../../src/state/actions/liveActions';
 import { buildSetup, buildTeams, SPECIAL_CHARACTER_NAMES } from '../support/builders';
 import { DAY, HOUR, MINUTE, SECOND } from '../support/createTestPhone';
 import {

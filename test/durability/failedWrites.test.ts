@@ -1,5 +1,5 @@
-import { selectSettings } from '../../src/database/settingsQueries';
-import { getNameKey } from '../../src/domain/names';
+import { selectSettings } from '../../src/database/queries/settingsQueries';
+import { getNameKey } from '../../src/domain/teams/names';
 import {
   decrementCount,
   editTimelineEvent,
@@ -8,8 +8,8 @@ import {
   removeIdleTime,
   removeTimelineEvent,
   removeTimelineSegment,
-} from '../../src/state/correctionActions';
-import { hideToast } from '../../src/state/feedback';
+} from '../../src/state/actions/correctionActions';
+import { hideToast } from '../../src/state/actions/feedback';
 import {
   changeGameSetup,
   removeAllGames,
@@ -17,7 +17,7 @@ import {
   renameTeam,
   reopenFinishedGame,
   startGame,
-} from '../../src/state/gameActions';
+} from '../../src/state/actions/gameActions';
 import {
   endLiveGame,
   endLivePeriod,
@@ -27,8 +27,8 @@ import {
   resumePossession,
   setPossession,
   undoLastEvent,
-} from '../../src/state/liveActions';
-import { setHapticsEnabled, setTheme } from '../../src/state/settingsActions';
+} from '../../src/state/actions/liveActions';
+import { setHapticsEnabled, setTheme } from '../../src/state/actions/settingsActions';
 import { buildSetup, buildTeams } from '../support/builders';
 import { HOUR, MINUTE, SECOND } from '../support/createTestPhone';
 import { dumpDatabase, failStatement, recordStatements } from '../support/databaseProbes';

@@ -1,4 +1,4 @@
-import { TEAMS } from '../../src/domain/team';
+import { TEAMS } from '../../src/domain/teams/team';
 import { SECOND } from '../support/createTestPhone';
 import { setFreePageCount } from '../support/databaseProbes';
 import {

@@ -1,6 +1,6 @@
-import { TEAMS } from '../../src/domain/team';
-import { startGame } from '../../src/state/gameActions';
-import { restoreGames } from '../../src/state/restoreActions';
+import { TEAMS } from '../../src/domain/teams/team';
+import { startGame } from '../../src/state/actions/gameActions';
+import { restoreGames } from '../../src/state/actions/restoreActions';
 import { buildSetup } from '../support/builders';
 import { SECOND } from '../support/createTestPhone';
 import { failStatement, recordStatements, setFreePageCount } from '../support/databaseProbes';

@@ -1,10 +1,13 @@
 import fc from 'fast-check';
-import { calculateStatistics, calculateStatisticsByPeriod } from '../../src/domain/statistics';
-import { TEAMS } from '../../src/domain/team';
-import { serializeBackupGame } from '../../src/serialization/backupWriter';
+import {
+  calculateStatistics,
+  calculateStatisticsByPeriod,
+} from '../../src/domain/statistics/statistics';
+import { TEAMS } from '../../src/domain/teams/team';
+import { serializeBackupGame } from '../../src/serialization/backup/backupWriter';
 import { readGameTimestamp } from '../../src/state/clock';
-import { removeAllGames } from '../../src/state/gameActions';
-import { pausePossession } from '../../src/state/liveActions';
+import { removeAllGames } from '../../src/state/actions/gameActions';
+import { pausePossession } from '../../src/state/actions/liveActions';
 import { createStores, getUnfinishedGame } from '../../src/state/stores';
 import {
   exportBackupText,

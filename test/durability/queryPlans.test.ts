@@ -1,5 +1,5 @@
-import { selectGameList } from '../../src/database/gameQueries';
-import { pausePossession, setPossession, undoLastEvent } from '../../src/state/liveActions';
+import { selectGameList } from '../../src/database/queries/gameQueries';
+import { pausePossession, setPossession, undoLastEvent } from '../../src/state/actions/liveActions';
 import { recordStatements } from '../support/databaseProbes';
 import { AUTOMATIC_POSSESSION, recordPlays, startTestGame } from '../support/storeSteps';
 

@@ -1,5 +1,8 @@
-import { calculateStatistics, calculateStatisticsByPeriod } from '../../src/domain/statistics';
-import { calculateTotals } from '../../src/domain/totals';
+import {
+  calculateStatistics,
+  calculateStatisticsByPeriod,
+} from '../../src/domain/statistics/statistics';
+import { calculateTotals } from '../../src/domain/statistics/totals';
 import { AUTOMATIC_POSSESSION, relaunchStores } from '../support/storeSteps';
 import { loadMatches, replayMatch } from './replayMatch';
 

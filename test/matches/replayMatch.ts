@@ -7,7 +7,7 @@ import {
   recordPlay,
   resumePossession,
   setPossession,
-} from '../../src/state/liveActions';
+} from '../../src/state/actions/liveActions';
 import { buildTeams } from '../support/builders';
 import { advanceTime, readAllRecords, startTestGame } from '../support/storeSteps';
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { createEventCounts } from '../../src/domain/events';
-import { createDefaultSetup } from '../../src/domain/gameSetup';
-import { createGame } from '../../src/domain/lifecycle';
-import { calculateTotals } from '../../src/domain/totals';
+import { createEventCounts } from '../../src/domain/game/events';
+import { createDefaultSetup } from '../../src/domain/game/gameSetup';
+import { createGame } from '../../src/domain/game/lifecycle';
+import { calculateTotals } from '../../src/domain/statistics/totals';
 import { START_TIME } from './createTestPhone';
 
 export const SPECIAL_CHARACTER_NAMES = ['Hawks, "A"', '=1+1', 'Ünïon', 'Owls 🦉'];

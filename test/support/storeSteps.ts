@@ -1,12 +1,12 @@
-import { selectGameIds, selectGameRecord } from '../../src/database/gameQueries';
-import { getPossessionMs } from '../../src/domain/possession';
-import { calculateStatistics } from '../../src/domain/statistics';
+import { selectGameIds, selectGameRecord } from '../../src/database/queries/gameQueries';
+import { getPossessionMs } from '../../src/domain/game/possession';
+import { calculateStatistics } from '../../src/domain/statistics/statistics';
 import { readLiveTimestamp } from '../../src/state/clock';
-import { exportBackup } from '../../src/state/exportActions';
-import { startGame } from '../../src/state/gameActions';
+import { exportBackup } from '../../src/state/actions/exportActions';
+import { startGame } from '../../src/state/actions/gameActions';
 import { launchStores } from '../../src/state/launch';
-import { recordPlay, setPossession } from '../../src/state/liveActions';
-import { planRestore, restoreGames } from '../../src/state/restoreActions';
+import { recordPlay, setPossession } from '../../src/state/actions/liveActions';
+import { planRestore, restoreGames } from '../../src/state/actions/restoreActions';
 import { buildSetup } from './builders';
 import { createPickedFile, createTestPhone } from './createTestPhone';
 

@@ -3,13 +3,13 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Stepper } from '../../domain/steppers';
-import type { Team, TeamColor } from '../../domain/team';
-import { Icon } from '../../ui/Icon';
-import { Pressable, type PressableProps } from '../../ui/Pressable';
-import { Text } from '../../ui/Text';
-import { useTeamPalette, useTintOnSurface } from '../../ui/theme';
-import { FONT_SIZE_PER_DIGIT_WIDTH, MIN_TARGET_SIZE, RADIUS } from '../../ui/tokens';
+import type { Stepper } from './steppers';
+import type { Team, TeamColor } from '../../domain/teams/team';
+import { Icon } from '../../ui/theme/Icon';
+import { Pressable, type PressableProps } from '../../ui/controls/Pressable';
+import { Text } from '../../ui/theme/Text';
+import { useTeamPalette, useTintOnSurface } from '../../ui/theme/theme';
+import { FONT_SIZE_PER_DIGIT_WIDTH, MIN_TARGET_SIZE, RADIUS } from '../../ui/theme/tokens';
 
 const MAX_COUNT_SIZE = 28;
 

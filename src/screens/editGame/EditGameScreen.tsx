@@ -1,23 +1,21 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { DamagedGameScreen } from '../../components/DamagedGameScreen';
-import { PeriodFilter } from '../../components/PeriodFilter';
-import { TeamBadge } from '../../components/TeamBadge';
-import { selectGame } from '../../database/gameQueries';
-import type { Game } from '../../domain/game';
-import { getDistinctName } from '../../domain/names';
-import type { Team } from '../../domain/team';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { DamagedGameScreen } from '../../components/game/DamagedGameScreen';
+import { PeriodFilter } from '../../components/game/PeriodFilter';
+import { Screen, ScreenScrollView } from '../../components/Screen';
+import { TeamBadge } from '../../components/team/TeamBadge';
+import { DoneButton, StackTitleBar } from '../../components/TitleBar';
+import type { Game } from '../../domain/game/game';
+import { getDistinctName } from '../../domain/teams/names';
+import type { Team } from '../../domain/teams/team';
 import { useNavigation } from '../../navigation/NavigationContext';
-import { useFocusedQuery } from '../../navigation/useFocusedQuery';
-import type { Database } from '../../services/Database';
-import { ButtonPair } from '../../ui/ButtonPair';
-import { Icon } from '../../ui/Icon';
-import { Pressable } from '../../ui/Pressable';
-import { Screen, ScreenScrollView } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
-import { createStylesHook, useColors } from '../../ui/theme';
-import { DoneButton, StackTitleBar } from '../../ui/TitleBar';
-import { RADIUS, SPACING } from '../../ui/tokens';
+import { useGame } from '../../state/queries/useGame';
+import { ButtonPair } from '../../ui/controls/ButtonPair';
+import { Pressable } from '../../ui/controls/Pressable';
+import { Icon } from '../../ui/theme/Icon';
+import { Text } from '../../ui/theme/Text';
+import { createStylesHook, useColors } from '../../ui/theme/theme';
+import { RADIUS, SPACING } from '../../ui/theme/tokens';
 import { EditSportSheet, EditTeamSheet } from './editSheets';
 import { SteppersCard } from './SteppersCard';
 
@@ -64,9 +62,7 @@ function EditableTeamField({ game, team }: { game: Game; team: Team }): ReactNod
 
 export function EditGameScreen({ gameId }: { gameId: string }): ReactNode {
   const styles = useStyles();
-  const game = useFocusedQuery(
-    useCallback((database: Database) => selectGame(database, gameId), [gameId]),
-  );
+  const game = useGame(gameId);
   const [period, setPeriod] = useState<number | null>(null);
   if (!game) {
     return <DamagedGameScreen gameId={gameId} />;

@@ -1,21 +1,19 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { selectEventCounts } from '../../database/eventQueries';
-import type { Game } from '../../domain/game';
-import { METRICS } from '../../domain/metrics';
-import { getDistinctName } from '../../domain/names';
-import { findDecrementError, STEPPERS, type Stepper } from '../../domain/steppers';
-import { TEAMS, type Team } from '../../domain/team';
-import { calculateEventTotals } from '../../domain/totals';
-import { useFocusedQuery } from '../../navigation/useFocusedQuery';
-import type { Database } from '../../services/Database';
-import { decrementCount, incrementCount } from '../../state/correctionActions';
+import type { Game } from '../../domain/game/game';
+import { METRICS } from '../../domain/statistics/metrics';
+import { calculateEventTotals } from '../../domain/statistics/totals';
+import { getDistinctName } from '../../domain/teams/names';
+import { TEAMS, type Team } from '../../domain/teams/team';
+import { decrementCount, incrementCount } from '../../state/actions/correctionActions';
+import { useEventCounts } from '../../state/queries/useEventCounts';
 import { useStores } from '../../state/StoresContext';
-import { Card, Divider, useCardContentWidth } from '../../ui/Card';
-import { InlineError } from '../../ui/InlineError';
-import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/tokens';
+import { InlineError } from '../../ui/controls/InlineError';
+import { Card, Divider, useCardContentWidth } from '../../ui/layout/Card';
+import { Text } from '../../ui/theme/Text';
+import { SPACING } from '../../ui/theme/tokens';
 import { CountStepper } from './CountStepper';
+import { findDecrementError, STEPPERS, type Stepper } from './steppers';
 
 const MAX_STEPPER_WIDTH = 200;
 const STEPPER_SHARE_OF_WIDTH = 0.46;
@@ -29,14 +27,7 @@ interface SteppersCardProps {
 
 export function SteppersCard({ game, period }: SteppersCardProps): ReactNode {
   const stores = useStores();
-  const periodCounts = useFocusedQuery(
-    useCallback(
-      (database: Database) =>
-        period === null ? null : selectEventCounts(database, game.id, period),
-      [game.id, period],
-    ),
-  );
-  const counts = periodCounts ?? game.eventCounts;
+  const counts = useEventCounts(game, period);
   const [rejection, setRejection] = useState<{
     stepper: Stepper;
     period: number | null;

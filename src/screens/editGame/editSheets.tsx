@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { ColorGrid } from '../../components/ColorGrid';
-import { NameForm } from '../../components/NameForm';
-import type { Game } from '../../domain/game';
-import { FALLBACK_NAMES, findNameError, parseSport, parseTeamName } from '../../domain/names';
-import { getOpponent, replaceTeam, type Team } from '../../domain/team';
-import { changeGameSetup } from '../../state/gameActions';
+import { ColorGrid } from '../../components/team/ColorGrid';
+import { NameForm } from '../../components/sheets/NameForm';
+import type { Game } from '../../domain/game/game';
+import { FALLBACK_NAMES, findNameError, parseSport, parseTeamName } from '../../domain/teams/names';
+import { getOpponent, replaceTeam, type Team } from '../../domain/teams/team';
+import { changeGameSetup } from '../../state/actions/gameActions';
 import { useStores } from '../../state/StoresContext';
-import { SheetHeading } from '../../ui/SheetHeading';
+import { SheetHeading } from '../../ui/layout/SheetHeading';
 
 export function EditTeamSheet({ game, team }: { game: Game; team: Team }): ReactNode {
   const stores = useStores();

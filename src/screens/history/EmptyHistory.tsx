@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useNavigation } from '../../navigation/NavigationContext';
-import { Button } from '../../ui/Button';
-import { PrivacyNote } from '../../ui/PrivacyNote';
-import { ScreenScrollView } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/tokens';
+import { Button } from '../../ui/controls/Button';
+import { PrivacyNote } from '../../ui/layout/PrivacyNote';
+import { ScreenScrollView } from '../../components/Screen';
+import { Text } from '../../ui/theme/Text';
+import { SPACING } from '../../ui/theme/tokens';
 import { FieldIllustration } from './FieldIllustration';
 import { NewGameButton } from './NewGameButton';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { useColors, useScheme, useTeamPalette } from '../../ui/theme';
+import { useColors, useScheme, useTeamPalette } from '../../ui/theme/theme';
 
 export function FieldIllustration({ width }: { width: number }): ReactNode {
   const colors = useColors();

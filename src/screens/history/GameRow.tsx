@@ -1,13 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TeamBadge } from '../../components/TeamBadge';
-import { formatDateTime, formatScoreline, joinDetails } from '../../domain/format';
-import type { GameListing } from '../../domain/game';
-import { getOpponent, TEAMS } from '../../domain/team';
+import { TeamBadge } from '../../components/team/TeamBadge';
+import { formatDateTime, formatScoreline, joinDetails } from '../../domain/formatting/format';
+import type { GameListing } from '../../domain/game/game';
+import { getOpponent, TEAMS } from '../../domain/teams/team';
 import { useNavigation } from '../../navigation/NavigationContext';
-import { Pressable } from '../../ui/Pressable';
-import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/tokens';
+import { Pressable } from '../../ui/controls/Pressable';
+import { Text } from '../../ui/theme/Text';
+import { SPACING } from '../../ui/theme/tokens';
 import { useDeleteAction } from './useDeleteAction';
 
 export const GameRow = memo(function GameRow({ listing }: { listing: GameListing }): ReactNode {

@@ -1,21 +1,16 @@
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
-import { selectGameList, type GameList } from '../../database/gameQueries';
-import { useFocusedQuery } from '../../navigation/useFocusedQuery';
-import type { Database } from '../../services/Database';
-import { IconButton } from '../../ui/IconButton';
-import { Screen } from '../../ui/Screen';
-import { TabTitleBar } from '../../ui/TitleBar';
+import { Screen } from '../../components/Screen';
+import { TabTitleBar } from '../../components/TitleBar';
+import type { GameList } from '../../domain/game/game';
+import { useGameList } from '../../state/queries/useGameList';
+import { IconButton } from '../../ui/controls/IconButton';
 import { EmptyHistory } from './EmptyHistory';
 import { HistoryList } from './HistoryList';
 import { SearchBar } from './SearchBar';
 
 /** The launch reads only this many games. A search or a scroll to the end reads the rest. */
 const FIRST_PAGE_SIZE = 30;
-
-function selectFirstPage(database: Database): GameList {
-  return selectGameList(database, FIRST_PAGE_SIZE);
-}
 
 interface SearchableHistoryProps {
   gameList: GameList;
@@ -56,7 +51,7 @@ function SearchableHistory({ gameList, onRequestAllGames }: SearchableHistoryPro
 
 export function HistoryScreen(): ReactNode {
   const [needsAllGames, setNeedsAllGames] = useState(false);
-  const gameList = useFocusedQuery(needsAllGames ? selectGameList : selectFirstPage);
+  const gameList = useGameList(needsAllGames ? undefined : FIRST_PAGE_SIZE);
   const isEmpty = gameList.listings.length === 0 && gameList.damagedGameIds.length === 0;
   return (
     <Screen hasTextField testID="history">

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useNavigation } from '../../navigation/NavigationContext';
-import { Button } from '../../ui/Button';
+import { Button } from '../../ui/controls/Button';
 
 export function NewGameButton({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const navigation = useNavigation();

@@ -1,14 +1,15 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useTitleBarPadding } from '../../components/TitleBar';
+import { TopBar } from '../../components/TopBar';
 import { hasOpenSheet } from '../../navigation/navigation';
-import { useIsFocused, useNavigationState } from '../../navigation/NavigationContext';
+import { useNavigationState } from '../../navigation/NavigationContext';
+import { useIsFocused } from '../../state/FocusContext';
 import { useStores } from '../../state/StoresContext';
-import { Pressable } from '../../ui/Pressable';
-import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
-import { useTitleBarPadding } from '../../ui/TitleBar';
-import { MIN_TARGET_SIZE, SPACING } from '../../ui/tokens';
-import { TopBar } from '../../ui/TopBar';
+import { Pressable } from '../../ui/controls/Pressable';
+import { TextField } from '../../ui/controls/TextField';
+import { Text } from '../../ui/theme/Text';
+import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens';
 
 interface SearchBarProps {
   query: string;

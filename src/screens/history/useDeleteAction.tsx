@@ -1,7 +1,7 @@
-import { DeleteGameSheet } from '../../components/DeleteGameSheet';
-import type { GameListing } from '../../domain/game';
+import { DeleteGameSheet } from '../../components/sheets/DeleteGameSheet';
+import type { GameListing } from '../../domain/game/game';
 import { useNavigation } from '../../navigation/NavigationContext';
-import type { PressableProps } from '../../ui/Pressable';
+import type { PressableProps } from '../../ui/controls/Pressable';
 
 export function useDeleteAction(listing: GameListing): PressableProps['longPressAction'] {
   const navigation = useNavigation();

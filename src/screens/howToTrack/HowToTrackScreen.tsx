@@ -8,15 +8,15 @@ import Vibrate from 'lucide-react-native/icons/vibrate';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { EVENT_ICONS } from '../../components/eventIcons';
-import { EVENT_LABELS, type StatEventType } from '../../domain/events';
-import { Card } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
-import { Screen, ScreenScrollView } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
-import { createStylesHook } from '../../ui/theme';
-import { DoneButton, StackTitleBar } from '../../ui/TitleBar';
-import { RADIUS, SPACING } from '../../ui/tokens';
+import { EVENT_ICONS } from '../../components/game/eventIcons';
+import { EVENT_LABELS, type StatEventType } from '../../domain/game/events';
+import { Card } from '../../ui/layout/Card';
+import { Icon } from '../../ui/theme/Icon';
+import { Screen, ScreenScrollView } from '../../components/Screen';
+import { Text } from '../../ui/theme/Text';
+import { createStylesHook } from '../../ui/theme/theme';
+import { DoneButton, StackTitleBar } from '../../components/TitleBar';
+import { RADIUS, SPACING } from '../../ui/theme/tokens';
 
 interface Tip {
   icon: LucideIcon;

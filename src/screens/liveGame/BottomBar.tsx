@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStylesHook } from '../../ui/theme';
-import { RADIUS } from '../../ui/tokens';
+import { createStylesHook } from '../../ui/theme/theme';
+import { RADIUS } from '../../ui/theme/tokens';
 import { GameActions } from './GameActions';
 import type { LiveLayout } from './liveLayout';
 import { PauseResumeButton } from './PauseResumeButton';

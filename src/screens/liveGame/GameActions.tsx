@@ -5,17 +5,17 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { hasAnyEvent } from '../../domain/events';
-import type { Game } from '../../domain/game';
-import { canEndPeriod, getPeriodNoun, isOvertimeNext } from '../../domain/periods';
+import { hasAnyEvent } from '../../domain/game/events';
+import type { Game } from '../../domain/game/game';
+import { canEndPeriod, getPeriodNoun, isOvertimeNext } from '../../domain/game/periods';
 import { useNavigation } from '../../navigation/NavigationContext';
-import { undoLastEvent } from '../../state/liveActions';
+import { undoLastEvent } from '../../state/actions/liveActions';
 import { requireLiveGame } from '../../state/stores';
 import { useLiveGame, useStores } from '../../state/StoresContext';
-import { Icon } from '../../ui/Icon';
-import { Pressable, type PressableProps } from '../../ui/Pressable';
-import { Text } from '../../ui/Text';
-import { MIN_TARGET_SIZE } from '../../ui/tokens';
+import { Icon } from '../../ui/theme/Icon';
+import { Pressable, type PressableProps } from '../../ui/controls/Pressable';
+import { Text } from '../../ui/theme/Text';
+import { MIN_TARGET_SIZE } from '../../ui/theme/tokens';
 import { EndGameSheet, EndPeriodSheet } from './endSheets';
 
 function ActionButton({ icon, ...props }: PressableProps & { icon: LucideIcon }): ReactNode {

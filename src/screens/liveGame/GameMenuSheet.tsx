@@ -2,15 +2,15 @@ import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ButtonLayoutPicker } from '../../components/ButtonLayoutPicker';
-import { getScore } from '../../domain/events';
-import { formatScoreline } from '../../domain/format';
+import { ButtonLayoutPicker } from '../../components/game/ButtonLayoutPicker';
+import { getScore } from '../../domain/game/events';
+import { formatScoreline } from '../../domain/formatting/format';
 import { useNavigation } from '../../navigation/NavigationContext';
-import { changeGameSetup } from '../../state/gameActions';
+import { changeGameSetup } from '../../state/actions/gameActions';
 import { useLiveGame, useStores } from '../../state/StoresContext';
-import { Divider } from '../../ui/Card';
-import { ActionRow } from '../../ui/ListRow';
-import { SheetHeading } from '../../ui/SheetHeading';
+import { Divider } from '../../ui/layout/Card';
+import { ActionRow } from '../../ui/controls/ListRow';
+import { SheetHeading } from '../../ui/layout/SheetHeading';
 
 export function GameMenuSheet(): ReactNode {
   const stores = useStores();

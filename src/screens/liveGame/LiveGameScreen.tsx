@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { LiveClock } from '../../components/LiveClock';
+import { LiveClock } from '../../components/game/LiveClock';
 import { useGameStore } from '../../state/StoresContext';
-import { Screen } from '../../ui/Screen';
-import { MaxFontScaleContext } from '../../ui/Text';
+import { Screen } from '../../components/Screen';
+import { MaxFontScaleContext } from '../../ui/theme/Text';
 import { BottomBar } from './BottomBar';
 import { LiveHeader } from './LiveHeader';
 import { calculateLiveLayout, type LiveLayout } from './liveLayout';

@@ -2,14 +2,14 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { canResume } from '../../domain/gameStatus';
-import { pausePossession, resumePossession } from '../../state/liveActions';
+import { canResume } from '../../domain/game/gameStatus';
+import { pausePossession, resumePossession } from '../../state/actions/liveActions';
 import { useLiveGame, useStores } from '../../state/StoresContext';
-import { Icon } from '../../ui/Icon';
-import { Pressable } from '../../ui/Pressable';
-import { Text } from '../../ui/Text';
-import { useColors } from '../../ui/theme';
-import { RADIUS } from '../../ui/tokens';
+import { Icon } from '../../ui/theme/Icon';
+import { Pressable } from '../../ui/controls/Pressable';
+import { Text } from '../../ui/theme/Text';
+import { useColors } from '../../ui/theme/theme';
+import { RADIUS } from '../../ui/theme/tokens';
 
 export function PauseResumeButton({ scale }: { scale: number }): ReactNode {
   const stores = useStores();

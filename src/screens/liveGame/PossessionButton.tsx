@@ -1,15 +1,15 @@
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getDistinctName } from '../../domain/names';
-import type { Team } from '../../domain/team';
-import { setPossession } from '../../state/liveActions';
+import { getDistinctName } from '../../domain/teams/names';
+import type { Team } from '../../domain/teams/team';
+import { setPossession } from '../../state/actions/liveActions';
 import { useLiveGame, useStores } from '../../state/StoresContext';
-import { Icon } from '../../ui/Icon';
-import { Pressable } from '../../ui/Pressable';
-import { Text } from '../../ui/Text';
-import { useTeamPalette } from '../../ui/theme';
-import { RADIUS, SPACING } from '../../ui/tokens';
+import { Icon } from '../../ui/theme/Icon';
+import { Pressable } from '../../ui/controls/Pressable';
+import { Text } from '../../ui/theme/Text';
+import { useTeamPalette } from '../../ui/theme/theme';
+import { RADIUS, SPACING } from '../../ui/theme/tokens';
 
 interface PossessionButtonProps {
   team: Team;

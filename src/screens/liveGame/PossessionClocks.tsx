@@ -1,16 +1,16 @@
 import Timer from 'lucide-react-native/icons/timer';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLiveTimes } from '../../components/LiveClock';
-import { PossessionSplitBar } from '../../components/PossessionSplitBar';
-import { formatDuration, formatPercentage } from '../../domain/format';
-import { getDistinctName } from '../../domain/names';
-import type { Team } from '../../domain/team';
-import { calculatePossessionPct } from '../../domain/totals';
+import { useLiveTimes } from '../../components/game/LiveClock';
+import { PossessionSplitBar } from '../../components/game/PossessionSplitBar';
+import { formatDuration, formatPercentage } from '../../domain/formatting/format';
+import { getDistinctName } from '../../domain/teams/names';
+import type { Team } from '../../domain/teams/team';
+import { calculatePossessionPct } from '../../domain/statistics/totals';
 import { useLiveGame } from '../../state/StoresContext';
-import { Icon } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
-import { FIXED_COLORS, SPACING } from '../../ui/tokens';
+import { Icon } from '../../ui/theme/Icon';
+import { Text } from '../../ui/theme/Text';
+import { FIXED_COLORS, SPACING } from '../../ui/theme/tokens';
 
 interface TeamClockProps {
   team: Team;

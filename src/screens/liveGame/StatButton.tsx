@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { EVENT_LABELS, type Play } from '../../domain/events';
-import { getDistinctName } from '../../domain/names';
-import type { ByTeam, TeamIdentity } from '../../domain/team';
-import { recordPlay } from '../../state/liveActions';
+import { EVENT_LABELS, type Play } from '../../domain/game/events';
+import { getDistinctName } from '../../domain/teams/names';
+import type { ByTeam, TeamIdentity } from '../../domain/teams/team';
+import { recordPlay } from '../../state/actions/liveActions';
 import { useLiveGame, useStores } from '../../state/StoresContext';
-import { Pressable } from '../../ui/Pressable';
-import { useColors, useTeamPalette } from '../../ui/theme';
-import { RADIUS } from '../../ui/tokens';
+import { Pressable } from '../../ui/controls/Pressable';
+import { useColors, useTeamPalette } from '../../ui/theme/theme';
+import { RADIUS } from '../../ui/theme/tokens';
 import type { Size } from './liveLayout';
 import { StatButtonFace } from './StatButtonFace';
-import { getStatFigures } from './statFigures';
+import { getStatFigures } from './statButtonValues';
 
 interface StatButtonProps extends Play, Size {
   teams: ByTeam<TeamIdentity>;

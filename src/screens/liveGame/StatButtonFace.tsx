@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EVENT_ICONS } from '../../components/eventIcons';
-import { EVENT_LABELS, type StatEventType } from '../../domain/events';
-import { Icon } from '../../ui/Icon';
-import { MaxFontScaleContext, Text } from '../../ui/Text';
-import { FONT_SIZE_PER_DIGIT_WIDTH, SPACING } from '../../ui/tokens';
+import { EVENT_ICONS } from '../../components/game/eventIcons';
+import { EVENT_LABELS, type StatEventType } from '../../domain/game/events';
+import { Icon } from '../../ui/theme/Icon';
+import { MaxFontScaleContext, Text } from '../../ui/theme/Text';
+import { FONT_SIZE_PER_DIGIT_WIDTH, SPACING } from '../../ui/theme/tokens';
 import type { Size } from './liveLayout';
-import { STAT_HINTS, type StatFigures } from './statFigures';
+import { STAT_HINTS, type StatFigures } from './statButtonValues';
 
 // Thresholds at a scale of 1.
 const MIN_BANNER_ASPECT_RATIO = 3;

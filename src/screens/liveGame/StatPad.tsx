@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TeamToggle } from '../../components/TeamToggle';
-import { useTeamPalettes } from '../../components/useTeamPalettes';
-import { TEAMS, type ByTeam, type TeamIdentity } from '../../domain/team';
-import { setSelectedTeam } from '../../state/liveActions';
+import { TeamToggle } from '../../components/team/TeamToggle';
+import { useTeamPalettes } from '../../components/team/useTeamPalettes';
+import { TEAMS, type ByTeam, type TeamIdentity } from '../../domain/teams/team';
+import { setSelectedTeam } from '../../state/actions/liveActions';
 import { useGameStore, useLiveGame, useStores } from '../../state/StoresContext';
-import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/tokens';
+import { Text } from '../../ui/theme/Text';
+import { SPACING } from '../../ui/theme/tokens';
 import type { LiveLayout } from './liveLayout';
 import { COLUMN_HEADING_HEIGHT, listPadRows } from './padRows';
 import { StatButton } from './StatButton';

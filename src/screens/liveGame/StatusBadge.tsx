@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { HeaderBadge } from '../../components/HeaderBadge';
-import { useLiveTimes } from '../../components/LiveClock';
-import { formatDuration, joinDetails } from '../../domain/format';
-import { getLiveStatus } from '../../domain/gameStatus';
+import { useLiveTimes } from '../../components/game/LiveClock';
+import { formatDuration, joinDetails } from '../../domain/formatting/format';
+import { getLiveStatus } from '../../domain/game/gameStatus';
 import { useLiveGame } from '../../state/StoresContext';
 
 export function StatusBadge(): ReactNode {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { getScore } from '../../domain/events';
-import { formatScoreline } from '../../domain/format';
-import type { Game } from '../../domain/game';
-import { getPeriodName, isOvertimeNext } from '../../domain/periods';
+import { getScore } from '../../domain/game/events';
+import { formatScoreline } from '../../domain/formatting/format';
+import type { Game } from '../../domain/game/game';
+import { getPeriodName, isOvertimeNext } from '../../domain/game/periods';
 import { useNavigation } from '../../navigation/NavigationContext';
-import { endLiveGame, endLivePeriod } from '../../state/liveActions';
+import { endLiveGame, endLivePeriod } from '../../state/actions/liveActions';
 import { useStores } from '../../state/StoresContext';
-import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 
 export function EndPeriodSheet({ game }: { game: Game }): ReactNode {
   const stores = useStores();

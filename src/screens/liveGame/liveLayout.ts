@@ -1,5 +1,5 @@
 import type { EdgeInsets } from 'react-native-safe-area-context';
-import { MIN_TARGET_SIZE, SPACING } from '../../ui/tokens';
+import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens';
 
 // Live Game never scrolls, so every size is derived from the window, never from the content.
 

@@ -1,6 +1,6 @@
-import type { StatEventType } from '../../domain/events';
-import type { ButtonLayout } from '../../domain/game';
-import { MIN_TARGET_SIZE } from '../../ui/tokens';
+import type { StatEventType } from '../../domain/game/events';
+import type { ButtonLayout } from '../../domain/game/game';
+import { MIN_TARGET_SIZE } from '../../ui/theme/tokens';
 import type { LiveLayout } from './liveLayout';
 
 export const COLUMN_HEADING_HEIGHT = 20;

@@ -1,21 +1,21 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { ButtonLayoutPicker } from '../../components/ButtonLayoutPicker';
-import { useOpenLiveGame } from '../../components/useOpenLiveGame';
-import type { GameSetup } from '../../domain/game';
-import { parseSetup } from '../../domain/gameSetup';
-import { suggestTeams } from '../../domain/history';
-import { replaceTeam, TEAMS, type Team } from '../../domain/team';
+import { ButtonLayoutPicker } from '../../components/game/ButtonLayoutPicker';
+import { useOpenLiveGame } from '../../components/game/useOpenLiveGame';
+import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen';
+import { StackTitleBar, TitleBarButton } from '../../components/TitleBar';
+import type { GameSetup } from '../../domain/game/game';
+import { parseSetup } from '../../domain/game/gameSetup';
+import { suggestTeams } from '../../domain/game/listings';
+import { replaceTeam, TEAMS, type Team } from '../../domain/teams/team';
 import { useCloseScreen } from '../../navigation/NavigationContext';
-import { startGame } from '../../state/gameActions';
+import { startGame } from '../../state/actions/gameActions';
+import { useNewGameDefaults } from '../../state/queries/useNewGameDefaults';
 import { useStores } from '../../state/StoresContext';
-import { Button } from '../../ui/Button';
-import { useContentLayout } from '../../ui/layout';
-import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/Screen';
-import { Section } from '../../ui/Section';
-import { SegmentedControl } from '../../ui/SegmentedControl';
-import type { TextFieldRef } from '../../ui/TextField';
-import { StackTitleBar, TitleBarButton } from '../../ui/TitleBar';
-import { loadInitialForm } from './initialForm';
+import { Button } from '../../ui/controls/Button';
+import { SegmentedControl } from '../../ui/controls/SegmentedControl';
+import type { TextFieldRef } from '../../ui/controls/TextField';
+import { useContentLayout } from '../../ui/layout/layout';
+import { Section } from '../../ui/layout/Section';
 import { SportField } from './SportField';
 import { TeamField } from './TeamField';
 
@@ -31,8 +31,8 @@ export function NewGameScreen(): ReactNode {
   const closeScreen = useCloseScreen();
   const { isShort } = useContentLayout();
   const openLiveGame = useOpenLiveGame();
-  const [initialForm] = useState(() => loadInitialForm(stores.database));
-  const [form, setForm] = useState(initialForm.setup);
+  const defaults = useNewGameDefaults();
+  const [form, setForm] = useState(defaults.setup);
   // The opponent changes most often, so its field offers recent teams first.
   const [suggestedTeam, setSuggestedTeam] = useState<Team>(2);
   const team2InputRef: TextFieldRef = useRef(null);
@@ -76,7 +76,7 @@ export function NewGameScreen(): ReactNode {
             team={team}
             teams={form.teams}
             suggestions={
-              team === suggestedTeam ? suggestTeams(initialForm.recentTeams, form.teams, team) : []
+              team === suggestedTeam ? suggestTeams(defaults.recentTeams, form.teams, team) : []
             }
             onChange={(identity) => updateForm({ teams: replaceTeam(form.teams, team, identity) })}
             onFocus={() => setSuggestedTeam(team)}

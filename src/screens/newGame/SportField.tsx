@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import type { GameSetup } from '../../domain/game';
-import { SPORT_PRESETS } from '../../domain/gameSetup';
-import { findNameError, isSameName } from '../../domain/names';
-import { Chip, ChipRow } from '../../ui/Chip';
-import { InlineError } from '../../ui/InlineError';
-import { Section } from '../../ui/Section';
-import { TextField, type TextFieldRef } from '../../ui/TextField';
+import type { GameSetup } from '../../domain/game/game';
+import { SPORT_PRESETS } from '../../domain/game/gameSetup';
+import { findNameError, isSameName } from '../../domain/teams/names';
+import { Chip, ChipRow } from '../../ui/controls/Chip';
+import { InlineError } from '../../ui/controls/InlineError';
+import { Section } from '../../ui/layout/Section';
+import { TextField, type TextFieldRef } from '../../ui/controls/TextField';
 
 interface SportFieldProps {
   text: string;

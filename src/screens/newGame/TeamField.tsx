@@ -1,22 +1,22 @@
 import Palette from 'lucide-react-native/icons/palette';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ColorGrid } from '../../components/ColorGrid';
-import { TeamBadge } from '../../components/TeamBadge';
-import { FALLBACK_NAMES, findNameError, sanitizeName } from '../../domain/names';
-import { getOpponent, type ByTeam, type Team, type TeamIdentity } from '../../domain/team';
+import { ColorGrid } from '../../components/team/ColorGrid';
+import { TeamBadge } from '../../components/team/TeamBadge';
+import { FALLBACK_NAMES, findNameError, sanitizeName } from '../../domain/teams/names';
+import { getOpponent, type ByTeam, type Team, type TeamIdentity } from '../../domain/teams/team';
 import { useNavigation } from '../../navigation/NavigationContext';
-import { Card } from '../../ui/Card';
-import { Chip, ChipRow } from '../../ui/Chip';
-import { Icon } from '../../ui/Icon';
-import { InlineError } from '../../ui/InlineError';
-import { Pressable } from '../../ui/Pressable';
-import { SheetHeading } from '../../ui/SheetHeading';
-import { TEAM_COLOR_TOKENS } from '../../ui/teamColors';
-import { Text } from '../../ui/Text';
-import { TextField, type TextFieldProps } from '../../ui/TextField';
-import { createStylesHook, useScheme } from '../../ui/theme';
-import { RADIUS, SPACING } from '../../ui/tokens';
+import { Card } from '../../ui/layout/Card';
+import { Chip, ChipRow } from '../../ui/controls/Chip';
+import { Icon } from '../../ui/theme/Icon';
+import { InlineError } from '../../ui/controls/InlineError';
+import { Pressable } from '../../ui/controls/Pressable';
+import { SheetHeading } from '../../ui/layout/SheetHeading';
+import { TEAM_COLOR_TOKENS } from '../../ui/theme/teamColors';
+import { Text } from '../../ui/theme/Text';
+import { TextField, type TextFieldProps } from '../../ui/controls/TextField';
+import { createStylesHook, useScheme } from '../../ui/theme/theme';
+import { RADIUS, SPACING } from '../../ui/theme/tokens';
 
 interface TeamFieldProps extends Pick<TextFieldProps, 'inputRef' | 'onFocus' | 'onSubmitEditing'> {
   team: Team;

@@ -3,25 +3,24 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useSystemTask } from '../../components/useSystemTask';
-import { selectGameIds } from '../../database/gameQueries';
-import { formatCount } from '../../domain/format';
+import { formatCount } from '../../domain/formatting/format';
 import { useNavigation } from '../../navigation/NavigationContext';
-import { useFocusedQuery } from '../../navigation/useFocusedQuery';
-import { showToast } from '../../state/feedback';
-import { removeAllGames } from '../../state/gameActions';
+import { showToast } from '../../state/actions/feedback';
+import { removeAllGames } from '../../state/actions/gameActions';
+import { useGameCount } from '../../state/queries/useGameCount';
 import { useStores } from '../../state/StoresContext';
-import { Card, Divider } from '../../ui/Card';
-import { ConfirmSheet } from '../../ui/ConfirmSheet';
-import { ActionRow } from '../../ui/ListRow';
-import { Section } from '../../ui/Section';
+import { ActionRow } from '../../ui/controls/ListRow';
+import { Card, Divider } from '../../ui/layout/Card';
+import { Section } from '../../ui/layout/Section';
 import { describeTransferError } from './backupMessages';
-import { restoreBackup, saveBackup, shareAllTotals } from './transfers';
+import { restoreBackup, saveBackup, shareAllTotals } from './importExport';
 
 export function GamesSection(): ReactNode {
   const stores = useStores();
   const navigation = useNavigation();
-  const gameCount = useFocusedQuery(selectGameIds).length;
+  const gameCount = useGameCount();
   const runTask = useSystemTask(describeTransferError);
   const hasNoGames = gameCount === 0;
 

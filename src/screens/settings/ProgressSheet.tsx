@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
-import { formatCount } from '../../domain/format';
-import { SheetHeading } from '../../ui/SheetHeading';
-import { createStylesHook } from '../../ui/theme';
-import { RADIUS, SPACING } from '../../ui/tokens';
+import { formatCount } from '../../domain/formatting/format';
+import { SheetHeading } from '../../ui/layout/SheetHeading';
+import { createStylesHook } from '../../ui/theme/theme';
+import { RADIUS, SPACING } from '../../ui/theme/tokens';
 
 export interface Progress {
   completedCount: number;

@@ -1,9 +1,9 @@
 import { describeSystemError } from '../../components/useSystemTask';
-import type { Inconsistency } from '../../domain/consistency';
-import { formatCount, formatDate } from '../../domain/format';
-import { BackupError, type BackupProblem } from '../../serialization/BackupError';
-import { MAX_BACKUP_BYTES } from '../../serialization/backupFormat';
-import type { RestorePlan, RestoreResult } from '../../state/restoreActions';
+import type { Inconsistency } from '../../domain/game/consistency';
+import { formatCount, formatDate } from '../../domain/formatting/format';
+import { BackupError, type BackupProblem } from '../../serialization/backup/BackupError';
+import { MAX_BACKUP_BYTES } from '../../serialization/backup/backupFormat';
+import type { RestorePlan, RestoreResult } from '../../state/actions/restoreActions';
 
 const INCONSISTENCY_PHRASES: Record<Inconsistency, string> = {
   sharedColor: 'two teams with the same colour',

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { isLiveGameInStack } from '../../navigation/navigation';
 import { useCloseScreen, useNavigation } from '../../navigation/NavigationContext';
-import { Button } from '../../ui/Button';
+import { Button } from '../../ui/controls/Button';
 
 export function BackToGameButton({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const navigation = useNavigation();

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useTeamPalettes } from '../../components/useTeamPalettes';
+import { useTeamPalettes } from '../../components/team/useTeamPalettes';
 import {
   describeMetricValues,
   formatMetricValue,
@@ -8,12 +8,12 @@ import {
   getLeadingTeam,
   METRICS,
   type MetricKey,
-} from '../../domain/metrics';
-import { TEAMS, type ByTeam, type Team, type TeamIdentity } from '../../domain/team';
-import { useHasLargeText } from '../../ui/layout';
-import { Text } from '../../ui/Text';
-import { createStylesHook } from '../../ui/theme';
-import { RADIUS } from '../../ui/tokens';
+} from '../../domain/statistics/metrics';
+import { TEAMS, type ByTeam, type Team, type TeamIdentity } from '../../domain/teams/team';
+import { useHasLargeText } from '../../ui/layout/layout';
+import { Text } from '../../ui/theme/Text';
+import { createStylesHook } from '../../ui/theme/theme';
+import { RADIUS } from '../../ui/theme/tokens';
 
 interface ComparisonRowProps {
   metricKey: MetricKey;

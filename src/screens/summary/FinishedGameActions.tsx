@@ -1,15 +1,15 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { DeleteGameSheet } from '../../components/DeleteGameSheet';
-import { useOpenLiveGame } from '../../components/useOpenLiveGame';
-import { getScore } from '../../domain/events';
-import type { Game } from '../../domain/game';
+import { DeleteGameSheet } from '../../components/sheets/DeleteGameSheet';
+import { useOpenLiveGame } from '../../components/game/useOpenLiveGame';
+import { getScore } from '../../domain/game/events';
+import type { Game } from '../../domain/game/game';
 import { useCloseScreen, useNavigation } from '../../navigation/NavigationContext';
-import { reopenFinishedGame } from '../../state/gameActions';
+import { reopenFinishedGame } from '../../state/actions/gameActions';
 import { useStores } from '../../state/StoresContext';
-import { Button } from '../../ui/Button';
-import { ButtonPair } from '../../ui/ButtonPair';
+import { Button } from '../../ui/controls/Button';
+import { ButtonPair } from '../../ui/controls/ButtonPair';
 
 export function FinishedGameActions({ game }: { game: Game }): ReactNode {
   const stores = useStores();

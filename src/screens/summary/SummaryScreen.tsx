@@ -1,18 +1,16 @@
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CollapsingHeaderList } from '../../components/CollapsingHeaderList';
-import { DamagedGameScreen } from '../../components/DamagedGameScreen';
-import { selectGameRecord } from '../../database/gameQueries';
-import type { GameRecord } from '../../domain/game';
-import { getPeriodName } from '../../domain/periods';
-import { buildTimeline, type TimelineEntry, type TimelineFilter } from '../../domain/timeline';
-import { useFocusedQuery } from '../../navigation/useFocusedQuery';
-import type { Database } from '../../services/Database';
-import type { ListSection } from '../../ui/CardList';
-import { useContentLayout } from '../../ui/layout';
-import { Screen, ScreenFooter } from '../../ui/Screen';
-import { SegmentedControl, type Option } from '../../ui/SegmentedControl';
-import { MIN_TARGET_SIZE, SPACING } from '../../ui/tokens';
+import { DamagedGameScreen } from '../../components/game/DamagedGameScreen';
+import { Screen, ScreenFooter } from '../../components/Screen';
+import type { GameRecord } from '../../domain/game/game';
+import { getPeriodName } from '../../domain/game/periods';
+import { buildTimeline, type TimelineEntry, type TimelineFilter } from '../../domain/game/timeline';
+import { useGameRecord } from '../../state/queries/useGameRecord';
+import { SegmentedControl, type Option } from '../../ui/controls/SegmentedControl';
+import type { ListSection } from '../../ui/layout/CardList';
+import { useContentLayout } from '../../ui/layout/layout';
+import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens';
 import { BackToGameButton } from './BackToGameButton';
 import { StatsPane } from './stats/StatsPane';
 import { buildSummaryTopBar, SummaryHeader } from './summaryHeader';
@@ -103,9 +101,7 @@ interface SummaryScreenProps {
 }
 
 export function SummaryScreen({ gameId, initialPeriod }: SummaryScreenProps): ReactNode {
-  const record = useFocusedQuery(
-    useCallback((database: Database) => selectGameRecord(database, gameId), [gameId]),
-  );
+  const record = useGameRecord(gameId);
   return record ? (
     <Summary record={record} initialPeriod={initialPeriod} />
   ) : (

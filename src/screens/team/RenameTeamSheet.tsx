@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { NameForm } from '../../components/NameForm';
-import { findNameError, getNameKey, isFallbackName, sanitizeName } from '../../domain/names';
-import type { Season } from '../../domain/seasons';
-import { renameTeam } from '../../state/gameActions';
+import { NameForm } from '../../components/sheets/NameForm';
+import { findNameError, getNameKey, isFallbackName, sanitizeName } from '../../domain/teams/names';
+import type { Season } from '../../domain/teams/teamHistory';
+import { renameTeam } from '../../state/actions/gameActions';
 import { useStores } from '../../state/StoresContext';
-import { SheetHeading } from '../../ui/SheetHeading';
+import { SheetHeading } from '../../ui/layout/SheetHeading';
 
 function findRenameError(name: string): string | null {
   if (name === '') {

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount, joinDetails } from '../../domain/format';
+import { formatCount, joinDetails } from '../../domain/formatting/format';
 import {
   calculateSeasonRecord,
   GAME_RESULTS,
   RESULT_LABELS,
   type Season,
-} from '../../domain/seasons';
-import { Text } from '../../ui/Text';
-import { FIXED_COLORS, SPACING } from '../../ui/tokens';
+} from '../../domain/teams/teamHistory';
+import { Text } from '../../ui/theme/Text';
+import { FIXED_COLORS, SPACING } from '../../ui/theme/tokens';
 
 const LONG_NAME_LENGTH = 10;
 

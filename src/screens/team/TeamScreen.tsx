@@ -1,36 +1,23 @@
 import { getYear } from 'date-fns/getYear';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { CollapsingHeaderList } from '../../components/CollapsingHeaderList';
-import { useSeasons } from '../../components/useSeasons';
-import { selectEventCountsByGame } from '../../database/eventQueries';
-import { createEventCounts } from '../../domain/events';
-import type { Season, SeasonGame } from '../../domain/seasons';
-import { calculateSeasonStatistics, type CountedSeasonGame } from '../../domain/seasonStatistics';
-import { useCloseScreen, useIsFocused, useNavigation } from '../../navigation/NavigationContext';
-import type { Database } from '../../services/Database';
-import { useStores } from '../../state/StoresContext';
-import type { ListSection } from '../../ui/CardList';
-import { IconButton } from '../../ui/IconButton';
-import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
-import { FIXED_COLORS } from '../../ui/tokens';
+import { Screen } from '../../components/Screen';
+import { calculateSeasonStatistics } from '../../domain/teams/historyStatistics';
+import type { Season, SeasonGame } from '../../domain/teams/teamHistory';
+import { useCloseScreen, useNavigation } from '../../navigation/NavigationContext';
+import { useIsFocused } from '../../state/FocusContext';
+import { useCountedGames } from '../../state/queries/useCountedGames';
+import { useSeasons } from '../../state/queries/useTeamHistories';
+import { IconButton } from '../../ui/controls/IconButton';
+import type { ListSection } from '../../ui/layout/CardList';
+import { Text } from '../../ui/theme/Text';
+import { FIXED_COLORS } from '../../ui/theme/tokens';
 import { RenameTeamSheet } from './RenameTeamSheet';
-import { SeasonGameRow } from './SeasonGameRow';
-import { SeasonTiles } from './SeasonTiles';
+import { SeasonTiles } from './StatisticTiles';
+import { SeasonGameRow } from './TeamGameRow';
 import { TeamHeader } from './TeamHeader';
 import { TrendCard } from './TrendCard';
-
-function selectCountedGames(database: Database, season: Season): CountedSeasonGame[] {
-  const countsByGame = selectEventCountsByGame(
-    database,
-    season.games.map((game) => game.listing.id),
-  );
-  return season.games.map((game) => ({
-    ...game,
-    eventCounts: countsByGame.get(game.listing.id) ?? createEventCounts(),
-  }));
-}
 
 /** A row's date has no year, so games from several years get a section for each. */
 function listGameSections({ games }: Season): ListSection<SeasonGame>[] {
@@ -48,8 +35,7 @@ interface TeamPageProps {
 }
 
 function TeamPage({ season, onRenamePress }: TeamPageProps): ReactNode {
-  const { database } = useStores();
-  const countedGames = useMemo(() => selectCountedGames(database, season), [database, season]);
+  const countedGames = useCountedGames(season);
   const { name, color } = season.identity;
   return (
     <CollapsingHeaderList

@@ -2,14 +2,14 @@ import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount, formatPercentage } from '../../domain/format';
-import { calculateTrend, type CountedSeasonGame } from '../../domain/seasonStatistics';
-import type { TeamColor } from '../../domain/team';
-import { Card } from '../../ui/Card';
-import { ChartFigure } from '../../ui/Chart';
-import { SegmentedControl } from '../../ui/SegmentedControl';
-import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/tokens';
+import { formatCount, formatPercentage } from '../../domain/formatting/format';
+import { calculateTrend, type CountedSeasonGame } from '../../domain/teams/historyStatistics';
+import type { TeamColor } from '../../domain/teams/team';
+import { Card } from '../../ui/layout/Card';
+import { ChartFigure } from '../../ui/layout/Chart';
+import { SegmentedControl } from '../../ui/controls/SegmentedControl';
+import { Text } from '../../ui/theme/Text';
+import { SPACING } from '../../ui/theme/tokens';
 import { TrendChart } from './TrendChart';
 
 const TREND_METRICS = {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
-import type { TeamColor } from '../../domain/team';
-import { useCardContentWidth } from '../../ui/Card';
-import { useChartTheme } from '../../ui/Chart';
-import { useTeamPalette } from '../../ui/theme';
+import type { TeamColor } from '../../domain/teams/team';
+import { useCardContentWidth } from '../../ui/layout/Card';
+import { useChartTheme } from '../../ui/layout/Chart';
+import { useTeamPalette } from '../../ui/theme/theme';
 
 const CHART_HEIGHT = 150;
 /** The part of chart-kit's padding that the wrapper's margins cancel. */

@@ -1,19 +1,19 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ResultBadge } from '../../components/ResultBadge';
-import { TeamBadge } from '../../components/TeamBadge';
-import { formatCount, joinDetails } from '../../domain/format';
+import { ResultBadge } from '../../components/team/ResultBadge';
+import { TeamBadge } from '../../components/team/TeamBadge';
+import { formatCount, joinDetails } from '../../domain/formatting/format';
 import {
   calculateSeasonRecord,
   GAME_RESULTS,
   RESULT_LABELS,
   type Season,
-} from '../../domain/seasons';
+} from '../../domain/teams/teamHistory';
 import { useNavigation } from '../../navigation/NavigationContext';
-import { useContentLayout, useHasLargeText } from '../../ui/layout';
-import { Pressable } from '../../ui/Pressable';
-import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/tokens';
+import { useContentLayout, useHasLargeText } from '../../ui/layout/layout';
+import { Pressable } from '../../ui/controls/Pressable';
+import { Text } from '../../ui/theme/Text';
+import { SPACING } from '../../ui/theme/tokens';
 
 const FORM_GAME_COUNT = 3;
 

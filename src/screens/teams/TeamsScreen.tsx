@@ -1,11 +1,11 @@
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
-import { useSeasons } from '../../components/useSeasons';
-import { CardList } from '../../ui/CardList';
-import { EmptyState } from '../../ui/EmptyState';
-import { Screen, ScreenScrollView } from '../../ui/Screen';
-import { TabTitleBar } from '../../ui/TitleBar';
-import { SPACING } from '../../ui/tokens';
+import { useSeasons } from '../../state/queries/useTeamHistories';
+import { CardList } from '../../ui/layout/CardList';
+import { EmptyState } from '../../ui/layout/EmptyState';
+import { Screen, ScreenScrollView } from '../../components/Screen';
+import { TabTitleBar } from '../../components/TitleBar';
+import { SPACING } from '../../ui/theme/tokens';
 import { TeamRow } from './TeamRow';
 
 export function TeamsScreen(): ReactNode {

@@ -1,5 +1,5 @@
-import { createDefaultSetup } from '../../../src/domain/gameSetup';
-import { startGame } from '../../../src/state/gameActions';
+import { createDefaultSetup } from '../../../src/domain/game/gameSetup';
+import { startGame } from '../../../src/state/actions/gameActions';
 import { launchStores } from '../../../src/state/launch';
 import {
   endLiveGame,
@@ -7,7 +7,7 @@ import {
   pausePossession,
   recordPlay,
   setPossession,
-} from '../../../src/state/liveActions';
+} from '../../../src/state/actions/liveActions';
 import { createAppPhone, pressControl, renderApp } from '../../support/renderApp';
 
 // Games are written through the app's own actions before the launch, which is much faster than

@@ -1,15 +1,15 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type HostInstance } from 'react-native';
 import { HeaderGradient } from '../../../components/HeaderGradient';
-import { Scoreboard } from '../../../components/Scoreboard';
-import { getScore } from '../../../domain/events';
-import type { Game } from '../../../domain/game';
-import { listHeadlineMetricKeys } from '../../../domain/metrics';
-import type { TeamStatistics } from '../../../domain/statistics';
-import type { ByTeam } from '../../../domain/team';
-import { formatShareCaption } from '../../../serialization/summaryText';
-import { MaxFontScaleContext, Text } from '../../../ui/Text';
-import { COLORS, SchemeContext } from '../../../ui/theme';
+import { Scoreboard } from '../../../components/game/Scoreboard';
+import { getScore } from '../../../domain/game/events';
+import type { Game } from '../../../domain/game/game';
+import { listHeadlineMetricKeys } from '../../../domain/statistics/metrics';
+import type { TeamStatistics } from '../../../domain/statistics/statistics';
+import type { ByTeam } from '../../../domain/teams/team';
+import { formatShareCaption } from '../../../serialization/text/summaryText';
+import { MaxFontScaleContext, Text } from '../../../ui/theme/Text';
+import { COLORS, SchemeContext } from '../../../ui/theme/theme';
 import { ComparisonRow } from '../ComparisonRow';
 
 /** The width at which the picture's sizes are defined. */

@@ -3,13 +3,13 @@ import List from 'lucide-react-native/icons/list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSystemTask } from '../../../components/useSystemTask';
-import type { GameRecord } from '../../../domain/game';
-import { createEventsCsv, createTotalsCsv, listTotalsRows } from '../../../serialization/csv';
+import type { GameRecord } from '../../../domain/game/game';
+import { createEventsCsv, createTotalsCsv, listTotalsRows } from '../../../serialization/csv/csv';
 import { getGameFileName } from '../../../serialization/fileNames';
 import { useStores } from '../../../state/StoresContext';
-import { Divider } from '../../../ui/Card';
-import { ActionRow } from '../../../ui/ListRow';
-import { SheetHeading } from '../../../ui/SheetHeading';
+import { Divider } from '../../../ui/layout/Card';
+import { ActionRow } from '../../../ui/controls/ListRow';
+import { SheetHeading } from '../../../ui/layout/SheetHeading';
 
 export interface SharedGame {
   record: GameRecord;

@@ -1,12 +1,12 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Metric } from '../../../domain/metrics';
+import type { Metric } from '../../../domain/statistics/metrics';
 import { useNavigation } from '../../../navigation/NavigationContext';
-import { Button } from '../../../ui/Button';
-import { IconButton } from '../../../ui/IconButton';
-import { SheetHeading } from '../../../ui/SheetHeading';
-import { Text } from '../../../ui/Text';
+import { Button } from '../../../ui/controls/Button';
+import { IconButton } from '../../../ui/controls/IconButton';
+import { SheetHeading } from '../../../ui/layout/SheetHeading';
+import { Text } from '../../../ui/theme/Text';
 
 interface DefinitionsProps {
   title: string;

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
 import { Circle, G, Line, Rect, Text as SvgText } from 'react-native-svg';
-import type { PeriodFlow } from '../../../domain/gameFlow';
-import type { ByTeam } from '../../../domain/team';
-import { useChartTheme } from '../../../ui/Chart';
-import type { TeamPalette } from '../../../ui/teamColors';
-import { useColors } from '../../../ui/theme';
-import { FONTS } from '../../../ui/tokens';
+import type { PeriodFlow } from '../../../domain/statistics/gameFlow';
+import type { ByTeam } from '../../../domain/teams/team';
+import { useChartTheme } from '../../../ui/layout/Chart';
+import type { TeamPalette } from '../../../ui/theme/teamColors';
+import { useColors } from '../../../ui/theme/theme';
+import { FONTS } from '../../../ui/theme/tokens';
 
 const PLOT_HEIGHT = 164;
 const MAX_BAR_LENGTH = 52;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { listMetricKeys, METRICS, type MetricGroup } from '../../../domain/metrics';
-import type { TeamStatistics } from '../../../domain/statistics';
-import type { ByTeam, TeamIdentity } from '../../../domain/team';
-import { Card } from '../../../ui/Card';
+import { listMetricKeys, METRICS, type MetricGroup } from '../../../domain/statistics/metrics';
+import type { TeamStatistics } from '../../../domain/statistics/statistics';
+import type { ByTeam, TeamIdentity } from '../../../domain/teams/team';
+import { Card } from '../../../ui/layout/Card';
 import { ComparisonRow } from '../ComparisonRow';
 import { DefinitionsButton } from './DefinitionsButton';
 

@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTeamPalettes } from '../../../components/useTeamPalettes';
-import type { Game } from '../../../domain/game';
+import { useTeamPalettes } from '../../../components/team/useTeamPalettes';
+import type { Game } from '../../../domain/game/game';
 import {
   describeMetricValues,
   formatMetricValue,
   getMetricValues,
   METRICS,
   type MetricKey,
-} from '../../../domain/metrics';
-import { getPeriodName, getPeriodNoun } from '../../../domain/periods';
-import type { PeriodStatistics } from '../../../domain/statistics';
-import { listPeriodMetricKeys } from '../../../domain/summaryCards';
-import { TEAMS } from '../../../domain/team';
-import { Card, Divider, useCardContentWidth } from '../../../ui/Card';
-import { MaxFontScaleContext, Text } from '../../../ui/Text';
-import { SPACING } from '../../../ui/tokens';
+} from '../../../domain/statistics/metrics';
+import { getPeriodName, getPeriodNoun } from '../../../domain/game/periods';
+import type { PeriodStatistics } from '../../../domain/statistics/statistics';
+import { listPeriodMetricKeys } from './summaryCards';
+import { TEAMS } from '../../../domain/teams/team';
+import { Card, Divider, useCardContentWidth } from '../../../ui/layout/Card';
+import { MaxFontScaleContext, Text } from '../../../ui/theme/Text';
+import { SPACING } from '../../../ui/theme/tokens';
 
 const LABEL_WIDTH = 92;
 const COLUMN_WIDTH = 104;

@@ -1,17 +1,23 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DonutChart } from 'react-native-chart-kit/v2';
-import { useTeamPalettes } from '../../../components/useTeamPalettes';
-import { formatDuration, formatPercentage } from '../../../domain/format';
-import { describeMetricValues, listMetricKeys, METRICS } from '../../../domain/metrics';
-import { getDistinctName } from '../../../domain/names';
-import { mapTeams, TEAMS, type ByTeam, type Team, type TeamIdentity } from '../../../domain/team';
-import type { TeamTotals } from '../../../domain/totals';
-import { Card } from '../../../ui/Card';
-import { ChartFigure, useChartTheme } from '../../../ui/Chart';
-import { useContentLayout } from '../../../ui/layout';
-import { Text } from '../../../ui/Text';
-import { useColors } from '../../../ui/theme';
+import { useTeamPalettes } from '../../../components/team/useTeamPalettes';
+import { formatDuration, formatPercentage } from '../../../domain/formatting/format';
+import { describeMetricValues, listMetricKeys, METRICS } from '../../../domain/statistics/metrics';
+import { getDistinctName } from '../../../domain/teams/names';
+import {
+  mapTeams,
+  TEAMS,
+  type ByTeam,
+  type Team,
+  type TeamIdentity,
+} from '../../../domain/teams/team';
+import type { TeamTotals } from '../../../domain/statistics/totals';
+import { Card } from '../../../ui/layout/Card';
+import { ChartFigure, useChartTheme } from '../../../ui/layout/Chart';
+import { useContentLayout } from '../../../ui/layout/layout';
+import { Text } from '../../../ui/theme/Text';
+import { useColors } from '../../../ui/theme/theme';
 import { DefinitionsButton } from './DefinitionsButton';
 
 const DEFINITIONS = listMetricKeys('possession').map((key) => METRICS[key]);

@@ -1,12 +1,15 @@
 import { useDeferredValue, type ReactNode } from 'react';
-import { PeriodFilter } from '../../../components/PeriodFilter';
-import { useClockTick } from '../../../components/useClockTick';
-import { formatScore } from '../../../domain/format';
-import type { GameRecord } from '../../../domain/game';
-import { calculatePossessionByInterval } from '../../../domain/gameFlow';
-import { getMetricValues } from '../../../domain/metrics';
-import { calculateStatistics, calculateStatisticsByPeriod } from '../../../domain/statistics';
-import { listSummaryCards, type SummaryCard } from '../../../domain/summaryCards';
+import { PeriodFilter } from '../../../components/game/PeriodFilter';
+import { useClockTick } from '../../../components/game/useClockTick';
+import { formatScore } from '../../../domain/formatting/format';
+import type { GameRecord } from '../../../domain/game/game';
+import { calculatePossessionByInterval } from '../../../domain/statistics/gameFlow';
+import { getMetricValues } from '../../../domain/statistics/metrics';
+import {
+  calculateStatistics,
+  calculateStatisticsByPeriod,
+} from '../../../domain/statistics/statistics';
+import { listSummaryCards, type SummaryCard } from './summaryCards';
 import { readGameTimestamp } from '../../../state/clock';
 import { useStores } from '../../../state/StoresContext';
 import { FinishedGameActions } from '../FinishedGameActions';

@@ -1,9 +1,9 @@
-import { formatCount } from '../../../domain/format';
-import type { Game } from '../../../domain/game';
-import type { FlowInterval, PeriodFlow } from '../../../domain/gameFlow';
-import { getDistinctName } from '../../../domain/names';
-import { getPeriodName } from '../../../domain/periods';
-import { TEAMS, type Team } from '../../../domain/team';
+import { formatCount } from '../../../domain/formatting/format';
+import type { Game } from '../../../domain/game/game';
+import type { FlowInterval, PeriodFlow } from '../../../domain/statistics/gameFlow';
+import { getDistinctName } from '../../../domain/teams/names';
+import { getPeriodName } from '../../../domain/game/periods';
+import { TEAMS, type Team } from '../../../domain/teams/team';
 
 function describeTeamFlow(game: Game, team: Team, intervals: FlowInterval[]): string {
   const leadCount = intervals.filter(({ balance }) =>

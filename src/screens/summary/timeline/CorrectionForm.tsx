@@ -1,15 +1,15 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { TeamToggle } from '../../../components/TeamToggle';
-import type { Game } from '../../../domain/game';
-import { getDistinctName } from '../../../domain/names';
-import { getPeriodName } from '../../../domain/periods';
-import type { Team } from '../../../domain/team';
-import { formatEntryTime, type TimelineEntry } from '../../../domain/timeline';
+import { TeamToggle } from '../../../components/team/TeamToggle';
+import type { Game } from '../../../domain/game/game';
+import { getDistinctName } from '../../../domain/teams/names';
+import { getPeriodName } from '../../../domain/game/periods';
+import type { Team } from '../../../domain/teams/team';
+import { formatEntryTime, type TimelineEntry } from '../../../domain/game/timeline';
 import { useSubmitSheet } from '../../../navigation/NavigationContext';
-import { Button } from '../../../ui/Button';
-import { ButtonPair } from '../../../ui/ButtonPair';
-import { SheetHeading } from '../../../ui/SheetHeading';
+import { Button } from '../../../ui/controls/Button';
+import { ButtonPair } from '../../../ui/controls/ButtonPair';
+import { SheetHeading } from '../../../ui/layout/SheetHeading';
 
 interface CorrectionFormProps {
   title: string;

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EVENT_LABELS, STAT_EVENT_TYPES } from '../../../domain/events';
-import type { Game } from '../../../domain/game';
-import type { EventEntry } from '../../../domain/timeline';
-import { editTimelineEvent, removeTimelineEvent } from '../../../state/correctionActions';
+import { EVENT_LABELS, STAT_EVENT_TYPES } from '../../../domain/game/events';
+import type { Game } from '../../../domain/game/game';
+import type { EventEntry } from '../../../domain/game/timeline';
+import { editTimelineEvent, removeTimelineEvent } from '../../../state/actions/correctionActions';
 import { useStores } from '../../../state/StoresContext';
-import { Chip } from '../../../ui/Chip';
-import { SPACING } from '../../../ui/tokens';
+import { Chip } from '../../../ui/controls/Chip';
+import { SPACING } from '../../../ui/theme/tokens';
 import { CorrectionForm } from './CorrectionForm';
 
 interface EventSheetProps {

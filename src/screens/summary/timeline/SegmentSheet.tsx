@@ -1,18 +1,21 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDuration } from '../../../domain/format';
-import type { Game } from '../../../domain/game';
-import { createLengthInput, parseLengthInput } from '../../../domain/segmentLength';
-import type { SegmentEntry } from '../../../domain/timeline';
-import { editTimelineSegment, removeTimelineSegment } from '../../../state/correctionActions';
+import { formatDuration } from '../../../domain/formatting/format';
+import type { Game } from '../../../domain/game/game';
+import { createLengthInput, parseLengthInput } from './segmentDuration';
+import type { SegmentEntry } from '../../../domain/game/timeline';
+import {
+  editTimelineSegment,
+  removeTimelineSegment,
+} from '../../../state/actions/correctionActions';
 import { useStores } from '../../../state/StoresContext';
-import { InlineError } from '../../../ui/InlineError';
-import { useHasLargeText } from '../../../ui/layout';
-import { Text } from '../../../ui/Text';
-import type { TextFieldRef } from '../../../ui/TextField';
-import { SPACING } from '../../../ui/tokens';
+import { InlineError } from '../../../ui/controls/InlineError';
+import { useHasLargeText } from '../../../ui/layout/layout';
+import { Text } from '../../../ui/theme/Text';
+import type { TextFieldRef } from '../../../ui/controls/TextField';
+import { SPACING } from '../../../ui/theme/tokens';
 import { CorrectionForm } from './CorrectionForm';
-import { NumberField } from './NumberField';
+import { NumberField } from '../../../ui/controls/NumberField';
 
 interface SegmentSheetProps {
   game: Game;

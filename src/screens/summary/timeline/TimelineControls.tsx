@@ -1,9 +1,9 @@
 import List from 'lucide-react-native/icons/list';
 import type { ReactNode } from 'react';
-import type { TimelineFilter } from '../../../domain/timeline';
-import { ChipChoice } from '../../../ui/Chip';
-import { EmptyState } from '../../../ui/EmptyState';
-import type { Option } from '../../../ui/SegmentedControl';
+import type { TimelineFilter } from '../../../domain/game/timeline';
+import { ChipChoice } from '../../../ui/controls/Chip';
+import { EmptyState } from '../../../ui/layout/EmptyState';
+import type { Option } from '../../../ui/controls/SegmentedControl';
 
 const FILTER_OPTIONS: Option<TimelineFilter>[] = [
   { value: 'shots', label: 'Goals and shots' },

@@ -3,29 +3,29 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Timer from 'lucide-react-native/icons/timer';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EVENT_ICONS } from '../../../components/eventIcons';
-import { useClockTick } from '../../../components/useClockTick';
-import { EVENT_LABELS } from '../../../domain/events';
-import { formatDuration, formatScore } from '../../../domain/format';
-import type { Game } from '../../../domain/game';
-import { getDistinctName } from '../../../domain/names';
-import { closeSegment, getDurationMs } from '../../../domain/possession';
+import { EVENT_ICONS } from '../../../components/game/eventIcons';
+import { useClockTick } from '../../../components/game/useClockTick';
+import { EVENT_LABELS } from '../../../domain/game/events';
+import { formatDuration, formatScore } from '../../../domain/formatting/format';
+import type { Game } from '../../../domain/game/game';
+import { getDistinctName } from '../../../domain/teams/names';
+import { closeSegment, getDurationMs } from '../../../domain/game/possession';
 import {
   formatEntryTime,
   type EventEntry,
   type SegmentEntry,
   type TimelineEntry,
-} from '../../../domain/timeline';
+} from '../../../domain/game/timeline';
 import { useNavigation } from '../../../navigation/NavigationContext';
 import { readGameTimestamp } from '../../../state/clock';
 import { useStores } from '../../../state/StoresContext';
-import { Dot } from '../../../ui/Dot';
-import { Icon } from '../../../ui/Icon';
-import { useContentLayout, useHasLargeText } from '../../../ui/layout';
-import { Pressable } from '../../../ui/Pressable';
-import { Text } from '../../../ui/Text';
-import { useColors, useTeamPalette, useTintOnSurface } from '../../../ui/theme';
-import { RADIUS, SPACING } from '../../../ui/tokens';
+import { Dot } from '../../../ui/layout/Dot';
+import { Icon } from '../../../ui/theme/Icon';
+import { useContentLayout, useHasLargeText } from '../../../ui/layout/layout';
+import { Pressable } from '../../../ui/controls/Pressable';
+import { Text } from '../../../ui/theme/Text';
+import { useColors, useTeamPalette, useTintOnSurface } from '../../../ui/theme/theme';
+import { RADIUS, SPACING } from '../../../ui/theme/tokens';
 import { EventSheet } from './EventSheet';
 import { SegmentSheet } from './SegmentSheet';
 

@@ -1,0 +1,36 @@
+import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
+import { getLiveStatus } from '../../domain/game/gameStatus';
+import { getPossessionMs } from '../../domain/game/possession';
+import type { ByTeam } from '../../domain/teams/team';
+import { readLiveTimestamp } from '../../state/clock';
+import { useLiveGame, useStores } from '../../state/StoresContext';
+import { useClockTick } from './useClockTick';
+
+interface LiveTimes {
+  possessionMs: ByTeam<number>;
+  /** Null before the period starts and during a pause. */
+  periodElapsedMs: number | null;
+}
+
+const LiveTimesContext = createContext<LiveTimes>({
+  possessionMs: { 1: 0, 2: 0 },
+  periodElapsedMs: null,
+});
+
+/**
+ * Keeps the live game's times current with one render a second, in step with the possession clock
+ * while it runs. Only the components that call `useLiveTimes` re-render.
+ */
+export function LiveClock({ children }: PropsWithChildren): ReactNode {
+  const clock = useLiveGame(({ possessionMs, openSegment }) => ({ possessionMs, openSegment }));
+  const status = useLiveGame(getLiveStatus);
+  const timestamp = readLiveTimestamp(useStores());
+  const possessionMs = getPossessionMs(clock, timestamp);
+  const periodElapsedMs = status.kind === 'playing' ? timestamp - status.periodStartedAt : null;
+  useClockTick(clock.openSegment ? possessionMs[clock.openSegment.team] : periodElapsedMs);
+  return <LiveTimesContext value={{ possessionMs, periodElapsedMs }}>{children}</LiveTimesContext>;
+}
+
+export function useLiveTimes(): LiveTimes {
+  return use(LiveTimesContext);
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useNavigation, useSubmitSheet } from '../../navigation/NavigationContext';
+import { Button } from '../../ui/controls/Button';
+import { SheetHeading, type SheetHeadingProps } from '../../ui/layout/SheetHeading';
+
+interface ConfirmSheetProps extends SheetHeadingProps {
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  /** Returns false to keep the sheet open, so that the user can try again. */
+  onConfirm(): boolean;
+}
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  onConfirm,
+}: ConfirmSheetProps): ReactNode {
+  const navigation = useNavigation();
+  const submitSheet = useSubmitSheet();
+  return (
+    <>
+      <SheetHeading title={title} message={message} />
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        onPress={() => submitSheet(onConfirm)}
+        testID="dialog.confirm"
+      />
+      <Button
+        label={cancelLabel}
+        variant="secondary"
+        onPress={navigation.closeSheet}
+        testID="dialog.cancel"
+      />
+    </>
+  );
+}

@@ -1,8 +1,0 @@
-import { mapTeams, type ByTeam, type TeamIdentity } from '../domain/team';
-import { TEAM_COLOR_TOKENS, type TeamPalette } from '../ui/teamColors';
-import { useScheme } from '../ui/theme';
-
-export function useTeamPalettes(teams: ByTeam<TeamIdentity>): ByTeam<TeamPalette> {
-  const scheme = useScheme();
-  return mapTeams((team) => TEAM_COLOR_TOKENS[teams[team].color][scheme]);
-}

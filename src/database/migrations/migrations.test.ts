@@ -1,0 +1,43 @@
+import { buildSetup, buildTeams } from '../../../test/support/builders';
+import {
+  AUTOMATIC_POSSESSION,
+  readRecord,
+  recordPlays,
+  startTestGame,
+} from '../../../test/support/storeSteps';
+import { startGame } from '../../state/actions/gameActions';
+
+const REOPEN_ALL_GAMES = `UPDATE games
+  SET state = 'paused', finished_at = NULL, reference_wall_clock_ms = 0, reference_uptime_ms = 0`;
+
+test.each([
+  ['a second unfinished game', REOPEN_ALL_GAMES, 'UNIQUE'],
+  ['a second open segment', 'UPDATE possession_segments SET ended_at = NULL', 'UNIQUE'],
+  ['an event without a game', "UPDATE stat_events SET game_id = 'missing'", 'FOREIGN KEY'],
+  ['a segment without a game', "UPDATE possession_segments SET game_id = 'missing'", 'FOREIGN KEY'],
+  ['an empty name', "UPDATE games SET team1_name = ''", 'CHECK'],
+  ['a name of 31 characters', `UPDATE games SET team2_name = '${'a'.repeat(31)}'`, 'CHECK'],
+  ['a shared color', 'UPDATE games SET team2_color = team1_color', 'CHECK'],
+  ['five regulation periods', 'UPDATE games SET regulation_period_count = 5', 'CHECK'],
+  ['a 13th period', 'UPDATE games SET current_period = 13', 'CHECK'],
+  ['a negative possession time', 'UPDATE games SET team1_possession_ms = -1', 'CHECK'],
+  ['a finished game without an end', 'UPDATE games SET finished_at = NULL', 'CHECK'],
+  ['a missing clock reference', 'UPDATE games SET reference_uptime_ms = NULL', 'CHECK'],
+  ['a third team', 'UPDATE stat_events SET team = 3', 'CHECK'],
+  ['an unknown event type', "UPDATE stat_events SET type = 'foul'", 'CHECK'],
+  ['a negative duration', 'UPDATE possession_segments SET ended_at = started_at - 1', 'CHECK'],
+  ['a fractional timestamp', 'UPDATE stat_events SET occurred_at = 1.5', 'cannot store REAL'],
+])('the schema refuses %s', (_description, sql, message) => {
+  const stores = startTestGame(AUTOMATIC_POSSESSION);
+  recordPlays(stores, 1, 'passComplete');
+  recordPlays(stores, 2, 'passComplete');
+  startGame(stores, buildSetup());
+
+  expect(() => stores.database.executeSql(sql)).toThrow(message);
+});
+
+test('the schema measures a name in code points', () => {
+  const teams = buildTeams('🦉'.repeat(30));
+
+  expect(readRecord(startTestGame({ teams })).game.teams).toEqual(teams);
+});

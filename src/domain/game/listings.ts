@@ -1,0 +1,81 @@
+import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import type { GameListing } from './game';
+import { getNameKey, isFallbackName, isSameName, sanitizeName } from '../teams/names';
+import { TEAMS, type ByTeam, type Team, type TeamIdentity } from '../teams/team';
+
+interface MonthGroup {
+  title: string;
+  listings: [GameListing, ...GameListing[]];
+}
+
+const MAX_SUGGESTION_COUNT = 12;
+const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
+
+function getSearchKey(text: string): string {
+  return getNameKey(sanitizeName(text)).replace(COMBINING_ACCENTS, '');
+}
+
+/** Returns a predicate for text that contains every word of `query`, ignoring case and accents. */
+function createQueryMatcher(query: string): (text: string) => boolean {
+  const words = getSearchKey(query).split(' ');
+  return (text) => {
+    const searchKey = getSearchKey(text);
+    return words.every((word) => searchKey.includes(word));
+  };
+}
+
+export function searchListings(listings: GameListing[], query: string): GameListing[] {
+  if (query === '') {
+    return listings;
+  }
+  const matchesQuery = createQueryMatcher(query);
+  return listings.filter(({ teams, sport }) =>
+    matchesQuery(`${teams[1].name} ${teams[2].name} ${sport ?? ''}`),
+  );
+}
+
+/** Groups `listings`, which are newest first, by the local month of their start. */
+export function groupByMonth(listings: GameListing[]): MonthGroup[] {
+  const groups: MonthGroup[] = [];
+  for (const listing of listings) {
+    const group = groups.at(-1);
+    if (group && isSameMonth(group.listings[0].createdAt, listing.createdAt)) {
+      group.listings.push(listing);
+    } else {
+      groups.push({ title: format(listing.createdAt, 'MMMM yyyy'), listings: [listing] });
+    }
+  }
+  return groups;
+}
+
+/** Returns each named team in `listings`, which are newest first, in its latest spelling and color. */
+export function listRecentTeams(listings: GameListing[]): TeamIdentity[] {
+  const teamsByKey = new Map<string, TeamIdentity>();
+  for (const identity of listings.flatMap(({ teams }) => TEAMS.map((team) => teams[team]))) {
+    const nameKey = getNameKey(identity.name);
+    if (!teamsByKey.has(nameKey) && !isFallbackName(identity.name)) {
+      teamsByKey.set(nameKey, identity);
+    }
+  }
+  return Array.from(teamsByKey.values());
+}
+
+/**
+ * Returns the recent teams to offer for `team`, without the two already entered. A partly typed
+ * name narrows them; a complete one is about to be replaced, so it does not.
+ */
+export function suggestTeams(
+  recentTeams: TeamIdentity[],
+  enteredTeams: ByTeam<TeamIdentity>,
+  team: Team,
+): TeamIdentity[] {
+  const typedName = enteredTeams[team].name;
+  const isComplete =
+    isFallbackName(typedName) || recentTeams.some(({ name }) => isSameName(name, typedName));
+  const matchesTypedName = createQueryMatcher(typedName);
+  return recentTeams
+    .filter(({ name }) => !TEAMS.some((side) => isSameName(name, enteredTeams[side].name)))
+    .filter(({ name }) => isComplete || matchesTypedName(name))
+    .slice(0, MAX_SUGGESTION_COUNT);
+}

@@ -1,0 +1,118 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import type { ClosedSegment, Game, PossessionSegment } from './game';
+import { chainChange, type GameChange } from './gameChange';
+import { registerLiveTap } from './periods';
+import type { ByTeam, Team } from '../teams/team';
+
+export const MAX_SEGMENT_MS = 6 * millisecondsInHour;
+const IDLE_THRESHOLD_MS = 10 * millisecondsInMinute;
+
+type PossessionClock = Pick<Game, 'possessionMs' | 'openSegment'>;
+
+export function isClosedSegment(segment: PossessionSegment): segment is ClosedSegment {
+  return segment.endedAt !== null;
+}
+
+/** Ends an open segment at `timestamp`, or at the cap if that is earlier. */
+export function closeSegment(segment: PossessionSegment, timestamp: number): ClosedSegment {
+  if (isClosedSegment(segment)) {
+    return segment;
+  }
+  return { ...segment, endedAt: Math.min(timestamp, segment.startedAt + MAX_SEGMENT_MS) };
+}
+
+export function getDurationMs(segment: ClosedSegment): number {
+  return segment.endedAt - segment.startedAt;
+}
+
+export function addSegmentTime(
+  possessionMs: ByTeam<number>,
+  segment: ClosedSegment,
+): ByTeam<number> {
+  return { ...possessionMs, [segment.team]: possessionMs[segment.team] + getDurationMs(segment) };
+}
+
+export function subtractSegmentTime(
+  possessionMs: ByTeam<number>,
+  segment: ClosedSegment,
+): ByTeam<number> {
+  return { ...possessionMs, [segment.team]: possessionMs[segment.team] - getDurationMs(segment) };
+}
+
+export function sumSegmentTimes(segments: ClosedSegment[]): ByTeam<number> {
+  return segments.reduce(addSegmentTime, { 1: 0, 2: 0 });
+}
+
+/** Returns each team's possession time at `timestamp`, the open segment included. */
+export function getPossessionMs(
+  { possessionMs, openSegment }: PossessionClock,
+  timestamp: number,
+): ByTeam<number> {
+  return openSegment
+    ? addSegmentTime(possessionMs, closeSegment(openSegment, timestamp))
+    : possessionMs;
+}
+
+export function pauseClock(game: Game, timestamp: number): GameChange {
+  if (game.openSegment === null) {
+    return { game };
+  }
+  const segment = closeSegment(game.openSegment, timestamp);
+  const possessionMs = addSegmentTime(game.possessionMs, segment);
+  return {
+    game: { ...game, state: 'paused', openSegment: null, possessionMs },
+    segments: [segment],
+  };
+}
+
+/** Pauses the clock and reports a segment that ends more than 10 minutes after the last tap. */
+export function pauseClockAndDetectIdle(game: Game, timestamp: number): GameChange {
+  if (game.openSegment === null) {
+    return { game };
+  }
+  const change = pauseClock(game, timestamp);
+  const segment = closeSegment(game.openSegment, timestamp);
+  const idleMs = segment.endedAt - game.lastTapAt;
+  return idleMs > IDLE_THRESHOLD_MS ? { ...change, idleClock: { segment, idleMs } } : change;
+}
+
+export function applySegmentCap(game: Game, timestamp: number): GameChange {
+  const hasReachedCap =
+    game.openSegment !== null && timestamp - game.openSegment.startedAt >= MAX_SEGMENT_MS;
+  return hasReachedCap ? pauseClockAndDetectIdle(game, timestamp) : { game };
+}
+
+export function givePossession(
+  game: Game,
+  team: Team,
+  timestamp: number,
+  openedBy: PossessionSegment['openedBy'] = null,
+): GameChange {
+  if (game.state === 'finished' || game.openSegment?.team === team) {
+    return { game };
+  }
+  const openSegment: PossessionSegment = {
+    sequence: game.lastSequence + 1,
+    team,
+    period: game.currentPeriod,
+    startedAt: timestamp,
+    endedAt: null,
+    openedBy,
+  };
+  return chainChange(pauseClock(game, timestamp), (pausedGame) => ({
+    game: {
+      ...registerLiveTap(pausedGame, timestamp),
+      state: 'running',
+      possessionTeam: team,
+      openSegment,
+      lastSequence: openSegment.sequence,
+    },
+    segments: [openSegment],
+  }));
+}
+
+export function resumeClock(game: Game, timestamp: number): GameChange {
+  return game.possessionTeam === null
+    ? { game }
+    : givePossession(game, game.possessionTeam, timestamp);
+}

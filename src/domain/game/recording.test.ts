@@ -1,0 +1,29 @@
+import { buildEventCounts, buildGame } from '../../../test/support/builders';
+import { START_TIME } from '../../../test/support/createTestPhone';
+import { logPlay } from './recording';
+
+test.each([
+  ['setup', 1],
+  ['running', 1],
+  ['paused', 1],
+  ['finished', 0],
+])('a goal tapped in the %s state counts %i', (state, expected) => {
+  const { game } = logPlay(buildGame({ state }), { team: 2, type: 'goal' }, START_TIME);
+
+  expect(game).toMatchObject({ state, eventCounts: buildEventCounts({}, { goal: expected }) });
+});
+
+test.each([
+  ['passComplete', 'bothTeams', true, 2],
+  ['passAttempt', 'bothTeams', true, 2],
+  ['goal', 'bothTeams', true, null],
+  ['passComplete', 'bothTeams', false, null],
+  ['passComplete', 'oneTeam', true, null],
+])(
+  "team 2's %s in the %s layout with automatic possession %p gives possession to %p",
+  (type, buttonLayout, isAutomaticPossession, expected) => {
+    const game = buildGame({ buttonLayout, isAutomaticPossession });
+
+    expect(logPlay(game, { team: 2, type }, START_TIME).game.possessionTeam).toBe(expected);
+  },
+);

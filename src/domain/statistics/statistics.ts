@@ -1,0 +1,94 @@
+import { countEvents } from '../game/events';
+import type { ClosedSegment, GameRecord } from '../game/game';
+import { listPassSequences } from './passSequences';
+import { listShownPeriods } from '../game/periods';
+import { closeSegment, getDurationMs, sumSegmentTimes } from '../game/possession';
+import { mapTeams, type ByTeam, type Team } from '../teams/team';
+import { calculateTotals, type TeamTotals } from './totals';
+
+const MIN_COUNTED_PASS_SEQUENCE = 3;
+
+/** The totals, and the statistics that depend on the order of events and segments. */
+export interface TeamStatistics extends TeamTotals {
+  passSequenceCount: number;
+  longestPassSequence: number;
+  possessionCount: number;
+  averagePossessionMs: number | null;
+  longestPossessionMs: number | null;
+}
+
+export interface PeriodStatistics {
+  period: number;
+  statistics: ByTeam<TeamStatistics>;
+}
+
+interface Possession {
+  team: Team;
+  period: number;
+  durationMs: number;
+}
+
+/** Merges consecutive segments of one team within a period, across pauses. */
+function listPossessions(segments: ClosedSegment[]): Possession[] {
+  const possessions: Possession[] = [];
+  for (const segment of segments) {
+    const { team, period } = segment;
+    const previous = possessions.at(-1);
+    if (previous?.team === team && previous.period === period) {
+      previous.durationMs += getDurationMs(segment);
+    } else {
+      possessions.push({ team, period, durationMs: getDurationMs(segment) });
+    }
+  }
+  return possessions;
+}
+
+function findMaximum(values: number[]): number {
+  return values.reduce((maximum, value) => Math.max(maximum, value), 0);
+}
+
+/** Calculates one period, or the full game when `period` is null, as it stands at `timestamp`. */
+export function calculateStatistics(
+  record: GameRecord,
+  period: number | null,
+  timestamp: number,
+): ByTeam<TeamStatistics> {
+  const isInPeriod = (row: { period: number }): boolean => period === null || row.period === period;
+  const events = record.events.filter(isInPeriod);
+  const segments = record.segments
+    .filter(isInPeriod)
+    .map((segment) => closeSegment(segment, timestamp));
+  const totals = calculateTotals(countEvents(events), sumSegmentTimes(segments));
+  const passSequences = listPassSequences(events, segments);
+  const possessions = listPossessions(segments);
+
+  return mapTeams((team) => {
+    const passCounts = passSequences
+      .filter((sequence) => sequence.team === team)
+      .map(({ passCount }) => passCount);
+    const durations = possessions
+      .filter((possession) => possession.team === team)
+      .map(({ durationMs }) => durationMs);
+    const hasPossession = durations.length > 0;
+    return {
+      ...totals[team],
+      passSequenceCount: passCounts.filter((count) => count >= MIN_COUNTED_PASS_SEQUENCE).length,
+      longestPassSequence: findMaximum(passCounts),
+      possessionCount: durations.length,
+      averagePossessionMs: hasPossession
+        ? Math.floor(totals[team].possessionMs / durations.length)
+        : null,
+      longestPossessionMs: hasPossession ? findMaximum(durations) : null,
+    };
+  });
+}
+
+export function calculateStatisticsByPeriod(
+  record: GameRecord,
+  timestamp: number,
+): PeriodStatistics[] {
+  return listShownPeriods(record.game).map((period) => ({
+    period,
+    statistics: calculateStatistics(record, period, timestamp),
+  }));
+}

@@ -1,0 +1,57 @@
+import { buildTeams } from '../../../test/support/builders';
+import { findNameError, getDistinctName, getInitial, isSameName, parseTeamName } from './names';
+import { TEAMS } from './team';
+
+test.each([
+  ['is trimmed', '  Hawks \u00A0', 'Hawks'],
+  ['loses control characters', 'Ha\u0000w\tks\n', 'Hawks'],
+  ['loses text direction marks', '\u202EHawks\u200B', 'Hawks'],
+  ['loses an unpaired surrogate', 'Hawks\uD83E', 'Hawks'],
+  ['loses the replacement character', 'Hawks\uFFFD', 'Hawks'],
+  ['keeps the joiner inside an emoji', '🐻\u200D❄️', '🐻\u200D❄️'],
+])('a name %s', (_rule, text, expected) => {
+  expect(parseTeamName(text, 1)).toBe(expected);
+});
+
+test.each([1, 2])('a blank name for team %i falls back to its number', (team) => {
+  expect(parseTeamName(' \t', team)).toBe(`Team ${team}`);
+});
+
+describe.each(['a', '🦉'])('a name made of "%s"', (character) => {
+  test('holds 30 code points after trimming', () => {
+    expect(findNameError(` ${character.repeat(30)} `)).toBeNull();
+  });
+
+  test('is rejected at 31 code points', () => {
+    expect(findNameError(character.repeat(31))).toBe('Use 30 characters or fewer. This has 31.');
+  });
+});
+
+test.each([
+  ['hawks', 'HAWKS ', true],
+  ['Red  Hawks', 'Red Hawks', true],
+  ['Ünïon'.normalize('NFC'), 'ünïon'.normalize('NFD'), true],
+  ['St Mary’s', "St Mary's", true],
+  ['Hawks “A”', 'Hawks "A"', true],
+  ['Ünïon', 'Union', false],
+  ['Hawks', 'Hawks 2', false],
+])('"%s" and "%s" are one team: %p', (first, second, expected) => {
+  expect(isSameName(first, second)).toBe(expected);
+});
+
+test.each([
+  ['Owls', ['Hawks', 'Owls']],
+  ['Hawks', ['Hawks (1)', 'Hawks (2)']],
+])('in text without color, Hawks and %s read %j', (team2Name, expected) => {
+  const teams = buildTeams('Hawks', team2Name);
+
+  expect(TEAMS.map((team) => getDistinctName(teams, team))).toEqual(expected);
+});
+
+test.each([
+  ['🦉 owls', 'O'],
+  ['ünïon'.normalize('NFD'), 'Ü'],
+  ['🦉', '🦉'],
+])('the initial of "%s" is %s', (name, expected) => {
+  expect(getInitial(name)).toBe(expected);
+});

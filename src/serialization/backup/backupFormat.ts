@@ -1,0 +1,155 @@
+import * as v from 'valibot';
+import { countEvents } from '../../domain/game/events';
+import {
+  buttonLayoutSchema,
+  eventTypeSchema,
+  gameIdSchema,
+  nonEmptyNameSchema,
+  periodSchema,
+  regulationPeriodCountSchema,
+  teamColorSchema,
+  teamSchema,
+  timestampSchema,
+} from '../../domain/fieldSchemas';
+import type { GameRecord } from '../../domain/game/game';
+import { closeSegment, sumSegmentTimes } from '../../domain/game/possession';
+
+export const BACKUP_FORMAT = 'team-stats-backup';
+export const BACKUP_FORMAT_VERSION = 1;
+export const MAX_BACKUP_BYTES = 100_000_000;
+
+// `sanitizeName` removes U+FFFD, so in a file it can only stand for bytes that are not UTF-8.
+const backupNameSchema = v.pipe(v.string(), v.excludes('\uFFFD'), nonEmptyNameSchema);
+
+const eventSchema = v.object({
+  team: teamSchema,
+  type: eventTypeSchema,
+  period: periodSchema,
+  occurredAt: timestampSchema,
+  isVoided: v.optional(v.boolean()),
+  isCorrection: v.optional(v.boolean()),
+});
+
+const segmentSchema = v.object({
+  team: teamSchema,
+  period: periodSchema,
+  startedAt: timestampSchema,
+  endedAt: timestampSchema,
+});
+
+export const backupGameSchema = v.object({
+  id: gameIdSchema,
+  team1Name: backupNameSchema,
+  team1Color: teamColorSchema,
+  team2Name: backupNameSchema,
+  team2Color: teamColorSchema,
+  sport: v.nullable(backupNameSchema),
+  regulationPeriodCount: regulationPeriodCountSchema,
+  buttonLayout: buttonLayoutSchema,
+  isAutomaticPossession: v.boolean(),
+  state: v.picklist(['setup', 'paused', 'finished']),
+  possessionTeam: v.nullable(teamSchema),
+  currentPeriod: periodSchema,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  finishedAt: v.nullable(timestampSchema),
+  periods: v.array(v.object({ startedAt: timestampSchema })),
+  events: v.array(eventSchema),
+  segments: v.array(segmentSchema),
+});
+
+type BackupGame = v.InferOutput<typeof backupGameSchema>;
+
+/** A running game is converted as if it had been paused at `timestamp`. */
+export function convertToBackupGame(
+  { game, events, segments }: GameRecord,
+  timestamp: number,
+): BackupGame {
+  return {
+    id: game.id,
+    team1Name: game.teams[1].name,
+    team1Color: game.teams[1].color,
+    team2Name: game.teams[2].name,
+    team2Color: game.teams[2].color,
+    sport: game.sport,
+    regulationPeriodCount: game.regulationPeriodCount,
+    buttonLayout: game.buttonLayout,
+    isAutomaticPossession: game.isAutomaticPossession,
+    state: game.state === 'running' ? 'paused' : game.state,
+    possessionTeam: game.possessionTeam,
+    currentPeriod: game.currentPeriod,
+    createdAt: game.createdAt,
+    updatedAt: game.state === 'running' ? timestamp : game.updatedAt,
+    finishedAt: game.finishedAt,
+    periods: game.periodStartTimestamps.map((startedAt) => ({ startedAt })),
+    // JSON.stringify omits undefined, so a false flag takes no space in the file.
+    events: events.map(({ team, type, period, occurredAt, isVoided, isCorrection }) => ({
+      team,
+      type,
+      period,
+      occurredAt,
+      isVoided: isVoided || undefined,
+      isCorrection: isCorrection || undefined,
+    })),
+    segments: segments.map((segment) => {
+      const { team, period, startedAt, endedAt } = closeSegment(segment, timestamp);
+      return { team, period, startedAt, endedAt };
+    }),
+  };
+}
+
+/** The returned game has no `clockReference`. An unfinished one needs it before it is stored. */
+export function convertToGameRecord(backupGame: BackupGame): GameRecord {
+  const events = backupGame.events.map(
+    ({ team, type, period, occurredAt, isVoided = false, isCorrection = false }, index) => ({
+      sequence: index + 1,
+      team,
+      type,
+      period,
+      occurredAt,
+      isVoided,
+      isCorrection,
+    }),
+  );
+  const segments = backupGame.segments.map(({ team, period, startedAt, endedAt }, index) => ({
+    sequence: index + 1,
+    team,
+    period,
+    startedAt,
+    endedAt,
+    openedBy: null,
+  }));
+  return {
+    game: {
+      id: backupGame.id,
+      teams: {
+        1: { name: backupGame.team1Name, color: backupGame.team1Color },
+        2: { name: backupGame.team2Name, color: backupGame.team2Color },
+      },
+      sport: backupGame.sport,
+      regulationPeriodCount: backupGame.regulationPeriodCount,
+      buttonLayout: backupGame.buttonLayout,
+      isAutomaticPossession: backupGame.isAutomaticPossession,
+      state: backupGame.state,
+      possessionTeam: backupGame.possessionTeam,
+      openSegment: null,
+      possessionMs: sumSegmentTimes(segments),
+      eventCounts: countEvents(events),
+      currentPeriod: backupGame.currentPeriod,
+      periodStartTimestamps: backupGame.periods.map((period) => period.startedAt),
+      lastSequence: Math.max(events.length, segments.length),
+      lastTapAt: backupGame.updatedAt,
+      createdAt: backupGame.createdAt,
+      updatedAt: backupGame.updatedAt,
+      finishedAt: backupGame.finishedAt,
+      clockReference: null,
+    },
+    events,
+    segments,
+  };
+}
+
+/** Compares everything except `updatedAt`, which a reboot changes without changing the game. */
+export function hasSameContent(first: BackupGame, second: BackupGame): boolean {
+  return JSON.stringify({ ...first, updatedAt: 0 }) === JSON.stringify({ ...second, updatedAt: 0 });
+}

@@ -1,0 +1,83 @@
+import { formatISO } from 'date-fns/formatISO';
+import Papa from 'papaparse';
+import { EVENT_LABELS } from '../../domain/game/events';
+import type { Game, GameRecord } from '../../domain/game/game';
+import { getProgressLabel } from '../../domain/game/gameStatus';
+import { METRIC_KEYS, METRICS, type MetricKey } from '../../domain/statistics/metrics';
+import { getDistinctName } from '../../domain/teams/names';
+import { getPeriodName } from '../../domain/game/periods';
+import { calculateStatisticsByPeriod } from '../../domain/statistics/statistics';
+import { getOpponent, TEAMS, type Team } from '../../domain/teams/team';
+import { listEventEntries } from '../../domain/game/timeline';
+import type { TextFile } from '../../services/files';
+
+type CsvRow = (string | number | null)[];
+
+const FORMULA_PREFIX = /^[=+\-@\t\r]/;
+const COMMON_HEADERS = ['Game ID', 'Date', 'Sport', 'Status', 'Team', 'Opponent', 'Period'];
+
+function createCsvFile(fileName: string, rows: CsvRow[]): TextFile {
+  const csv = Papa.unparse(rows, { escapeFormulae: FORMULA_PREFIX, newline: '\r\n' });
+  return { fileName, mimeType: 'text/csv', text: `${Papa.BYTE_ORDER_MARK}${csv}\r\n` };
+}
+
+function listCommonCells(game: Game, team: Team, period: number): CsvRow {
+  return [
+    game.id,
+    formatISO(game.createdAt),
+    game.sport,
+    getProgressLabel(game),
+    getDistinctName(game.teams, team),
+    getDistinctName(game.teams, getOpponent(team)),
+    getPeriodName(game, period),
+  ];
+}
+
+// Durations are written in seconds, because a spreadsheet reads "29:10" as hours and minutes.
+function convertToSeconds(durationMs: number | null): number | null {
+  return durationMs === null ? null : durationMs / 1000;
+}
+
+function isDuration(key: MetricKey): boolean {
+  return METRICS[key].unit === 'duration';
+}
+
+/** Returns a row for each team and period of the game as it stands at `timestamp`. */
+export function listTotalsRows(record: GameRecord, timestamp: number): CsvRow[] {
+  const periods = calculateStatisticsByPeriod(record, timestamp);
+  return TEAMS.flatMap((team) =>
+    periods.map(({ period, statistics }) => [
+      ...listCommonCells(record.game, team, period),
+      ...METRIC_KEYS.map((key) =>
+        isDuration(key) ? convertToSeconds(statistics[team][key]) : statistics[team][key],
+      ),
+    ]),
+  );
+}
+
+export function createTotalsCsv(fileName: string, rows: CsvRow[]): TextFile {
+  const metricHeaders = METRIC_KEYS.map((key) =>
+    isDuration(key) ? `${METRICS[key].label} (s)` : METRICS[key].label,
+  );
+  return createCsvFile(fileName, [[...COMMON_HEADERS, ...metricHeaders], ...rows]);
+}
+
+export function createEventsCsv(fileName: string, record: GameRecord): TextFile {
+  const headers = [
+    ...COMMON_HEADERS,
+    'Time in period (s)',
+    'Event',
+    'Added later',
+    'Team score',
+    'Opponent score',
+  ];
+  const rows = listEventEntries(record).map((entry) => [
+    ...listCommonCells(record.game, entry.team, entry.period),
+    convertToSeconds(entry.elapsedMs),
+    EVENT_LABELS[entry.type],
+    entry.isCorrection ? 'Yes' : 'No',
+    entry.score[entry.team],
+    entry.score[getOpponent(entry.team)],
+  ]);
+  return createCsvFile(fileName, [headers, ...rows]);
+}

@@ -1,0 +1,48 @@
+import { getScore } from '../../domain/game/events';
+import {
+  formatDate,
+  formatScore,
+  formatScoreline,
+  joinDetails,
+} from '../../domain/formatting/format';
+import type { Game, GameRecord } from '../../domain/game/game';
+import { getProgressLabel } from '../../domain/game/gameStatus';
+import {
+  formatMetricValue,
+  getMetricValues,
+  listHeadlineMetricKeys,
+  METRICS,
+} from '../../domain/statistics/metrics';
+import { getPeriodName } from '../../domain/game/periods';
+import {
+  calculateStatistics,
+  calculateStatisticsByPeriod,
+} from '../../domain/statistics/statistics';
+import { TEAMS } from '../../domain/teams/team';
+
+/** Formats as "Final · Soccer · Sat 12 Oct". */
+export function formatShareCaption(game: Game): string {
+  return joinDetails(getProgressLabel(game), game.sport, formatDate(game.createdAt));
+}
+
+/** Formats the score, the period scores and the main totals for a chat message. */
+export function formatSummaryText(record: GameRecord, timestamp: number): string {
+  const { game } = record;
+  const statistics = calculateStatistics(record, null, timestamp);
+  const headerLines = [
+    formatScoreline(game.teams, getScore(game.eventCounts)),
+    formatShareCaption(game),
+  ];
+  const periodLines = calculateStatisticsByPeriod(record, timestamp).map(
+    (row) =>
+      `${getPeriodName(game, row.period)}: ${formatScore(getMetricValues(row.statistics, 'goals'))}`,
+  );
+  const metricLines = listHeadlineMetricKeys(statistics).map((key) => {
+    const values = TEAMS.map((team) => formatMetricValue(key, statistics[team][key]));
+    return `${METRICS[key].shortLabel ?? METRICS[key].label}: ${values.join(' – ')}`;
+  });
+  return [headerLines, periodLines.length > 1 ? periodLines : [], metricLines]
+    .filter((lines) => lines.length > 0)
+    .map((lines) => lines.join('\n'))
+    .join('\n\n');
+}

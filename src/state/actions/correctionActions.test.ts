@@ -1,0 +1,203 @@
+import { MINUTE, SECOND } from '../../../test/support/createTestPhone';
+import {
+  advanceTime,
+  AUTOMATIC_POSSESSION,
+  getLiveGame,
+  holdPossession,
+  readPossessionMs,
+  readRecord,
+  readStatistics,
+  recordPlays,
+  relaunchStores,
+  startTestGame,
+} from '../../../test/support/storeSteps';
+import { selectGameList } from '../../database/queries/gameQueries';
+import {
+  decrementCount,
+  editTimelineEvent,
+  editTimelineSegment,
+  incrementCount,
+  removeTimelineEvent,
+  removeTimelineSegment,
+} from './correctionActions';
+import { endLiveGame, endLivePeriod, pausePossession } from './liveActions';
+
+const TEAM_1_GOAL = { team: 1, type: 'goal' };
+
+describe('a stepper', () => {
+  /** Each half has two goals by team 1, then a miss by team 1 and a goal by team 2. */
+  function playTwoHalves() {
+    const stores = startTestGame();
+    for (let count = 0; count < 2; count += 1) {
+      recordPlays(stores, 1, 'goal', 'goal', 'shotMiss');
+      recordPlays(stores, 2, 'goal');
+      endLivePeriod(stores);
+    }
+    return stores;
+  }
+
+  test.each([
+    [1, 1],
+    [null, 2],
+  ])('+ with the period filter %p adds a correction to period %i', (filter, period) => {
+    const stores = playTwoHalves();
+
+    incrementCount(stores, getLiveGame(stores).id, TEAM_1_GOAL, filter);
+
+    expect(readRecord(stores).events.at(-1)).toMatchObject({
+      ...TEAM_1_GOAL,
+      period,
+      isCorrection: true,
+    });
+  });
+
+  test.each([
+    [1, 1],
+    [null, 5],
+  ])('− with the period filter %p voids the latest match, at index %i', (filter, index) => {
+    const stores = playTwoHalves();
+
+    decrementCount(stores, getLiveGame(stores).id, TEAM_1_GOAL, filter);
+
+    const { events } = readRecord(stores);
+    expect(events.filter(({ isVoided }) => isVoided)).toEqual([events[index]]);
+  });
+
+  test('− changes nothing at 0', () => {
+    const stores = playTwoHalves();
+    const record = readRecord(stores);
+
+    decrementCount(stores, record.game.id, { team: 2, type: 'shotMiss' }, null);
+
+    expect(readRecord(stores)).toEqual(record);
+  });
+
+  test('+ neither starts the period nor takes automatic possession', () => {
+    const stores = startTestGame(AUTOMATIC_POSSESSION);
+
+    incrementCount(stores, getLiveGame(stores).id, { team: 1, type: 'passComplete' }, null);
+
+    expect(getLiveGame(stores)).toMatchObject({ state: 'setup', periodStartTimestamps: [] });
+  });
+
+  test('+ on a finished game changes its score in History and in Summary', () => {
+    const stores = playTwoHalves();
+    endLiveGame(stores);
+
+    incrementCount(relaunchStores(stores), getLiveGame(stores).id, TEAM_1_GOAL, null);
+
+    expect(selectGameList(stores.database).listings[0].score[1]).toBe(5);
+    expect(readStatistics(stores)[1].goals).toBe(5);
+  });
+});
+
+describe('an event in the timeline', () => {
+  test.each([
+    ['moves to the other team', { team: 2, type: 'goal' }],
+    ['becomes a miss', { team: 1, type: 'shotMiss' }],
+  ])('an early goal %s and later events are untouched', (_description, play) => {
+    const stores = startTestGame();
+    recordPlays(stores, 1, 'goal', 'passComplete', 'goal');
+    advanceTime(stores, MINUTE);
+    const [earlyGoal, ...laterEvents] = readRecord(stores).events;
+
+    editTimelineEvent(stores, getLiveGame(stores).id, earlyGoal.sequence, play);
+
+    expect(readRecord(stores).events).toEqual([{ ...earlyGoal, ...play }, ...laterEvents]);
+  });
+
+  test('removing it twice lowers the count once', () => {
+    const stores = startTestGame();
+    recordPlays(stores, 1, 'goal', 'goal');
+    const { game, events } = readRecord(stores);
+
+    removeTimelineEvent(stores, game.id, events[0].sequence);
+    removeTimelineEvent(stores, game.id, events[0].sequence);
+
+    expect(getLiveGame(stores).eventCounts[1].goal).toBe(1);
+  });
+});
+
+describe('a segment in the timeline', () => {
+  function playTwoPossessions() {
+    const stores = startTestGame();
+    holdPossession(stores, 1, 30 * SECOND);
+    holdPossession(stores, 2, 10 * SECOND);
+    return stores;
+  }
+
+  function editSegmentAt(stores, index, correction) {
+    const { game, segments } = readRecord(stores);
+    editTimelineSegment(stores, game.id, segments[index].sequence, correction);
+  }
+
+  test('shortening a clock left running through a 10-minute half-time restores the split', () => {
+    const stores = playTwoPossessions();
+    advanceTime(stores, 10 * MINUTE);
+    holdPossession(stores, 1, 10 * SECOND);
+
+    editSegmentAt(stores, 1, { team: 2, durationMs: 10 * SECOND });
+
+    expect(readStatistics(stores)).toMatchObject({
+      1: { possessionPct: 80 },
+      2: { possessionPct: 20 },
+    });
+  });
+
+  test.each([
+    ['can be given to the other team', { team: 2, durationMs: 30_000 }, { 1: 0, 2: 40_000 }],
+    ['cannot be lengthened', { team: 1, durationMs: 35_000 }, { 1: 30_000, 2: 10_000 }],
+  ])('it %s', (_description, correction, expected) => {
+    const stores = playTwoPossessions();
+
+    editSegmentAt(stores, 0, correction);
+
+    expect(readPossessionMs(stores)).toEqual(expected);
+  });
+
+  test('shortening it to nothing removes it', () => {
+    const stores = playTwoPossessions();
+
+    editSegmentAt(stores, 0, { team: 1, durationMs: 0 });
+
+    expect(readRecord(stores).segments).toMatchObject([{ team: 2 }]);
+  });
+
+  test.each([
+    ['a closed one takes its time away', 0, { 1: 0, 2: 10_000 }],
+    ['the open one does nothing', 1, { 1: 30_000, 2: 10_000 }],
+  ])('removing %s', (_description, index, expected) => {
+    const stores = playTwoPossessions();
+    const { game, segments } = readRecord(stores);
+
+    removeTimelineSegment(stores, game.id, segments[index].sequence);
+
+    expect(readPossessionMs(stores)).toEqual(expected);
+  });
+
+  test.each([
+    ['a pause', 1, pausePossession],
+    ['a break', null, endLivePeriod],
+  ])(
+    'giving the last one before %s to team 1 leaves possession with %p',
+    (_description, expected, stopClock) => {
+      const stores = playTwoPossessions();
+      stopClock(stores);
+
+      editSegmentAt(stores, 1, { team: 1, durationMs: 10 * SECOND });
+
+      expect(getLiveGame(stores).possessionTeam).toBe(expected);
+    },
+  );
+
+  test('reassigning an earlier one during a pause keeps the team in possession', () => {
+    const stores = playTwoPossessions();
+    pausePossession(stores);
+    holdPossession(stores, 2, SECOND);
+    pausePossession(stores);
+
+    editSegmentAt(stores, 1, { team: 1, durationMs: 10 * SECOND });
+
+    expect(getLiveGame(stores).possessionTeam).toBe(2);
+  });
+});

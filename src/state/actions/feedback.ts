@@ -1,0 +1,16 @@
+import type { HapticPattern } from '../../services/device';
+import type { Stores, Toast } from '../stores';
+
+export function playHaptic({ services, settingsStore }: Stores, pattern: HapticPattern): void {
+  if (settingsStore.getState().isHapticsEnabled) {
+    services.haptics.playPattern(pattern);
+  }
+}
+
+export function showToast({ toastStore }: Stores, toast: Toast): void {
+  toastStore.setState({ toast });
+}
+
+export function hideToast({ toastStore }: Stores): void {
+  toastStore.setState({ toast: null });
+}

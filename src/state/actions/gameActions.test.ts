@@ -1,0 +1,117 @@
+import { buildSetup, buildTeams } from '../../../test/support/builders';
+import { MINUTE } from '../../../test/support/createTestPhone';
+import { dumpDatabase } from '../../../test/support/databaseProbes';
+import {
+  AUTOMATIC_POSSESSION,
+  getLiveGame,
+  holdPossession,
+  launchTestStores,
+  readAllRecords,
+  readRecord,
+  recordPlays,
+  startTestGame,
+} from '../../../test/support/storeSteps';
+import { getNameKey } from '../../domain/teams/names';
+import {
+  changeGameSetup,
+  removeAllGames,
+  removeGame,
+  renameTeam,
+  reopenFinishedGame,
+  startGame,
+} from './gameActions';
+import { endLiveGame } from './liveActions';
+
+function readStates(stores) {
+  return readAllRecords(stores).map(({ game }) => game.state);
+}
+
+test('starting a game finishes the unfinished one', () => {
+  const stores = startTestGame();
+  holdPossession(stores, 1, MINUTE);
+
+  startGame(stores, buildSetup());
+
+  expect(readAllRecords(stores)).toMatchObject([
+    { game: { state: 'finished', possessionMs: { 1: MINUTE, 2: 0 } } },
+    { game: { state: 'setup', id: getLiveGame(stores).id } },
+  ]);
+});
+
+test('reopening a game pauses it and finishes the unfinished one', () => {
+  const stores = startTestGame();
+  const gameId = getLiveGame(stores).id;
+  startGame(stores, buildSetup());
+
+  reopenFinishedGame(stores, gameId);
+
+  expect(readStates(stores)).toEqual(['paused', 'finished']);
+  expect(getLiveGame(stores).id).toBe(gameId);
+});
+
+test('reopening a game twice leaves it paused', () => {
+  const stores = startTestGame();
+  endLiveGame(stores);
+
+  reopenFinishedGame(stores, getLiveGame(stores).id);
+  reopenFinishedGame(stores, getLiveGame(stores).id);
+
+  expect(readStates(stores)).toEqual(['paused']);
+});
+
+test('editing a finished game leaves the live game in place', () => {
+  const stores = startTestGame();
+  const finishedGameId = getLiveGame(stores).id;
+  startGame(stores, buildSetup());
+  const liveGame = getLiveGame(stores);
+
+  changeGameSetup(stores, finishedGameId, { sport: 'Futsal' });
+
+  expect(readRecord(stores, finishedGameId).game.sport).toBe('Futsal');
+  expect(getLiveGame(stores)).toBe(liveGame);
+});
+
+test('renaming a team renames every spelling on either side', () => {
+  const stores = startTestGame();
+  startGame(stores, buildSetup({ teams: buildTeams('Foxes', 'HAWKS') }));
+
+  renameTeam(stores, getNameKey('hawks'), 'Eagles');
+
+  expect(readAllRecords(stores).map(({ game }) => game.teams)).toEqual([
+    buildTeams('Eagles', 'Owls'),
+    buildTeams('Foxes', 'Eagles'),
+  ]);
+});
+
+test('a tap after a rename keeps the new name', () => {
+  const stores = startTestGame();
+  renameTeam(stores, getNameKey('Hawks'), 'Eagles');
+
+  recordPlays(stores, 1, 'goal');
+
+  expect(readRecord(stores).game.teams[1].name).toBe('Eagles');
+});
+
+test('deleting a game leaves the rows of the others only', () => {
+  const stores = startTestGame();
+  recordPlays(stores, 1, 'goal');
+  endLiveGame(stores);
+  const rows = dumpDatabase(stores.database);
+  startGame(stores, buildSetup(AUTOMATIC_POSSESSION));
+  recordPlays(stores, 1, 'passComplete');
+
+  removeGame(stores, getLiveGame(stores).id);
+
+  expect(dumpDatabase(stores.database)).toEqual(rows);
+  expect(getLiveGame(stores)).toBeNull();
+});
+
+test('deleting all games leaves the rows of a new installation', () => {
+  const stores = startTestGame(AUTOMATIC_POSSESSION);
+  recordPlays(stores, 1, 'passComplete');
+
+  removeAllGames(stores);
+
+  expect(dumpDatabase(stores.database)).toEqual(dumpDatabase(launchTestStores().database));
+  expect(getLiveGame(stores)).toBeNull();
+});

@@ -1,0 +1,110 @@
+import { selectGameList } from '../../database/queries/gameQueries';
+import {
+  deleteAllGames,
+  deleteGame,
+  finishDamagedGame,
+  insertGame,
+  updateTeamName,
+} from '../../database/queries/gameWrites';
+import { updateLastTeamNames } from '../../database/queries/settingsQueries';
+import type { GameSetup } from '../../domain/game/game';
+import type { GameChange } from '../../domain/game/gameChange';
+import { changeSetup, type SetupChanges } from '../../domain/game/gameSetup';
+import { createGame, finishGame, reopenGame } from '../../domain/game/lifecycle';
+import { getNameKey } from '../../domain/teams/names';
+import { mapTeams, TEAMS, type TeamIdentity } from '../../domain/teams/team';
+import { readClock } from '../clock';
+import { changeGame, commitChanges, invalidateQueries, writeTransition } from './gameChanges';
+import { setSelectedTeam } from './liveActions';
+import { runWrite } from './runWrite';
+import { getInitialSelectedTeam, getUnfinishedGame, type Stores } from '../stores';
+
+// Each action returns false if its write failed.
+
+/** Finishes the unfinished game, if any, and writes the next one in the same transaction. */
+function replaceLiveGame(stores: Stores, writeNextGame: () => GameChange): boolean {
+  const unfinishedGame = getUnfinishedGame(stores.gameStore.getState());
+  const changes = commitChanges(stores, () => {
+    if (unfinishedGame) {
+      return [writeTransition(stores, unfinishedGame.id, finishGame), writeNextGame()];
+    }
+    finishDamagedGame(stores.database);
+    return [writeNextGame()];
+  });
+  if (changes) {
+    setSelectedTeam(stores, getInitialSelectedTeam(stores.gameStore.getState().liveGame));
+  }
+  return changes !== null;
+}
+
+export function startGame(stores: Stores, setup: GameSetup): boolean {
+  const game = createGame(stores.services.createId(), setup, readClock(stores));
+  return replaceLiveGame(stores, () => {
+    insertGame(stores.database, game);
+    updateLastTeamNames(
+      stores.database,
+      mapTeams((team) => setup.teams[team].name),
+    );
+    return { game };
+  });
+}
+
+export function reopenFinishedGame(stores: Stores, gameId: string): boolean {
+  if (getUnfinishedGame(stores.gameStore.getState())?.id === gameId) {
+    return true;
+  }
+  return replaceLiveGame(stores, () => writeTransition(stores, gameId, reopenGame));
+}
+
+export function changeGameSetup(stores: Stores, gameId: string, changes: SetupChanges): boolean {
+  return changeGame(stores, gameId, (game) => changeSetup(game, changes)) !== null;
+}
+
+/** Gives `name` to every team whose name has `nameKey`, in finished and unfinished games. */
+export function renameTeam(stores: Stores, nameKey: string, name: string): boolean {
+  const { database, gameStore } = stores;
+  const isRenamed = (identity: TeamIdentity): boolean => getNameKey(identity.name) === nameKey;
+  const isSaved = runWrite(stores, () => {
+    for (const { id, teams } of selectGameList(database).listings) {
+      TEAMS.filter((team) => isRenamed(teams[team])).forEach((team) =>
+        updateTeamName(database, id, team, name),
+      );
+    }
+  });
+  if (!isSaved) {
+    return false;
+  }
+  const { liveGame } = gameStore.getState();
+  if (liveGame) {
+    const teams = mapTeams((team) => {
+      const identity = liveGame.teams[team];
+      return isRenamed(identity) ? { ...identity, name } : identity;
+    });
+    gameStore.setState({ liveGame: { ...liveGame, teams } });
+  }
+  invalidateQueries(stores);
+  return true;
+}
+
+export function removeGame(stores: Stores, gameId: string): boolean {
+  const isSaved = runWrite(stores, () => deleteGame(stores.database, gameId));
+  if (isSaved) {
+    stores.gameStore.setState(({ liveGame }) => ({
+      liveGame: liveGame?.id === gameId ? null : liveGame,
+    }));
+    invalidateQueries(stores);
+  }
+  return isSaved;
+}
+
+export function removeAllGames(stores: Stores): boolean {
+  const isSaved = runWrite(stores, () => {
+    deleteAllGames(stores.database);
+    updateLastTeamNames(stores.database, { 1: '', 2: '' });
+  });
+  if (isSaved) {
+    stores.gameStore.setState({ liveGame: null });
+    invalidateQueries(stores);
+  }
+  return isSaved;
+}

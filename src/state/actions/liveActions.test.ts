@@ -1,0 +1,104 @@
+import { MINUTE, setReadOnly, START_TIME } from '../../../test/support/createTestPhone';
+import {
+  advanceTime,
+  holdPossession,
+  readPossessionMs,
+  readRecord,
+  recordPlays,
+  startTestGame,
+} from '../../../test/support/storeSteps';
+import { STAT_EVENT_TYPES } from '../../domain/game/events';
+import {
+  endLiveGame,
+  endLivePeriod,
+  resumePossession,
+  setPossession,
+  setSelectedTeam,
+  undoLastEvent,
+} from './liveActions';
+
+test('100 taps in the same millisecond are 100 events, in order', () => {
+  const stores = startTestGame();
+  const types = Array(20).fill(STAT_EVENT_TYPES).flat();
+
+  recordPlays(stores, 1, ...types);
+
+  expect(readRecord(stores).events.map(({ type }) => type)).toEqual(types);
+});
+
+test('a possession tap selects that team for logging', () => {
+  const stores = startTestGame();
+
+  setPossession(stores, 2);
+
+  expect(stores.gameStore.getState().selectedTeam).toBe(2);
+});
+
+test('the team toggle changes only the selection', () => {
+  const stores = startTestGame();
+  setPossession(stores, 1);
+  const state = stores.gameStore.getState();
+
+  setSelectedTeam(stores, 2);
+
+  expect(stores.gameStore.getState()).toEqual({ ...state, selectedTeam: 2 });
+});
+
+test('End Game works before the first tap', () => {
+  const stores = startTestGame();
+
+  endLiveGame(stores);
+
+  expect(readRecord(stores).game).toMatchObject({ state: 'finished', finishedAt: START_TIME });
+});
+
+test('End Game stops the clock', () => {
+  const stores = startTestGame();
+  holdPossession(stores, 1, MINUTE);
+
+  endLiveGame(stores);
+  advanceTime(stores, MINUTE);
+
+  expect(readPossessionMs(stores)).toEqual({ 1: MINUTE, 2: 0 });
+});
+
+test.each([
+  ['a possession tap', (stores) => setPossession(stores, 2)],
+  ['Resume', resumePossession],
+  ['Undo', undoLastEvent],
+  ['the end of a period', endLivePeriod],
+])('a finished game ignores %s', (_description, runAction) => {
+  const stores = startTestGame();
+  setPossession(stores, 1);
+  recordPlays(stores, 1, 'goal');
+  endLiveGame(stores);
+  const record = readRecord(stores);
+
+  runAction(stores);
+
+  expect(readRecord(stores)).toEqual(record);
+});
+
+test.each([
+  ['stat', (stores) => recordPlays(stores, 1, 'shotMiss')],
+  ['goal', (stores) => recordPlays(stores, 1, 'goal')],
+  ['possession', (stores) => setPossession(stores, 1)],
+  ['undo', undoLastEvent],
+])('the %s action has its own haptic', (pattern, runAction) => {
+  const stores = startTestGame();
+  recordPlays(stores, 1, 'passComplete');
+  const playPattern = stores.services.haptics.playPattern.mockClear();
+
+  runAction(stores);
+
+  expect(playPattern.mock.calls).toEqual([[pattern]]);
+});
+
+test('a failed write plays only the error haptic', () => {
+  const stores = startTestGame();
+  setReadOnly(stores.services, true);
+
+  recordPlays(stores, 1, 'goal');
+
+  expect(stores.services.haptics.playPattern.mock.calls).toEqual([['error']]);
+});

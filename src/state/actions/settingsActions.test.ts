@@ -1,0 +1,28 @@
+import {
+  launchTestStores,
+  recordPlays,
+  relaunchStores,
+  startTestGame,
+} from '../../../test/support/storeSteps';
+import { setHapticsEnabled, setTheme } from './settingsActions';
+
+test('settings survive a relaunch', () => {
+  const stores = launchTestStores();
+
+  setTheme(stores, 'dark');
+  setHapticsEnabled(stores, false);
+
+  expect(relaunchStores(stores).settingsStore.getState()).toEqual({
+    theme: 'dark',
+    isHapticsEnabled: false,
+  });
+});
+
+test('the haptics setting silences taps', () => {
+  const stores = startTestGame();
+  setHapticsEnabled(stores, false);
+
+  recordPlays(stores, 1, 'goal');
+
+  expect(stores.services.haptics.playPattern).not.toHaveBeenCalled();
+});

@@ -1,0 +1,26 @@
+import { updateSettings } from '../../database/queries/settingsQueries';
+import type { Settings, ThemePreference } from '../../domain/settings';
+import { playHaptic } from './feedback';
+import { runWrite } from './runWrite';
+import type { Stores } from '../stores';
+
+function saveSettings(stores: Stores, changes: Partial<Settings>): boolean {
+  const settings = { ...stores.settingsStore.getState(), ...changes };
+  const isSaved = runWrite(stores, () => updateSettings(stores.database, settings));
+  if (isSaved) {
+    stores.settingsStore.setState(settings);
+  }
+  return isSaved;
+}
+
+export function setTheme(stores: Stores, theme: ThemePreference): void {
+  if (saveSettings(stores, { theme })) {
+    stores.services.systemBars.setAppearance(theme);
+  }
+}
+
+export function setHapticsEnabled(stores: Stores, isHapticsEnabled: boolean): void {
+  if (saveSettings(stores, { isHapticsEnabled })) {
+    playHaptic(stores, 'stat');
+  }
+}

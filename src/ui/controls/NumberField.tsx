@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
+import { Text } from '../theme/Text';
+import type { TextFieldProps } from './TextField';
+import { createStylesHook } from '../theme/theme';
+import { FONTS, RADIUS } from '../theme/tokens';
+import { useFieldFocus } from './useFieldFocus';
+
+interface NumberFieldProps extends Pick<
+  TextFieldProps,
+  'label' | 'value' | 'onChangeText' | 'returnKeyType' | 'onSubmitEditing' | 'inputRef' | 'testID'
+> {
+  unit: string;
+}
+
+export function NumberField({ label, unit, inputRef, ...props }: NumberFieldProps): ReactNode {
+  const styles = useStyles();
+  const { isFocused, frameRef, handleFocus, handleBlur } = useFieldFocus();
+  return (
+    <View ref={frameRef} style={styles.field}>
+      <TextInput
+        {...props}
+        ref={inputRef}
+        aria-label={label}
+        inputMode="numeric"
+        maxLength={3}
+        disableFullscreenUI
+        selectTextOnFocus
+        submitBehavior={props.returnKeyType === 'next' ? 'submit' : 'blurAndSubmit'}
+        maxFontSizeMultiplier={1.3}
+        onFocus={handleFocus}
+        onBlur={handleBlur}
+        style={[styles.input, isFocused && styles.focusedInput]}
+      />
+      <Text aria-hidden variant="label" maxFontSizeMultiplier={1.3}>
+        {unit}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  field: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  input: {
+    width: 58,
+    height: 52,
+    padding: 0,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.md,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    backgroundColor: colors.background,
+    color: colors.text,
+    fontFamily: FONTS.numberSemiBold,
+    fontSize: 25,
+    textAlign: 'center',
+  },
+  focusedInput: { borderColor: colors.primary },
+}));

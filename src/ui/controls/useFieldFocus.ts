@@ -1,0 +1,25 @@
+import { useRef, useState, type RefObject } from 'react';
+import type { HostInstance } from 'react-native';
+import { useRevealView } from '../layout/FormScrollView';
+
+interface FieldFocus {
+  isFocused: boolean;
+  /** For the view around the input, which is scrolled clear of the keyboard on focus. */
+  frameRef: RefObject<HostInstance | null>;
+  handleFocus(): void;
+  handleBlur(): void;
+}
+
+export function useFieldFocus(onFocus?: () => void): FieldFocus {
+  const [isFocused, setIsFocused] = useState(false);
+  const frameRef = useRef<HostInstance>(null);
+  const revealView = useRevealView();
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    revealView(frameRef);
+    onFocus?.();
+  }
+
+  return { isFocused, frameRef, handleFocus, handleBlur: () => setIsFocused(false) };
+}

@@ -1,0 +1,90 @@
+import type { ReactElement, ReactNode } from 'react';
+import { SectionList, View, type ScrollViewProps } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { CARD_PADDING, Divider } from './Card';
+import { useContentLayout } from './layout';
+import { SectionTitle } from './Section';
+import { createStylesHook } from '../theme/theme';
+import { RADIUS, SPACING } from '../theme/tokens';
+
+export interface ListSection<Item> {
+  key: string;
+  title?: string;
+  data: Item[];
+}
+
+export interface CardListContent<Item> {
+  sections: ListSection<Item>[];
+  getItemKey(item: Item): string;
+  renderItem(item: Item): ReactElement;
+  testID: string;
+}
+
+interface CardListProps<Item>
+  extends CardListContent<Item>, Pick<ScrollViewProps, 'onScroll' | 'bounces'> {
+  /** The header and the footer span the full width, unlike the sections. */
+  header?: ReactElement;
+  footer?: ReactElement;
+  paddingBottom: number;
+  onEndReached?(): void;
+}
+
+function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <ScrollView {...props} />;
+}
+
+/** A virtualized list in which each section looks like one card. */
+export function CardList<Item>({
+  getItemKey,
+  renderItem,
+  header,
+  footer,
+  paddingBottom,
+  ...props
+}: CardListProps<Item>): ReactNode {
+  const styles = useStyles();
+  const marginHorizontal = useContentLayout().paddingHorizontal;
+  return (
+    <SectionList<Item, ListSection<Item>>
+      {...props}
+      keyExtractor={getItemKey}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      renderSectionHeader={({ section: { title } }) =>
+        title === undefined ? (
+          <View style={styles.untitledHeader} />
+        ) : (
+          <View style={[styles.sectionHeader, { marginHorizontal }]}>
+            <SectionTitle title={title} />
+          </View>
+        )
+      }
+      renderItem={({ item, index, section }) => (
+        <View
+          style={[
+            styles.row,
+            index === 0 && styles.firstRow,
+            index === section.data.length - 1 && styles.lastRow,
+            { marginHorizontal },
+          ]}
+        >
+          {index > 0 && <Divider />}
+          {renderItem(item)}
+        </View>
+      )}
+      renderScrollComponent={renderScrollView}
+      keyboardShouldPersistTaps="handled"
+      stickySectionHeadersEnabled={false}
+      windowSize={7}
+      contentContainerStyle={{ paddingBottom }}
+    />
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  sectionHeader: { paddingTop: 20, paddingBottom: SPACING.sm },
+  untitledHeader: { height: SPACING.xs },
+  row: { paddingHorizontal: CARD_PADDING, backgroundColor: colors.surface },
+  firstRow: { borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg },
+  lastRow: { borderBottomLeftRadius: RADIUS.lg, borderBottomRightRadius: RADIUS.lg },
+}));
