@@ -48,7 +48,7 @@ export function insertSampleGame(
   const record = simulateGame(getRandom, {
     setup: SAMPLE_SETUP,
     createdAt: addMinutes(reading.wallClockMs, -90).getTime(),
-    playCount: 600,
+    eventCount: 600,
     periodCount: 2,
     periodMinutes: 35,
     shotRate: 0.04,
@@ -63,7 +63,7 @@ export function insertSampleGame(
 export function insertSampleSeason(
   context: SampleContext,
   gameCount: number,
-  playCount: number,
+  eventCount: number,
 ): void {
   const today = startOfDay(context.clock.getWallClockMs());
   for (let index = gameCount - 1; index >= 0; index -= 1) {
@@ -76,7 +76,7 @@ export function insertSampleSeason(
         buttonLayout: index % 10 === 4 ? 'shotsOnly' : 'oneTeam',
       },
       createdAt: addMinutes(day, KICK_OFF_MINUTES[index % KICK_OFF_MINUTES.length] ?? 0).getTime(),
-      playCount,
+      eventCount,
       shotRate: 0.025,
     });
   }

@@ -42,7 +42,7 @@ function fillSeason(context: ScenarioContext): void {
 function fillLive(context: ScenarioContext): void {
   fillSeason(context);
   insertSampleGame(context, {
-    playCount: context.getNumberParameter('events', 420),
+    eventCount: context.getNumberParameter('events', 420),
     isFinished: false,
   });
 }
@@ -50,16 +50,16 @@ function fillLive(context: ScenarioContext): void {
 function fillExtremes(context: ScenarioContext): void {
   const longGame = {
     setup: LONG_NAMES_SETUP,
-    playCount: 9000,
+    eventCount: 9000,
     periodCount: 7,
     periodMinutes: 50,
     shotRate: 0.3,
   };
   insertSampleGame(context, longGame);
-  insertSampleGame(context, { playCount: 1400, periodMinutes: 24, shotRate: 0.4 });
+  insertSampleGame(context, { eventCount: 1400, periodMinutes: 24, shotRate: 0.4 });
   insertSampleGame(context, {
     setup: { ...SAMPLE_SETUP, regulationPeriodCount: 1 },
-    playCount: 90,
+    eventCount: 90,
     periodCount: 1,
     periodMinutes: 4.5,
     shotRate: 0.2,
@@ -75,7 +75,7 @@ function fillDamagedGame(context: ScenarioContext): void {
 const SCENARIOS: Record<string, Scenario> = {
   empty: {},
   live: { fill: fillLive },
-  season: { fill: fillSeason },
+  history: { fill: fillSeason },
   extremes: { fill: fillExtremes },
   idleClock: {
     fill: (context) =>

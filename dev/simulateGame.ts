@@ -2,9 +2,9 @@ import { isPass, type StatEvent, type StatEventType } from '../src/domain/game/e
 import type { GameRecord, GameSetup, PossessionSegment } from '../src/domain/game/game';
 import type { GameChange } from '../src/domain/game/gameChange';
 import { createGame, endPeriod, finishGame } from '../src/domain/game/lifecycle';
-import { logPlay } from '../src/domain/game/recording';
 import { givePossession, pauseClock } from '../src/domain/game/possession';
-import { getOpponent, type Team } from '../src/domain/teams/team';
+import { addLiveEvent } from '../src/domain/game/recording';
+import { getOpponent, type Side } from '../src/domain/game/sides';
 import { createRandomUuid, type RandomGenerator } from './random';
 
 const BREAK_MS = 10 * 60_000;
@@ -14,7 +14,7 @@ export interface SimulationOptions {
   setup: GameSetup;
   createdAt: number;
   /** The number of plays. A shots-only game logs only those that are shots. */
-  playCount: number;
+  eventCount: number;
   periodCount: number;
   periodMinutes: number;
   /** The share of plays that are shots. */
@@ -23,7 +23,7 @@ export interface SimulationOptions {
   isFinished: boolean;
 }
 
-function choosePlay(
+function chooseEventType(
   getRandom: RandomGenerator,
   shotRate: number,
   passAccuracy: number,
@@ -39,12 +39,12 @@ function choosePlay(
 
 /** Plays a random game through the domain's own rules. The result has no clock reference. */
 export function simulateGame(getRandom: RandomGenerator, options: SimulationOptions): GameRecord {
-  const { setup, playCount, periodCount } = options;
+  const { setup, eventCount, periodCount } = options;
   const isShotsOnly = setup.buttonLayout === 'shotsOnly';
   const passAccuracy = { 1: 0.7 + getRandom() * 0.14, 2: 0.64 + getRandom() * 0.16 };
-  const playsPerPeriod = Math.ceil(playCount / periodCount);
+  const eventsPerPeriod = Math.ceil(eventCount / periodCount);
   // Stoppages take about a quarter of a period.
-  const meanPlayMs = (options.periodMinutes * 60_000 * 0.75) / playsPerPeriod;
+  const meanIntervalMs = (options.periodMinutes * 60_000 * 0.75) / eventsPerPeriod;
   const events: StatEvent[] = [];
   const segmentsBySequence = new Map<number, PossessionSegment>();
   let timestamp = options.createdAt;
@@ -52,7 +52,7 @@ export function simulateGame(getRandom: RandomGenerator, options: SimulationOpti
     wallClockMs: timestamp,
     uptimeMs: 0,
   });
-  let team: Team = 1;
+  let side: Side = 1;
 
   function applyChange(change: GameChange): void {
     game = change.game;
@@ -62,26 +62,26 @@ export function simulateGame(getRandom: RandomGenerator, options: SimulationOpti
     }
   }
 
-  for (let playNumber = 1; playNumber <= playCount; playNumber += 1) {
-    const type = choosePlay(getRandom, options.shotRate, passAccuracy[team]);
+  for (let eventNumber = 1; eventNumber <= eventCount; eventNumber += 1) {
+    const type = chooseEventType(getRandom, options.shotRate, passAccuracy[side]);
     if (!isShotsOnly) {
-      applyChange(givePossession(game, team, timestamp));
+      applyChange(givePossession(game, side, timestamp));
     }
-    timestamp += Math.round(meanPlayMs * (0.3 + getRandom() * 1.4));
+    timestamp += Math.round(meanIntervalMs * (0.3 + getRandom() * 1.4));
     if (!isShotsOnly || !isPass(type)) {
-      applyChange(logPlay(game, { team, type }, timestamp));
+      applyChange(addLiveEvent(game, { side, type }, timestamp));
     }
-    if (playNumber === playCount) {
+    if (eventNumber === eventCount) {
       break;
     }
-    if (playNumber % playsPerPeriod === 0) {
+    if (eventNumber % eventsPerPeriod === 0) {
       applyChange(endPeriod(game, timestamp));
       timestamp += BREAK_MS;
     } else if (type !== 'passComplete') {
-      team = getOpponent(team);
+      side = getOpponent(side);
       if (type === 'goal' || getRandom() < STOPPAGE_RATE) {
         applyChange(pauseClock(game, timestamp));
-        timestamp += Math.round(meanPlayMs * 5);
+        timestamp += Math.round(meanIntervalMs * 5);
       }
     }
   }

@@ -14,7 +14,7 @@ export function IdleClockSheet({ notice }: { notice: IdleClockNotice }): ReactNo
   return (
     <ConfirmSheet
       title="The clock was left running"
-      message={`${subject} ran for ${getDistinctName(game.teams, segment.team)} for ${formatDurationInWords(idleMs)} after your last tap.`}
+      message={`${subject} ran for ${getDistinctName(game.teams, segment.side)} for ${formatDurationInWords(idleMs)} after your last tap.`}
       confirmLabel="Remove that time"
       cancelLabel="Keep it"
       onConfirm={() => removeIdleTime(stores, notice)}

@@ -56,7 +56,7 @@ function Screens(): ReactNode {
   const isCoveredByLiveGame = useIsCoveredByLiveGame();
   return (
     <Layer isActive={!isUnderSheet}>
-      {/* Unmounted during play, so that neither a tap nor a relaunch pays for a long history. */}
+      {/* Unmounted during play, so that neither a tap nor a relaunch reads the history. */}
       {!isCoveredByLiveGame && <Tabs />}
       {stack.map((entry) => (
         <StackScreen key={entry.key} entry={entry}>

@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 import { STAT_EVENT_TYPES } from './game/events';
 import { BUTTON_LAYOUTS } from './game/game';
-import { nameSchema } from './teams/names';
 import { MAX_PERIOD_COUNT, MAX_REGULATION_PERIOD_COUNT } from './game/periods';
-import { TEAM_COLORS, TEAMS } from './teams/team';
+import { SIDES } from './game/sides';
+import { nameSchema } from './teams/names';
+import { TEAM_COLORS } from './teams/team';
 
 // Database rows and backup files are both validated with these schemas.
 
@@ -19,7 +20,7 @@ export const periodSchema = createIntegerSchema(1, MAX_PERIOD_COUNT);
 export const regulationPeriodCountSchema = createIntegerSchema(1, MAX_REGULATION_PERIOD_COUNT);
 export const gameIdSchema = v.pipe(v.string(), v.uuid(), v.toLowerCase());
 export const nonEmptyNameSchema = v.pipe(nameSchema, v.nonEmpty());
-export const teamSchema = v.picklist(TEAMS);
+export const sideSchema = v.picklist(SIDES);
 export const teamColorSchema = v.picklist(TEAM_COLORS);
 export const eventTypeSchema = v.picklist(STAT_EVENT_TYPES);
 export const buttonLayoutSchema = v.picklist(BUTTON_LAYOUTS);

@@ -3,8 +3,8 @@ import { selectUnfinishedGame } from '../database/queries/gameQueries';
 import { selectSettings } from '../database/queries/settingsQueries';
 import type { Game } from '../domain/game/game';
 import type { IdleClock } from '../domain/game/gameChange';
+import type { Side } from '../domain/game/sides';
 import type { Settings } from '../domain/settings';
-import type { Team } from '../domain/teams/team';
 import type { Database } from '../services/Database';
 import type { Services } from '../services/Services';
 
@@ -16,7 +16,7 @@ export interface GameStoreState {
   /** The unfinished game. It stays here once finished, so that its screen can animate out. */
   liveGame: Game | null;
   /** The team that the stat buttons log for in the One team layout. */
-  selectedTeam: Team;
+  selectedSide: Side;
   /** Increments after every committed change to any game. Queries rerun when it changes. */
   revision: number;
   idleClockNotice: IdleClockNotice | null;
@@ -36,8 +36,8 @@ export interface Stores {
   toastStore: StoreApi<{ toast: Toast | null }>;
 }
 
-export function getInitialSelectedTeam(liveGame: Game | null): Team {
-  return liveGame?.possessionTeam ?? 1;
+export function getInitialSelectedSide(liveGame: Game | null): Side {
+  return liveGame?.possessionSide ?? 1;
 }
 
 export function createStores(services: Services, database: Database): Stores {
@@ -47,7 +47,7 @@ export function createStores(services: Services, database: Database): Stores {
     database,
     gameStore: createStore<GameStoreState>(() => ({
       liveGame,
-      selectedTeam: getInitialSelectedTeam(liveGame),
+      selectedSide: getInitialSelectedSide(liveGame),
       revision: 0,
       idleClockNotice: null,
     })),

@@ -8,7 +8,7 @@ import {
   renderLiveGame,
   startGame,
 } from '../support/gameSteps';
-import { readBothTeams, readText } from '../support/readScreen';
+import { readBothSides, readText } from '../support/readScreen';
 import {
   advanceTimers,
   longPressControl,
@@ -61,8 +61,8 @@ describe.each([
 
     await startGame({ team1Name: 'Hawks', team2Name: 'Owls' });
 
-    expect(readBothTeams('live.teamName')).toEqual(['Hawks', 'Owls']);
-    expect(readBothTeams('live.score')).toEqual(['0', '0']);
+    expect(readBothSides('live.teamName')).toEqual(['Hawks', 'Owls']);
+    expect(readBothSides('live.score')).toEqual(['0', '0']);
   });
 
   test('check 3: 30 s against 10 s of possession is 75% against 25%', async () => {
@@ -73,8 +73,8 @@ describe.each([
     await givePossession('Owls');
     await advanceTimers(10 * SECOND);
 
-    expect(readBothTeams('live.possessionPct')).toEqual(['75.0%', '25.0%']);
-    expect(readBothTeams('live.clock')).toEqual(['0:30', '0:10']);
+    expect(readBothSides('live.possessionPct')).toEqual(['75.0%', '25.0%']);
+    expect(readBothSides('live.clock')).toEqual(['0:30', '0:10']);
   });
 
   describe('check 4: after a 20 s pause', () => {
@@ -87,14 +87,14 @@ describe.each([
     });
 
     test('neither time has changed', () => {
-      expect(readBothTeams('live.clock')).toEqual(['0:00', '0:05']);
+      expect(readBothSides('live.clock')).toEqual(['0:00', '0:05']);
     });
 
     test('Resume continues the same team', async () => {
       await pressControl('Resume');
       await advanceTimers(3 * SECOND);
 
-      expect(readBothTeams('live.clock')).toEqual(['0:00', '0:08']);
+      expect(readBothSides('live.clock')).toEqual(['0:00', '0:08']);
     });
   });
 
@@ -149,7 +149,7 @@ describe.each([
 
     await relaunchApp(phone, () => phone.clock.advanceTime(60 * SECOND));
 
-    expect(readBothTeams('live.clock')).toEqual(['1:05', '0:00']);
+    expect(readBothSides('live.clock')).toEqual(['1:05', '0:00']);
   });
 
   describe('check 9: End Game', () => {
@@ -160,7 +160,7 @@ describe.each([
     });
 
     test('opens Summary with the table and its bars', () => {
-      expect(readBothTeams('summary.goals')).toEqual(['1', '0']);
+      expect(readBothSides('summary.goals')).toEqual(['1', '0']);
       expect(screen.getByTestId('summary.goals.bar')).toBeOnTheScreen();
     });
 

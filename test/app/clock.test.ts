@@ -5,7 +5,7 @@ import {
   listHeadings,
   listLabels,
   listVisibleScreens,
-  readBothTeams,
+  readBothSides,
   readText,
 } from '../support/readScreen';
 import {
@@ -41,7 +41,7 @@ describe.each([
   });
 
   test('no time changes', () => {
-    expect(readBothTeams('live.clock')).toEqual(['0:15', '0:00']);
+    expect(readBothSides('live.clock')).toEqual(['0:15', '0:00']);
     expect(readText('live.status')).toBe('1st half · 0:15');
   });
 
@@ -122,7 +122,7 @@ test('the clock ticks while the app is inactive but visible', async () => {
 
 describe('the 6-hour cap', () => {
   function expectPausedAtSixHours() {
-    expect(readBothTeams('live.clock')).toEqual(['360:00', '0:00']);
+    expect(readBothSides('live.clock')).toEqual(['360:00', '0:00']);
     expect(getControl('Resume')).toBeEnabled();
   }
 

@@ -3,7 +3,7 @@ import { TEAM_COLOR_TOKENS } from '../../src/ui/theme/teamColors';
 import { MINUTE } from '../support/createTestPhone';
 import { dumpDatabase } from '../support/databaseProbes';
 import { matchPrefix } from '../support/gameSteps';
-import { listLabels, readBothTeams, readText } from '../support/readScreen';
+import { listLabels, readBothSides, readText } from '../support/readScreen';
 import {
   doublePressControl,
   enterText,
@@ -29,8 +29,8 @@ async function renderEditGame(game) {
 }
 
 /** Returns the team's totals in the order of `TOTAL_KEYS`. */
-function readTotals(team) {
-  return TOTAL_KEYS.map((key) => Number(readText(`edit.${key}.${team}`)));
+function readTotals(side) {
+  return TOTAL_KEYS.map((key) => Number(readText(`edit.${key}.${side}`)));
 }
 
 describe('a stepper', () => {
@@ -56,7 +56,7 @@ describe('a stepper', () => {
     expect(getControl('Decrease Hawks Goals, 0')).toBeDisabled();
   });
 
-  test('shows no error when a second tap meets a total of 0', async () => {
+  test('shows no error when a second tap decrements a total of 0', async () => {
     await renderEditGame({ steps: [logEvents(1, 'goal')] });
 
     await doublePressControl('Decrease Hawks Goals, 1');
@@ -85,7 +85,7 @@ describe('a stepper', () => {
     await renderSummary({ steps: [logEvents(1, 'goal', 2)] });
 
     await pressControls(['Edit Game', /^Decrease Hawks Goals/, /^Increase Owls Goals/, 'Done']);
-    expect(readBothTeams('summary.goals')).toEqual(['1', '1']);
+    expect(readBothSides('summary.goals')).toEqual(['1', '1']);
 
     await pressControl('Back');
     expect(getControl('Hawks 1–1 Owls · Sat 12 Oct, 14:05')).toBeOnTheScreen();
@@ -157,7 +157,7 @@ describe('editing a team', () => {
 
     await pressControls([button, 'Done']);
 
-    expect(readBothTeams('live.teamName')).toEqual(['Hawks', expectedName]);
+    expect(readBothSides('live.teamName')).toEqual(['Hawks', expectedName]);
   });
 
   test('a name of 31 characters is saved by neither Return nor Save', async () => {

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { TEAM_COLOR_TOKENS } from '../../src/ui/theme/teamColors';
 import { SECOND } from '../support/createTestPhone';
 import { givePossession, pressStat, renderLiveGame } from '../support/gameSteps';
-import { listLabels, listNativeButtons, readBothTeams, readText } from '../support/readScreen';
+import { listLabels, listNativeButtons, readBothSides, readText } from '../support/readScreen';
 import {
   advanceTimers,
   getControl,
@@ -128,7 +128,7 @@ describe('stat buttons', () => {
 
     await runAction(() => buttons.forEach((button) => fireEvent.press(button)));
 
-    expect(readBothTeams('live.score')).toEqual(['1', '1']);
+    expect(readBothSides('live.score')).toEqual(['1', '1']);
   });
 
   test('no native button is exclusive, so a second finger is not dropped', async () => {
@@ -169,7 +169,7 @@ describe('Undo', () => {
 
     await pressControls(['Hawks', 'Undo']);
 
-    expect(readBothTeams('live.score')).toEqual(['1', '0']);
+    expect(readBothSides('live.score')).toEqual(['1', '0']);
   });
 
   test('names the period of an event from an earlier one', async () => {

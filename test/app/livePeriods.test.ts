@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '../support/createTestPhone';
 import { endFirstHalf, endGame, givePossession, pressStat } from '../support/gameSteps';
-import { listVisibleScreens, readBothTeams, readText } from '../support/readScreen';
+import { listVisibleScreens, readBothSides, readText } from '../support/readScreen';
 import { advanceTimers, getControl, pressControl, pressControls } from '../support/renderApp';
 import {
   advanceClock,
@@ -92,7 +92,7 @@ describe('the period action', () => {
     expect(getControl('Hawks, In possession')).toBeChecked();
   });
 
-  test('opens Summary for the team talk', async () => {
+  test('opens Summary for the period that ended', async () => {
     await renderRunningGame();
 
     await pressControls(['End half', 'End 1st half']);
@@ -109,7 +109,7 @@ describe('after a 10-minute half-time', () => {
   });
 
   test('the clocks have not moved', () => {
-    expect(readBothTeams('live.clock')).toEqual(['0:30', '0:00']);
+    expect(readBothSides('live.clock')).toEqual(['0:30', '0:00']);
   });
 
   test('no team has possession to resume', () => {
@@ -159,6 +159,6 @@ describe('End Game', () => {
     await endGame();
     await advanceTimers(MINUTE);
 
-    expect(readBothTeams('summary.possessionTime')).toEqual(['0:30', '0:00']);
+    expect(readBothSides('summary.possessionTime')).toEqual(['0:30', '0:00']);
   });
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { MINUTE, SECOND } from '../support/createTestPhone';
 import { dumpDatabase } from '../support/databaseProbes';
 import { givePossession, pressStat, renderLiveGame } from '../support/gameSteps';
-import { readBothTeams, readText } from '../support/readScreen';
+import { readBothSides, readText } from '../support/readScreen';
 import {
   advanceTimers,
   getControl,
@@ -18,7 +18,7 @@ describe('before any team has had possession', () => {
   });
 
   test('both shares are a dash', () => {
-    expect(readBothTeams('live.possessionPct')).toEqual(['—', '—']);
+    expect(readBothSides('live.possessionPct')).toEqual(['—', '—']);
   });
 
   test('Pause and Resume are disabled', () => {
@@ -32,7 +32,7 @@ test('5 s against 75 s is 6.3% against 93.7%', async () => {
   await givePossession('Owls');
   await advanceTimers(75 * SECOND);
 
-  expect(readBothTeams('live.possessionPct')).toEqual(['6.3%', '93.7%']);
+  expect(readBothSides('live.possessionPct')).toEqual(['6.3%', '93.7%']);
 });
 
 test('a time is rounded down and its minutes run past 59', async () => {
@@ -63,7 +63,7 @@ test.each([
   await givePossession(teamName);
   await advanceTimers(3 * SECOND);
 
-  expect(readBothTeams('live.clock')).toEqual(expectedClocks);
+  expect(readBothSides('live.clock')).toEqual(expectedClocks);
 });
 
 describe('automatic possession', () => {
@@ -101,7 +101,7 @@ describe('automatic possession', () => {
       await pressStat('Owls Pass attempt');
       await advanceTimers(4 * SECOND);
 
-      expect(readBothTeams('live.clock')).toEqual(['0:10', '0:04']);
+      expect(readBothSides('live.clock')).toEqual(['0:10', '0:04']);
     });
 
     test('an Owls shot leaves possession with Hawks', async () => {
@@ -117,7 +117,7 @@ describe('automatic possession', () => {
       await pressControl('Undo');
       await advanceTimers(SECOND);
 
-      expect(readBothTeams('live.clock')).toEqual(['0:15', '0:00']);
+      expect(readBothSides('live.clock')).toEqual(['0:15', '0:00']);
     });
 
     test('undoing the pass after a pause keeps the closed possession', async () => {
@@ -126,7 +126,7 @@ describe('automatic possession', () => {
 
       await pressControls(['Pause', 'Undo']);
 
-      expect(readBothTeams('live.clock')).toEqual(['0:10', '0:04']);
+      expect(readBothSides('live.clock')).toEqual(['0:10', '0:04']);
     });
 
     test('it stops applying in the One team layout', async () => {

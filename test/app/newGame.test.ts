@@ -7,7 +7,7 @@ import {
   listHeadings,
   listLabels,
   listVisibleScreens,
-  readBothTeams,
+  readBothSides,
   readText,
 } from '../support/readScreen';
 import {
@@ -88,7 +88,7 @@ describe('names', () => {
   test('blank names fall back to Team 1 and Team 2', async () => {
     await renderLiveGame({ team1Name: '', team2Name: '   ' });
 
-    expect(readBothTeams('live.teamName')).toEqual(['Team 1', 'Team 2']);
+    expect(readBothSides('live.teamName')).toEqual(['Team 1', 'Team 2']);
   });
 
   test('a name is trimmed and loses control characters', async () => {

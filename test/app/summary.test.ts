@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { DAY, MINUTE, SECOND } from '../support/createTestPhone';
 import { givePossession } from '../support/gameSteps';
-import { listHeadings, listLabels, readBothTeams, readText } from '../support/readScreen';
+import { listHeadings, listLabels, readBothSides, readText } from '../support/readScreen';
 import { advanceTimers, getControl, pressControl, pressControls } from '../support/renderApp';
 import {
   END_PERIOD,
@@ -32,12 +32,12 @@ test('a game with nothing tracked shows zeros and dashes', async () => {
   await renderSummary();
 
   for (const key of ['goals', 'shotAttempts', 'shotsOnNet', 'passAttempts', 'passesCompleted']) {
-    expect(readBothTeams(`summary.${key}`)).toEqual(['0', '0']);
+    expect(readBothSides(`summary.${key}`)).toEqual(['0', '0']);
   }
   for (const key of ['goalPct', 'passPct', 'possessionPct']) {
-    expect(readBothTeams(`summary.${key}`)).toEqual(['—', '—']);
+    expect(readBothSides(`summary.${key}`)).toEqual(['—', '—']);
   }
-  expect(readBothTeams('summary.possessionTime')).toEqual(['0:00', '0:00']);
+  expect(readBothSides('summary.possessionTime')).toEqual(['0:00', '0:00']);
 });
 
 test('the derived statistics are shown side by side', async () => {
@@ -104,7 +104,7 @@ describe('periods', () => {
     await renderSummary({ steps: TWO_HALVES });
 
     expect(getControl('Full game')).toBeChecked();
-    expect(readBothTeams('summary.goals')).toEqual(['2', '1']);
+    expect(readBothSides('summary.goals')).toEqual(['2', '1']);
   });
 
   test('the filter limits the figures to one period', async () => {
@@ -112,8 +112,8 @@ describe('periods', () => {
 
     await pressControl('1st half · 2–0');
 
-    expect(readBothTeams('summary.goals')).toEqual(['2', '0']);
-    expect(readBothTeams('summary.possessionTime')).toEqual(['0:30', '0:10']);
+    expect(readBothSides('summary.goals')).toEqual(['2', '0']);
+    expect(readBothSides('summary.possessionTime')).toEqual(['0:30', '0:10']);
   });
 
   test('ending a period selects that period', async () => {
@@ -146,9 +146,9 @@ describe('during a game', () => {
   test('the figures stay current', async () => {
     await advanceTimers(30 * SECOND);
 
-    expect(readBothTeams('summary.possessionTime')).toEqual(['0:10', '0:30']);
-    expect(readBothTeams('summary.possessionPct')).toEqual(['25.0%', '75.0%']);
-    expect(readBothTeams('summary.longestPossessionMs')).toEqual(['0:10', '0:30']);
+    expect(readBothSides('summary.possessionTime')).toEqual(['0:10', '0:30']);
+    expect(readBothSides('summary.possessionPct')).toEqual(['25.0%', '75.0%']);
+    expect(readBothSides('summary.longestPossessionMs')).toEqual(['0:10', '0:30']);
   });
 
   test('Back to game replaces Reopen and Delete', () => {
@@ -163,7 +163,7 @@ describe('Reopen', () => {
     await pressControl('Reopen');
     await advanceTimers(5 * SECOND);
 
-    expect(readBothTeams('live.clock')).toEqual(['0:00', '1:00']);
+    expect(readBothSides('live.clock')).toEqual(['0:00', '1:00']);
     expect(getControl('Resume')).toBeEnabled();
   });
 

@@ -224,7 +224,7 @@ describe('renaming a team', () => {
 
     await pressControls(['Merge', 'Back']);
 
-    expect(listTeams().filter((team) => /hawks/i.test(team))).toEqual(['Hawks FC, 3 games']);
+    expect(listTeams().filter((side) => /hawks/i.test(side))).toEqual(['Hawks FC, 3 games']);
   });
 
   test.each([

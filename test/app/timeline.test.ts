@@ -6,7 +6,7 @@ import {
   getFocusedFieldLabel,
   listHeadings,
   listLabels,
-  readBothTeams,
+  readBothSides,
 } from '../support/readScreen';
 import {
   advanceTimers,
@@ -117,7 +117,7 @@ describe('an early goal', () => {
 
   test('once moved, has the same score in Summary and History', async () => {
     await pressControls(['Owls', 'Done']);
-    expect(readBothTeams('summary.score')).toEqual(['1', '1']);
+    expect(readBothSides('summary.score')).toEqual(['1', '1']);
 
     await pressControl('Back');
     expect(getControl(/^Hawks 1–1 Owls/)).toBeOnTheScreen();
@@ -153,13 +153,13 @@ describe('a closed possession', () => {
   test('is given to the other team', async () => {
     await pressControls(['Owls', 'Done', 'Stats']);
 
-    expect(readBothTeams('summary.possessionTime')).toEqual(['0:20', '0:40']);
+    expect(readBothSides('summary.possessionTime')).toEqual(['0:20', '0:40']);
   });
 
   test('is removed', async () => {
     await pressControls(['Remove', 'Stats']);
 
-    expect(readBothTeams('summary.possessionTime')).toEqual(['0:20', '0:30']);
+    expect(readBothSides('summary.possessionTime')).toEqual(['0:20', '0:30']);
   });
 
   test('moves the focus from Minutes to Seconds on Return', async () => {
@@ -191,7 +191,7 @@ test('shortening a clock left running through a 10-minute half-time restores the
   await enterText('Minutes', '1');
   await pressControls(['Done', 'Stats']);
 
-  expect(readBothTeams('summary.possessionPct')).toEqual(['75.0%', '25.0%']);
+  expect(readBothSides('summary.possessionPct')).toEqual(['75.0%', '25.0%']);
 });
 
 describe('during a game', () => {
@@ -213,7 +213,7 @@ describe('during a game', () => {
 
     await pressControls(['Summary', 'Timeline', /^Goal,/, 'Owls', 'Done', 'Back to game']);
 
-    expect(readBothTeams('live.score')).toEqual(['0', '1']);
+    expect(readBothSides('live.score')).toEqual(['0', '1']);
   });
 
   test('Resume continues for the team to which the last possession was reassigned', async () => {
@@ -222,6 +222,6 @@ describe('during a game', () => {
     await pressControls(['Owls', 'Done', 'Back to game', 'Resume']);
     await advanceTimers(5 * SECOND);
 
-    expect(readBothTeams('live.clock')).toEqual(['0:00', '0:15']);
+    expect(readBothSides('live.clock')).toEqual(['0:00', '0:15']);
   });
 });

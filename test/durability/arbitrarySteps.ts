@@ -3,7 +3,7 @@ import { selectGameIds } from '../../src/database/queries/gameQueries';
 import { STAT_EVENT_TYPES } from '../../src/domain/game/events';
 import { parseSetup } from '../../src/domain/game/gameSetup';
 import { listShownPeriods } from '../../src/domain/game/periods';
-import { TEAMS } from '../../src/domain/teams/team';
+import { SIDES } from '../../src/domain/game/sides';
 import {
   clearIdleClockNotice,
   decrementCount,
@@ -19,7 +19,7 @@ import {
   endLiveGame,
   endLivePeriod,
   pausePossession,
-  recordPlay,
+  recordEvent,
   resumePossession,
   setPossession,
   undoLastEvent,
@@ -48,9 +48,9 @@ function createGameHandler(correctGame) {
 }
 
 function createStepperHandler(changeCount) {
-  return createGameHandler((stores, { game }, { team, type, rowIndex }) => {
+  return createGameHandler((stores, { game }, { side, type, rowIndex }) => {
     const period = pickItem([null, ...listShownPeriods(game)], rowIndex);
-    changeCount(stores, game.id, { team, type }, period);
+    changeCount(stores, game.id, { side, type }, period);
   });
 }
 
@@ -73,9 +73,9 @@ function acceptIdleClockNotice(stores) {
 
 /** The relative frequency and the handler of each action. */
 const ACTIONS = {
-  recordPlay: [12, recordPlay],
+  recordEvent: [12, recordEvent],
   undo: [8, undoLastEvent],
-  setPossession: [6, (stores, { team }) => setPossession(stores, team)],
+  setPossession: [6, (stores, { side }) => setPossession(stores, side)],
   pause: [2, pausePossession],
   resume: [2, resumePossession],
   endPeriod: [3, endLivePeriod],
@@ -117,7 +117,7 @@ const stepArbitrary = fc.record({
       arbitrary: fc.constant(name),
     })),
   ),
-  team: fc.constantFrom(...TEAMS),
+  side: fc.constantFrom(...SIDES),
   type: fc.constantFrom(...STAT_EVENT_TYPES),
   durationMs: fc.constantFrom(0, 1, SECOND, MINUTE, 11 * MINUTE, 6 * HOUR - 1, 3 * DAY),
   deltaMs: fc.constantFrom(MINUTE, HOUR, -HOUR, 60 * DAY, -60 * DAY),

@@ -23,7 +23,7 @@ import {
   endLivePeriod,
   enforceSegmentCap,
   pausePossession,
-  recordPlay,
+  recordEvent,
   resumePossession,
   setPossession,
   undoLastEvent,
@@ -40,20 +40,20 @@ import {
   getToast,
   launchTestStores,
   readAllRecords,
-  recordPlays,
+  recordEvents,
   SAVE_ERROR_TOAST,
 } from '../support/storeSteps';
 
-const GOAL = { team: 1, type: 'goal' };
+const GOAL = { side: 1, type: 'goal' };
 
 /** Returns stores with a finished game and a running one, and the finished one's id and rows. */
 function createFixture() {
   const stores = launchTestStores();
   for (let count = 0; count < 2; count += 1) {
     startGame(stores, buildSetup(AUTOMATIC_POSSESSION));
-    recordPlays(stores, 1, 'goal', 'passComplete');
+    recordEvents(stores, 1, 'goal', 'passComplete');
     advanceTime(stores, MINUTE);
-    recordPlays(stores, 2, 'passComplete');
+    recordEvents(stores, 2, 'passComplete');
     advanceTime(stores, HOUR);
   }
   const [{ game, events, segments }] = readAllRecords(stores);
@@ -78,8 +78,8 @@ function readComparableState(stores) {
 }
 
 const ACTIONS = {
-  'a stat tap': ({ stores }) => recordPlay(stores, GOAL),
-  'a pass that takes possession': ({ stores }) => recordPlays(stores, 1, 'passComplete'),
+  'a stat tap': ({ stores }) => recordEvent(stores, GOAL),
+  'a pass that takes possession': ({ stores }) => recordEvents(stores, 1, 'passComplete'),
   'a possession tap': ({ stores }) => setPossession(stores, 1),
   Pause: ({ stores }) => pausePossession(stores),
   Undo: ({ stores }) => undoLastEvent(stores),
@@ -92,11 +92,11 @@ const ACTIONS = {
   'a + stepper': ({ stores, gameId }) => incrementCount(stores, gameId, GOAL, null),
   'a − stepper': ({ stores, gameId }) => decrementCount(stores, gameId, GOAL, null),
   'editing an event': ({ stores, gameId, event }) =>
-    editTimelineEvent(stores, gameId, event.sequence, { ...GOAL, team: 2 }),
+    editTimelineEvent(stores, gameId, event.sequence, { ...GOAL, side: 2 }),
   'removing an event': ({ stores, gameId, event }) =>
     removeTimelineEvent(stores, gameId, event.sequence),
   'editing a segment': ({ stores, gameId, segment }) =>
-    editTimelineSegment(stores, gameId, segment.sequence, { team: 2, durationMs: SECOND }),
+    editTimelineSegment(stores, gameId, segment.sequence, { side: 2, durationMs: SECOND }),
   'removing a segment': ({ stores, gameId, segment }) =>
     removeTimelineSegment(stores, gameId, segment.sequence),
   'removing idle time': ({ stores }) => removeIdleTime(stores, getIdleClockNotice(stores)),
@@ -109,7 +109,7 @@ const ACTIONS = {
 describe.each([
   ...Object.entries(ACTIONS).map(([name, runAction]) => [name, runAction, 0]),
   ['the 6-hour cap', ({ stores }) => enforceSegmentCap(stores), 6 * HOUR],
-  ['Resume that meets the cap', ({ stores }) => resumePossession(stores), 6 * HOUR],
+  ['Resume after the 6-hour cap', ({ stores }) => resumePossession(stores), 6 * HOUR],
 ])('%s', (_name, runAction, delayMs) => {
   function createDelayedFixture() {
     const fixture = createFixture();

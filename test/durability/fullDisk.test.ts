@@ -1,4 +1,4 @@
-import { TEAMS } from '../../src/domain/teams/team';
+import { SIDES } from '../../src/domain/game/sides';
 import { SECOND } from '../support/createTestPhone';
 import { setFreePageCount } from '../support/databaseProbes';
 import {
@@ -7,7 +7,7 @@ import {
   getLiveGame,
   getToast,
   readRecord,
-  recordPlays,
+  recordEvents,
   relaunchStores,
   SAVE_ERROR_TOAST,
   startTestGame,
@@ -21,7 +21,7 @@ function fillDisk() {
   setFreePageCount(stores.database, 2);
   for (let savedCount = 0; savedCount < MAX_TAP_COUNT; savedCount += 1) {
     advanceTime(stores, SECOND);
-    recordPlays(stores, TEAMS[savedCount % 2], 'passComplete');
+    recordEvents(stores, SIDES[savedCount % 2], 'passComplete');
     if (getToast(stores)) {
       return { stores, savedCount };
     }
@@ -29,7 +29,7 @@ function fillDisk() {
   throw new Error(`No write failed within ${MAX_TAP_COUNT} taps`);
 }
 
-test('the tap that meets a full disk is reported and leaves no row', () => {
+test('a tap on a full disk is reported and leaves no row', () => {
   const { stores, savedCount } = fillDisk();
 
   const { events, segments } = readRecord(stores);
@@ -44,11 +44,11 @@ test('the app launches on a full disk and shows the same game', () => {
   expect(getLiveGame(relaunchStores(stores))).toEqual(getLiveGame(stores));
 });
 
-test('taps are saved again once the disk has room', () => {
+test('taps are saved again once the disk has free space', () => {
   const { stores, savedCount } = fillDisk();
 
   setFreePageCount(stores.database, 100);
-  recordPlays(stores, TEAMS[savedCount % 2], 'passComplete');
+  recordEvents(stores, SIDES[savedCount % 2], 'passComplete');
 
   expect(readRecord(stores).events).toHaveLength(savedCount + 1);
 });

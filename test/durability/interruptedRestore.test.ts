@@ -1,4 +1,4 @@
-import { TEAMS } from '../../src/domain/teams/team';
+import { SIDES } from '../../src/domain/game/sides';
 import { startGame } from '../../src/state/actions/gameActions';
 import { restoreGames } from '../../src/state/actions/restoreActions';
 import { buildSetup } from '../support/builders';
@@ -12,7 +12,7 @@ import {
   launchTestStores,
   planRestoreOfText,
   readAllRecords,
-  recordPlays,
+  recordEvents,
   relaunchStores,
   restoreBackupText,
 } from '../support/storeSteps';
@@ -26,8 +26,8 @@ beforeEach(async () => {
   const source = launchTestStores();
   for (let gameIndex = 0; gameIndex < GAME_COUNT; gameIndex += 1) {
     startGame(source, buildSetup(AUTOMATIC_POSSESSION));
-    for (let playIndex = 0; playIndex < 50; playIndex += 1) {
-      recordPlays(source, TEAMS[playIndex % 2], 'passComplete');
+    for (let eventIndex = 0; eventIndex < 50; eventIndex += 1) {
+      recordEvents(source, SIDES[eventIndex % 2], 'passComplete');
       advanceTime(source, SECOND);
     }
   }

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
+import { SIDES } from '../../src/domain/game/sides';
 import {
   calculateStatistics,
   calculateStatisticsByPeriod,
 } from '../../src/domain/statistics/statistics';
-import { TEAMS } from '../../src/domain/teams/team';
 import { serializeBackupGame } from '../../src/serialization/backup/backupWriter';
-import { readGameTimestamp } from '../../src/state/clock';
 import { removeAllGames } from '../../src/state/actions/gameActions';
 import { pausePossession } from '../../src/state/actions/liveActions';
+import { readGameTimestamp } from '../../src/state/clock';
 import { createStores, getUnfinishedGame } from '../../src/state/stores';
 import {
   exportBackupText,
@@ -80,31 +80,31 @@ test('the periods sum to the game', () => {
   expectOfEveryGame((record, timestamp) => {
     const periods = calculateStatisticsByPeriod(record, timestamp);
     const totals = calculateStatistics(record, null, timestamp);
-    for (const team of TEAMS) {
+    for (const side of SIDES) {
       const sums = SUMMED_KEYS.map((key) =>
-        sumValues(periods.map(({ statistics }) => statistics[team][key])),
+        sumValues(periods.map(({ statistics }) => statistics[side][key])),
       );
 
-      expect(sums).toEqual(SUMMED_KEYS.map((key) => totals[team][key]));
+      expect(sums).toEqual(SUMMED_KEYS.map((key) => totals[side][key]));
     }
   });
 });
 
 test('the stored possession times equal the closed segments', () => {
   expectOfEveryGame(({ game, segments }) => {
-    for (const team of TEAMS) {
+    for (const side of SIDES) {
       const durations = segments
-        .filter((segment) => segment.team === team && segment.endedAt !== null)
+        .filter((segment) => segment.side === side && segment.endedAt !== null)
         .map(({ startedAt, endedAt }) => endedAt - startedAt);
 
-      expect(game.possessionMs[team]).toBe(sumValues(durations));
+      expect(game.possessionMs[side]).toBe(sumValues(durations));
     }
   });
 });
 
 test('a segment is open exactly while the game runs, for the team in possession', () => {
   expectOfEveryGame(({ game }) => {
-    expect(game.openSegment?.team).toBe(game.state === 'running' ? game.possessionTeam : undefined);
+    expect(game.openSegment?.side).toBe(game.state === 'running' ? game.possessionSide : undefined);
   });
 });
 

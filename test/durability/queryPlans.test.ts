@@ -1,14 +1,14 @@
 import { selectGameList } from '../../src/database/queries/gameQueries';
 import { pausePossession, setPossession, undoLastEvent } from '../../src/state/actions/liveActions';
 import { recordStatements } from '../support/databaseProbes';
-import { AUTOMATIC_POSSESSION, recordPlays, startTestGame } from '../support/storeSteps';
+import { AUTOMATIC_POSSESSION, recordEvents, startTestGame } from '../support/storeSteps';
 
 let stores;
 
 beforeEach(() => {
   stores = startTestGame(AUTOMATIC_POSSESSION);
-  recordPlays(stores, 1, 'passComplete');
-  recordPlays(stores, 2, 'passComplete');
+  recordEvents(stores, 1, 'passComplete');
+  recordEvents(stores, 2, 'passComplete');
 });
 
 /** Returns each distinct way in which the statements of `action` look up events and segments. */
@@ -23,8 +23,8 @@ async function listRowLookups(action) {
 }
 
 test.each([
-  ['a stat tap', () => recordPlays(stores, 1, 'goal')],
-  ['a pass that takes possession', () => recordPlays(stores, 1, 'passComplete')],
+  ['a stat tap', () => recordEvents(stores, 1, 'goal')],
+  ['a pass that takes possession', () => recordEvents(stores, 1, 'passComplete')],
   ['a possession tap', () => setPossession(stores, 1)],
   ['Pause', () => pausePossession(stores)],
 ])('%s reads nothing from the database', async (_description, runAction) => {

@@ -10,7 +10,7 @@ function calculateFinalStatistics(record) {
   return calculateStatistics(record, null, record.game.updatedAt);
 }
 
-function convertToByTeam({ team1, team2 }) {
+function convertToBySide({ team1, team2 }) {
   return { 1: team1, 2: team2 };
 }
 
@@ -20,14 +20,14 @@ describe.each(loadMatches())('%s', (_fileName, match) => {
   test('the game totals are the expected ones', () => {
     const record = replayMatch(match);
 
-    expect(calculateFinalStatistics(record)).toMatchObject(convertToByTeam(expected));
+    expect(calculateFinalStatistics(record)).toMatchObject(convertToBySide(expected));
   });
 
   test('the stored counts and possession times give the same totals', () => {
     const { game } = replayMatch(match);
 
     expect(calculateTotals(game.eventCounts, game.possessionMs)).toMatchObject(
-      convertToByTeam(expected),
+      convertToBySide(expected),
     );
   });
 
@@ -37,7 +37,7 @@ describe.each(loadMatches())('%s', (_fileName, match) => {
     const periods = calculateStatisticsByPeriod(record, record.game.updatedAt);
 
     expect(periods.map(({ statistics }) => statistics)).toMatchObject(
-      expected.periods.map(convertToByTeam),
+      expected.periods.map(convertToBySide),
     );
   });
 

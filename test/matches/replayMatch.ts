@@ -4,7 +4,7 @@ import {
   endLiveGame,
   endLivePeriod,
   pausePossession,
-  recordPlay,
+  recordEvent,
   resumePossession,
   setPossession,
 } from '../../src/state/actions/liveActions';
@@ -13,7 +13,7 @@ import { advanceTime, readAllRecords, startTestGame } from '../support/storeStep
 
 const ACTION_HANDLERS = {
   setPossession: (stores, { team }) => setPossession(stores, team),
-  logEvent: (stores, { team, type }) => recordPlay(stores, { team, type }),
+  logEvent: (stores, { team, type }) => recordEvent(stores, { side: team, type }),
   pause: pausePossession,
   resume: resumePossession,
   endPeriod: endLivePeriod,

@@ -19,7 +19,7 @@ export function readText(testID) {
 }
 
 /** Returns the text of `<testIDPrefix>.1` and `<testIDPrefix>.2`. */
-export function readBothTeams(testIDPrefix) {
+export function readBothSides(testIDPrefix) {
   return [readText(`${testIDPrefix}.1`), readText(`${testIDPrefix}.2`)];
 }
 

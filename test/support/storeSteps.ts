@@ -5,7 +5,7 @@ import { readLiveTimestamp } from '../../src/state/clock';
 import { exportBackup } from '../../src/state/actions/exportActions';
 import { startGame } from '../../src/state/actions/gameActions';
 import { launchStores } from '../../src/state/launch';
-import { recordPlay, setPossession } from '../../src/state/actions/liveActions';
+import { recordEvent, setPossession } from '../../src/state/actions/liveActions';
 import { planRestore, restoreGames } from '../../src/state/actions/restoreActions';
 import { buildSetup } from './builders';
 import { createPickedFile, createTestPhone } from './createTestPhone';
@@ -37,13 +37,13 @@ export function advanceTime(stores, durationMs) {
   stores.services.clock.advanceTime(durationMs);
 }
 
-export function holdPossession(stores, team, durationMs) {
-  setPossession(stores, team);
+export function holdPossession(stores, side, durationMs) {
+  setPossession(stores, side);
   advanceTime(stores, durationMs);
 }
 
-export function recordPlays(stores, team, ...types) {
-  types.forEach((type) => recordPlay(stores, { team, type }));
+export function recordEvents(stores, side, ...types) {
+  types.forEach((type) => recordEvent(stores, { side, type }));
 }
 
 export function getLiveGame(stores) {

@@ -1,13 +1,13 @@
 import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
 import { getLiveStatus } from '../../domain/game/gameStatus';
 import { getPossessionMs } from '../../domain/game/possession';
-import type { ByTeam } from '../../domain/teams/team';
+import type { BySide } from '../../domain/game/sides';
 import { readLiveTimestamp } from '../../state/clock';
 import { useLiveGame, useStores } from '../../state/StoresContext';
 import { useClockTick } from './useClockTick';
 
 interface LiveTimes {
-  possessionMs: ByTeam<number>;
+  possessionMs: BySide<number>;
   /** Null before the period starts and during a pause. */
   periodElapsedMs: number | null;
 }
@@ -27,7 +27,7 @@ export function LiveClock({ children }: PropsWithChildren): ReactNode {
   const timestamp = readLiveTimestamp(useStores());
   const possessionMs = getPossessionMs(clock, timestamp);
   const periodElapsedMs = status.kind === 'playing' ? timestamp - status.periodStartedAt : null;
-  useClockTick(clock.openSegment ? possessionMs[clock.openSegment.team] : periodElapsedMs);
+  useClockTick(clock.openSegment ? possessionMs[clock.openSegment.side] : periodElapsedMs);
   return <LiveTimesContext value={{ possessionMs, periodElapsedMs }}>{children}</LiveTimesContext>;
 }
 

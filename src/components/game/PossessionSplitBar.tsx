@@ -1,11 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TEAMS, type ByTeam, type TeamIdentity } from '../../domain/teams/team';
+import { SIDES, type BySide } from '../../domain/game/sides';
+import type { TeamIdentity } from '../../domain/teams/team';
 import { TEAM_COLOR_TOKENS } from '../../ui/theme/teamColors';
 import { FIXED_COLORS } from '../../ui/theme/tokens';
 
 interface PossessionSplitBarProps {
-  teams: ByTeam<TeamIdentity>;
+  teams: BySide<TeamIdentity>;
   team1Pct: number | null;
 }
 
@@ -20,14 +21,14 @@ export const PossessionSplitBar = memo(function PossessionSplitBar({
   const shares = { 1: team1Pct, 2: 100 - team1Pct };
   return (
     <View style={styles.bar}>
-      {TEAMS.filter((team) => shares[team] > 0).map((team) => (
+      {SIDES.filter((side) => shares[side] > 0).map((side) => (
         <View
-          key={team}
+          key={side}
           style={[
             styles.part,
             {
-              flexGrow: shares[team],
-              backgroundColor: TEAM_COLOR_TOKENS[teams[team].color].dark.fill,
+              flexGrow: shares[side],
+              backgroundColor: TEAM_COLOR_TOKENS[teams[side].color].dark.fill,
             },
           ]}
         />

@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { formatScoreline } from '../../domain/formatting/format';
-import type { ByTeam, Team, TeamIdentity } from '../../domain/teams/team';
+import type { BySide, Side } from '../../domain/game/sides';
+import type { TeamIdentity } from '../../domain/teams/team';
 import { useIsFocused } from '../../state/FocusContext';
 import { createTiming, useIsMotionReduced } from '../../ui/theme/motion';
 import { Text, WORD_LINE_HEIGHT } from '../../ui/theme/Text';
@@ -11,7 +12,7 @@ const PULSE_SCALE = 1.25;
 const PULSE_PHASE_MS = 120;
 
 /** Longer names are set smaller, so that more of each one shows. */
-function getNameScale(teams: ByTeam<TeamIdentity>): number {
+function getNameScale(teams: BySide<TeamIdentity>): number {
   const longestLength = Math.max(teams[1].name.length, teams[2].name.length);
   if (longestLength > 18) {
     return 0.72;
@@ -59,8 +60,8 @@ function ScoreNumber({ goals, size, testID }: ScoreNumberProps): ReactNode {
 }
 
 interface ScoreboardProps {
-  teams: ByTeam<TeamIdentity>;
-  score: ByTeam<number>;
+  teams: BySide<TeamIdentity>;
+  score: BySide<number>;
   /** The row's height, and the font size of a one-digit score. Longer scores are smaller. */
   scoreSize: number;
   nameSize: number;
@@ -79,19 +80,19 @@ export function Scoreboard({
   const digitSize = Math.round(scoreSize * Math.min(1, 7 / (digitCount + 5)));
   const fittedNameSize = Math.round(nameSize * getNameScale(teams));
 
-  function renderName(team: Team): ReactNode {
+  function renderName(side: Side): ReactNode {
     return (
       <Text
         variant="heading"
         size={fittedNameSize}
         color={FIXED_COLORS.onHeader}
-        align={team === 1 ? 'left' : 'right'}
+        align={side === 1 ? 'left' : 'right'}
         numberOfLines={Math.floor(scoreSize / (fittedNameSize * WORD_LINE_HEIGHT))}
         maxFontSizeMultiplier={1.15}
         style={styles.name}
-        testID={`${testIDPrefix}.teamName.${team}`}
+        testID={`${testIDPrefix}.teamName.${side}`}
       >
-        {teams[team].name}
+        {teams[side].name}
       </Text>
     );
   }

@@ -1,42 +1,43 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { SIDES, type BySide, type Side } from '../../domain/game/sides';
 import { getDistinctName } from '../../domain/teams/names';
-import { TEAMS, type ByTeam, type Team, type TeamIdentity } from '../../domain/teams/team';
+import type { TeamIdentity } from '../../domain/teams/team';
+import { Segment, SegmentTrack } from '../../ui/controls/SegmentedControl';
 import { Dot } from '../../ui/layout/Dot';
 import { Icon } from '../../ui/theme/Icon';
-import { Segment, SegmentTrack } from '../../ui/controls/SegmentedControl';
 import { Text } from '../../ui/theme/Text';
 import { useTeamPalettes } from './useTeamPalettes';
 
 interface TeamToggleProps {
-  teams: ByTeam<TeamIdentity>;
-  selectedTeam: Team;
-  onSelect(team: Team): void;
+  teams: BySide<TeamIdentity>;
+  selectedSide: Side;
+  onSelect(side: Side): void;
   testIDPrefix: string;
 }
 
 export function TeamToggle({
   teams,
-  selectedTeam,
+  selectedSide,
   onSelect,
   testIDPrefix,
 }: TeamToggleProps): ReactNode {
   const palettes = useTeamPalettes(teams);
   return (
     <SegmentTrack label="Team">
-      {TEAMS.map((team) => {
-        const { fill, onFill } = palettes[team];
-        const isSelected = team === selectedTeam;
+      {SIDES.map((side) => {
+        const { fill, onFill } = palettes[side];
+        const isSelected = side === selectedSide;
         return (
           <Segment
-            key={team}
-            label={getDistinctName(teams, team)}
+            key={side}
+            label={getDistinctName(teams, side)}
             isSelected={isSelected}
             selectedColor={fill}
-            onPress={() => onSelect(team)}
+            onPress={() => onSelect(side)}
             style={styles.half}
-            testID={`${testIDPrefix}.${team}`}
+            testID={`${testIDPrefix}.${side}`}
           >
             {isSelected ? <Icon glyph={Check} size={18} color={onFill} /> : <Dot color={fill} />}
             <Text
@@ -47,7 +48,7 @@ export function TeamToggle({
               numberOfLines={1}
               style={styles.name}
             >
-              {teams[team].name}
+              {teams[side].name}
             </Text>
           </Segment>
         );

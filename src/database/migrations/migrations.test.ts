@@ -2,7 +2,7 @@ import { buildSetup, buildTeams } from '../../../test/support/builders';
 import {
   AUTOMATIC_POSSESSION,
   readRecord,
-  recordPlays,
+  recordEvents,
   startTestGame,
 } from '../../../test/support/storeSteps';
 import { startGame } from '../../state/actions/gameActions';
@@ -29,8 +29,8 @@ test.each([
   ['a fractional timestamp', 'UPDATE stat_events SET occurred_at = 1.5', 'cannot store REAL'],
 ])('the schema refuses %s', (_description, sql, message) => {
   const stores = startTestGame(AUTOMATIC_POSSESSION);
-  recordPlays(stores, 1, 'passComplete');
-  recordPlays(stores, 2, 'passComplete');
+  recordEvents(stores, 1, 'passComplete');
+  recordEvents(stores, 2, 'passComplete');
   startGame(stores, buildSetup());
 
   expect(() => stores.database.executeSql(sql)).toThrow(message);

@@ -1,19 +1,19 @@
 import * as v from 'valibot';
 import {
-  createEventCounts,
-  STAT_EVENT_TYPES,
-  type EventCounts,
-  type Play,
-  type StatEvent,
-} from '../../domain/game/events';
-import {
   countSchema,
   eventTypeSchema,
   periodSchema,
-  teamSchema,
+  sideSchema,
   timestampSchema,
 } from '../../domain/fieldSchemas';
-import type { ByTeam } from '../../domain/teams/team';
+import {
+  createEventCounts,
+  STAT_EVENT_TYPES,
+  type EventCounts,
+  type EventInput,
+  type StatEvent,
+} from '../../domain/game/events';
+import type { BySide } from '../../domain/game/sides';
 import type { Database, SqlValue } from '../../services/Database';
 import { booleanColumnSchema } from './booleanColumn';
 import { insertChildRows, selectChildRows, type ChildTable } from './childRows';
@@ -26,7 +26,7 @@ const TABLE: ChildTable = {
 const eventRowsSchema = v.array(
   v.tuple([
     countSchema,
-    teamSchema,
+    sideSchema,
     eventTypeSchema,
     periodSchema,
     timestampSchema,
@@ -38,12 +38,12 @@ const eventRowsSchema = v.array(
 const countRowsSchema = v.pipe(
   v.string(),
   v.parseJson(),
-  v.array(v.tuple([v.string(), teamSchema, eventTypeSchema, countSchema])),
+  v.array(v.tuple([v.string(), sideSchema, eventTypeSchema, countSchema])),
 );
 
 function getEventValues(event: StatEvent): SqlValue[] {
-  const { sequence, team, type, period, occurredAt, isVoided, isCorrection } = event;
-  return [sequence, team, type, period, occurredAt, Number(isVoided), Number(isCorrection)];
+  const { sequence, side, type, period, occurredAt, isVoided, isCorrection } = event;
+  return [sequence, side, type, period, occurredAt, Number(isVoided), Number(isCorrection)];
 }
 
 function selectEventsWhere(
@@ -52,9 +52,9 @@ function selectEventsWhere(
   parameters: SqlValue[],
 ): StatEvent[] {
   const rows = v.parse(eventRowsSchema, selectChildRows(database, TABLE, clauses, parameters));
-  return rows.map(([sequence, team, type, period, occurredAt, isVoided, isCorrection]) => ({
+  return rows.map(([sequence, side, type, period, occurredAt, isVoided, isCorrection]) => ({
     sequence,
-    team,
+    side,
     type,
     period,
     occurredAt,
@@ -77,14 +77,14 @@ export function selectLatestEvent(database: Database, gameId: string): StatEvent
 export function selectLatestMatchingEvent(
   database: Database,
   gameId: string,
-  { team, type }: Play,
+  { side, type }: EventInput,
   period: number | null,
 ): StatEvent | null {
   const [event] = selectEventsWhere(
     database,
     `game_id = ? AND team = ? AND type = ? AND period = coalesce(?, period) AND is_voided = 0
      ORDER BY sequence DESC LIMIT 1`,
-    [gameId, team, type, period],
+    [gameId, side, type, period],
   );
   return event ?? null;
 }
@@ -127,7 +127,7 @@ export function selectEventCountsByGame(
   database: Database,
   gameIds: string[],
   period: number | null = null,
-): Map<string, ByTeam<EventCounts>> {
+): Map<string, BySide<EventCounts>> {
   const [row] = database.executeSql(
     `SELECT json_group_array(json_array(game_id, team, type, count)) AS json FROM (
        SELECT game_id, team, type, count(*) AS count FROM stat_events
@@ -137,10 +137,10 @@ export function selectEventCountsByGame(
      )`,
     [JSON.stringify(gameIds), period],
   );
-  const countsByGame = new Map<string, ByTeam<EventCounts>>();
-  for (const [gameId, team, type, count] of v.parse(countRowsSchema, row?.json)) {
+  const countsByGame = new Map<string, BySide<EventCounts>>();
+  for (const [gameId, side, type, count] of v.parse(countRowsSchema, row?.json)) {
     const counts = countsByGame.get(gameId) ?? createEventCounts();
-    counts[team][type] = count;
+    counts[side][type] = count;
     countsByGame.set(gameId, counts);
   }
   return countsByGame;
@@ -150,7 +150,7 @@ export function selectEventCounts(
   database: Database,
   gameId: string,
   period: number | null = null,
-): ByTeam<EventCounts> {
+): BySide<EventCounts> {
   return selectEventCountsByGame(database, [gameId], period).get(gameId) ?? createEventCounts();
 }
 

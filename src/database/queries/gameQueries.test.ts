@@ -4,7 +4,7 @@ import {
   advanceTime,
   AUTOMATIC_POSSESSION,
   getLiveGame,
-  recordPlays,
+  recordEvents,
   relaunchStores,
   startTestGame,
 } from '../../../test/support/storeSteps';
@@ -26,7 +26,7 @@ test('the list is newest first', () => {
 
 test("the list's scores leave out undone goals", () => {
   const stores = startTestGame();
-  recordPlays(stores, 2, 'goal', 'shotOnNet', 'goal');
+  recordEvents(stores, 2, 'goal', 'shotOnNet', 'goal');
   undoLastEvent(stores);
 
   expect(selectGameList(stores.database).listings).toMatchObject([{ score: { 1: 0, 2: 1 } }]);
@@ -65,7 +65,7 @@ describe('a damaged game', () => {
     'UPDATE possession_segments SET started_at = -1',
   ])('reads as null after %s', (sql) => {
     const stores = startTestGame(AUTOMATIC_POSSESSION);
-    recordPlays(stores, 1, 'passComplete');
+    recordEvents(stores, 1, 'passComplete');
 
     stores.database.executeSql(sql);
 

@@ -1,5 +1,5 @@
 import type { Game, GameList, GameRecord } from '../../domain/game/game';
-import type { Team } from '../../domain/teams/team';
+import type { Side } from '../../domain/game/sides';
 import type { Database, SqlValue } from '../../services/Database';
 import { readUnlessDamaged } from '../databaseErrors';
 import { selectEventCounts, selectEvents } from './eventQueries';
@@ -60,10 +60,10 @@ export function selectGameIds(database: Database): string[] {
     .map((row) => String(row.id));
 }
 
-function buildGoalCountColumn(team: Team): string {
+function buildGoalCountColumn(side: Side): string {
   return `(SELECT count(*) FROM stat_events
-    WHERE game_id = games.id AND team = ${team} AND type = 'goal' AND is_voided = 0
-  ) AS team${team}_goals`;
+    WHERE game_id = games.id AND team = ${side} AND type = 'goal' AND is_voided = 0
+  ) AS team${side}_goals`;
 }
 
 /** Returns the unfinished game, however old, and the newest `limit` games. SQLite reads -1 as all. */

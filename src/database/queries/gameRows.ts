@@ -7,7 +7,7 @@ import {
   periodSchema,
   regulationPeriodCountSchema,
   teamColorSchema,
-  teamSchema,
+  sideSchema,
   timestampSchema,
 } from '../../domain/fieldSchemas';
 import { GAME_STATES, type Game, type GameListing, type GameSetup } from '../../domain/game/game';
@@ -36,7 +36,7 @@ const trackingColumnsSchema = v.object({
   regulation_period_count: regulationPeriodCountSchema,
   button_layout: buttonLayoutSchema,
   is_automatic_possession: booleanColumnSchema,
-  possession_team: v.nullable(teamSchema),
+  possession_team: v.nullable(sideSchema),
   current_period: periodSchema,
   period_start_timestamps: v.pipe(v.string(), v.parseJson(), v.array(timestampSchema)),
   last_sequence: countSchema,
@@ -79,7 +79,7 @@ export function parseGameRow(row: SqlRow): StoredGame {
     regulationPeriodCount: columns.regulation_period_count,
     buttonLayout: columns.button_layout,
     isAutomaticPossession: columns.is_automatic_possession,
-    possessionTeam: columns.possession_team,
+    possessionSide: columns.possession_team,
     currentPeriod: columns.current_period,
     periodStartTimestamps: columns.period_start_timestamps,
     lastSequence: columns.last_sequence,
@@ -107,7 +107,7 @@ export function getSetupColumns(setup: GameSetup): Record<string, SqlValue> {
 export function getProgressColumns(game: StoredGame): Record<string, SqlValue> {
   return {
     state: game.state,
-    possession_team: game.possessionTeam,
+    possession_team: game.possessionSide,
     team1_possession_ms: game.possessionMs[1],
     team2_possession_ms: game.possessionMs[2],
     current_period: game.currentPeriod,

@@ -1,6 +1,6 @@
 import type { Game, GameRecord } from '../../domain/game/game';
 import type { GameChange } from '../../domain/game/gameChange';
-import type { Team } from '../../domain/teams/team';
+import type { Side } from '../../domain/game/sides';
 import type { Database } from '../../services/Database';
 import { insertEvents, upsertEvent } from './eventQueries';
 import { getProgressColumns, getSetupColumns } from './gameRows';
@@ -51,8 +51,8 @@ export function writeGameChange(database: Database, change: GameChange): void {
   updateGame(database, change);
 }
 
-export function updateTeamName(database: Database, gameId: string, team: Team, name: string): void {
-  database.executeSql(`UPDATE games SET team${team}_name = ? WHERE id = ?`, [name, gameId]);
+export function updateTeamName(database: Database, gameId: string, side: Side, name: string): void {
+  database.executeSql(`UPDATE games SET team${side}_name = ? WHERE id = ?`, [name, gameId]);
 }
 
 /** Finishes an unfinished game that cannot be parsed, which would otherwise block every new game. */

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { countSchema, periodSchema, teamSchema, timestampSchema } from '../../domain/fieldSchemas';
+import { countSchema, periodSchema, sideSchema, timestampSchema } from '../../domain/fieldSchemas';
 import { GAME_STATES, type ClosedSegment, type PossessionSegment } from '../../domain/game/game';
 import { isClosedSegment } from '../../domain/game/possession';
 import type { Database, SqlValue } from '../../services/Database';
@@ -21,7 +21,7 @@ const TABLE: ChildTable = {
 const segmentRowsSchema = v.array(
   v.tuple([
     countSchema,
-    teamSchema,
+    sideSchema,
     periodSchema,
     timestampSchema,
     v.nullable(timestampSchema),
@@ -31,9 +31,9 @@ const segmentRowsSchema = v.array(
 );
 
 function getSegmentValues(segment: PossessionSegment): SqlValue[] {
-  const { sequence, team, period, startedAt, endedAt, openedBy } = segment;
+  const { sequence, side, period, startedAt, endedAt, openedBy } = segment;
   const { eventSequence = null, previousState = null } = openedBy ?? {};
-  return [sequence, team, period, startedAt, endedAt, eventSequence, previousState];
+  return [sequence, side, period, startedAt, endedAt, eventSequence, previousState];
 }
 
 function selectSegmentsWhere(
@@ -42,10 +42,10 @@ function selectSegmentsWhere(
   parameters: SqlValue[],
 ): PossessionSegment[] {
   const rows = v.parse(segmentRowsSchema, selectChildRows(database, TABLE, clauses, parameters));
-  return rows.map(([sequence, team, period, startedAt, endedAt, eventSequence, previousState]) => {
+  return rows.map(([sequence, side, period, startedAt, endedAt, eventSequence, previousState]) => {
     const openedBy =
       eventSequence === null || previousState === null ? null : { eventSequence, previousState };
-    return { sequence, team, period, startedAt, endedAt, openedBy };
+    return { sequence, side, period, startedAt, endedAt, openedBy };
   });
 }
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
+import type { BySide } from '../../domain/game/sides';
 import { THEME_PREFERENCES, type Settings } from '../../domain/settings';
-import type { ByTeam } from '../../domain/teams/team';
 import type { Database } from '../../services/Database';
 import { booleanColumnSchema } from './booleanColumn';
 
@@ -25,13 +25,13 @@ export function updateSettings(database: Database, { theme, isHapticsEnabled }: 
   ]);
 }
 
-export function selectLastTeamNames(database: Database): ByTeam<string> {
+export function selectLastTeamNames(database: Database): BySide<string> {
   const [row] = database.executeSql('SELECT last_team1_name, last_team2_name FROM settings');
   const columns = v.parse(lastNamesRowSchema, row);
   return { 1: columns.last_team1_name, 2: columns.last_team2_name };
 }
 
-export function updateLastTeamNames(database: Database, names: ByTeam<string>): void {
+export function updateLastTeamNames(database: Database, names: BySide<string>): void {
   database.executeSql('UPDATE settings SET last_team1_name = ?, last_team2_name = ?', [
     names[1],
     names[2],

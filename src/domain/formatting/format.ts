@@ -1,8 +1,9 @@
 import { format } from 'date-fns/format';
 import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds';
+import type { BySide } from '../game/sides';
 import { getDistinctName } from '../teams/names';
-import type { ByTeam, TeamIdentity } from '../teams/team';
+import type { TeamIdentity } from '../teams/team';
 
 export const NO_VALUE = '—';
 
@@ -44,12 +45,12 @@ export function formatDate(timestamp: number): string {
   return format(timestamp, 'EEE d MMM');
 }
 
-export function formatScore(score: ByTeam<number>): string {
+export function formatScore(score: BySide<number>): string {
   return `${score[1]}–${score[2]}`;
 }
 
 /** Formats as "Hawks 2–1 Owls". */
-export function formatScoreline(teams: ByTeam<TeamIdentity>, score: ByTeam<number>): string {
+export function formatScoreline(teams: BySide<TeamIdentity>, score: BySide<number>): string {
   return `${getDistinctName(teams, 1)} ${formatScore(score)} ${getDistinctName(teams, 2)}`;
 }
 

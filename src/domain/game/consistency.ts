@@ -27,7 +27,7 @@ function findGameInconsistency({ game, segments }: GameRecord): Inconsistency | 
   if (game.teams[1].color === game.teams[2].color) {
     return 'sharedColor';
   }
-  const hasUsedClock = segments.length > 0 || game.possessionTeam !== null;
+  const hasUsedClock = segments.length > 0 || game.possessionSide !== null;
   if (
     (game.state === 'finished') !== (game.finishedAt !== null) ||
     (game.finishedAt ?? 0) > game.updatedAt ||

@@ -1,25 +1,25 @@
-import { adjustEventCount, type Play, type StatEvent } from './events';
+import { adjustEventCount, type EventInput, type StatEvent } from './events';
 import type { ClosedSegment, Game } from './game';
 import type { GameChange } from './gameChange';
-import { addEvent } from './recording';
 import { getLastShownPeriod } from './periods';
 import { addSegmentTime, getDurationMs, subtractSegmentTime } from './possession';
-import type { Team } from '../teams/team';
+import { addEvent } from './recording';
+import type { Side } from './sides';
 
 export interface SegmentCorrection {
-  team: Team;
+  side: Side;
   durationMs: number;
 }
 
 /** Adds an event from a stepper. A null `period` stands for the full game. */
 export function addCorrection(
   game: Game,
-  { team, type }: Play,
+  { side, type }: EventInput,
   period: number | null,
   timestamp: number,
 ): GameChange {
   return addEvent(game, {
-    team,
+    side,
     type,
     period: period ?? getLastShownPeriod(game),
     occurredAt: timestamp,
@@ -27,8 +27,8 @@ export function addCorrection(
   });
 }
 
-export function correctEvent(game: Game, event: StatEvent, { team, type }: Play): GameChange {
-  const correctedEvent = { ...event, team, type };
+export function correctEvent(game: Game, event: StatEvent, { side, type }: EventInput): GameChange {
+  const correctedEvent = { ...event, side, type };
   const countsWithoutEvent = adjustEventCount(game.eventCounts, event, -1);
   const eventCounts = adjustEventCount(countsWithoutEvent, correctedEvent, 1);
   return { game: { ...game, eventCounts }, event: correctedEvent };
@@ -43,20 +43,20 @@ export function removeSegment(game: Game, segment: ClosedSegment): GameChange {
 export function correctSegment(
   game: Game,
   segment: ClosedSegment,
-  { team, durationMs }: SegmentCorrection,
+  { side, durationMs }: SegmentCorrection,
   isLatestClosedSegment: boolean,
 ): GameChange {
   if (durationMs === 0 && getDurationMs(segment) > 0) {
     return removeSegment(game, segment);
   }
   const endedAt = Math.min(segment.endedAt, segment.startedAt + durationMs);
-  const correctedSegment = { ...segment, team, endedAt };
+  const correctedSegment = { ...segment, side, endedAt };
   const possessionMs = addSegmentTime(
     subtractSegmentTime(game.possessionMs, segment),
     correctedSegment,
   );
   const isLastBeforePause =
     isLatestClosedSegment && game.openSegment === null && segment.period === game.currentPeriod;
-  const possessionTeam = isLastBeforePause ? team : game.possessionTeam;
-  return { game: { ...game, possessionMs, possessionTeam }, segments: [correctedSegment] };
+  const possessionSide = isLastBeforePause ? side : game.possessionSide;
+  return { game: { ...game, possessionMs, possessionSide }, segments: [correctedSegment] };
 }

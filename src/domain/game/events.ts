@@ -1,4 +1,4 @@
-import { mapTeams, TEAMS, type ByTeam, type Team } from '../teams/team';
+import { mapSides, SIDES, type BySide, type Side } from './sides';
 
 export const STAT_EVENT_TYPES = [
   'goal',
@@ -18,12 +18,12 @@ export const EVENT_LABELS: Record<StatEventType, string> = {
 };
 
 /** What happened, and for which team. */
-export interface Play {
-  team: Team;
+export interface EventInput {
+  side: Side;
   type: StatEventType;
 }
 
-export interface StatEvent extends Play {
+export interface StatEvent extends EventInput {
   sequence: number;
   period: number;
   occurredAt: number;
@@ -44,32 +44,32 @@ export function isTimedEvent(event: StatEvent): boolean {
   return !event.isVoided && !event.isCorrection;
 }
 
-export function createEventCounts(): ByTeam<EventCounts> {
-  return mapTeams(() => ({ goal: 0, shotOnNet: 0, shotMiss: 0, passComplete: 0, passAttempt: 0 }));
+export function createEventCounts(): BySide<EventCounts> {
+  return mapSides(() => ({ goal: 0, shotOnNet: 0, shotMiss: 0, passComplete: 0, passAttempt: 0 }));
 }
 
-export function countEvents(events: StatEvent[]): ByTeam<EventCounts> {
+export function countEvents(events: StatEvent[]): BySide<EventCounts> {
   const counts = createEventCounts();
   for (const event of events) {
     if (!event.isVoided) {
-      counts[event.team][event.type] += 1;
+      counts[event.side][event.type] += 1;
     }
   }
   return counts;
 }
 
 export function adjustEventCount(
-  counts: ByTeam<EventCounts>,
-  { team, type }: Play,
+  counts: BySide<EventCounts>,
+  { side, type }: EventInput,
   delta: 1 | -1,
-): ByTeam<EventCounts> {
-  return { ...counts, [team]: { ...counts[team], [type]: counts[team][type] + delta } };
+): BySide<EventCounts> {
+  return { ...counts, [side]: { ...counts[side], [type]: counts[side][type] + delta } };
 }
 
-export function hasAnyEvent(counts: ByTeam<EventCounts>): boolean {
-  return TEAMS.some((team) => STAT_EVENT_TYPES.some((type) => counts[team][type] > 0));
+export function hasAnyEvent(counts: BySide<EventCounts>): boolean {
+  return SIDES.some((side) => STAT_EVENT_TYPES.some((type) => counts[side][type] > 0));
 }
 
-export function getScore(counts: ByTeam<EventCounts>): ByTeam<number> {
-  return mapTeams((team) => counts[team].goal);
+export function getScore(counts: BySide<EventCounts>): BySide<number> {
+  return mapSides((side) => counts[side].goal);
 }

@@ -1,5 +1,6 @@
+import type { TeamIdentity } from '../teams/team';
 import type { EventCounts, StatEvent } from './events';
-import type { ByTeam, Team, TeamIdentity } from '../teams/team';
+import type { BySide, Side } from './sides';
 
 export const GAME_STATES = ['setup', 'running', 'paused', 'finished'] as const;
 type GameState = (typeof GAME_STATES)[number];
@@ -14,7 +15,7 @@ export interface ClockReading {
 
 export interface PossessionSegment {
   sequence: number;
-  team: Team;
+  side: Side;
   period: number;
   startedAt: number;
   endedAt: number | null;
@@ -28,7 +29,7 @@ export interface ClosedSegment extends PossessionSegment {
 
 /** The choices made in New Game. */
 export interface GameSetup {
-  teams: ByTeam<TeamIdentity>;
+  teams: BySide<TeamIdentity>;
   sport: string | null;
   regulationPeriodCount: number;
   buttonLayout: ButtonLayout;
@@ -42,12 +43,12 @@ export interface GameSetup {
 export interface Game extends GameSetup {
   id: string;
   state: GameState;
-  possessionTeam: Team | null;
+  possessionSide: Side | null;
   /** Non-null exactly when `state` is `running`. */
   openSegment: PossessionSegment | null;
   /** The sum of each team's closed segments. */
-  possessionMs: ByTeam<number>;
-  eventCounts: ByTeam<EventCounts>;
+  possessionMs: BySide<number>;
+  eventCounts: BySide<EventCounts>;
   /** The 1-based period in play, or the next one during a break. */
   currentPeriod: number;
   /** One entry for each period that has started. */
@@ -74,7 +75,7 @@ export interface GameListing extends Pick<
   Game,
   'id' | 'teams' | 'sport' | 'state' | 'possessionMs' | 'createdAt'
 > {
-  score: ByTeam<number>;
+  score: BySide<number>;
 }
 
 export interface GameList {

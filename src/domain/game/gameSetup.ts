@@ -1,9 +1,10 @@
+import { findNameError, parseSport, parseTeamName } from '../teams/names';
+import type { TeamColor } from '../teams/team';
 import type { Game, GameSetup } from './game';
 import type { GameChange } from './gameChange';
-import { findNameError, parseSport, parseTeamName } from '../teams/names';
-import { mapTeams, type ByTeam, type TeamColor } from '../teams/team';
+import { mapSides, type BySide } from './sides';
 
-const DEFAULT_COLORS: ByTeam<TeamColor> = { 1: 'blue', 2: 'orange' };
+const DEFAULT_COLORS: BySide<TeamColor> = { 1: 'blue', 2: 'orange' };
 
 export const SPORT_PRESETS = [
   { sport: 'Soccer', regulationPeriodCount: 2 },
@@ -17,9 +18,9 @@ export const SPORT_PRESETS = [
   { sport: 'Floorball', regulationPeriodCount: 3 },
 ] as const;
 
-export function createDefaultSetup(names: ByTeam<string>): GameSetup {
+export function createDefaultSetup(names: BySide<string>): GameSetup {
   return {
-    teams: mapTeams((team) => ({ name: names[team], color: DEFAULT_COLORS[team] })),
+    teams: mapSides((side) => ({ name: names[side], color: DEFAULT_COLORS[side] })),
     sport: null,
     regulationPeriodCount: 2,
     buttonLayout: 'oneTeam',
@@ -39,9 +40,9 @@ export function parseSetup(form: GameSetup): GameSetup | null {
   if ([form.teams[1].name, form.teams[2].name, sport].some(findNameError)) {
     return null;
   }
-  const teams = mapTeams((team) => ({
-    ...form.teams[team],
-    name: parseTeamName(form.teams[team].name, team),
+  const teams = mapSides((side) => ({
+    ...form.teams[side],
+    name: parseTeamName(form.teams[side].name, side),
   }));
   return { ...form, teams, sport: parseSport(sport) };
 }

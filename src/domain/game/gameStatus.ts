@@ -15,7 +15,7 @@ function getWaitingLabel(game: Game): string {
 
 /** Returns true after Pause. A break between periods is also `paused`, but no team has the ball. */
 export function canResume(game: Game): boolean {
-  return game.state === 'paused' && game.possessionTeam !== null;
+  return game.state === 'paused' && game.possessionSide !== null;
 }
 
 export function getLiveStatus(game: Game): LiveStatus {

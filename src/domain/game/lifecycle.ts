@@ -9,7 +9,7 @@ export function createGame(id: string, setup: GameSetup, reading: ClockReading):
     ...setup,
     id,
     state: 'setup',
-    possessionTeam: null,
+    possessionSide: null,
     openSegment: null,
     possessionMs: { 1: 0, 2: 0 },
     eventCounts: createEventCounts(),
@@ -32,7 +32,7 @@ export function endPeriod(game: Game, timestamp: number): GameChange {
     game: {
       ...pausedGame,
       state: 'paused',
-      possessionTeam: null,
+      possessionSide: null,
       currentPeriod: game.currentPeriod + 1,
     },
   }));

@@ -1,8 +1,9 @@
 import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
-import type { GameListing } from './game';
 import { getNameKey, isFallbackName, isSameName, sanitizeName } from '../teams/names';
-import { TEAMS, type ByTeam, type Team, type TeamIdentity } from '../teams/team';
+import type { TeamIdentity } from '../teams/team';
+import type { GameListing } from './game';
+import { SIDES, type BySide, type Side } from './sides';
 
 interface MonthGroup {
   title: string;
@@ -52,7 +53,7 @@ export function groupByMonth(listings: GameListing[]): MonthGroup[] {
 /** Returns each named team in `listings`, which are newest first, in its latest spelling and color. */
 export function listRecentTeams(listings: GameListing[]): TeamIdentity[] {
   const teamsByKey = new Map<string, TeamIdentity>();
-  for (const identity of listings.flatMap(({ teams }) => TEAMS.map((team) => teams[team]))) {
+  for (const identity of listings.flatMap(({ teams }) => SIDES.map((side) => teams[side]))) {
     const nameKey = getNameKey(identity.name);
     if (!teamsByKey.has(nameKey) && !isFallbackName(identity.name)) {
       teamsByKey.set(nameKey, identity);
@@ -67,15 +68,15 @@ export function listRecentTeams(listings: GameListing[]): TeamIdentity[] {
  */
 export function suggestTeams(
   recentTeams: TeamIdentity[],
-  enteredTeams: ByTeam<TeamIdentity>,
-  team: Team,
+  enteredTeams: BySide<TeamIdentity>,
+  side: Side,
 ): TeamIdentity[] {
-  const typedName = enteredTeams[team].name;
+  const typedName = enteredTeams[side].name;
   const isComplete =
     isFallbackName(typedName) || recentTeams.some(({ name }) => isSameName(name, typedName));
   const matchesTypedName = createQueryMatcher(typedName);
   return recentTeams
-    .filter(({ name }) => !TEAMS.some((side) => isSameName(name, enteredTeams[side].name)))
+    .filter(({ name }) => !SIDES.some((anySide) => isSameName(name, enteredTeams[anySide].name)))
     .filter(({ name }) => isComplete || matchesTypedName(name))
     .slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -2,7 +2,7 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { ClosedSegment, Game, PossessionSegment } from './game';
 import { chainChange, type GameChange } from './gameChange';
 import { registerLiveTap } from './periods';
-import type { ByTeam, Team } from '../teams/team';
+import type { BySide, Side } from './sides';
 
 export const MAX_SEGMENT_MS = 6 * millisecondsInHour;
 const IDLE_THRESHOLD_MS = 10 * millisecondsInMinute;
@@ -26,20 +26,20 @@ export function getDurationMs(segment: ClosedSegment): number {
 }
 
 export function addSegmentTime(
-  possessionMs: ByTeam<number>,
+  possessionMs: BySide<number>,
   segment: ClosedSegment,
-): ByTeam<number> {
-  return { ...possessionMs, [segment.team]: possessionMs[segment.team] + getDurationMs(segment) };
+): BySide<number> {
+  return { ...possessionMs, [segment.side]: possessionMs[segment.side] + getDurationMs(segment) };
 }
 
 export function subtractSegmentTime(
-  possessionMs: ByTeam<number>,
+  possessionMs: BySide<number>,
   segment: ClosedSegment,
-): ByTeam<number> {
-  return { ...possessionMs, [segment.team]: possessionMs[segment.team] - getDurationMs(segment) };
+): BySide<number> {
+  return { ...possessionMs, [segment.side]: possessionMs[segment.side] - getDurationMs(segment) };
 }
 
-export function sumSegmentTimes(segments: ClosedSegment[]): ByTeam<number> {
+export function sumSegmentTimes(segments: ClosedSegment[]): BySide<number> {
   return segments.reduce(addSegmentTime, { 1: 0, 2: 0 });
 }
 
@@ -47,7 +47,7 @@ export function sumSegmentTimes(segments: ClosedSegment[]): ByTeam<number> {
 export function getPossessionMs(
   { possessionMs, openSegment }: PossessionClock,
   timestamp: number,
-): ByTeam<number> {
+): BySide<number> {
   return openSegment
     ? addSegmentTime(possessionMs, closeSegment(openSegment, timestamp))
     : possessionMs;
@@ -84,16 +84,16 @@ export function applySegmentCap(game: Game, timestamp: number): GameChange {
 
 export function givePossession(
   game: Game,
-  team: Team,
+  side: Side,
   timestamp: number,
   openedBy: PossessionSegment['openedBy'] = null,
 ): GameChange {
-  if (game.state === 'finished' || game.openSegment?.team === team) {
+  if (game.state === 'finished' || game.openSegment?.side === side) {
     return { game };
   }
   const openSegment: PossessionSegment = {
     sequence: game.lastSequence + 1,
-    team,
+    side,
     period: game.currentPeriod,
     startedAt: timestamp,
     endedAt: null,
@@ -103,7 +103,7 @@ export function givePossession(
     game: {
       ...registerLiveTap(pausedGame, timestamp),
       state: 'running',
-      possessionTeam: team,
+      possessionSide: side,
       openSegment,
       lastSequence: openSegment.sequence,
     },
@@ -112,7 +112,7 @@ export function givePossession(
 }
 
 export function resumeClock(game: Game, timestamp: number): GameChange {
-  return game.possessionTeam === null
+  return game.possessionSide === null
     ? { game }
-    : givePossession(game, game.possessionTeam, timestamp);
+    : givePossession(game, game.possessionSide, timestamp);
 }

@@ -1,6 +1,6 @@
 import { buildEventCounts, buildGame } from '../../../test/support/builders';
 import { START_TIME } from '../../../test/support/createTestPhone';
-import { logPlay } from './recording';
+import { addLiveEvent } from './recording';
 
 test.each([
   ['setup', 1],
@@ -8,7 +8,7 @@ test.each([
   ['paused', 1],
   ['finished', 0],
 ])('a goal tapped in the %s state counts %i', (state, expected) => {
-  const { game } = logPlay(buildGame({ state }), { team: 2, type: 'goal' }, START_TIME);
+  const { game } = addLiveEvent(buildGame({ state }), { side: 2, type: 'goal' }, START_TIME);
 
   expect(game).toMatchObject({ state, eventCounts: buildEventCounts({}, { goal: expected }) });
 });
@@ -24,6 +24,6 @@ test.each([
   (type, buttonLayout, isAutomaticPossession, expected) => {
     const game = buildGame({ buttonLayout, isAutomaticPossession });
 
-    expect(logPlay(game, { team: 2, type }, START_TIME).game.possessionTeam).toBe(expected);
+    expect(addLiveEvent(game, { side: 2, type }, START_TIME).game.possessionSide).toBe(expected);
   },
 );

@@ -1,4 +1,4 @@
-import { adjustEventCount, isPass, type Play, type StatEvent } from './events';
+import { adjustEventCount, isPass, type EventInput, type StatEvent } from './events';
 import type { Game } from './game';
 import { chainChange, type GameChange } from './gameChange';
 import { registerLiveTap } from './periods';
@@ -16,12 +16,16 @@ export function voidEvent(game: Game, event: StatEvent): GameChange {
 }
 
 /** Logs a tap on a stat button. With automatic possession, a pass also takes possession. */
-export function logPlay(game: Game, { team, type }: Play, timestamp: number): GameChange {
+export function addLiveEvent(
+  game: Game,
+  { side, type }: EventInput,
+  timestamp: number,
+): GameChange {
   if (game.state === 'finished') {
     return { game };
   }
   const change = addEvent(registerLiveTap(game, timestamp), {
-    team,
+    side,
     type,
     period: game.currentPeriod,
     occurredAt: timestamp,
@@ -33,5 +37,5 @@ export function logPlay(game: Game, { team, type }: Play, timestamp: number): Ga
     return change;
   }
   const openedBy = { eventSequence: change.game.lastSequence, previousState: game.state };
-  return chainChange(change, (nextGame) => givePossession(nextGame, team, timestamp, openedBy));
+  return chainChange(change, (nextGame) => givePossession(nextGame, side, timestamp, openedBy));
 }

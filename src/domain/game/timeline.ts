@@ -1,8 +1,8 @@
-import { isPass, type StatEvent } from './events';
 import { formatDuration } from '../formatting/format';
+import { isPass, type StatEvent } from './events';
 import type { GameRecord, PossessionSegment } from './game';
 import { getPeriodElapsedMs, listShownPeriods } from './periods';
-import type { ByTeam } from '../teams/team';
+import type { BySide } from './sides';
 
 export type TimelineFilter = 'shots' | 'passes' | 'possession';
 
@@ -11,7 +11,7 @@ export interface EventEntry extends StatEvent {
   /** The time since the period started, or null for a correction. */
   elapsedMs: number | null;
   /** The score after this event. */
-  score: ByTeam<number>;
+  score: BySide<number>;
 }
 
 export interface SegmentEntry extends PossessionSegment {
@@ -32,10 +32,10 @@ export function listEventEntries({ game, events }: GameRecord): EventEntry[] {
     .filter((event) => !event.isVoided)
     .sort((first, second) => first.period - second.period || first.sequence - second.sequence);
 
-  let score: ByTeam<number> = { 1: 0, 2: 0 };
+  let score: BySide<number> = { 1: 0, 2: 0 };
   return orderedEvents.map((event) => {
     if (event.type === 'goal') {
-      score = { ...score, [event.team]: score[event.team] + 1 };
+      score = { ...score, [event.side]: score[event.side] + 1 };
     }
     const elapsedMs = event.isCorrection
       ? null

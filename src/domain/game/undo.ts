@@ -23,20 +23,20 @@ function revertAutomaticPossession(game: Game, target: UndoTarget): GameChange {
   const { previousState } = removedSegment.openedBy;
   const previousSegment =
     target.latestClosedSegment?.period === game.currentPeriod ? target.latestClosedSegment : null;
-  const possessionTeam = previousSegment?.team ?? null;
+  const possessionSide = previousSegment?.side ?? null;
 
   // A previous segment that was shortened or removed in the timeline is not reopened.
   if (previousState === 'running' && previousSegment?.endedAt === removedSegment.startedAt) {
     const openSegment = { ...previousSegment, endedAt: null };
     const possessionMs = subtractSegmentTime(game.possessionMs, previousSegment);
     return {
-      game: { ...game, possessionTeam, openSegment, possessionMs },
+      game: { ...game, possessionSide, openSegment, possessionMs },
       removedSegment,
       segments: [openSegment],
     };
   }
   const state = previousState === 'setup' ? 'setup' : 'paused';
-  return { game: { ...game, state, possessionTeam, openSegment: null }, removedSegment };
+  return { game: { ...game, state, possessionSide, openSegment: null }, removedSegment };
 }
 
 /** Stops the period clock if the undone event started it and the period is now empty. */
@@ -49,7 +49,7 @@ function revertPeriodStart(game: Game, target: UndoTarget): GameChange {
     return { game };
   }
   const periodStartTimestamps = game.periodStartTimestamps.slice(0, -1);
-  return { game: { ...game, periodStartTimestamps, possessionTeam: null } };
+  return { game: { ...game, periodStartTimestamps, possessionSide: null } };
 }
 
 export function undoEvent(game: Game, target: UndoTarget, timestamp: number): GameChange {
@@ -64,7 +64,7 @@ export function undoEvent(game: Game, target: UndoTarget, timestamp: number): Ga
 }
 
 export function formatUndoMessage(game: Game, event: StatEvent): string {
-  const message = `Undid ${getDistinctName(game.teams, event.team)} ${EVENT_LABELS[event.type]}`;
+  const message = `Undid ${getDistinctName(game.teams, event.side)} ${EVENT_LABELS[event.type]}`;
   return event.period < game.currentPeriod
     ? `${message} (${getPeriodName(game, event.period)})`
     : message;

@@ -2,7 +2,7 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { isTimedEvent } from '../game/events';
 import type { GameRecord } from '../game/game';
 import { closeSegment } from '../game/possession';
-import type { ByTeam, Team } from '../teams/team';
+import type { BySide, Side } from '../game/sides';
 
 const MAX_INTERVAL_COUNT = 48;
 const MAX_GAP_MS = millisecondsInHour;
@@ -13,7 +13,7 @@ export interface FlowInterval {
   endMinute: number;
   /** Team 1's possession time minus team 2's, over the interval's length: from -1 to 1. */
   balance: number;
-  goalCounts: ByTeam<number>;
+  goalCounts: BySide<number>;
 }
 
 export interface PeriodFlow {
@@ -28,8 +28,8 @@ interface TimeRange {
 }
 
 interface PeriodActivity {
-  possessions: (TimeRange & { team: Team })[];
-  goals: (TimeRange & { team: Team })[];
+  possessions: (TimeRange & { side: Side })[];
+  goals: (TimeRange & { side: Side })[];
   /** The stretches of play, separated by gaps longer than MAX_GAP_MS. */
   activeRanges: TimeRange[];
 }
@@ -57,23 +57,23 @@ function listPeriodActivities(
     const possessions = segments
       .filter((segment) => segment.period === index + 1)
       .map((segment) => ({
-        team: segment.team,
+        side: segment.side,
         startMs: segment.startedAt - periodStart,
         endMs: closeSegment(segment, timestamp).endedAt - periodStart,
       }));
     // An instant is a range of 1 ms, so that it falls in exactly one interval.
-    const plays = events
+    const timedEvents = events
       .filter((event) => event.period === index + 1 && isTimedEvent(event))
-      .map(({ team, type, occurredAt }) => ({
-        team,
+      .map(({ side, type, occurredAt }) => ({
+        side,
         type,
         startMs: occurredAt - periodStart,
         endMs: occurredAt - periodStart + 1,
       }));
     return {
       possessions,
-      goals: plays.filter((play) => play.type === 'goal'),
-      activeRanges: mergeRanges([{ startMs: 0, endMs: 1 }, ...possessions, ...plays]),
+      goals: timedEvents.filter((event) => event.type === 'goal'),
+      activeRanges: mergeRanges([{ startMs: 0, endMs: 1 }, ...possessions, ...timedEvents]),
     };
   });
 }
@@ -115,12 +115,12 @@ function measureInterval(
 ): FlowInterval {
   const possessionMs = { 1: 0, 2: 0 };
   for (const possession of possessions) {
-    possessionMs[possession.team] += getOverlapMs(possession, interval);
+    possessionMs[possession.side] += getOverlapMs(possession, interval);
   }
   const goalCounts = { 1: 0, 2: 0 };
   for (const goal of goals) {
     if (getOverlapMs(goal, interval) > 0) {
-      goalCounts[goal.team] += 1;
+      goalCounts[goal.side] += 1;
     }
   }
   return {

@@ -1,6 +1,6 @@
 import { buildTotals } from '../../../test/support/builders';
 import { MINUTE } from '../../../test/support/createTestPhone';
-import { getBarFractions, getLeadingTeam, listHeadlineMetricKeys } from './metrics';
+import { getBarFractions, getLeadingSide, listHeadlineMetricKeys } from './metrics';
 
 test('a shared summary leaves out what was not tracked for both teams', () => {
   const totals = buildTotals({ goal: 1, passComplete: 9 }, { shotMiss: 1 }, { 1: MINUTE, 2: 0 });
@@ -15,7 +15,7 @@ test.each([
   ['passPct', 80, null, null],
   ['possessionMs', 30_900, 30_100, null],
 ])('for %s at %p against %p the leader is %p', (key, team1Value, team2Value, expected) => {
-  expect(getLeadingTeam(key, { 1: team1Value, 2: team2Value })).toBe(expected);
+  expect(getLeadingSide(key, { 1: team1Value, 2: team2Value })).toBe(expected);
 });
 
 test.each([

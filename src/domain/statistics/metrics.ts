@@ -1,12 +1,13 @@
 import { formatDuration, formatPercentage, NO_VALUE } from '../formatting/format';
+import { mapSides, SIDES, type BySide, type Side } from '../game/sides';
 import { getDistinctName } from '../teams/names';
+import type { TeamIdentity } from '../teams/team';
 import type { TeamStatistics } from './statistics';
-import { mapTeams, TEAMS, type ByTeam, type Team, type TeamIdentity } from '../teams/team';
 import type { TeamTotals } from './totals';
 
 export type MetricKey = keyof TeamStatistics;
 export type MetricGroup = 'possession' | 'shooting' | 'passing' | 'control';
-type MetricValues = ByTeam<number | null>;
+type MetricValues = BySide<number | null>;
 
 export interface Metric {
   label: string;
@@ -155,22 +156,22 @@ export function isGroupTracked(group: MetricGroup, totals: TeamTotals): boolean 
   return totals[TRACKING_TOTALS[group]] > 0;
 }
 
-export function hasGroupData(group: MetricGroup, totals: ByTeam<TeamTotals>): boolean {
-  return TEAMS.some((team) => isGroupTracked(group, totals[team]));
+export function hasGroupData(group: MetricGroup, totals: BySide<TeamTotals>): boolean {
+  return SIDES.some((side) => isGroupTracked(group, totals[side]));
 }
 
 /** Returns the metrics of a shared picture or text: the main ones tracked for both teams. */
-export function listHeadlineMetricKeys(totals: ByTeam<TeamTotals>): MetricKey[] {
+export function listHeadlineMetricKeys(totals: BySide<TeamTotals>): MetricKey[] {
   return HEADLINE_METRIC_KEYS.filter((key) =>
-    TEAMS.every((team) => isGroupTracked(METRICS[key].group, totals[team])),
+    SIDES.every((side) => isGroupTracked(METRICS[key].group, totals[side])),
   );
 }
 
 export function getMetricValues<Key extends MetricKey>(
-  statistics: ByTeam<TeamStatistics>,
+  statistics: BySide<TeamStatistics>,
   key: Key,
-): ByTeam<TeamStatistics[Key]> {
-  return mapTeams((team) => statistics[team][key]);
+): BySide<TeamStatistics[Key]> {
+  return mapSides((side) => statistics[side][key]);
 }
 
 export function formatMetricValue(key: MetricKey, value: number | null): string {
@@ -191,15 +192,15 @@ export function formatMetricValue(key: MetricKey, value: number | null): string 
 export function describeMetricValues(
   key: MetricKey,
   values: MetricValues,
-  teams: ByTeam<TeamIdentity>,
+  teams: BySide<TeamIdentity>,
 ): string {
-  return TEAMS.map(
-    (team) => `${getDistinctName(teams, team)} ${formatMetricValue(key, values[team])}`,
+  return SIDES.map(
+    (side) => `${getDistinctName(teams, side)} ${formatMetricValue(key, values[side])}`,
   ).join(', ');
 }
 
 /** Returns the team with the higher displayed value, or null for a tie or a missing value. */
-export function getLeadingTeam(key: MetricKey, values: MetricValues): Team | null {
+export function getLeadingSide(key: MetricKey, values: MetricValues): Side | null {
   const isTie = formatMetricValue(key, values[1]) === formatMetricValue(key, values[2]);
   if (METRICS[key].hasNoLeader || isTie || values[1] === null || values[2] === null) {
     return null;
@@ -208,8 +209,8 @@ export function getLeadingTeam(key: MetricKey, values: MetricValues): Team | nul
 }
 
 /** Returns bar lengths from 0 to 1: a percentage on its own scale, otherwise a share of the sum. */
-export function getBarFractions(key: MetricKey, values: MetricValues): ByTeam<number> {
-  const amounts = mapTeams((team) => values[team] ?? 0);
+export function getBarFractions(key: MetricKey, values: MetricValues): BySide<number> {
+  const amounts = mapSides((side) => values[side] ?? 0);
   const fullScale = METRICS[key].unit === 'percentage' ? 100 : amounts[1] + amounts[2];
-  return mapTeams((team) => (fullScale === 0 ? 0 : amounts[team] / fullScale));
+  return mapSides((side) => (fullScale === 0 ? 0 : amounts[side] / fullScale));
 }

@@ -1,7 +1,7 @@
 import { listPassSequences } from './passSequences';
 
 function buildPass(occurredAt, overrides = {}) {
-  const pass = { team: 1, type: 'passComplete', period: 1, isVoided: false, isCorrection: false };
+  const pass = { side: 1, type: 'passComplete', period: 1, isVoided: false, isCorrection: false };
   return { ...pass, occurredAt, ...overrides };
 }
 
@@ -12,8 +12,8 @@ function listPassCounts(events, segments = []) {
 test.each([
   ['a completed pass', {}, [4]],
   ['an incomplete pass', { type: 'passAttempt' }, [2, 1]],
-  ["the opponent's shot", { team: 2, type: 'shotMiss' }, [2, 1]],
-  ["the opponent's pass", { team: 2 }, [2, 1, 1]],
+  ["the opponent's shot", { side: 2, type: 'shotMiss' }, [2, 1]],
+  ["the opponent's pass", { side: 2 }, [2, 1, 1]],
   ['an undone shot', { type: 'goal', isVoided: true }, [3]],
   ['a shot added later', { type: 'goal', isCorrection: true }, [3]],
   ['a pass added later', { isCorrection: true }, [3]],

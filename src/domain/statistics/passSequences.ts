@@ -1,9 +1,9 @@
 import { isTimedEvent, type StatEvent } from '../game/events';
 import type { PossessionSegment } from '../game/game';
-import type { Team } from '../teams/team';
+import type { Side } from '../game/sides';
 
 interface PassSequence {
-  team: Team;
+  side: Side;
   period: number;
   passCount: number;
 }
@@ -20,7 +20,7 @@ export function listPassSequences(
   let isSequenceOpen = false;
   let segmentIndex = 0;
 
-  for (const { team, type, period, occurredAt } of events.filter(isTimedEvent)) {
+  for (const { side, type, period, occurredAt } of events.filter(isTimedEvent)) {
     while ((segments[segmentIndex]?.startedAt ?? Infinity) <= occurredAt) {
       segmentIndex += 1;
       isSequenceOpen = false;
@@ -28,10 +28,10 @@ export function listPassSequences(
     const sequence = sequences.at(-1);
     if (type !== 'passComplete') {
       isSequenceOpen = false;
-    } else if (isSequenceOpen && sequence?.team === team && sequence.period === period) {
+    } else if (isSequenceOpen && sequence?.side === side && sequence.period === period) {
       sequence.passCount += 1;
     } else {
-      sequences.push({ team, period, passCount: 1 });
+      sequences.push({ side, period, passCount: 1 });
       isSequenceOpen = true;
     }
   }

@@ -1,9 +1,9 @@
 import { countEvents } from '../game/events';
 import type { ClosedSegment, GameRecord } from '../game/game';
-import { listPassSequences } from './passSequences';
 import { listShownPeriods } from '../game/periods';
 import { closeSegment, getDurationMs, sumSegmentTimes } from '../game/possession';
-import { mapTeams, type ByTeam, type Team } from '../teams/team';
+import { mapSides, type BySide, type Side } from '../game/sides';
+import { listPassSequences } from './passSequences';
 import { calculateTotals, type TeamTotals } from './totals';
 
 const MIN_COUNTED_PASS_SEQUENCE = 3;
@@ -19,11 +19,11 @@ export interface TeamStatistics extends TeamTotals {
 
 export interface PeriodStatistics {
   period: number;
-  statistics: ByTeam<TeamStatistics>;
+  statistics: BySide<TeamStatistics>;
 }
 
 interface Possession {
-  team: Team;
+  side: Side;
   period: number;
   durationMs: number;
 }
@@ -32,12 +32,12 @@ interface Possession {
 function listPossessions(segments: ClosedSegment[]): Possession[] {
   const possessions: Possession[] = [];
   for (const segment of segments) {
-    const { team, period } = segment;
+    const { side, period } = segment;
     const previous = possessions.at(-1);
-    if (previous?.team === team && previous.period === period) {
+    if (previous?.side === side && previous.period === period) {
       previous.durationMs += getDurationMs(segment);
     } else {
-      possessions.push({ team, period, durationMs: getDurationMs(segment) });
+      possessions.push({ side, period, durationMs: getDurationMs(segment) });
     }
   }
   return possessions;
@@ -52,7 +52,7 @@ export function calculateStatistics(
   record: GameRecord,
   period: number | null,
   timestamp: number,
-): ByTeam<TeamStatistics> {
+): BySide<TeamStatistics> {
   const isInPeriod = (row: { period: number }): boolean => period === null || row.period === period;
   const events = record.events.filter(isInPeriod);
   const segments = record.segments
@@ -62,21 +62,21 @@ export function calculateStatistics(
   const passSequences = listPassSequences(events, segments);
   const possessions = listPossessions(segments);
 
-  return mapTeams((team) => {
+  return mapSides((side) => {
     const passCounts = passSequences
-      .filter((sequence) => sequence.team === team)
+      .filter((sequence) => sequence.side === side)
       .map(({ passCount }) => passCount);
     const durations = possessions
-      .filter((possession) => possession.team === team)
+      .filter((possession) => possession.side === side)
       .map(({ durationMs }) => durationMs);
     const hasPossession = durations.length > 0;
     return {
-      ...totals[team],
+      ...totals[side],
       passSequenceCount: passCounts.filter((count) => count >= MIN_COUNTED_PASS_SEQUENCE).length,
       longestPassSequence: findMaximum(passCounts),
       possessionCount: durations.length,
       averagePossessionMs: hasPossession
-        ? Math.floor(totals[team].possessionMs / durations.length)
+        ? Math.floor(totals[side].possessionMs / durations.length)
         : null,
       longestPossessionMs: hasPossession ? findMaximum(durations) : null,
     };

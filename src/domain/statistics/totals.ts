@@ -1,5 +1,5 @@
 import type { EventCounts } from '../game/events';
-import { getOpponent, mapTeams, type ByTeam } from '../teams/team';
+import { getOpponent, mapSides, type BySide } from '../game/sides';
 
 export interface CountTotals {
   goals: number;
@@ -33,7 +33,7 @@ function calculatePercentage(numerator: number, denominator: number): number | n
 }
 
 /** Team 2's share is 100 minus team 1's rounded share, so the two always sum to 100.0. */
-export function calculatePossessionPct(possessionMs: ByTeam<number>): ByTeam<number | null> {
+export function calculatePossessionPct(possessionMs: BySide<number>): BySide<number | null> {
   const team1Pct = calculatePercentage(possessionMs[1], possessionMs[1] + possessionMs[2]);
   return { 1: team1Pct, 2: team1Pct === null ? null : Math.round(1000 - team1Pct * 10) / 10 };
 }
@@ -56,20 +56,20 @@ export function calculateEventTotals(counts: EventCounts): EventTotals {
 }
 
 export function calculateTotals(
-  eventCounts: ByTeam<EventCounts>,
-  possessionMs: ByTeam<number>,
-): ByTeam<TeamTotals> {
-  const eventTotals = mapTeams((team) => calculateEventTotals(eventCounts[team]));
+  eventCounts: BySide<EventCounts>,
+  possessionMs: BySide<number>,
+): BySide<TeamTotals> {
+  const eventTotals = mapSides((side) => calculateEventTotals(eventCounts[side]));
   const possessionPct = calculatePossessionPct(possessionMs);
-  return mapTeams((team) => {
-    const opponent = eventTotals[getOpponent(team)];
+  return mapSides((side) => {
+    const opponent = eventTotals[getOpponent(side)];
     const saves = opponent.shotsOnNet - opponent.goals;
     return {
-      ...eventTotals[team],
+      ...eventTotals[side],
       saves,
       savePct: calculatePercentage(saves, opponent.shotsOnNet),
-      possessionMs: possessionMs[team],
-      possessionPct: possessionPct[team],
+      possessionMs: possessionMs[side],
+      possessionPct: possessionPct[side],
     };
   });
 }

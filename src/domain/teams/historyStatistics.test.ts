@@ -1,21 +1,21 @@
 import { buildEventCounts, buildListing } from '../../../test/support/builders';
 import { MINUTE } from '../../../test/support/createTestPhone';
-import { calculateSeasonStatistics, calculateTrend } from './historyStatistics';
+import { calculateHistoryStatistics, calculateTrend } from './historyStatistics';
 
-function buildSeasonGame({ team = 1, team1Counts, team2Counts, possessionMs = { 1: 0, 2: 0 } }) {
+function buildTeamGame({ side = 1, team1Counts, team2Counts, possessionMs = { 1: 0, 2: 0 } }) {
   const eventCounts = buildEventCounts(team1Counts, team2Counts);
-  return { team, eventCounts, listing: buildListing({ possessionMs }) };
+  return { side, eventCounts, listing: buildListing({ possessionMs }) };
 }
 
 test('season percentages divide summed totals, whichever side the team was on', () => {
-  const statistics = calculateSeasonStatistics([
-    buildSeasonGame({
+  const statistics = calculateHistoryStatistics([
+    buildTeamGame({
       team1Counts: { goal: 1, passComplete: 1 },
       team2Counts: { goal: 1 },
       possessionMs: { 1: 9_000, 2: 1_000 },
     }),
-    buildSeasonGame({
-      team: 2,
+    buildTeamGame({
+      side: 2,
       team1Counts: { shotOnNet: 4 },
       team2Counts: { shotOnNet: 3, passAttempt: 9 },
       possessionMs: { 1: 60_000, 2: 30_000 },
@@ -26,10 +26,10 @@ test('season percentages divide summed totals, whichever side the team was on', 
 });
 
 test('shot averages leave out games in which shots were not tracked', () => {
-  const statistics = calculateSeasonStatistics([
-    buildSeasonGame({ team1Counts: { shotOnNet: 2, shotMiss: 2 }, team2Counts: { goal: 3 } }),
-    buildSeasonGame({ team1Counts: { shotMiss: 1 } }),
-    buildSeasonGame({}),
+  const statistics = calculateHistoryStatistics([
+    buildTeamGame({ team1Counts: { shotOnNet: 2, shotMiss: 2 }, team2Counts: { goal: 3 } }),
+    buildTeamGame({ team1Counts: { shotMiss: 1 } }),
+    buildTeamGame({}),
   ]);
 
   expect(statistics).toMatchObject({
@@ -40,7 +40,7 @@ test('shot averages leave out games in which shots were not tracked', () => {
 });
 
 test('a statistic that was tracked only for the opponent is a gap in the trend', () => {
-  const game = buildSeasonGame({
+  const game = buildTeamGame({
     team2Counts: { goal: 1, passComplete: 1 },
     possessionMs: { 1: 0, 2: MINUTE },
   });
@@ -51,7 +51,7 @@ test('a statistic that was tracked only for the opponent is a gap in the trend',
 });
 
 test('a trend is oldest first', () => {
-  const games = [3, 2, 1].map((shotMiss) => buildSeasonGame({ team1Counts: { shotMiss } }));
+  const games = [3, 2, 1].map((shotMiss) => buildTeamGame({ team1Counts: { shotMiss } }));
 
   expect(calculateTrend(games).points.map((point) => point.averageShotAttempts)).toEqual([1, 2, 3]);
 });
@@ -63,7 +63,7 @@ test.each([
   [31, 16],
   [500, 30],
 ])('%i games give a trend of %i points', (gameCount, pointCount) => {
-  const games = Array(gameCount).fill(buildSeasonGame({}));
+  const games = Array(gameCount).fill(buildTeamGame({}));
 
   expect(calculateTrend(games).points).toHaveLength(pointCount);
 });

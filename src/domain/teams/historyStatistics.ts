@@ -1,17 +1,17 @@
 import { createEventCounts, STAT_EVENT_TYPES, type EventCounts } from '../game/events';
+import { getOpponent, type BySide } from '../game/sides';
 import { isGroupTracked } from '../statistics/metrics';
-import type { SeasonGame } from './teamHistory';
-import { getOpponent, type ByTeam } from './team';
 import { calculateTotals, type TeamTotals } from '../statistics/totals';
+import type { TeamGame } from './teamHistory';
 
 const MAX_TREND_POINT_COUNT = 30;
 
-export interface CountedSeasonGame extends SeasonGame {
-  eventCounts: ByTeam<EventCounts>;
+export interface CountedTeamGame extends TeamGame {
+  eventCounts: BySide<EventCounts>;
 }
 
 /** A value is null when its statistic was not tracked in any of the games. */
-export interface SeasonStatistics {
+export interface HistoryStatistics {
   possessionPct: number | null;
   passPct: number | null;
   goalPct: number | null;
@@ -24,26 +24,26 @@ export interface SeasonStatistics {
 export interface Trend {
   gamesPerPoint: number;
   /** Oldest first. */
-  points: SeasonStatistics[];
+  points: HistoryStatistics[];
 }
 
 /** Returns the totals of the season's team, as if `games` were one long game. */
-function sumTotals(games: CountedSeasonGame[]): TeamTotals {
+function sumTotals(games: CountedTeamGame[]): TeamTotals {
   // Team 2's possession rounds differently, so a single game keeps its side to match its Summary.
-  const side = games[0]?.team ?? 1;
-  const otherSide = getOpponent(side);
+  const ownSide = games[0]?.side ?? 1;
+  const otherSide = getOpponent(ownSide);
   const counts = createEventCounts();
   const possessionMs = { 1: 0, 2: 0 };
-  for (const { team, eventCounts, listing } of games) {
-    const opponent = getOpponent(team);
-    possessionMs[side] += listing.possessionMs[team];
+  for (const { side, eventCounts, listing } of games) {
+    const opponent = getOpponent(side);
+    possessionMs[ownSide] += listing.possessionMs[side];
     possessionMs[otherSide] += listing.possessionMs[opponent];
     for (const type of STAT_EVENT_TYPES) {
-      counts[side][type] += eventCounts[team][type];
+      counts[ownSide][type] += eventCounts[side][type];
       counts[otherSide][type] += eventCounts[opponent][type];
     }
   }
-  return calculateTotals(counts, possessionMs)[side];
+  return calculateTotals(counts, possessionMs)[ownSide];
 }
 
 /** Returns the mean, with one decimal, over the games in which shots were tracked. */
@@ -59,20 +59,20 @@ function calculateShotAverage(
   return Math.round((shotCount * 10) / trackedTotals.length) / 10;
 }
 
-export function calculateSeasonStatistics(games: CountedSeasonGame[]): SeasonStatistics {
+export function calculateHistoryStatistics(games: CountedTeamGame[]): HistoryStatistics {
   const ownTotals: TeamTotals[] = [];
   const opponentTotals: TeamTotals[] = [];
-  for (const { team, eventCounts, listing } of games) {
+  for (const { side, eventCounts, listing } of games) {
     const totals = calculateTotals(eventCounts, listing.possessionMs);
-    ownTotals.push(totals[team]);
-    opponentTotals.push(totals[getOpponent(team)]);
+    ownTotals.push(totals[side]);
+    opponentTotals.push(totals[getOpponent(side)]);
   }
-  const seasonTotals = sumTotals(games);
+  const historyTotals = sumTotals(games);
   return {
-    possessionPct: isGroupTracked('possession', seasonTotals) ? seasonTotals.possessionPct : null,
-    passPct: seasonTotals.passPct,
-    goalPct: seasonTotals.goalPct,
-    savePct: seasonTotals.savePct,
+    possessionPct: isGroupTracked('possession', historyTotals) ? historyTotals.possessionPct : null,
+    passPct: historyTotals.passPct,
+    goalPct: historyTotals.goalPct,
+    savePct: historyTotals.savePct,
     averageShotAttempts: calculateShotAverage(ownTotals, 'shotAttempts'),
     averageShotsOnNet: calculateShotAverage(ownTotals, 'shotsOnNet'),
     averageShotsFaced: calculateShotAverage(opponentTotals, 'shotsOnNet'),
@@ -83,11 +83,11 @@ export function calculateSeasonStatistics(games: CountedSeasonGame[]): SeasonSta
  * Returns a point for each of `games`, which are newest first. A long season is divided into runs
  * of consecutive games, counted from the newest, so that the line stays readable.
  */
-export function calculateTrend(games: CountedSeasonGame[]): Trend {
+export function calculateTrend(games: CountedTeamGame[]): Trend {
   const gamesPerPoint = Math.ceil(games.length / MAX_TREND_POINT_COUNT);
-  const points: SeasonStatistics[] = [];
+  const points: HistoryStatistics[] = [];
   for (let index = 0; index < games.length; index += gamesPerPoint) {
-    points.unshift(calculateSeasonStatistics(games.slice(index, index + gamesPerPoint)));
+    points.unshift(calculateHistoryStatistics(games.slice(index, index + gamesPerPoint)));
   }
   return { gamesPerPoint, points };
 }

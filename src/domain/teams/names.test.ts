@@ -1,6 +1,6 @@
 import { buildTeams } from '../../../test/support/builders';
+import { SIDES } from '../game/sides';
 import { findNameError, getDistinctName, getInitial, isSameName, parseTeamName } from './names';
-import { TEAMS } from './team';
 
 test.each([
   ['is trimmed', '  Hawks \u00A0', 'Hawks'],
@@ -13,8 +13,8 @@ test.each([
   expect(parseTeamName(text, 1)).toBe(expected);
 });
 
-test.each([1, 2])('a blank name for team %i falls back to its number', (team) => {
-  expect(parseTeamName(' \t', team)).toBe(`Team ${team}`);
+test.each([1, 2])('a blank name for team %i falls back to its number', (side) => {
+  expect(parseTeamName(' \t', side)).toBe(`Team ${side}`);
 });
 
 describe.each(['a', '🦉'])('a name made of "%s"', (character) => {
@@ -45,7 +45,7 @@ test.each([
 ])('in text without color, Hawks and %s read %j', (team2Name, expected) => {
   const teams = buildTeams('Hawks', team2Name);
 
-  expect(TEAMS.map((team) => getDistinctName(teams, team))).toEqual(expected);
+  expect(SIDES.map((side) => getDistinctName(teams, side))).toEqual(expected);
 });
 
 test.each([

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
-import { TEAMS, type ByTeam, type Team, type TeamIdentity } from './team';
+import { SIDES, type BySide, type Side } from '../game/sides';
+import type { TeamIdentity } from './team';
 
 const MAX_NAME_LENGTH = 30;
-export const FALLBACK_NAMES: ByTeam<string> = { 1: 'Team 1', 2: 'Team 2' };
+export const FALLBACK_NAMES: BySide<string> = { 1: 'Team 1', 2: 'Team 2' };
 
 // Control characters, unpaired surrogates, zero-width spaces, text direction marks and U+FFFD.
 // The joiners U+200C and U+200D stay, because emoji and several scripts need them.
@@ -33,8 +34,8 @@ export function findNameError(text: string): string | null {
   return v.safeParse(nameSchema, text).issues?.[0].message ?? null;
 }
 
-export function parseTeamName(text: string, team: Team): string {
-  return v.parse(nameSchema, text) || FALLBACK_NAMES[team];
+export function parseTeamName(text: string, side: Side): string {
+  return v.parse(nameSchema, text) || FALLBACK_NAMES[side];
 }
 
 export function parseSport(text: string): string | null {
@@ -56,16 +57,16 @@ export function isSameName(first: string, second: string): boolean {
   return getNameKey(first) === getNameKey(second);
 }
 
-const FALLBACK_NAME_KEYS = TEAMS.map((team) => getNameKey(FALLBACK_NAMES[team]));
+const FALLBACK_NAME_KEYS = SIDES.map((side) => getNameKey(FALLBACK_NAMES[side]));
 
 export function isFallbackName(name: string): boolean {
   return FALLBACK_NAME_KEYS.includes(getNameKey(name));
 }
 
 /** Returns the name for text that has no color: identical names get "(1)" and "(2)". */
-export function getDistinctName(teams: ByTeam<TeamIdentity>, team: Team): string {
-  const { name } = teams[team];
-  return isSameName(teams[1].name, teams[2].name) ? `${name} (${team})` : name;
+export function getDistinctName(teams: BySide<TeamIdentity>, side: Side): string {
+  const { name } = teams[side];
+  return isSameName(teams[1].name, teams[2].name) ? `${name} (${side})` : name;
 }
 
 /** Returns the first letter or digit of `name`, or its first code point when it has neither. */

@@ -1,6 +1,4 @@
-export const TEAMS = [1, 2] as const;
-export type Team = (typeof TEAMS)[number];
-export type ByTeam<Value> = Record<Team, Value>;
+import { getOpponent, mapSides, type BySide, type Side } from '../game/sides';
 
 export const TEAM_COLORS = [
   'blue',
@@ -21,21 +19,15 @@ export interface TeamIdentity {
   color: TeamColor;
 }
 
-export function getOpponent(team: Team): Team {
-  return team === 1 ? 2 : 1;
-}
-
-export function mapTeams<Value>(getValue: (team: Team) => Value): ByTeam<Value> {
-  return { 1: getValue(1), 2: getValue(2) };
-}
-
 /** Replaces one team. If the opponent has the new color, it takes the color that became free. */
 export function replaceTeam(
-  teams: ByTeam<TeamIdentity>,
-  team: Team,
+  teams: BySide<TeamIdentity>,
+  side: Side,
   identity: TeamIdentity,
-): ByTeam<TeamIdentity> {
-  const opponent = teams[getOpponent(team)];
-  const opponentColor = opponent.color === identity.color ? teams[team].color : opponent.color;
-  return mapTeams((side) => (side === team ? identity : { ...opponent, color: opponentColor }));
+): BySide<TeamIdentity> {
+  const opponent = teams[getOpponent(side)];
+  const opponentColor = opponent.color === identity.color ? teams[side].color : opponent.color;
+  return mapSides((anySide) =>
+    anySide === side ? identity : { ...opponent, color: opponentColor },
+  );
 }

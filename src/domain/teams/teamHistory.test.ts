@@ -1,8 +1,8 @@
 import { buildListing, buildTeams } from '../../../test/support/builders';
-import { calculateSeasonRecord, listSeasons } from './teamHistory';
+import { countResults, listTeamHistories } from './teamHistory';
 
 function listGameCounts(listings) {
-  return listSeasons(listings).map(({ identity, games }) => [identity.name, games.length]);
+  return listTeamHistories(listings).map(({ identity, games }) => [identity.name, games.length]);
 }
 
 test('"hawks", "Hawks " and "HAWKS" are one team', () => {
@@ -19,7 +19,7 @@ test('"hawks", "Hawks " and "HAWKS" are one team', () => {
 test('a team is shown in its latest spelling and color', () => {
   const listings = [buildListing({ teams: buildTeams('Foxes', 'HAWKS') }), buildListing()];
 
-  expect(listSeasons(listings)[0].identity).toEqual({ name: 'HAWKS', color: 'orange' });
+  expect(listTeamHistories(listings)[0].identity).toEqual({ name: 'HAWKS', color: 'orange' });
 });
 
 test.each([
@@ -31,14 +31,14 @@ test.each([
 });
 
 test('a record counts results and goals from either side', () => {
-  const [hawks] = listSeasons([
+  const [hawks] = listTeamHistories([
     buildListing({ score: { 1: 3, 2: 1 } }),
     buildListing({ score: { 1: 2, 2: 2 } }),
     buildListing({ score: { 1: 0, 2: 1 } }),
     buildListing({ teams: buildTeams('Foxes', 'Hawks'), score: { 1: 0, 2: 4 } }),
   ]);
 
-  expect(calculateSeasonRecord(hawks.games)).toEqual({
+  expect(countResults(hawks.games)).toEqual({
     won: 2,
     drawn: 1,
     lost: 1,

@@ -1,6 +1,7 @@
 import type { GameListing } from '../game/game';
+import { getOpponent, SIDES, type Side } from '../game/sides';
 import { getNameKey, isFallbackName, isSameName } from './names';
-import { getOpponent, TEAMS, type Team, type TeamIdentity } from './team';
+import type { TeamIdentity } from './team';
 
 export const GAME_RESULTS = ['won', 'drawn', 'lost'] as const;
 export type GameResult = (typeof GAME_RESULTS)[number];
@@ -12,23 +13,23 @@ export const RESULT_LABELS: Record<GameResult, { word: string; letter: string }>
 };
 
 /** A finished game from the point of view of one of its teams. */
-export interface SeasonGame {
+export interface TeamGame {
   listing: GameListing;
-  team: Team;
+  side: Side;
   goalsFor: number;
   goalsAgainst: number;
   result: GameResult;
 }
 
-export interface Season {
+export interface TeamHistory {
   nameKey: string;
   /** The latest spelling and color. */
   identity: TeamIdentity;
   /** Newest first. */
-  games: SeasonGame[];
+  games: TeamGame[];
 }
 
-interface SeasonRecord extends Record<GameResult, number> {
+interface ResultCounts extends Record<GameResult, number> {
   goalsFor: number;
   goalsAgainst: number;
 }
@@ -40,34 +41,34 @@ function getResult(goalsFor: number, goalsAgainst: number): GameResult {
   return goalsFor > goalsAgainst ? 'won' : 'lost';
 }
 
-function listSeasonGames(listing: GameListing): SeasonGame[] {
+function listTeamGames(listing: GameListing): TeamGame[] {
   const { teams, score, state } = listing;
   if (state !== 'finished' || isSameName(teams[1].name, teams[2].name)) {
     return [];
   }
-  return TEAMS.filter((team) => !isFallbackName(teams[team].name)).map((team) => {
-    const goalsFor = score[team];
-    const goalsAgainst = score[getOpponent(team)];
-    return { listing, team, goalsFor, goalsAgainst, result: getResult(goalsFor, goalsAgainst) };
+  return SIDES.filter((side) => !isFallbackName(teams[side].name)).map((side) => {
+    const goalsFor = score[side];
+    const goalsAgainst = score[getOpponent(side)];
+    return { listing, side, goalsFor, goalsAgainst, result: getResult(goalsFor, goalsAgainst) };
   });
 }
 
 /** Groups `listings`, which are newest first, by team. The team with the most games comes first. */
-export function listSeasons(listings: GameListing[]): Season[] {
-  const seasonsByKey = new Map<string, Season>();
-  for (const game of listings.flatMap(listSeasonGames)) {
-    const identity = game.listing.teams[game.team];
+export function listTeamHistories(listings: GameListing[]): TeamHistory[] {
+  const historiesByKey = new Map<string, TeamHistory>();
+  for (const game of listings.flatMap(listTeamGames)) {
+    const identity = game.listing.teams[game.side];
     const nameKey = getNameKey(identity.name);
-    const season = seasonsByKey.get(nameKey) ?? { nameKey, identity, games: [] };
-    season.games.push(game);
-    seasonsByKey.set(nameKey, season);
+    const history = historiesByKey.get(nameKey) ?? { nameKey, identity, games: [] };
+    history.games.push(game);
+    historiesByKey.set(nameKey, history);
   }
-  return Array.from(seasonsByKey.values()).sort(
+  return Array.from(historiesByKey.values()).sort(
     (first, second) => second.games.length - first.games.length,
   );
 }
 
-export function calculateSeasonRecord(games: SeasonGame[]): SeasonRecord {
+export function countResults(games: TeamGame[]): ResultCounts {
   const record = { won: 0, drawn: 0, lost: 0, goalsFor: 0, goalsAgainst: 0 };
   for (const game of games) {
     record[game.result] += 1;

@@ -3,13 +3,14 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Stepper } from './steppers';
-import type { Team, TeamColor } from '../../domain/teams/team';
-import { Icon } from '../../ui/theme/Icon';
+import type { Side } from '../../domain/game/sides';
+import type { TeamColor } from '../../domain/teams/team';
 import { Pressable, type PressableProps } from '../../ui/controls/Pressable';
+import { Icon } from '../../ui/theme/Icon';
 import { Text } from '../../ui/theme/Text';
 import { useTeamPalette, useTintOnSurface } from '../../ui/theme/theme';
 import { FONT_SIZE_PER_DIGIT_WIDTH, MIN_TARGET_SIZE, RADIUS } from '../../ui/theme/tokens';
+import type { Stepper } from './steppers';
 
 const MAX_COUNT_SIZE = 28;
 
@@ -36,8 +37,8 @@ interface CountStepperProps {
   color: TeamColor;
   width: number;
   stepper: Stepper;
-  team: Team;
-  onStep(stepper: Stepper, team: Team, delta: 1 | -1): void;
+  side: Side;
+  onStep(stepper: Stepper, side: Side, delta: 1 | -1): void;
 }
 
 export const CountStepper = memo(function CountStepper({
@@ -46,10 +47,10 @@ export const CountStepper = memo(function CountStepper({
   color,
   width,
   stepper,
-  team,
+  side,
   onStep,
 }: CountStepperProps): ReactNode {
-  const testID = `edit.${stepper.total}.${team}`;
+  const testID = `edit.${stepper.total}.${side}`;
   const widthPerDigit = (width - 2 * MIN_TARGET_SIZE) / String(count).length;
   const countSize = Math.min(MAX_COUNT_SIZE, Math.floor(widthPerDigit * FONT_SIZE_PER_DIGIT_WIDTH));
   return (
@@ -59,7 +60,7 @@ export const CountStepper = memo(function CountStepper({
         color={color}
         label={`Decrease ${label}, ${count}`}
         isDisabled={count === 0}
-        onPress={() => onStep(stepper, team, -1)}
+        onPress={() => onStep(stepper, side, -1)}
         testID={`${testID}.decrement`}
       />
       <Text variant="value" size={countSize} maxFontSizeMultiplier={1} testID={testID}>
@@ -69,7 +70,7 @@ export const CountStepper = memo(function CountStepper({
         icon={Plus}
         color={color}
         label={`Increase ${label}, ${count}`}
-        onPress={() => onStep(stepper, team, 1)}
+        onPress={() => onStep(stepper, side, 1)}
         testID={`${testID}.increment`}
       />
     </View>

@@ -6,8 +6,8 @@ import { Screen, ScreenScrollView } from '../../components/Screen';
 import { TeamBadge } from '../../components/team/TeamBadge';
 import { DoneButton, StackTitleBar } from '../../components/TitleBar';
 import type { Game } from '../../domain/game/game';
+import type { Side } from '../../domain/game/sides';
 import { getDistinctName } from '../../domain/teams/names';
-import type { Team } from '../../domain/teams/team';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { useGame } from '../../state/queries/useGame';
 import { ButtonPair } from '../../ui/controls/ButtonPair';
@@ -45,16 +45,16 @@ function EditableField({
   );
 }
 
-function EditableTeamField({ game, team }: { game: Game; team: Team }): ReactNode {
+function EditableTeamField({ game, side }: { game: Game; side: Side }): ReactNode {
   return (
     <EditableField
-      label={`Edit name and colour, ${getDistinctName(game.teams, team)}`}
-      sheet={<EditTeamSheet game={game} team={team} />}
-      testID={`edit.team.${team}`}
+      label={`Edit name and colour, ${getDistinctName(game.teams, side)}`}
+      sheet={<EditTeamSheet game={game} side={side} />}
+      testID={`edit.team.${side}`}
     >
-      <TeamBadge identity={game.teams[team]} size={32} />
+      <TeamBadge identity={game.teams[side]} size={32} />
       <Text variant="label" numberOfLines={1} style={useStyles().value}>
-        {game.teams[team].name}
+        {game.teams[side].name}
       </Text>
     </EditableField>
   );
@@ -73,8 +73,8 @@ export function EditGameScreen({ gameId }: { gameId: string }): ReactNode {
       <StackTitleBar title="Edit Game" right={<DoneButton testID="edit.done" />} />
       <ScreenScrollView>
         <ButtonPair>
-          <EditableTeamField game={game} team={1} />
-          <EditableTeamField game={game} team={2} />
+          <EditableTeamField game={game} side={1} />
+          <EditableTeamField game={game} side={2} />
         </ButtonPair>
         <PeriodFilter game={game} period={period} onChange={setPeriod} testIDPrefix="edit.period" />
         <SteppersCard game={game} period={period} />

@@ -1,10 +1,10 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Game } from '../../domain/game/game';
+import { SIDES, type Side } from '../../domain/game/sides';
 import { METRICS } from '../../domain/statistics/metrics';
 import { calculateEventTotals } from '../../domain/statistics/totals';
 import { getDistinctName } from '../../domain/teams/names';
-import { TEAMS, type Team } from '../../domain/teams/team';
 import { decrementCount, incrementCount } from '../../state/actions/correctionActions';
 import { useEventCounts } from '../../state/queries/useEventCounts';
 import { useStores } from '../../state/StoresContext';
@@ -31,7 +31,7 @@ export function SteppersCard({ game, period }: SteppersCardProps): ReactNode {
   const [rejection, setRejection] = useState<{
     stepper: Stepper;
     period: number | null;
-    team: Team;
+    side: Side;
   } | null>(null);
   const stepperWidth = Math.min(
     MAX_STEPPER_WIDTH,
@@ -40,13 +40,13 @@ export function SteppersCard({ game, period }: SteppersCardProps): ReactNode {
 
   // Stable across taps, so that a tap re-renders only the steppers whose count changed.
   const handleStep = useCallback(
-    (stepper: Stepper, team: Team, delta: 1 | -1) => {
-      const play = { team, type: stepper.type };
+    (stepper: Stepper, side: Side, delta: 1 | -1) => {
+      const input = { side, type: stepper.type };
       setRejection(null);
       if (delta === 1) {
-        incrementCount(stores, game.id, play, period);
-      } else if (decrementCount(stores, game.id, play, period) === 'noSuchEvent') {
-        setRejection({ stepper, team, period });
+        incrementCount(stores, game.id, input, period);
+      } else if (decrementCount(stores, game.id, input, period) === 'noSuchEvent') {
+        setRejection({ stepper, side, period });
       }
     },
     [stores, game.id, period],
@@ -61,15 +61,15 @@ export function SteppersCard({ game, period }: SteppersCardProps): ReactNode {
             {METRICS[stepper.total].label}
           </Text>
           <View style={styles.row}>
-            {TEAMS.map((team) => (
+            {SIDES.map((side) => (
               <CountStepper
-                key={team}
-                label={`${getDistinctName(game.teams, team)} ${METRICS[stepper.total].label}`}
-                count={calculateEventTotals(counts[team])[stepper.total]}
-                color={game.teams[team].color}
+                key={side}
+                label={`${getDistinctName(game.teams, side)} ${METRICS[stepper.total].label}`}
+                count={calculateEventTotals(counts[side])[stepper.total]}
+                color={game.teams[side].color}
                 width={stepperWidth}
                 stepper={stepper}
-                team={team}
+                side={side}
                 onStep={handleStep}
               />
             ))}
@@ -78,8 +78,8 @@ export function SteppersCard({ game, period }: SteppersCardProps): ReactNode {
             <InlineError
               message={findDecrementError(
                 stepper,
-                counts[rejection.team],
-                getDistinctName(game.teams, rejection.team),
+                counts[rejection.side],
+                getDistinctName(game.teams, rejection.side),
               )}
             />
           )}

@@ -1,20 +1,21 @@
 import { useState, type ReactNode } from 'react';
-import { ColorGrid } from '../../components/team/ColorGrid';
 import { NameForm } from '../../components/sheets/NameForm';
+import { ColorGrid } from '../../components/team/ColorGrid';
 import type { Game } from '../../domain/game/game';
+import { getOpponent, type Side } from '../../domain/game/sides';
 import { FALLBACK_NAMES, findNameError, parseSport, parseTeamName } from '../../domain/teams/names';
-import { getOpponent, replaceTeam, type Team } from '../../domain/teams/team';
+import { replaceTeam } from '../../domain/teams/team';
 import { changeGameSetup } from '../../state/actions/gameActions';
 import { useStores } from '../../state/StoresContext';
 import { SheetHeading } from '../../ui/layout/SheetHeading';
 
-export function EditTeamSheet({ game, team }: { game: Game; team: Team }): ReactNode {
+export function EditTeamSheet({ game, side }: { game: Game; side: Side }): ReactNode {
   const stores = useStores();
-  const [name, setName] = useState(game.teams[team].name);
-  const [color, setColor] = useState(game.teams[team].color);
+  const [name, setName] = useState(game.teams[side].name);
+  const [color, setColor] = useState(game.teams[side].color);
 
   function saveTeam(): boolean {
-    const teams = replaceTeam(game.teams, team, { name: parseTeamName(name, team), color });
+    const teams = replaceTeam(game.teams, side, { name: parseTeamName(name, side), color });
     return changeGameSetup(stores, game.id, { teams });
   }
 
@@ -23,7 +24,7 @@ export function EditTeamSheet({ game, team }: { game: Game; team: Team }): React
       <SheetHeading title="Name and colour" />
       <NameForm
         label="Team name"
-        placeholder={FALLBACK_NAMES[team]}
+        placeholder={FALLBACK_NAMES[side]}
         value={name}
         onChangeText={setName}
         error={findNameError(name)}
@@ -31,7 +32,7 @@ export function EditTeamSheet({ game, team }: { game: Game; team: Team }): React
       >
         <ColorGrid
           selectedColor={color}
-          opponentColor={game.teams[getOpponent(team)].color}
+          opponentColor={game.teams[getOpponent(side)].color}
           onSelect={setColor}
         />
       </NameForm>

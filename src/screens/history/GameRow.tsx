@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TeamBadge } from '../../components/team/TeamBadge';
 import { formatDateTime, formatScoreline, joinDetails } from '../../domain/formatting/format';
 import type { GameListing } from '../../domain/game/game';
-import { getOpponent, TEAMS } from '../../domain/teams/team';
+import { getOpponent, SIDES } from '../../domain/game/sides';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { Pressable } from '../../ui/controls/Pressable';
 import { Text } from '../../ui/theme/Text';
@@ -31,16 +31,16 @@ export const GameRow = memo(function GameRow({ listing }: { listing: GameListing
           {sport}
         </Text>
       </View>
-      {TEAMS.map((team) => {
-        const hasLost = score[team] < score[getOpponent(team)];
+      {SIDES.map((side) => {
+        const hasLost = score[side] < score[getOpponent(side)];
         return (
-          <View key={team} style={styles.line}>
-            <TeamBadge identity={teams[team]} size={24} />
+          <View key={side} style={styles.line}>
+            <TeamBadge identity={teams[side]} size={24} />
             <Text variant="label" isMuted={hasLost} numberOfLines={1} style={styles.fill}>
-              {teams[team].name}
+              {teams[side].name}
             </Text>
             <Text variant="count" size={24} isMuted={hasLost}>
-              {score[team]}
+              {score[side]}
             </Text>
           </View>
         );

@@ -16,9 +16,9 @@ export function BottomBar({ layout }: { layout: LiveLayout }): ReactNode {
   return (
     <View style={[frameStyle, { paddingTop: gap }]}>
       <View style={[styles.possessionRow, { height: possessionButtonHeight, gap }]}>
-        <PossessionButton team={1} scale={buttonScale} />
+        <PossessionButton side={1} scale={buttonScale} />
         <PauseResumeButton scale={buttonScale} />
-        <PossessionButton team={2} scale={buttonScale} />
+        <PossessionButton side={2} scale={buttonScale} />
       </View>
       <GameActions />
     </View>

@@ -15,7 +15,7 @@ export function PauseResumeButton({ scale }: { scale: number }): ReactNode {
   const stores = useStores();
   const colors = useColors();
   const isResume = useLiveGame(canResume);
-  const isDisabled = useLiveGame((game) => game.possessionTeam === null);
+  const isDisabled = useLiveGame((game) => game.possessionSide === null);
   const label = isResume ? 'Resume' : 'Pause';
   const color = isResume ? colors.onPaused : colors.text;
 
@@ -25,7 +25,7 @@ export function PauseResumeButton({ scale }: { scale: number }): ReactNode {
       isDisabled={isDisabled}
       isRapid
       hasHitSlop
-      // The action is the one displayed, so a Pause that meets the 6-hour cap never resumes.
+      // The action is the one displayed, so a Pause after the 6-hour cap never resumes.
       onPress={() => (isResume ? resumePossession(stores) : pausePossession(stores))}
       style={[
         styles.button,

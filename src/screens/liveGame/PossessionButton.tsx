@@ -1,43 +1,43 @@
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Side } from '../../domain/game/sides';
 import { getDistinctName } from '../../domain/teams/names';
-import type { Team } from '../../domain/teams/team';
 import { setPossession } from '../../state/actions/liveActions';
 import { useLiveGame, useStores } from '../../state/StoresContext';
-import { Icon } from '../../ui/theme/Icon';
 import { Pressable } from '../../ui/controls/Pressable';
+import { Icon } from '../../ui/theme/Icon';
 import { Text } from '../../ui/theme/Text';
 import { useTeamPalette } from '../../ui/theme/theme';
 import { RADIUS, SPACING } from '../../ui/theme/tokens';
 
 interface PossessionButtonProps {
-  team: Team;
+  side: Side;
   scale: number;
 }
 
-export function PossessionButton({ team, scale }: PossessionButtonProps): ReactNode {
+export function PossessionButton({ side, scale }: PossessionButtonProps): ReactNode {
   const stores = useStores();
   const teams = useLiveGame((game) => game.teams);
-  const hasPossession = useLiveGame((game) => game.openSegment?.team === team);
-  const palette = useTeamPalette(teams[team].color);
+  const hasPossession = useLiveGame((game) => game.openSegment?.side === side);
+  const palette = useTeamPalette(teams[side].color);
   const color = hasPossession ? palette.onFill : palette.text;
   const caption = hasPossession ? 'In possession' : 'Give possession';
 
   return (
     <Pressable
       role="radio"
-      label={`${getDistinctName(teams, team)}, ${caption}`}
+      label={`${getDistinctName(teams, side)}, ${caption}`}
       isSelected={hasPossession}
       isRapid
       hasHitSlop
-      onPress={() => setPossession(stores, team)}
+      onPress={() => setPossession(stores, side)}
       style={[
         styles.button,
         { borderColor: palette.fill },
         hasPossession && { backgroundColor: palette.fill },
       ]}
-      testID={`live.possession.${team}`}
+      testID={`live.possession.${side}`}
     >
       <Text
         variant="label"
@@ -47,7 +47,7 @@ export function PossessionButton({ team, scale }: PossessionButtonProps): ReactN
         numberOfLines={1}
         style={styles.name}
       >
-        {teams[team].name}
+        {teams[side].name}
       </Text>
       <View style={styles.caption}>
         {hasPossession && <Icon glyph={Timer} size={13 * scale} color={color} />}

@@ -4,16 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { useLiveTimes } from '../../components/game/LiveClock';
 import { PossessionSplitBar } from '../../components/game/PossessionSplitBar';
 import { formatDuration, formatPercentage } from '../../domain/formatting/format';
-import { getDistinctName } from '../../domain/teams/names';
-import type { Team } from '../../domain/teams/team';
+import type { Side } from '../../domain/game/sides';
 import { calculatePossessionPct } from '../../domain/statistics/totals';
+import { getDistinctName } from '../../domain/teams/names';
 import { useLiveGame } from '../../state/StoresContext';
 import { Icon } from '../../ui/theme/Icon';
 import { Text } from '../../ui/theme/Text';
 import { FIXED_COLORS, SPACING } from '../../ui/theme/tokens';
 
 interface TeamClockProps {
-  team: Team;
+  side: Side;
   name: string;
   time: string;
   share: string;
@@ -22,7 +22,7 @@ interface TeamClockProps {
 
 /** Memoized, because most ticks change only the clock of the team in possession. */
 const TeamClock = memo(function TeamClock({
-  team,
+  side,
   name,
   time,
   share,
@@ -33,14 +33,14 @@ const TeamClock = memo(function TeamClock({
       accessible
       role="timer"
       aria-label={`${name} possession, ${time}, ${share}`}
-      style={team === 1 ? styles.leftClock : styles.rightClock}
+      style={side === 1 ? styles.leftClock : styles.rightClock}
     >
       <Text
         variant="clock"
         size={size}
         color={FIXED_COLORS.onHeader}
         maxFontSizeMultiplier={1}
-        testID={`live.clock.${team}`}
+        testID={`live.clock.${side}`}
       >
         {time}
       </Text>
@@ -49,7 +49,7 @@ const TeamClock = memo(function TeamClock({
         size={Math.round(size * 0.68)}
         color={FIXED_COLORS.onHeaderMuted}
         maxFontSizeMultiplier={1}
-        testID={`live.possessionPct.${team}`}
+        testID={`live.possessionPct.${side}`}
       >
         {share}
       </Text>
@@ -62,13 +62,13 @@ export function PossessionClocks({ clockSize }: { clockSize: number }): ReactNod
   const { possessionMs } = useLiveTimes();
   const possessionPct = calculatePossessionPct(possessionMs);
 
-  function renderClock(team: Team): ReactNode {
+  function renderClock(side: Side): ReactNode {
     return (
       <TeamClock
-        team={team}
-        name={getDistinctName(teams, team)}
-        time={formatDuration(possessionMs[team])}
-        share={formatPercentage(possessionPct[team])}
+        side={side}
+        name={getDistinctName(teams, side)}
+        time={formatDuration(possessionMs[side])}
+        share={formatPercentage(possessionPct[side])}
         size={clockSize}
       />
     );

@@ -1,26 +1,27 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { EVENT_LABELS, type Play } from '../../domain/game/events';
+import { EVENT_LABELS, type EventInput } from '../../domain/game/events';
+import type { BySide } from '../../domain/game/sides';
 import { getDistinctName } from '../../domain/teams/names';
-import type { ByTeam, TeamIdentity } from '../../domain/teams/team';
-import { recordPlay } from '../../state/actions/liveActions';
+import type { TeamIdentity } from '../../domain/teams/team';
+import { recordEvent } from '../../state/actions/liveActions';
 import { useLiveGame, useStores } from '../../state/StoresContext';
 import { Pressable } from '../../ui/controls/Pressable';
 import { useColors, useTeamPalette } from '../../ui/theme/theme';
 import { RADIUS } from '../../ui/theme/tokens';
 import type { Size } from './liveLayout';
 import { StatButtonFace } from './StatButtonFace';
-import { getStatFigures } from './statButtonValues';
+import { getStatButtonValues } from './statButtonValues';
 
-interface StatButtonProps extends Play, Size {
-  teams: ByTeam<TeamIdentity>;
+interface StatButtonProps extends EventInput, Size {
+  teams: BySide<TeamIdentity>;
   /** The layout's most frequent tap is filled with the team's color. */
   isPrimary: boolean;
   scale: number;
 }
 
 export function StatButton({
-  team,
+  side,
   type,
   teams,
   isPrimary,
@@ -30,22 +31,24 @@ export function StatButton({
 }: StatButtonProps): ReactNode {
   const stores = useStores();
   const colors = useColors();
-  const palette = useTeamPalette(teams[team].color);
-  const { count, detail } = useLiveGame((game) => getStatFigures(type, game.eventCounts[team]));
+  const palette = useTeamPalette(teams[side].color);
+  const { count, detail } = useLiveGame((game) =>
+    getStatButtonValues(type, game.eventCounts[side]),
+  );
   const backgroundColor = isPrimary ? palette.fill : palette.tint;
 
   return (
     <Pressable
-      label={`${getDistinctName(teams, team)} ${EVENT_LABELS[type]}, ${count}, ${detail}`}
+      label={`${getDistinctName(teams, side)} ${EVENT_LABELS[type]}, ${count}, ${detail}`}
       isRapid
       hasHitSlop
-      onPress={() => recordPlay(stores, { team, type })}
+      onPress={() => recordEvent(stores, { side, type })}
       style={[
         styles.button,
         { width, height, backgroundColor },
         type === 'goal' && [styles.outlined, { borderColor: palette.fill }],
       ]}
-      testID={`live.stat.${team}.${type}`}
+      testID={`live.stat.${side}.${type}`}
     >
       <StatButtonFace
         type={type}
@@ -56,7 +59,7 @@ export function StatButton({
         scale={scale}
         textColor={isPrimary ? palette.onFill : colors.text}
         accentColor={isPrimary ? palette.onFill : palette.text}
-        countTestID={`live.count.${team}.${type}`}
+        countTestID={`live.count.${side}.${type}`}
       />
     </Pressable>
   );

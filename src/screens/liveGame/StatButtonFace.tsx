@@ -6,7 +6,7 @@ import { Icon } from '../../ui/theme/Icon';
 import { MaxFontScaleContext, Text } from '../../ui/theme/Text';
 import { FONT_SIZE_PER_DIGIT_WIDTH, SPACING } from '../../ui/theme/tokens';
 import type { Size } from './liveLayout';
-import { STAT_HINTS, type StatFigures } from './statButtonValues';
+import { STAT_HINTS, type StatButtonValues } from './statButtonValues';
 
 // Thresholds at a scale of 1.
 const MIN_BANNER_ASPECT_RATIO = 3;
@@ -25,7 +25,7 @@ const ROW_TEXT_WIDTHS: Record<StatEventType, number> = {
   passComplete: 132,
 };
 
-interface FaceProps extends StatFigures, Size {
+interface FaceProps extends StatButtonValues, Size {
   type: StatEventType;
   scale: number;
   textColor: string;

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TeamToggle } from '../../components/team/TeamToggle';
 import { useTeamPalettes } from '../../components/team/useTeamPalettes';
-import { TEAMS, type ByTeam, type TeamIdentity } from '../../domain/teams/team';
-import { setSelectedTeam } from '../../state/actions/liveActions';
+import { SIDES, type BySide } from '../../domain/game/sides';
+import type { TeamIdentity } from '../../domain/teams/team';
+import { setSelectedSide } from '../../state/actions/liveActions';
 import { useGameStore, useLiveGame, useStores } from '../../state/StoresContext';
 import { Text } from '../../ui/theme/Text';
 import { SPACING } from '../../ui/theme/tokens';
@@ -11,22 +12,22 @@ import type { LiveLayout } from './liveLayout';
 import { COLUMN_HEADING_HEIGHT, listPadRows } from './padRows';
 import { StatButton } from './StatButton';
 
-function ColumnHeadings({ teams }: { teams: ByTeam<TeamIdentity> }): ReactNode {
+function ColumnHeadings({ teams }: { teams: BySide<TeamIdentity> }): ReactNode {
   const palettes = useTeamPalettes(teams);
   return (
     <View style={styles.headings}>
-      {TEAMS.map((team) => (
+      {SIDES.map((side) => (
         <Text
-          key={team}
+          key={side}
           variant="label"
           size={15}
-          color={palettes[team].text}
+          color={palettes[side].text}
           align="center"
           numberOfLines={1}
           maxFontSizeMultiplier={1}
           style={styles.heading}
         >
-          {teams[team].name}
+          {teams[side].name}
         </Text>
       ))}
     </View>
@@ -37,8 +38,8 @@ export function StatPad({ layout }: { layout: LiveLayout }): ReactNode {
   const stores = useStores();
   const teams = useLiveGame((game) => game.teams);
   const buttonLayout = useLiveGame((game) => game.buttonLayout);
-  const selectedTeam = useGameStore((state) =>
-    buttonLayout === 'oneTeam' ? state.selectedTeam : null,
+  const selectedSide = useGameStore((state) =>
+    buttonLayout === 'oneTeam' ? state.selectedSide : null,
   );
   const { padSize, gap } = layout;
   const rows = listPadRows(buttonLayout, layout);
@@ -46,30 +47,30 @@ export function StatPad({ layout }: { layout: LiveLayout }): ReactNode {
 
   return (
     <View style={[styles.pad, padSize]}>
-      {selectedTeam ? (
+      {selectedSide ? (
         <TeamToggle
           teams={teams}
-          selectedTeam={selectedTeam}
-          onSelect={(team) => setSelectedTeam(stores, team)}
+          selectedSide={selectedSide}
+          onSelect={(side) => setSelectedSide(stores, side)}
           testIDPrefix="live.selectTeam"
         />
       ) : (
         <ColumnHeadings teams={teams} />
       )}
       {rows.map(({ types, height }) => {
-        const plays = (selectedTeam ? [selectedTeam] : TEAMS).flatMap((team) =>
-          types.map((type) => ({ team, type })),
+        const inputs = (selectedSide ? [selectedSide] : SIDES).flatMap((side) =>
+          types.map((type) => ({ side, type })),
         );
-        const width = (padSize.width - gap * (plays.length - 1)) / plays.length;
+        const width = (padSize.width - gap * (inputs.length - 1)) / inputs.length;
         return (
           <View key={types.join()} style={styles.row}>
             {/* Keyed by position, so that a press in progress survives a change of team. */}
-            {plays.map((play, index) => (
+            {inputs.map((input, index) => (
               <StatButton
                 key={index}
-                {...play}
+                {...input}
                 teams={teams}
-                isPrimary={play.type === primaryType}
+                isPrimary={input.type === primaryType}
                 width={width}
                 height={height}
                 scale={layout.buttonScale}

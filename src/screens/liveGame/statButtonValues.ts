@@ -10,7 +10,7 @@ export const STAT_HINTS: Record<StatEventType, string> = {
   passComplete: 'Counts the attempt too',
 };
 
-export interface StatFigures {
+export interface StatButtonValues {
   /** The total that the button's name gives. */
   count: number;
   detail: string;
@@ -21,7 +21,7 @@ function formatShotAttempts(count: number): string {
   return formatCount(count, count < 100 ? 'shot attempt' : 'shot');
 }
 
-export function getStatFigures(type: StatEventType, counts: EventCounts): StatFigures {
+export function getStatButtonValues(type: StatEventType, counts: EventCounts): StatButtonValues {
   const totals = calculateEventTotals(counts);
   switch (type) {
     case 'goal':

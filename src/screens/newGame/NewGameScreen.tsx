@@ -6,7 +6,8 @@ import { StackTitleBar, TitleBarButton } from '../../components/TitleBar';
 import type { GameSetup } from '../../domain/game/game';
 import { parseSetup } from '../../domain/game/gameSetup';
 import { suggestTeams } from '../../domain/game/listings';
-import { replaceTeam, TEAMS, type Team } from '../../domain/teams/team';
+import { SIDES, type Side } from '../../domain/game/sides';
+import { replaceTeam } from '../../domain/teams/team';
 import { useCloseScreen } from '../../navigation/NavigationContext';
 import { startGame } from '../../state/actions/gameActions';
 import { useNewGameDefaults } from '../../state/queries/useNewGameDefaults';
@@ -34,7 +35,7 @@ export function NewGameScreen(): ReactNode {
   const defaults = useNewGameDefaults();
   const [form, setForm] = useState(defaults.setup);
   // The opponent changes most often, so its field offers recent teams first.
-  const [suggestedTeam, setSuggestedTeam] = useState<Team>(2);
+  const [suggestedSide, setSuggestedSide] = useState<Side>(2);
   const team2InputRef: TextFieldRef = useRef(null);
   const sportInputRef: TextFieldRef = useRef(null);
   const setup = parseSetup(form);
@@ -70,18 +71,18 @@ export function NewGameScreen(): ReactNode {
         right={isShort ? <TitleBarButton side="right" {...startProps} /> : null}
       />
       <ScreenScrollView>
-        {TEAMS.map((team) => (
+        {SIDES.map((side) => (
           <TeamField
-            key={team}
-            team={team}
+            key={side}
+            side={side}
             teams={form.teams}
             suggestions={
-              team === suggestedTeam ? suggestTeams(defaults.recentTeams, form.teams, team) : []
+              side === suggestedSide ? suggestTeams(defaults.recentTeams, form.teams, side) : []
             }
-            onChange={(identity) => updateForm({ teams: replaceTeam(form.teams, team, identity) })}
-            onFocus={() => setSuggestedTeam(team)}
-            inputRef={team === 2 ? team2InputRef : undefined}
-            onSubmitEditing={() => (team === 1 ? team2InputRef : sportInputRef).current?.focus()}
+            onChange={(identity) => updateForm({ teams: replaceTeam(form.teams, side, identity) })}
+            onFocus={() => setSuggestedSide(side)}
+            inputRef={side === 2 ? team2InputRef : undefined}
+            onSubmitEditing={() => (side === 1 ? team2InputRef : sportInputRef).current?.focus()}
           />
         ))}
         <SportField text={form.sport ?? ''} inputRef={sportInputRef} onChange={updateForm} />

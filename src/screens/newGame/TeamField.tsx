@@ -3,31 +3,32 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ColorGrid } from '../../components/team/ColorGrid';
 import { TeamBadge } from '../../components/team/TeamBadge';
+import { getOpponent, type BySide, type Side } from '../../domain/game/sides';
 import { FALLBACK_NAMES, findNameError, sanitizeName } from '../../domain/teams/names';
-import { getOpponent, type ByTeam, type Team, type TeamIdentity } from '../../domain/teams/team';
+import type { TeamIdentity } from '../../domain/teams/team';
 import { useNavigation } from '../../navigation/NavigationContext';
-import { Card } from '../../ui/layout/Card';
 import { Chip, ChipRow } from '../../ui/controls/Chip';
-import { Icon } from '../../ui/theme/Icon';
 import { InlineError } from '../../ui/controls/InlineError';
 import { Pressable } from '../../ui/controls/Pressable';
+import { TextField, type TextFieldProps } from '../../ui/controls/TextField';
+import { Card } from '../../ui/layout/Card';
 import { SheetHeading } from '../../ui/layout/SheetHeading';
+import { Icon } from '../../ui/theme/Icon';
 import { TEAM_COLOR_TOKENS } from '../../ui/theme/teamColors';
 import { Text } from '../../ui/theme/Text';
-import { TextField, type TextFieldProps } from '../../ui/controls/TextField';
 import { createStylesHook, useScheme } from '../../ui/theme/theme';
 import { RADIUS, SPACING } from '../../ui/theme/tokens';
 
 interface TeamFieldProps extends Pick<TextFieldProps, 'inputRef' | 'onFocus' | 'onSubmitEditing'> {
-  team: Team;
+  side: Side;
   /** Both teams, with their names as typed. */
-  teams: ByTeam<TeamIdentity>;
+  teams: BySide<TeamIdentity>;
   suggestions: TeamIdentity[];
   onChange(identity: TeamIdentity): void;
 }
 
 export function TeamField({
-  team,
+  side,
   teams,
   suggestions,
   onChange,
@@ -36,8 +37,8 @@ export function TeamField({
   const navigation = useNavigation();
   const styles = useStyles();
   const scheme = useScheme();
-  const { name, color } = teams[team];
-  const displayName = sanitizeName(name) || FALLBACK_NAMES[team];
+  const { name, color } = teams[side];
+  const displayName = sanitizeName(name) || FALLBACK_NAMES[side];
   const error = findNameError(name);
 
   function openColorSheet(): void {
@@ -46,7 +47,7 @@ export function TeamField({
         <SheetHeading title={`Colour for ${displayName}`} />
         <ColorGrid
           selectedColor={color}
-          opponentColor={teams[getOpponent(team)].color}
+          opponentColor={teams[getOpponent(side)].color}
           onSelect={(selectedColor) => {
             onChange({ name, color: selectedColor });
             navigation.closeSheet();
@@ -58,14 +59,14 @@ export function TeamField({
 
   return (
     <Card style={styles.card}>
-      <Text variant="captionStrong" isMuted>{`Team ${team}`}</Text>
+      <Text variant="captionStrong" isMuted>{`Team ${side}`}</Text>
       <View style={styles.row}>
         <Pressable
-          label={`Team ${team} colour, ${TEAM_COLOR_TOKENS[color].label}`}
+          label={`Team ${side} colour, ${TEAM_COLOR_TOKENS[color].label}`}
           onPress={openColorSheet}
-          testID={`newGame.team${team}Color`}
+          testID={`newGame.team${side}Color`}
         >
-          <TeamBadge identity={{ name: sanitizeName(name) || String(team), color }} size={52} />
+          <TeamBadge identity={{ name: sanitizeName(name) || String(side), color }} size={52} />
           <View style={styles.paletteIcon}>
             <Icon glyph={Palette} size={14} />
           </View>
@@ -73,14 +74,14 @@ export function TeamField({
         <View style={styles.field}>
           <TextField
             {...inputProps}
-            label={`Team ${team} name`}
-            placeholder={FALLBACK_NAMES[team]}
+            label={`Team ${side} name`}
+            placeholder={FALLBACK_NAMES[side]}
             value={name}
             onChangeText={(text) => onChange({ name: text, color })}
             returnKeyType="next"
             hasError={error !== null}
             isOnSurface
-            testID={`newGame.team${team}Name`}
+            testID={`newGame.team${side}Name`}
           />
         </View>
       </View>
@@ -94,7 +95,7 @@ export function TeamField({
               dotColor={TEAM_COLOR_TOKENS[suggestion.color][scheme].fill}
               isOnSurface
               onPress={() => onChange(suggestion)}
-              testID={`newGame.recentTeam.${team}`}
+              testID={`newGame.recentTeam.${side}`}
             />
           ))}
         </ChipRow>

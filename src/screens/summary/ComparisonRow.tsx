@@ -1,15 +1,16 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTeamPalettes } from '../../components/team/useTeamPalettes';
+import { SIDES, type BySide, type Side } from '../../domain/game/sides';
 import {
   describeMetricValues,
   formatMetricValue,
   getBarFractions,
-  getLeadingTeam,
+  getLeadingSide,
   METRICS,
   type MetricKey,
 } from '../../domain/statistics/metrics';
-import { TEAMS, type ByTeam, type Team, type TeamIdentity } from '../../domain/teams/team';
+import type { TeamIdentity } from '../../domain/teams/team';
 import { useHasLargeText } from '../../ui/layout/layout';
 import { Text } from '../../ui/theme/Text';
 import { createStylesHook } from '../../ui/theme/theme';
@@ -19,7 +20,7 @@ interface ComparisonRowProps {
   metricKey: MetricKey;
   team1Value: number | null;
   team2Value: number | null;
-  teams: ByTeam<TeamIdentity>;
+  teams: BySide<TeamIdentity>;
   /** Multiplies every size. The shared picture is drawn at the scale of its pixels. */
   scale?: number;
   testIDPrefix: string;
@@ -38,18 +39,18 @@ export const ComparisonRow = memo(function ComparisonRow({
   const palettes = useTeamPalettes(teams);
   const values = { 1: team1Value, 2: team2Value };
   const { label, shortLabel = label, unit } = METRICS[metricKey];
-  const leadingTeam = getLeadingTeam(metricKey, values);
+  const leadingSide = getLeadingSide(metricKey, values);
   const fractions = getBarFractions(metricKey, values);
   const isLabelAbove = useHasLargeText();
 
-  function renderValue(team: Team): ReactNode {
-    const isLeading = team === leadingTeam;
-    const { fill, onFill } = palettes[team];
+  function renderValue(side: Side): ReactNode {
+    const isLeading = side === leadingSide;
+    const { fill, onFill } = palettes[side];
     return (
       <View
         style={[
           styles.valueCell,
-          team === 2 && styles.rightAligned,
+          side === 2 && styles.rightAligned,
           { minWidth: (unit === 'percentage' ? 76 : 58) * scale },
         ]}
       >
@@ -63,9 +64,9 @@ export const ComparisonRow = memo(function ComparisonRow({
             size={22 * scale}
             color={isLeading ? onFill : undefined}
             style={styles.value}
-            testID={`${testIDPrefix}.${metricKey}.${team}`}
+            testID={`${testIDPrefix}.${metricKey}.${side}`}
           >
-            {formatMetricValue(metricKey, values[team])}
+            {formatMetricValue(metricKey, values[side])}
           </Text>
         </View>
       </View>
@@ -94,12 +95,12 @@ export const ComparisonRow = memo(function ComparisonRow({
         style={[styles.bars, { height: 8 * scale, gap: 4 * scale }]}
         testID={`${testIDPrefix}.${metricKey}.bar`}
       >
-        {TEAMS.map((team) => (
-          <View key={team} style={[styles.track, team === 1 && styles.rightAligned]}>
+        {SIDES.map((side) => (
+          <View key={side} style={[styles.track, side === 1 && styles.rightAligned]}>
             <View
               style={[
                 styles.bar,
-                { width: `${fractions[team] * 100}%`, backgroundColor: palettes[team].fill },
+                { width: `${fractions[side] * 100}%`, backgroundColor: palettes[side].fill },
               ]}
             />
           </View>

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { NameForm } from '../../components/sheets/NameForm';
 import { findNameError, getNameKey, isFallbackName, sanitizeName } from '../../domain/teams/names';
-import type { Season } from '../../domain/teams/teamHistory';
+import type { TeamHistory } from '../../domain/teams/teamHistory';
 import { renameTeam } from '../../state/actions/gameActions';
 import { useStores } from '../../state/StoresContext';
 import { SheetHeading } from '../../ui/layout/SheetHeading';
@@ -16,27 +16,29 @@ function findRenameError(name: string): string | null {
 }
 
 interface RenameTeamSheetProps {
-  season: Season;
-  allSeasons: Season[];
+  history: TeamHistory;
+  allHistories: TeamHistory[];
   onRenamed(nameKey: string): void;
 }
 
 export function RenameTeamSheet({
-  season,
-  allSeasons,
+  history,
+  allHistories,
   onRenamed,
 }: RenameTeamSheetProps): ReactNode {
   const stores = useStores();
-  const [text, setText] = useState(season.identity.name);
+  const [text, setText] = useState(history.identity.name);
   const name = sanitizeName(text);
   const nameKey = getNameKey(name);
-  const mergedSeason = allSeasons.find((other) => other !== season && other.nameKey === nameKey);
-  const message = mergedSeason
-    ? `${mergedSeason.identity.name} already exists. The two will become one team, and games between them won’t count. This can’t be undone.`
+  const mergedHistory = allHistories.find(
+    (other) => other !== history && other.nameKey === nameKey,
+  );
+  const message = mergedHistory
+    ? `${mergedHistory.identity.name} already exists. The two will become one team, and games between them won’t count. This can’t be undone.`
     : 'The new name is used in all of this team’s games.';
 
   function saveName(): boolean {
-    const isSaved = renameTeam(stores, season.nameKey, name);
+    const isSaved = renameTeam(stores, history.nameKey, name);
     if (isSaved) {
       onRenamed(nameKey);
     }
@@ -52,7 +54,7 @@ export function RenameTeamSheet({
         onChangeText={setText}
         autoFocus
         error={findRenameError(name)}
-        saveLabel={mergedSeason ? 'Merge' : 'Rename'}
+        saveLabel={mergedHistory ? 'Merge' : 'Rename'}
         onSave={saveName}
       />
     </>

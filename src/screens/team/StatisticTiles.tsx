@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDecimal, formatPercentage } from '../../domain/formatting/format';
-import type { SeasonStatistics } from '../../domain/teams/historyStatistics';
+import type { HistoryStatistics } from '../../domain/teams/historyStatistics';
 import { Card } from '../../ui/layout/Card';
 import { useContentLayout, useHasLargeText } from '../../ui/layout/layout';
 import { Text } from '../../ui/theme/Text';
@@ -16,7 +16,7 @@ const TILES = [
   { key: 'savePct', label: 'Save %', formatValue: formatPercentage },
 ] as const;
 
-export function SeasonTiles({ statistics }: { statistics: SeasonStatistics }): ReactNode {
+export function StatisticTiles({ statistics }: { statistics: HistoryStatistics }): ReactNode {
   const { isNarrow } = useContentLayout();
   const hasLargeText = useHasLargeText();
   return (

@@ -2,21 +2,17 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ResultBadge } from '../../components/team/ResultBadge';
 import { formatDateTime, formatScore } from '../../domain/formatting/format';
-import { RESULT_LABELS, type SeasonGame } from '../../domain/teams/teamHistory';
-import { getOpponent } from '../../domain/teams/team';
+import { getOpponent } from '../../domain/game/sides';
+import { RESULT_LABELS, type TeamGame } from '../../domain/teams/teamHistory';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { Pressable } from '../../ui/controls/Pressable';
 import { Text } from '../../ui/theme/Text';
 import { SPACING } from '../../ui/theme/tokens';
 
-export const SeasonGameRow = memo(function SeasonGameRow({
-  game,
-}: {
-  game: SeasonGame;
-}): ReactNode {
+export const TeamGameRow = memo(function TeamGameRow({ game }: { game: TeamGame }): ReactNode {
   const navigation = useNavigation();
   const { listing, result } = game;
-  const opponentName = listing.teams[getOpponent(game.team)].name;
+  const opponentName = listing.teams[getOpponent(game.side)].name;
   const score = formatScore({ 1: game.goalsFor, 2: game.goalsAgainst });
   const date = formatDateTime(listing.createdAt);
   return (

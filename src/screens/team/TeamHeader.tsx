@@ -2,18 +2,18 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount, joinDetails } from '../../domain/formatting/format';
 import {
-  calculateSeasonRecord,
+  countResults,
   GAME_RESULTS,
   RESULT_LABELS,
-  type Season,
+  type TeamHistory,
 } from '../../domain/teams/teamHistory';
 import { Text } from '../../ui/theme/Text';
 import { FIXED_COLORS, SPACING } from '../../ui/theme/tokens';
 
 const LONG_NAME_LENGTH = 10;
 
-export function TeamHeader({ season: { identity, games } }: { season: Season }): ReactNode {
-  const record = calculateSeasonRecord(games);
+export function TeamHeader({ history: { identity, games } }: { history: TeamHistory }): ReactNode {
+  const record = countResults(games);
   return (
     <View style={styles.row}>
       <View style={styles.name}>

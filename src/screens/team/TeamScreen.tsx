@@ -3,24 +3,24 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useState, type ReactNode } from 'react';
 import { CollapsingHeaderList } from '../../components/CollapsingHeaderList';
 import { Screen } from '../../components/Screen';
-import { calculateSeasonStatistics } from '../../domain/teams/historyStatistics';
-import type { Season, SeasonGame } from '../../domain/teams/teamHistory';
+import { calculateHistoryStatistics } from '../../domain/teams/historyStatistics';
+import type { TeamHistory, TeamGame } from '../../domain/teams/teamHistory';
 import { useCloseScreen, useNavigation } from '../../navigation/NavigationContext';
 import { useIsFocused } from '../../state/FocusContext';
 import { useCountedGames } from '../../state/queries/useCountedGames';
-import { useSeasons } from '../../state/queries/useTeamHistories';
+import { useTeamHistories } from '../../state/queries/useTeamHistories';
 import { IconButton } from '../../ui/controls/IconButton';
 import type { ListSection } from '../../ui/layout/CardList';
 import { Text } from '../../ui/theme/Text';
 import { FIXED_COLORS } from '../../ui/theme/tokens';
 import { RenameTeamSheet } from './RenameTeamSheet';
-import { SeasonTiles } from './StatisticTiles';
-import { SeasonGameRow } from './TeamGameRow';
+import { StatisticTiles } from './StatisticTiles';
+import { TeamGameRow } from './TeamGameRow';
 import { TeamHeader } from './TeamHeader';
 import { TrendCard } from './TrendCard';
 
 /** A row's date has no year, so games from several years get a section for each. */
-function listGameSections({ games }: Season): ListSection<SeasonGame>[] {
+function listGameSections({ games }: TeamHistory): ListSection<TeamGame>[] {
   const years = Array.from(new Set(games.map((game) => getYear(game.listing.createdAt))));
   return years.map((year) => ({
     key: String(year),
@@ -30,13 +30,13 @@ function listGameSections({ games }: Season): ListSection<SeasonGame>[] {
 }
 
 interface TeamPageProps {
-  season: Season;
+  history: TeamHistory;
   onRenamePress(): void;
 }
 
-function TeamPage({ season, onRenamePress }: TeamPageProps): ReactNode {
-  const countedGames = useCountedGames(season);
-  const { name, color } = season.identity;
+function TeamPage({ history, onRenamePress }: TeamPageProps): ReactNode {
+  const countedGames = useCountedGames(history);
+  const { name, color } = history.identity;
   return (
     <CollapsingHeaderList
       topBar={{
@@ -56,13 +56,13 @@ function TeamPage({ season, onRenamePress }: TeamPageProps): ReactNode {
         ),
         backTestID: 'team.back',
       }}
-      header={<TeamHeader season={season} />}
-      sections={listGameSections(season)}
+      header={<TeamHeader history={history} />}
+      sections={listGameSections(history)}
       getItemKey={(game) => game.listing.id}
-      renderItem={(game) => <SeasonGameRow game={game} />}
+      renderItem={(game) => <TeamGameRow game={game} />}
       testID="team.list"
     >
-      <SeasonTiles statistics={calculateSeasonStatistics(countedGames)} />
+      <StatisticTiles statistics={calculateHistoryStatistics(countedGames)} />
       <TrendCard games={countedGames} color={color} />
     </CollapsingHeaderList>
   );
@@ -72,10 +72,10 @@ export function TeamScreen({ initialNameKey }: { initialNameKey: string }): Reac
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const [nameKey, setNameKey] = useState(initialNameKey);
-  const seasons = useSeasons();
-  const season = seasons.find((candidate) => candidate.nameKey === nameKey);
+  const histories = useTeamHistories();
+  const history = histories.find((candidate) => candidate.nameKey === nameKey);
   // The team no longer exists once its last game is deleted or given other names.
-  const shouldClose = useIsFocused() && season === undefined;
+  const shouldClose = useIsFocused() && history === undefined;
 
   useEffect(() => {
     if (shouldClose) {
@@ -85,12 +85,12 @@ export function TeamScreen({ initialNameKey }: { initialNameKey: string }): Reac
 
   return (
     <Screen hasDarkHeader testID="team">
-      {season && (
+      {history && (
         <TeamPage
-          season={season}
+          history={history}
           onRenamePress={() =>
             navigation.openSheet(
-              <RenameTeamSheet season={season} allSeasons={seasons} onRenamed={setNameKey} />,
+              <RenameTeamSheet history={history} allHistories={histories} onRenamed={setNameKey} />,
             )
           }
         />

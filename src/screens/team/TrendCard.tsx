@@ -3,7 +3,7 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount, formatPercentage } from '../../domain/formatting/format';
-import { calculateTrend, type CountedSeasonGame } from '../../domain/teams/historyStatistics';
+import { calculateTrend, type CountedTeamGame } from '../../domain/teams/historyStatistics';
 import type { TeamColor } from '../../domain/teams/team';
 import { Card } from '../../ui/layout/Card';
 import { ChartFigure } from '../../ui/layout/Chart';
@@ -32,7 +32,7 @@ function describeTrend(key: TrendKey, values: (number | null)[]): string {
 }
 
 /** Returns the dates of the oldest and the newest game, or one date for a single game. */
-function listAxisDates(games: CountedSeasonGame[]): string[] {
+function listAxisDates(games: CountedTeamGame[]): string[] {
   const timestamps = games.map((game) => game.listing.createdAt);
   const oldest = Math.min(...timestamps);
   const newest = Math.max(...timestamps);
@@ -50,7 +50,7 @@ function getFootnote(gameCount: number, gamesPerPoint: number): string | null {
 }
 
 interface TrendCardProps {
-  games: CountedSeasonGame[];
+  games: CountedTeamGame[];
   color: TeamColor;
 }
 

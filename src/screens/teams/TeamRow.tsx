@@ -4,10 +4,10 @@ import { ResultBadge } from '../../components/team/ResultBadge';
 import { TeamBadge } from '../../components/team/TeamBadge';
 import { formatCount, joinDetails } from '../../domain/formatting/format';
 import {
-  calculateSeasonRecord,
+  countResults,
   GAME_RESULTS,
   RESULT_LABELS,
-  type Season,
+  type TeamHistory,
 } from '../../domain/teams/teamHistory';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { useContentLayout, useHasLargeText } from '../../ui/layout/layout';
@@ -18,14 +18,14 @@ import { SPACING } from '../../ui/theme/tokens';
 const FORM_GAME_COUNT = 3;
 
 export const TeamRow = memo(function TeamRow({
-  season: { nameKey, identity, games },
+  history: { nameKey, identity, games },
 }: {
-  season: Season;
+  history: TeamHistory;
 }): ReactNode {
   const navigation = useNavigation();
   const { isNarrow } = useContentLayout();
   const hasLargeText = useHasLargeText();
-  const record = calculateSeasonRecord(games);
+  const record = countResults(games);
   const results = GAME_RESULTS.filter((result) => record[result] > 0);
   const recentGames = games.slice(0, FORM_GAME_COUNT).reverse();
   const gameCount = formatCount(games.length, 'game');

@@ -1,6 +1,6 @@
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
-import { useSeasons } from '../../state/queries/useTeamHistories';
+import { useTeamHistories } from '../../state/queries/useTeamHistories';
 import { CardList } from '../../ui/layout/CardList';
 import { EmptyState } from '../../ui/layout/EmptyState';
 import { Screen, ScreenScrollView } from '../../components/Screen';
@@ -9,11 +9,11 @@ import { SPACING } from '../../ui/theme/tokens';
 import { TeamRow } from './TeamRow';
 
 export function TeamsScreen(): ReactNode {
-  const seasons = useSeasons();
+  const histories = useTeamHistories();
   return (
     <Screen testID="teams">
       <TabTitleBar title="Teams" />
-      {seasons.length === 0 ? (
+      {histories.length === 0 ? (
         <ScreenScrollView>
           <EmptyState
             icon={Shield}
@@ -23,9 +23,9 @@ export function TeamsScreen(): ReactNode {
         </ScreenScrollView>
       ) : (
         <CardList
-          sections={[{ key: 'teams', data: seasons }]}
-          getItemKey={(season) => season.nameKey}
-          renderItem={(season) => <TeamRow season={season} />}
+          sections={[{ key: 'teams', data: histories }]}
+          getItemKey={(history) => history.nameKey}
+          renderItem={(history) => <TeamRow history={history} />}
           paddingBottom={SPACING.lg}
           testID="teams.list"
         />

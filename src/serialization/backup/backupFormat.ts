@@ -8,7 +8,7 @@ import {
   periodSchema,
   regulationPeriodCountSchema,
   teamColorSchema,
-  teamSchema,
+  sideSchema,
   timestampSchema,
 } from '../../domain/fieldSchemas';
 import type { GameRecord } from '../../domain/game/game';
@@ -22,7 +22,7 @@ export const MAX_BACKUP_BYTES = 100_000_000;
 const backupNameSchema = v.pipe(v.string(), v.excludes('\uFFFD'), nonEmptyNameSchema);
 
 const eventSchema = v.object({
-  team: teamSchema,
+  team: sideSchema,
   type: eventTypeSchema,
   period: periodSchema,
   occurredAt: timestampSchema,
@@ -31,7 +31,7 @@ const eventSchema = v.object({
 });
 
 const segmentSchema = v.object({
-  team: teamSchema,
+  team: sideSchema,
   period: periodSchema,
   startedAt: timestampSchema,
   endedAt: timestampSchema,
@@ -48,7 +48,7 @@ export const backupGameSchema = v.object({
   buttonLayout: buttonLayoutSchema,
   isAutomaticPossession: v.boolean(),
   state: v.picklist(['setup', 'paused', 'finished']),
-  possessionTeam: v.nullable(teamSchema),
+  possessionTeam: v.nullable(sideSchema),
   currentPeriod: periodSchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
@@ -76,15 +76,15 @@ export function convertToBackupGame(
     buttonLayout: game.buttonLayout,
     isAutomaticPossession: game.isAutomaticPossession,
     state: game.state === 'running' ? 'paused' : game.state,
-    possessionTeam: game.possessionTeam,
+    possessionTeam: game.possessionSide,
     currentPeriod: game.currentPeriod,
     createdAt: game.createdAt,
     updatedAt: game.state === 'running' ? timestamp : game.updatedAt,
     finishedAt: game.finishedAt,
     periods: game.periodStartTimestamps.map((startedAt) => ({ startedAt })),
     // JSON.stringify omits undefined, so a false flag takes no space in the file.
-    events: events.map(({ team, type, period, occurredAt, isVoided, isCorrection }) => ({
-      team,
+    events: events.map(({ side, type, period, occurredAt, isVoided, isCorrection }) => ({
+      team: side,
       type,
       period,
       occurredAt,
@@ -92,8 +92,8 @@ export function convertToBackupGame(
       isCorrection: isCorrection || undefined,
     })),
     segments: segments.map((segment) => {
-      const { team, period, startedAt, endedAt } = closeSegment(segment, timestamp);
-      return { team, period, startedAt, endedAt };
+      const { side, period, startedAt, endedAt } = closeSegment(segment, timestamp);
+      return { team: side, period, startedAt, endedAt };
     }),
   };
 }
@@ -101,9 +101,9 @@ export function convertToBackupGame(
 /** The returned game has no `clockReference`. An unfinished one needs it before it is stored. */
 export function convertToGameRecord(backupGame: BackupGame): GameRecord {
   const events = backupGame.events.map(
-    ({ team, type, period, occurredAt, isVoided = false, isCorrection = false }, index) => ({
+    ({ team: side, type, period, occurredAt, isVoided = false, isCorrection = false }, index) => ({
       sequence: index + 1,
-      team,
+      side,
       type,
       period,
       occurredAt,
@@ -111,9 +111,9 @@ export function convertToGameRecord(backupGame: BackupGame): GameRecord {
       isCorrection,
     }),
   );
-  const segments = backupGame.segments.map(({ team, period, startedAt, endedAt }, index) => ({
+  const segments = backupGame.segments.map(({ team: side, period, startedAt, endedAt }, index) => ({
     sequence: index + 1,
-    team,
+    side,
     period,
     startedAt,
     endedAt,
@@ -131,7 +131,7 @@ export function convertToGameRecord(backupGame: BackupGame): GameRecord {
       buttonLayout: backupGame.buttonLayout,
       isAutomaticPossession: backupGame.isAutomaticPossession,
       state: backupGame.state,
-      possessionTeam: backupGame.possessionTeam,
+      possessionSide: backupGame.possessionTeam,
       openSegment: null,
       possessionMs: sumSegmentTimes(segments),
       eventCounts: countEvents(events),

@@ -5,7 +5,7 @@ import {
   getLiveGame,
   holdPossession,
   readRecord,
-  recordPlays,
+  recordEvents,
   startTestGame,
 } from '../../../test/support/storeSteps';
 import { readLiveTimestamp } from '../../state/clock';
@@ -34,7 +34,7 @@ describe.each([
 ])('the %s file', (_content, exportCsv) => {
   function exportOneGoal(setupOverrides) {
     const stores = startTestGame(setupOverrides);
-    recordPlays(stores, 1, 'goal');
+    recordEvents(stores, 1, 'goal');
     return exportCsv(stores);
   }
 
@@ -73,9 +73,9 @@ describe.each([
 test('totals have a row for each team and period, with an empty cell for no value', () => {
   const stores = startTestGame();
   holdPossession(stores, 1, 90_500);
-  recordPlays(stores, 1, 'goal', 'shotOnNet', 'shotOnNet');
+  recordEvents(stores, 1, 'goal', 'shotOnNet', 'shotOnNet');
   endLivePeriod(stores);
-  recordPlays(stores, 2, 'goal', 'goal');
+  recordEvents(stores, 2, 'goal', 'goal');
   const headers = ['Team', 'Period', 'Goals', 'Goal %', 'Possession time (s)'];
 
   const rows = parseRows(exportTotals(stores));
@@ -91,9 +91,9 @@ test('totals have a row for each team and period, with an empty cell for no valu
 test('events have a row for each event that counts', () => {
   const stores = startTestGame();
   holdPossession(stores, 1, 12 * SECOND);
-  recordPlays(stores, 1, 'goal', 'shotMiss');
+  recordEvents(stores, 1, 'goal', 'shotMiss');
   undoLastEvent(stores);
-  incrementCount(stores, getLiveGame(stores).id, { team: 2, type: 'shotOnNet' }, null);
+  incrementCount(stores, getLiveGame(stores).id, { side: 2, type: 'shotOnNet' }, null);
   const headers = [
     'Team',
     'Event',

@@ -3,12 +3,12 @@ import Papa from 'papaparse';
 import { EVENT_LABELS } from '../../domain/game/events';
 import type { Game, GameRecord } from '../../domain/game/game';
 import { getProgressLabel } from '../../domain/game/gameStatus';
-import { METRIC_KEYS, METRICS, type MetricKey } from '../../domain/statistics/metrics';
-import { getDistinctName } from '../../domain/teams/names';
 import { getPeriodName } from '../../domain/game/periods';
-import { calculateStatisticsByPeriod } from '../../domain/statistics/statistics';
-import { getOpponent, TEAMS, type Team } from '../../domain/teams/team';
+import { getOpponent, SIDES, type Side } from '../../domain/game/sides';
 import { listEventEntries } from '../../domain/game/timeline';
+import { METRIC_KEYS, METRICS, type MetricKey } from '../../domain/statistics/metrics';
+import { calculateStatisticsByPeriod } from '../../domain/statistics/statistics';
+import { getDistinctName } from '../../domain/teams/names';
 import type { TextFile } from '../../services/files';
 
 type CsvRow = (string | number | null)[];
@@ -21,14 +21,14 @@ function createCsvFile(fileName: string, rows: CsvRow[]): TextFile {
   return { fileName, mimeType: 'text/csv', text: `${Papa.BYTE_ORDER_MARK}${csv}\r\n` };
 }
 
-function listCommonCells(game: Game, team: Team, period: number): CsvRow {
+function listCommonCells(game: Game, side: Side, period: number): CsvRow {
   return [
     game.id,
     formatISO(game.createdAt),
     game.sport,
     getProgressLabel(game),
-    getDistinctName(game.teams, team),
-    getDistinctName(game.teams, getOpponent(team)),
+    getDistinctName(game.teams, side),
+    getDistinctName(game.teams, getOpponent(side)),
     getPeriodName(game, period),
   ];
 }
@@ -45,11 +45,11 @@ function isDuration(key: MetricKey): boolean {
 /** Returns a row for each team and period of the game as it stands at `timestamp`. */
 export function listTotalsRows(record: GameRecord, timestamp: number): CsvRow[] {
   const periods = calculateStatisticsByPeriod(record, timestamp);
-  return TEAMS.flatMap((team) =>
+  return SIDES.flatMap((side) =>
     periods.map(({ period, statistics }) => [
-      ...listCommonCells(record.game, team, period),
+      ...listCommonCells(record.game, side, period),
       ...METRIC_KEYS.map((key) =>
-        isDuration(key) ? convertToSeconds(statistics[team][key]) : statistics[team][key],
+        isDuration(key) ? convertToSeconds(statistics[side][key]) : statistics[side][key],
       ),
     ]),
   );
@@ -72,12 +72,12 @@ export function createEventsCsv(fileName: string, record: GameRecord): TextFile 
     'Opponent score',
   ];
   const rows = listEventEntries(record).map((entry) => [
-    ...listCommonCells(record.game, entry.team, entry.period),
+    ...listCommonCells(record.game, entry.side, entry.period),
     convertToSeconds(entry.elapsedMs),
     EVENT_LABELS[entry.type],
     entry.isCorrection ? 'Yes' : 'No',
-    entry.score[entry.team],
-    entry.score[getOpponent(entry.team)],
+    entry.score[entry.side],
+    entry.score[getOpponent(entry.side)],
   ]);
   return createCsvFile(fileName, [headers, ...rows]);
 }

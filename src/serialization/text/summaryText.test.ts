@@ -2,7 +2,7 @@ import { SECOND } from '../../../test/support/createTestPhone';
 import {
   holdPossession,
   readRecord,
-  recordPlays,
+  recordEvents,
   startTestGame,
 } from '../../../test/support/storeSteps';
 import { readLiveTimestamp } from '../../state/clock';
@@ -16,10 +16,10 @@ function readLines(stores) {
 test('the text has the score, the period scores and the main totals', () => {
   const stores = startTestGame({ sport: 'Soccer' });
   holdPossession(stores, 1, 30 * SECOND);
-  recordPlays(stores, 1, 'goal', 'goal', 'shotMiss', 'passComplete');
+  recordEvents(stores, 1, 'goal', 'goal', 'shotMiss', 'passComplete');
   endLivePeriod(stores);
   holdPossession(stores, 2, 10 * SECOND);
-  recordPlays(stores, 2, 'goal', 'passComplete', 'passAttempt');
+  recordEvents(stores, 2, 'goal', 'passComplete', 'passAttempt');
   endLiveGame(stores);
 
   expect(readLines(stores)).toEqual([

@@ -1,24 +1,24 @@
-import { getScore } from '../../domain/game/events';
 import {
   formatDate,
   formatScore,
   formatScoreline,
   joinDetails,
 } from '../../domain/formatting/format';
+import { getScore } from '../../domain/game/events';
 import type { Game, GameRecord } from '../../domain/game/game';
 import { getProgressLabel } from '../../domain/game/gameStatus';
+import { getPeriodName } from '../../domain/game/periods';
+import { SIDES } from '../../domain/game/sides';
 import {
   formatMetricValue,
   getMetricValues,
   listHeadlineMetricKeys,
   METRICS,
 } from '../../domain/statistics/metrics';
-import { getPeriodName } from '../../domain/game/periods';
 import {
   calculateStatistics,
   calculateStatisticsByPeriod,
 } from '../../domain/statistics/statistics';
-import { TEAMS } from '../../domain/teams/team';
 
 /** Formats as "Final · Soccer · Sat 12 Oct". */
 export function formatShareCaption(game: Game): string {
@@ -38,7 +38,7 @@ export function formatSummaryText(record: GameRecord, timestamp: number): string
       `${getPeriodName(game, row.period)}: ${formatScore(getMetricValues(row.statistics, 'goals'))}`,
   );
   const metricLines = listHeadlineMetricKeys(statistics).map((key) => {
-    const values = TEAMS.map((team) => formatMetricValue(key, statistics[team][key]));
+    const values = SIDES.map((side) => formatMetricValue(key, statistics[side][key]));
     return `${METRICS[key].shortLabel ?? METRICS[key].label}: ${values.join(' – ')}`;
   });
   return [headerLines, periodLines.length > 1 ? periodLines : [], metricLines]

@@ -7,7 +7,7 @@ import {
   readPossessionMs,
   readRecord,
   readStatistics,
-  recordPlays,
+  recordEvents,
   relaunchStores,
   startTestGame,
 } from '../../../test/support/storeSteps';
@@ -22,15 +22,15 @@ import {
 } from './correctionActions';
 import { endLiveGame, endLivePeriod, pausePossession } from './liveActions';
 
-const TEAM_1_GOAL = { team: 1, type: 'goal' };
+const TEAM_1_GOAL = { side: 1, type: 'goal' };
 
 describe('a stepper', () => {
   /** Each half has two goals by team 1, then a miss by team 1 and a goal by team 2. */
-  function playTwoHalves() {
+  function recordTwoHalves() {
     const stores = startTestGame();
     for (let count = 0; count < 2; count += 1) {
-      recordPlays(stores, 1, 'goal', 'goal', 'shotMiss');
-      recordPlays(stores, 2, 'goal');
+      recordEvents(stores, 1, 'goal', 'goal', 'shotMiss');
+      recordEvents(stores, 2, 'goal');
       endLivePeriod(stores);
     }
     return stores;
@@ -40,7 +40,7 @@ describe('a stepper', () => {
     [1, 1],
     [null, 2],
   ])('+ with the period filter %p adds a correction to period %i', (filter, period) => {
-    const stores = playTwoHalves();
+    const stores = recordTwoHalves();
 
     incrementCount(stores, getLiveGame(stores).id, TEAM_1_GOAL, filter);
 
@@ -55,7 +55,7 @@ describe('a stepper', () => {
     [1, 1],
     [null, 5],
   ])('− with the period filter %p voids the latest match, at index %i', (filter, index) => {
-    const stores = playTwoHalves();
+    const stores = recordTwoHalves();
 
     decrementCount(stores, getLiveGame(stores).id, TEAM_1_GOAL, filter);
 
@@ -64,10 +64,10 @@ describe('a stepper', () => {
   });
 
   test('− changes nothing at 0', () => {
-    const stores = playTwoHalves();
+    const stores = recordTwoHalves();
     const record = readRecord(stores);
 
-    decrementCount(stores, record.game.id, { team: 2, type: 'shotMiss' }, null);
+    decrementCount(stores, record.game.id, { side: 2, type: 'shotMiss' }, null);
 
     expect(readRecord(stores)).toEqual(record);
   });
@@ -75,13 +75,13 @@ describe('a stepper', () => {
   test('+ neither starts the period nor takes automatic possession', () => {
     const stores = startTestGame(AUTOMATIC_POSSESSION);
 
-    incrementCount(stores, getLiveGame(stores).id, { team: 1, type: 'passComplete' }, null);
+    incrementCount(stores, getLiveGame(stores).id, { side: 1, type: 'passComplete' }, null);
 
     expect(getLiveGame(stores)).toMatchObject({ state: 'setup', periodStartTimestamps: [] });
   });
 
   test('+ on a finished game changes its score in History and in Summary', () => {
-    const stores = playTwoHalves();
+    const stores = recordTwoHalves();
     endLiveGame(stores);
 
     incrementCount(relaunchStores(stores), getLiveGame(stores).id, TEAM_1_GOAL, null);
@@ -93,22 +93,22 @@ describe('a stepper', () => {
 
 describe('an event in the timeline', () => {
   test.each([
-    ['moves to the other team', { team: 2, type: 'goal' }],
-    ['becomes a miss', { team: 1, type: 'shotMiss' }],
-  ])('an early goal %s and later events are untouched', (_description, play) => {
+    ['moves to the other team', { side: 2, type: 'goal' }],
+    ['becomes a miss', { side: 1, type: 'shotMiss' }],
+  ])('an early goal %s and later events are untouched', (_description, input) => {
     const stores = startTestGame();
-    recordPlays(stores, 1, 'goal', 'passComplete', 'goal');
+    recordEvents(stores, 1, 'goal', 'passComplete', 'goal');
     advanceTime(stores, MINUTE);
     const [earlyGoal, ...laterEvents] = readRecord(stores).events;
 
-    editTimelineEvent(stores, getLiveGame(stores).id, earlyGoal.sequence, play);
+    editTimelineEvent(stores, getLiveGame(stores).id, earlyGoal.sequence, input);
 
-    expect(readRecord(stores).events).toEqual([{ ...earlyGoal, ...play }, ...laterEvents]);
+    expect(readRecord(stores).events).toEqual([{ ...earlyGoal, ...input }, ...laterEvents]);
   });
 
   test('removing it twice lowers the count once', () => {
     const stores = startTestGame();
-    recordPlays(stores, 1, 'goal', 'goal');
+    recordEvents(stores, 1, 'goal', 'goal');
     const { game, events } = readRecord(stores);
 
     removeTimelineEvent(stores, game.id, events[0].sequence);
@@ -119,7 +119,7 @@ describe('an event in the timeline', () => {
 });
 
 describe('a segment in the timeline', () => {
-  function playTwoPossessions() {
+  function recordTwoPossessions() {
     const stores = startTestGame();
     holdPossession(stores, 1, 30 * SECOND);
     holdPossession(stores, 2, 10 * SECOND);
@@ -132,11 +132,11 @@ describe('a segment in the timeline', () => {
   }
 
   test('shortening a clock left running through a 10-minute half-time restores the split', () => {
-    const stores = playTwoPossessions();
+    const stores = recordTwoPossessions();
     advanceTime(stores, 10 * MINUTE);
     holdPossession(stores, 1, 10 * SECOND);
 
-    editSegmentAt(stores, 1, { team: 2, durationMs: 10 * SECOND });
+    editSegmentAt(stores, 1, { side: 2, durationMs: 10 * SECOND });
 
     expect(readStatistics(stores)).toMatchObject({
       1: { possessionPct: 80 },
@@ -145,10 +145,10 @@ describe('a segment in the timeline', () => {
   });
 
   test.each([
-    ['can be given to the other team', { team: 2, durationMs: 30_000 }, { 1: 0, 2: 40_000 }],
-    ['cannot be lengthened', { team: 1, durationMs: 35_000 }, { 1: 30_000, 2: 10_000 }],
+    ['can be given to the other team', { side: 2, durationMs: 30_000 }, { 1: 0, 2: 40_000 }],
+    ['cannot be lengthened', { side: 1, durationMs: 35_000 }, { 1: 30_000, 2: 10_000 }],
   ])('it %s', (_description, correction, expected) => {
-    const stores = playTwoPossessions();
+    const stores = recordTwoPossessions();
 
     editSegmentAt(stores, 0, correction);
 
@@ -156,18 +156,18 @@ describe('a segment in the timeline', () => {
   });
 
   test('shortening it to nothing removes it', () => {
-    const stores = playTwoPossessions();
+    const stores = recordTwoPossessions();
 
-    editSegmentAt(stores, 0, { team: 1, durationMs: 0 });
+    editSegmentAt(stores, 0, { side: 1, durationMs: 0 });
 
-    expect(readRecord(stores).segments).toMatchObject([{ team: 2 }]);
+    expect(readRecord(stores).segments).toMatchObject([{ side: 2 }]);
   });
 
   test.each([
     ['a closed one takes its time away', 0, { 1: 0, 2: 10_000 }],
     ['the open one does nothing', 1, { 1: 30_000, 2: 10_000 }],
   ])('removing %s', (_description, index, expected) => {
-    const stores = playTwoPossessions();
+    const stores = recordTwoPossessions();
     const { game, segments } = readRecord(stores);
 
     removeTimelineSegment(stores, game.id, segments[index].sequence);
@@ -181,23 +181,23 @@ describe('a segment in the timeline', () => {
   ])(
     'giving the last one before %s to team 1 leaves possession with %p',
     (_description, expected, stopClock) => {
-      const stores = playTwoPossessions();
+      const stores = recordTwoPossessions();
       stopClock(stores);
 
-      editSegmentAt(stores, 1, { team: 1, durationMs: 10 * SECOND });
+      editSegmentAt(stores, 1, { side: 1, durationMs: 10 * SECOND });
 
-      expect(getLiveGame(stores).possessionTeam).toBe(expected);
+      expect(getLiveGame(stores).possessionSide).toBe(expected);
     },
   );
 
   test('reassigning an earlier one during a pause keeps the team in possession', () => {
-    const stores = playTwoPossessions();
+    const stores = recordTwoPossessions();
     pausePossession(stores);
     holdPossession(stores, 2, SECOND);
     pausePossession(stores);
 
-    editSegmentAt(stores, 1, { team: 1, durationMs: 10 * SECOND });
+    editSegmentAt(stores, 1, { side: 1, durationMs: 10 * SECOND });
 
-    expect(getLiveGame(stores).possessionTeam).toBe(2);
+    expect(getLiveGame(stores).possessionSide).toBe(2);
   });
 });

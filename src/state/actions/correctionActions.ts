@@ -10,7 +10,7 @@ import {
   removeSegment,
   type SegmentCorrection,
 } from '../../domain/game/corrections';
-import type { Play } from '../../domain/game/events';
+import type { EventInput } from '../../domain/game/events';
 import type { Game } from '../../domain/game/game';
 import type { GameChange } from '../../domain/game/gameChange';
 import { voidEvent } from '../../domain/game/recording';
@@ -38,11 +38,11 @@ function changeRow<Row>(
 export function incrementCount(
   stores: Stores,
   gameId: string,
-  play: Play,
+  input: EventInput,
   period: number | null,
 ): void {
   if (
-    changeGame(stores, gameId, (game, timestamp) => addCorrection(game, play, period, timestamp))
+    changeGame(stores, gameId, (game, timestamp) => addCorrection(game, input, period, timestamp))
   ) {
     playHaptic(stores, 'stat');
   }
@@ -52,11 +52,11 @@ export function incrementCount(
 export function decrementCount(
   stores: Stores,
   gameId: string,
-  play: Play,
+  input: EventInput,
   period: number | null,
 ): 'saved' | 'failed' | 'noSuchEvent' {
   const change = changeGame(stores, gameId, (game) => {
-    const event = selectLatestMatchingEvent(stores.database, gameId, play, period);
+    const event = selectLatestMatchingEvent(stores.database, gameId, input, period);
     return event ? voidEvent(game, event) : { game };
   });
   if (!change) {
@@ -70,13 +70,13 @@ export function editTimelineEvent(
   stores: Stores,
   gameId: string,
   sequence: number,
-  play: Play,
+  input: EventInput,
 ): boolean {
   return changeRow(
     stores,
     gameId,
     () => selectEvent(stores.database, gameId, sequence),
-    (game, event) => correctEvent(game, event, play),
+    (game, event) => correctEvent(game, event, input),
   );
 }
 
@@ -116,7 +116,7 @@ export function removeIdleTime(
   stores: Stores,
   { game, segment, idleMs }: IdleClockNotice,
 ): boolean {
-  const correction = { team: segment.team, durationMs: getDurationMs(segment) - idleMs };
+  const correction = { side: segment.side, durationMs: getDurationMs(segment) - idleMs };
   return editTimelineSegment(stores, game.id, segment.sequence, correction);
 }
 

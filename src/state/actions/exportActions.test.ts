@@ -8,7 +8,7 @@ import {
   holdPossession,
   ignoreProgress,
   launchTestStores,
-  recordPlays,
+  recordEvents,
   relaunchStores,
   restoreBackupText,
   startTestGame,
@@ -52,7 +52,7 @@ test.each([
   ['an event outside its period', 'UPDATE stat_events SET period = 5'],
 ])('a game with %s is counted and left out, so the backup restores', async (_description, sql) => {
   const stores = startTestGame();
-  recordPlays(stores, 1, 'goal');
+  recordEvents(stores, 1, 'goal');
   startGame(stores, buildSetup());
   stores.database.executeSql(sql);
 

@@ -8,7 +8,7 @@ import {
   launchTestStores,
   readAllRecords,
   readRecord,
-  recordPlays,
+  recordEvents,
   startTestGame,
 } from '../../../test/support/storeSteps';
 import { getNameKey } from '../../domain/teams/names';
@@ -87,18 +87,18 @@ test('a tap after a rename keeps the new name', () => {
   const stores = startTestGame();
   renameTeam(stores, getNameKey('Hawks'), 'Eagles');
 
-  recordPlays(stores, 1, 'goal');
+  recordEvents(stores, 1, 'goal');
 
   expect(readRecord(stores).game.teams[1].name).toBe('Eagles');
 });
 
 test('deleting a game leaves the rows of the others only', () => {
   const stores = startTestGame();
-  recordPlays(stores, 1, 'goal');
+  recordEvents(stores, 1, 'goal');
   endLiveGame(stores);
   const rows = dumpDatabase(stores.database);
   startGame(stores, buildSetup(AUTOMATIC_POSSESSION));
-  recordPlays(stores, 1, 'passComplete');
+  recordEvents(stores, 1, 'passComplete');
 
   removeGame(stores, getLiveGame(stores).id);
 
@@ -108,7 +108,7 @@ test('deleting a game leaves the rows of the others only', () => {
 
 test('deleting all games leaves the rows of a new installation', () => {
   const stores = startTestGame(AUTOMATIC_POSSESSION);
-  recordPlays(stores, 1, 'passComplete');
+  recordEvents(stores, 1, 'passComplete');
 
   removeAllGames(stores);
 

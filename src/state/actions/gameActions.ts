@@ -11,13 +11,14 @@ import type { GameSetup } from '../../domain/game/game';
 import type { GameChange } from '../../domain/game/gameChange';
 import { changeSetup, type SetupChanges } from '../../domain/game/gameSetup';
 import { createGame, finishGame, reopenGame } from '../../domain/game/lifecycle';
+import { mapSides, SIDES } from '../../domain/game/sides';
 import { getNameKey } from '../../domain/teams/names';
-import { mapTeams, TEAMS, type TeamIdentity } from '../../domain/teams/team';
+import type { TeamIdentity } from '../../domain/teams/team';
 import { readClock } from '../clock';
+import { getInitialSelectedSide, getUnfinishedGame, type Stores } from '../stores';
 import { changeGame, commitChanges, invalidateQueries, writeTransition } from './gameChanges';
-import { setSelectedTeam } from './liveActions';
+import { setSelectedSide } from './liveActions';
 import { runWrite } from './runWrite';
-import { getInitialSelectedTeam, getUnfinishedGame, type Stores } from '../stores';
 
 // Each action returns false if its write failed.
 
@@ -32,7 +33,7 @@ function replaceLiveGame(stores: Stores, writeNextGame: () => GameChange): boole
     return [writeNextGame()];
   });
   if (changes) {
-    setSelectedTeam(stores, getInitialSelectedTeam(stores.gameStore.getState().liveGame));
+    setSelectedSide(stores, getInitialSelectedSide(stores.gameStore.getState().liveGame));
   }
   return changes !== null;
 }
@@ -43,7 +44,7 @@ export function startGame(stores: Stores, setup: GameSetup): boolean {
     insertGame(stores.database, game);
     updateLastTeamNames(
       stores.database,
-      mapTeams((team) => setup.teams[team].name),
+      mapSides((side) => setup.teams[side].name),
     );
     return { game };
   });
@@ -66,8 +67,8 @@ export function renameTeam(stores: Stores, nameKey: string, name: string): boole
   const isRenamed = (identity: TeamIdentity): boolean => getNameKey(identity.name) === nameKey;
   const isSaved = runWrite(stores, () => {
     for (const { id, teams } of selectGameList(database).listings) {
-      TEAMS.filter((team) => isRenamed(teams[team])).forEach((team) =>
-        updateTeamName(database, id, team, name),
+      SIDES.filter((side) => isRenamed(teams[side])).forEach((side) =>
+        updateTeamName(database, id, side, name),
       );
     }
   });
@@ -76,8 +77,8 @@ export function renameTeam(stores: Stores, nameKey: string, name: string): boole
   }
   const { liveGame } = gameStore.getState();
   if (liveGame) {
-    const teams = mapTeams((team) => {
-      const identity = liveGame.teams[team];
+    const teams = mapSides((side) => {
+      const identity = liveGame.teams[side];
       return isRenamed(identity) ? { ...identity, name } : identity;
     });
     gameStore.setState({ liveGame: { ...liveGame, teams } });

@@ -13,7 +13,7 @@ import {
   holdPossession,
   readPossessionMs,
   readRecord,
-  recordPlays,
+  recordEvents,
   relaunchStores,
   startTestGame,
 } from '../../../test/support/storeSteps';
@@ -25,7 +25,7 @@ import { formatEntryTime, listEventEntries } from '../../domain/game/timeline';
 function startRunningGame() {
   const stores = startTestGame();
   holdPossession(stores, 1, 10 * SECOND);
-  recordPlays(stores, 1, 'shotMiss');
+  recordEvents(stores, 1, 'shotMiss');
   return stores;
 }
 
@@ -35,7 +35,7 @@ describe.each([-HOUR, HOUR])('a wall clock change of %i ms', (deltaMs) => {
 
     stores.services.clock.shiftWallClock(deltaMs);
     advanceTime(stores, 5 * SECOND);
-    recordPlays(stores, 1, 'goal');
+    recordEvents(stores, 1, 'goal');
 
     expect(readRecord(stores).events).toMatchObject([
       { occurredAt: START_TIME + 10 * SECOND },
@@ -55,7 +55,7 @@ describe.each([-HOUR, HOUR])('a wall clock change of %i ms', (deltaMs) => {
   test('before the last write does not affect a later reboot', () => {
     const stores = startRunningGame();
     stores.services.clock.shiftWallClock(deltaMs);
-    recordPlays(stores, 1, 'goal');
+    recordEvents(stores, 1, 'goal');
 
     stores.services.clock.rebootDevice(MINUTE);
 
@@ -109,7 +109,7 @@ test('a game reopened three days later has no gap in its times', () => {
 
   reopenFinishedGame(stores, getLiveGame(stores).id);
   advanceTime(stores, 5 * SECOND);
-  recordPlays(stores, 1, 'goal');
+  recordEvents(stores, 1, 'goal');
 
   expect(listEventEntries(readRecord(stores)).map(formatEntryTime)).toEqual(['0:10', '0:15']);
 });

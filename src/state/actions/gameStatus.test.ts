@@ -3,7 +3,7 @@ import { MINUTE, START_TIME } from '../../../test/support/createTestPhone';
 import {
   advanceTime,
   getLiveGame,
-  recordPlays,
+  recordEvents,
   startTestGame,
 } from '../../../test/support/storeSteps';
 import { endLivePeriod, pausePossession, setPossession } from './liveActions';
@@ -44,11 +44,11 @@ test('the status is paused after Pause', () => {
 
 test('a game without possession is not paused in its second half', () => {
   const stores = startTestGame();
-  recordPlays(stores, 1, 'goal');
+  recordEvents(stores, 1, 'goal');
   endLivePeriod(stores);
   advanceTime(stores, 10 * MINUTE);
 
-  recordPlays(stores, 1, 'goal');
+  recordEvents(stores, 1, 'goal');
 
   expect(getLiveStatus(getLiveGame(stores))).toEqual({
     kind: 'playing',

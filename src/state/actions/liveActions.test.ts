@@ -4,7 +4,7 @@ import {
   holdPossession,
   readPossessionMs,
   readRecord,
-  recordPlays,
+  recordEvents,
   startTestGame,
 } from '../../../test/support/storeSteps';
 import { STAT_EVENT_TYPES } from '../../domain/game/events';
@@ -13,7 +13,7 @@ import {
   endLivePeriod,
   resumePossession,
   setPossession,
-  setSelectedTeam,
+  setSelectedSide,
   undoLastEvent,
 } from './liveActions';
 
@@ -21,7 +21,7 @@ test('100 taps in the same millisecond are 100 events, in order', () => {
   const stores = startTestGame();
   const types = Array(20).fill(STAT_EVENT_TYPES).flat();
 
-  recordPlays(stores, 1, ...types);
+  recordEvents(stores, 1, ...types);
 
   expect(readRecord(stores).events.map(({ type }) => type)).toEqual(types);
 });
@@ -31,7 +31,7 @@ test('a possession tap selects that team for logging', () => {
 
   setPossession(stores, 2);
 
-  expect(stores.gameStore.getState().selectedTeam).toBe(2);
+  expect(stores.gameStore.getState().selectedSide).toBe(2);
 });
 
 test('the team toggle changes only the selection', () => {
@@ -39,9 +39,9 @@ test('the team toggle changes only the selection', () => {
   setPossession(stores, 1);
   const state = stores.gameStore.getState();
 
-  setSelectedTeam(stores, 2);
+  setSelectedSide(stores, 2);
 
-  expect(stores.gameStore.getState()).toEqual({ ...state, selectedTeam: 2 });
+  expect(stores.gameStore.getState()).toEqual({ ...state, selectedSide: 2 });
 });
 
 test('End Game works before the first tap', () => {
@@ -70,7 +70,7 @@ test.each([
 ])('a finished game ignores %s', (_description, runAction) => {
   const stores = startTestGame();
   setPossession(stores, 1);
-  recordPlays(stores, 1, 'goal');
+  recordEvents(stores, 1, 'goal');
   endLiveGame(stores);
   const record = readRecord(stores);
 
@@ -80,13 +80,13 @@ test.each([
 });
 
 test.each([
-  ['stat', (stores) => recordPlays(stores, 1, 'shotMiss')],
-  ['goal', (stores) => recordPlays(stores, 1, 'goal')],
+  ['stat', (stores) => recordEvents(stores, 1, 'shotMiss')],
+  ['goal', (stores) => recordEvents(stores, 1, 'goal')],
   ['possession', (stores) => setPossession(stores, 1)],
   ['undo', undoLastEvent],
 ])('the %s action has its own haptic', (pattern, runAction) => {
   const stores = startTestGame();
-  recordPlays(stores, 1, 'passComplete');
+  recordEvents(stores, 1, 'passComplete');
   const playPattern = stores.services.haptics.playPattern.mockClear();
 
   runAction(stores);
@@ -98,7 +98,7 @@ test('a failed write plays only the error haptic', () => {
   const stores = startTestGame();
   setReadOnly(stores.services, true);
 
-  recordPlays(stores, 1, 'goal');
+  recordEvents(stores, 1, 'goal');
 
   expect(stores.services.haptics.playPattern.mock.calls).toEqual([['error']]);
 });

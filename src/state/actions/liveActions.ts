@@ -1,36 +1,36 @@
 import { hasOtherEventInPeriod, selectLatestEvent } from '../../database/queries/eventQueries';
 import { selectLatestClosedSegment } from '../../database/queries/segmentQueries';
-import type { Play } from '../../domain/game/events';
+import type { EventInput } from '../../domain/game/events';
 import type { GameChange, GameTransition } from '../../domain/game/gameChange';
 import { endPeriod, finishGame } from '../../domain/game/lifecycle';
-import { logPlay } from '../../domain/game/recording';
 import {
   applySegmentCap,
   givePossession,
   pauseClock,
   resumeClock,
 } from '../../domain/game/possession';
-import type { Team } from '../../domain/teams/team';
+import { addLiveEvent } from '../../domain/game/recording';
+import type { Side } from '../../domain/game/sides';
 import { formatUndoMessage, undoEvent, type UndoTarget } from '../../domain/game/undo';
 import type { Database } from '../../services/Database';
+import type { Stores } from '../stores';
 import { playHaptic, showToast } from './feedback';
 import { changeLiveGame } from './gameChanges';
-import type { Stores } from '../stores';
 
 function hasChangedClock({ segments = [] }: GameChange): boolean {
   return segments.length > 0;
 }
 
-export function setSelectedTeam({ gameStore }: Stores, selectedTeam: Team): void {
-  gameStore.setState({ selectedTeam });
+export function setSelectedSide({ gameStore }: Stores, selectedSide: Side): void {
+  gameStore.setState({ selectedSide });
 }
 
-export function recordPlay(stores: Stores, play: Play): void {
-  const change = changeLiveGame(stores, (game, timestamp) => logPlay(game, play, timestamp));
+export function recordEvent(stores: Stores, input: EventInput): void {
+  const change = changeLiveGame(stores, (game, timestamp) => addLiveEvent(game, input, timestamp));
   if (!change?.event) {
     return;
   }
-  if (play.type === 'goal') {
+  if (input.type === 'goal') {
     playHaptic(stores, 'goal');
   } else {
     playHaptic(stores, hasChangedClock(change) ? 'possession' : 'stat');
@@ -47,9 +47,9 @@ function changeClock(stores: Stores, transition: GameTransition): boolean {
   return isChanged;
 }
 
-export function setPossession(stores: Stores, team: Team): void {
-  if (changeClock(stores, (game, timestamp) => givePossession(game, team, timestamp))) {
-    setSelectedTeam(stores, team);
+export function setPossession(stores: Stores, side: Side): void {
+  if (changeClock(stores, (game, timestamp) => givePossession(game, side, timestamp))) {
+    setSelectedSide(stores, side);
   }
 }
 

@@ -4,7 +4,7 @@ import {
   getLiveGame,
   getToast,
   holdPossession,
-  recordPlays,
+  recordEvents,
   startTestGame,
 } from '../../../test/support/storeSteps';
 import { endLivePeriod } from './liveActions';
@@ -62,7 +62,7 @@ test('ending a period stops the clock and leaves no team in possession', () => {
 
   expect(getLiveGame(stores)).toMatchObject({
     state: 'paused',
-    possessionTeam: null,
+    possessionSide: null,
     openSegment: null,
     possessionMs: { 1: MINUTE, 2: 0 },
     currentPeriod: 2,
@@ -79,7 +79,7 @@ test('a game has at most 12 periods', () => {
   const stores = startTestGame();
 
   for (let count = 0; count < 13; count += 1) {
-    recordPlays(stores, 1, 'goal');
+    recordEvents(stores, 1, 'goal');
     endLivePeriod(stores);
   }
 

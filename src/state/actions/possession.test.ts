@@ -8,7 +8,7 @@ import {
   readPossessionMs,
   readRecord,
   readStatistics,
-  recordPlays,
+  recordEvents,
   relaunchStores,
   startTestGame,
 } from '../../../test/support/storeSteps';
@@ -30,7 +30,7 @@ describe('the clock', () => {
 
     setPossession(stores, 2);
 
-    expect(getLiveGame(stores)).toMatchObject({ state: 'running', possessionTeam: 2 });
+    expect(getLiveGame(stores)).toMatchObject({ state: 'running', possessionSide: 2 });
   });
 
   test('gives time to the team in possession', () => {
@@ -103,7 +103,7 @@ describe('the 6-hour cap', () => {
 
   test.each([
     ['a launch', relaunchStores],
-    ['a stat tap', (stores) => recordPlays(stores, 2, 'goal')],
+    ['a stat tap', (stores) => recordEvents(stores, 2, 'goal')],
     ['Pause', pausePossession],
     ['Undo', undoLastEvent],
   ])('%s after 7 hours pauses the game at exactly 6', (_description, runAction) => {
@@ -127,9 +127,9 @@ describe('the 6-hour cap', () => {
     expect(readStatistics(stores)[1].possessionMs).toBe(6 * HOUR + MINUTE);
   });
 
-  test('an Undo that meets the cap keeps the period of the capped segment', () => {
+  test('an Undo after the 6-hour cap keeps the period of the capped segment', () => {
     const stores = startTestGame();
-    recordPlays(stores, 1, 'goal');
+    recordEvents(stores, 1, 'goal');
     holdPossession(stores, 1, 7 * HOUR);
 
     undoLastEvent(stores);
@@ -137,15 +137,15 @@ describe('the 6-hour cap', () => {
     expect(getLiveGame(stores).periodStartTimestamps).toEqual([START_TIME]);
   });
 
-  test('a correction that meets the cap treats the capped segment as the last one', () => {
+  test('a correction after the 6-hour cap treats the capped segment as the last one', () => {
     const stores = startTestGame();
     holdPossession(stores, 1, MINUTE);
     holdPossession(stores, 2, 7 * HOUR);
     const { game, segments } = readRecord(stores);
 
-    editTimelineSegment(stores, game.id, segments[0].sequence, { team: 1, durationMs: SECOND });
+    editTimelineSegment(stores, game.id, segments[0].sequence, { side: 1, durationMs: SECOND });
 
-    expect(getLiveGame(stores).possessionTeam).toBe(2);
+    expect(getLiveGame(stores).possessionSide).toBe(2);
   });
 });
 
@@ -153,7 +153,7 @@ describe('a clock left running', () => {
   function leaveClockRunning(idleMs) {
     const stores = startTestGame();
     holdPossession(stores, 1, MINUTE);
-    recordPlays(stores, 1, 'shotMiss');
+    recordEvents(stores, 1, 'shotMiss');
     advanceTime(stores, idleMs);
     return stores;
   }

@@ -15,7 +15,7 @@ import {
   planRestoreOfText,
   readAllRecords,
   readRecord,
-  recordPlays,
+  recordEvents,
   restoreBackupText,
   startTestGame,
 } from '../../../test/support/storeSteps';
@@ -48,7 +48,7 @@ test('a running game is restored as paused at the moment of the backup', async (
 
   expect(getLiveGame(stores)).toMatchObject({
     state: 'paused',
-    possessionTeam: 2,
+    possessionSide: 2,
     possessionMs: { 1: 0, 2: MINUTE },
   });
   expect(readLiveTimestamp(stores)).toBe(START_TIME + MINUTE);
@@ -56,16 +56,16 @@ test('a running game is restored as paused at the moment of the backup', async (
 
 test('taps on a restored game overwrite none of its rows', async () => {
   const source = startRunningGame();
-  recordPlays(source, 2, 'goal', 'goal');
+  recordEvents(source, 2, 'goal', 'goal');
   const stores = launchTestStores();
   await restoreBackupText(stores, await exportBackupText(source));
 
-  recordPlays(stores, 1, 'goal');
+  recordEvents(stores, 1, 'goal');
   setPossession(stores, 1);
 
   expect(readRecord(stores)).toMatchObject({
-    events: [{ team: 2 }, { team: 2 }, { team: 1 }],
-    segments: [{ team: 2 }, { team: 1 }],
+    events: [{ side: 2 }, { side: 2 }, { side: 1 }],
+    segments: [{ side: 2 }, { side: 1 }],
   });
 });
 
@@ -95,11 +95,11 @@ describe('a backup of three games, one of them since deleted and one changed', (
     stores = startRunningGame();
     const deletedGameId = getLiveGame(stores).id;
     startGame(stores, buildSetup(AUTOMATIC_POSSESSION));
-    recordPlays(stores, 1, 'passComplete', 'goal');
+    recordEvents(stores, 1, 'passComplete', 'goal');
     startGame(stores, buildSetup());
     text = await exportBackupText(stores);
     removeGame(stores, deletedGameId);
-    recordPlays(stores, 1, 'goal');
+    recordEvents(stores, 1, 'goal');
   });
 
   test('has one new game and two existing ones, of which one differs', async () => {

@@ -11,7 +11,7 @@ import { mapInBatches, type ProgressListener } from '../../serialization/batches
 import type { PickedFile } from '../../services/files';
 import { readClock, readGameTimestamp } from '../clock';
 import { invalidateQueries } from './gameChanges';
-import { getInitialSelectedTeam, getUnfinishedGame, type Stores } from '../stores';
+import { getInitialSelectedSide, getUnfinishedGame, type Stores } from '../stores';
 
 export interface RestorePlan {
   savedAt: number;
@@ -71,7 +71,7 @@ function restoreGame(stores: Stores, record: GameRecord): void {
     finishDamagedGame(database);
     insertGameRecord(database, { ...record, game });
   });
-  gameStore.setState({ liveGame: game, selectedTeam: getInitialSelectedTeam(game) });
+  gameStore.setState({ liveGame: game, selectedSide: getInitialSelectedSide(game) });
 }
 
 /** Writes one transaction for each game and stops at the first failure, so it can be repeated. */

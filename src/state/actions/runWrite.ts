@@ -12,7 +12,7 @@ export function runWrite(stores: Stores, work: () => void): boolean {
     playHaptic(stores, 'error');
     return false;
   }
-  // A stale "try again" would invite a duplicate tap.
+  // A stale "try again" would make the user repeat a tap that was saved.
   if (stores.toastStore.getState().toast?.kind === 'error') {
     hideToast(stores);
   }

@@ -1,6 +1,6 @@
 import {
   launchTestStores,
-  recordPlays,
+  recordEvents,
   relaunchStores,
   startTestGame,
 } from '../../../test/support/storeSteps';
@@ -22,7 +22,7 @@ test('the haptics setting silences taps', () => {
   const stores = startTestGame();
   setHapticsEnabled(stores, false);
 
-  recordPlays(stores, 1, 'goal');
+  recordEvents(stores, 1, 'goal');
 
   expect(stores.services.haptics.playPattern).not.toHaveBeenCalled();
 });

@@ -7,7 +7,7 @@ import {
   getToast,
   readPossessionMs,
   readRecord,
-  recordPlays,
+  recordEvents,
   relaunchStores,
   startTestGame,
 } from '../../../test/support/storeSteps';
@@ -17,8 +17,8 @@ import { getLiveStatus } from '../../domain/game/gameStatus';
 
 test('Undo voids the latest event that counts, whichever team it belongs to', () => {
   const stores = startTestGame();
-  recordPlays(stores, 1, 'goal', 'shotMiss');
-  recordPlays(stores, 2, 'goal');
+  recordEvents(stores, 1, 'goal', 'shotMiss');
+  recordEvents(stores, 2, 'goal');
 
   undoLastEvent(stores);
   undoLastEvent(stores);
@@ -28,7 +28,7 @@ test('Undo voids the latest event that counts, whichever team it belongs to', ()
 
 test('Undo works after a relaunch', () => {
   const stores = startTestGame();
-  recordPlays(stores, 1, 'goal');
+  recordEvents(stores, 1, 'goal');
 
   undoLastEvent(relaunchStores(stores));
 
@@ -48,7 +48,7 @@ test.each([
   ['Hawks', 'Undid Hawks (2) Shot on net'],
 ])('in Hawks against %s the toast reads "%s"', (team2Name, message) => {
   const stores = startTestGame({ teams: buildTeams('Hawks', team2Name) });
-  recordPlays(stores, 2, 'shotOnNet');
+  recordEvents(stores, 2, 'shotOnNet');
 
   undoLastEvent(stores);
 
@@ -57,7 +57,7 @@ test.each([
 
 test('the toast names an earlier period', () => {
   const stores = startTestGame();
-  recordPlays(stores, 1, 'goal');
+  recordEvents(stores, 1, 'goal');
   endLivePeriod(stores);
 
   undoLastEvent(stores);
@@ -70,9 +70,9 @@ test.each([
   [['passAttempt', 'goal'], '2nd half'],
 ])('one Undo after the half-time taps %j leaves the status "%s"', (types, label) => {
   const stores = startTestGame();
-  recordPlays(stores, 1, 'goal');
+  recordEvents(stores, 1, 'goal');
   endLivePeriod(stores);
-  recordPlays(stores, 2, ...types);
+  recordEvents(stores, 2, ...types);
 
   undoLastEvent(stores);
 
@@ -80,28 +80,28 @@ test.each([
 });
 
 describe('with automatic possession', () => {
-  function playPasses(...teams) {
+  function recordPasses(...teams) {
     const stores = startTestGame(AUTOMATIC_POSSESSION);
-    for (const team of teams) {
-      recordPlays(stores, team, 'passComplete');
+    for (const side of teams) {
+      recordEvents(stores, side, 'passComplete');
       advanceTime(stores, 10 * SECOND);
     }
     return stores;
   }
 
   test('undoing a pass that took possession returns its time to the other team', () => {
-    const stores = playPasses(1, 2);
+    const stores = recordPasses(1, 2);
 
     undoLastEvent(relaunchStores(stores));
 
     expect(readRecord(stores)).toMatchObject({
-      game: { state: 'running', possessionTeam: 1, possessionMs: { 1: 0, 2: 0 } },
-      segments: [{ team: 1, startedAt: START_TIME, endedAt: null }],
+      game: { state: 'running', possessionSide: 1, possessionMs: { 1: 0, 2: 0 } },
+      segments: [{ side: 1, startedAt: START_TIME, endedAt: null }],
     });
   });
 
   test('undoing a pass that kept possession leaves the clock alone', () => {
-    const stores = playPasses(1, 2, 2);
+    const stores = recordPasses(1, 2, 2);
 
     undoLastEvent(stores);
 
@@ -109,7 +109,7 @@ describe('with automatic possession', () => {
   });
 
   test('undoing a pass whose segment has closed leaves the clock alone', () => {
-    const stores = playPasses(1, 2);
+    const stores = recordPasses(1, 2);
     pausePossession(stores);
 
     undoLastEvent(stores);
@@ -118,31 +118,31 @@ describe('with automatic possession', () => {
   });
 
   test('undoing a pass that ended a pause returns to that pause', () => {
-    const stores = playPasses(1);
+    const stores = recordPasses(1);
     pausePossession(stores);
-    recordPlays(stores, 2, 'passComplete');
+    recordEvents(stores, 2, 'passComplete');
 
     undoLastEvent(stores);
 
-    expect(getLiveGame(stores)).toMatchObject({ state: 'paused', possessionTeam: 1 });
+    expect(getLiveGame(stores)).toMatchObject({ state: 'paused', possessionSide: 1 });
   });
 
   test('undoing every pass returns to a game that has not started', () => {
-    const stores = playPasses(1, 2);
+    const stores = recordPasses(1, 2);
 
     undoLastEvent(stores);
     undoLastEvent(stores);
 
     expect(readRecord(stores)).toMatchObject({
-      game: { state: 'setup', possessionTeam: null, periodStartTimestamps: [] },
+      game: { state: 'setup', possessionSide: null, periodStartTimestamps: [] },
       segments: [],
     });
   });
 
   test('undoing a pass does not lengthen a segment that was shortened', () => {
-    const stores = playPasses(1, 2);
+    const stores = recordPasses(1, 2);
     const { game, segments } = readRecord(stores);
-    editTimelineSegment(stores, game.id, segments[0].sequence, { team: 1, durationMs: SECOND });
+    editTimelineSegment(stores, game.id, segments[0].sequence, { side: 1, durationMs: SECOND });
 
     undoLastEvent(stores);
 

@@ -4,14 +4,14 @@ import {
   getLiveGame,
   holdPossession,
   readRecord,
-  recordPlays,
+  recordEvents,
   startTestGame,
 } from '../../../test/support/storeSteps';
-import { readLiveTimestamp } from '../clock';
+import { SIDES } from '../../domain/game/sides';
+import { calculatePossessionByInterval } from '../../domain/statistics/gameFlow';
 import { incrementCount } from '../actions/correctionActions';
 import { endLivePeriod, pausePossession, undoLastEvent } from '../actions/liveActions';
-import { calculatePossessionByInterval } from '../../domain/statistics/gameFlow';
-import { TEAMS } from '../../domain/teams/team';
+import { readLiveTimestamp } from '../clock';
 
 function readIntervals(stores) {
   const flows = calculatePossessionByInterval(readRecord(stores), readLiveTimestamp(stores));
@@ -72,9 +72,9 @@ test.each([
 test('each of 80 goals is marked once, in its own interval', () => {
   const stores = startTestGame();
   for (let minute = 0; minute < 40; minute += 1) {
-    for (const team of TEAMS) {
-      recordPlays(stores, team, 'goal');
-      holdPossession(stores, team, 30 * SECOND);
+    for (const side of SIDES) {
+      recordEvents(stores, side, 'goal');
+      holdPossession(stores, side, 30 * SECOND);
     }
   }
 
@@ -86,9 +86,9 @@ test('each of 80 goals is marked once, in its own interval', () => {
 test('goals that were undone or added later are not marked', () => {
   const stores = startTestGame();
   holdPossession(stores, 1, SECOND);
-  recordPlays(stores, 1, 'goal');
+  recordEvents(stores, 1, 'goal');
   undoLastEvent(stores);
-  incrementCount(stores, getLiveGame(stores).id, { team: 2, type: 'goal' }, 1);
+  incrementCount(stores, getLiveGame(stores).id, { side: 2, type: 'goal' }, 1);
 
   expect(readIntervals(stores)).toMatchObject([{ goalCounts: { 1: 0, 2: 0 } }]);
 });

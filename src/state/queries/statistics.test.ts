@@ -3,7 +3,7 @@ import {
   advanceTime,
   holdPossession,
   readStatistics,
-  recordPlays,
+  recordEvents,
   startTestGame,
 } from '../../../test/support/storeSteps';
 import { endLivePeriod, pausePossession } from '../actions/liveActions';
@@ -44,7 +44,7 @@ test('a team without a possession has no average and no longest', () => {
 test('only pass sequences of three or more are counted', () => {
   const stores = startTestGame();
   for (const passCount of [2, 3, 5]) {
-    recordPlays(stores, 1, ...Array(passCount).fill('passComplete'), 'passAttempt');
+    recordEvents(stores, 1, ...Array(passCount).fill('passComplete'), 'passAttempt');
   }
 
   expect(readStatistics(stores)[1]).toMatchObject({ passSequenceCount: 2, longestPassSequence: 5 });
@@ -57,9 +57,9 @@ test.each([
 ])('the period filter %p gives %j', (period, expected) => {
   const stores = startTestGame();
   holdPossession(stores, 1, MINUTE);
-  recordPlays(stores, 1, 'goal');
+  recordEvents(stores, 1, 'goal');
   endLivePeriod(stores);
-  recordPlays(stores, 1, 'goal', 'goal');
+  recordEvents(stores, 1, 'goal', 'goal');
   holdPossession(stores, 1, SECOND);
 
   expect(readStatistics(stores, period)[1]).toMatchObject(expected);

@@ -4,7 +4,7 @@ import {
   getLiveGame,
   holdPossession,
   readRecord,
-  recordPlays,
+  recordEvents,
   startTestGame,
 } from '../../../test/support/storeSteps';
 import { incrementCount } from '../actions/correctionActions';
@@ -22,9 +22,9 @@ function readEntries(stores, filter = 'shots') {
 
 test('periods and their entries are newest first, with the running score', () => {
   const stores = startTestGame();
-  recordPlays(stores, 1, 'shotMiss', 'goal');
+  recordEvents(stores, 1, 'shotMiss', 'goal');
   endLivePeriod(stores);
-  recordPlays(stores, 2, 'goal');
+  recordEvents(stores, 2, 'goal');
 
   expect(buildTimeline(readRecord(stores), 'shots')).toMatchObject([
     { period: 2, entries: [{ score: { 1: 1, 2: 1 } }] },
@@ -35,11 +35,11 @@ test('periods and their entries are newest first, with the running score', () =>
 test.each([
   ['shots', [{ type: 'shotMiss' }, { type: 'shotOnNet' }, { type: 'goal' }]],
   ['passes', [{ type: 'passAttempt' }, { type: 'passComplete' }]],
-  ['possession', [{ kind: 'segment', team: 2 }]],
+  ['possession', [{ kind: 'segment', side: 2 }]],
 ])('the %s filter lists only its own entries that still count', (filter, expected) => {
   const stores = startTestGame();
   setPossession(stores, 2);
-  recordPlays(stores, 1, 'goal', 'shotOnNet', 'shotMiss', 'passComplete', 'passAttempt', 'goal');
+  recordEvents(stores, 1, 'goal', 'shotOnNet', 'shotMiss', 'passComplete', 'passAttempt', 'goal');
   undoLastEvent(stores);
 
   expect(readEntries(stores, filter)).toMatchObject(expected);
@@ -51,7 +51,7 @@ test("an event's time runs from the first tap and includes stoppages", () => {
   holdPossession(stores, 1, MINUTE);
   pausePossession(stores);
   advanceTime(stores, 90 * SECOND);
-  recordPlays(stores, 1, 'goal');
+  recordEvents(stores, 1, 'goal');
 
   expect(readEntries(stores).map(formatEntryTime)).toEqual(['2:30']);
 });
@@ -61,7 +61,7 @@ test('the second half starts at 0:00', () => {
   holdPossession(stores, 1, 5 * MINUTE);
   endLivePeriod(stores);
   advanceTime(stores, 10 * MINUTE);
-  recordPlays(stores, 2, 'shotMiss');
+  recordEvents(stores, 2, 'shotMiss');
 
   expect(readEntries(stores).map(formatEntryTime)).toEqual(['0:00']);
 });
@@ -70,8 +70,8 @@ test('a correction reads "Added later" and counts toward the score from its own 
   const stores = startTestGame();
   setPossession(stores, 1);
   endLivePeriod(stores);
-  recordPlays(stores, 2, 'goal');
-  incrementCount(stores, getLiveGame(stores).id, { team: 1, type: 'goal' }, 1);
+  recordEvents(stores, 2, 'goal');
+  incrementCount(stores, getLiveGame(stores).id, { side: 1, type: 'goal' }, 1);
 
   expect(readEntries(stores).map((entry) => [formatEntryTime(entry), entry.score])).toEqual([
     ['0:00', { 1: 1, 2: 1 }],

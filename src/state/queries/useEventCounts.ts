@@ -2,12 +2,12 @@ import { useCallback } from 'react';
 import { selectEventCounts } from '../../database/queries/eventQueries';
 import type { EventCounts } from '../../domain/game/events';
 import type { Game } from '../../domain/game/game';
-import type { ByTeam } from '../../domain/teams/team';
+import type { BySide } from '../../domain/game/sides';
 import type { Database } from '../../services/Database';
 import { useFocusedQuery } from './useFocusedQuery';
 
 /** Returns the counts of one period, or of the full game when `period` is null. */
-export function useEventCounts(game: Game, period: number | null): ByTeam<EventCounts> {
+export function useEventCounts(game: Game, period: number | null): BySide<EventCounts> {
   const periodCounts = useFocusedQuery(
     useCallback(
       (database: Database) =>

@@ -1,12 +1,12 @@
 import { selectGameList } from '../../database/queries/gameQueries';
-import { listSeasons, type Season } from '../../domain/teams/teamHistory';
+import { listTeamHistories, type TeamHistory } from '../../domain/teams/teamHistory';
 import { useFocusedQuery } from './useFocusedQuery';
 import type { Database } from '../../services/Database';
 
-function selectSeasons(database: Database): Season[] {
-  return listSeasons(selectGameList(database).listings);
+function selectTeamHistories(database: Database): TeamHistory[] {
+  return listTeamHistories(selectGameList(database).listings);
 }
 
-export function useSeasons(): Season[] {
-  return useFocusedQuery(selectSeasons);
+export function useTeamHistories(): TeamHistory[] {
+  return useFocusedQuery(selectTeamHistories);
 }

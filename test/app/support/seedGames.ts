@@ -5,7 +5,7 @@ import {
   endLiveGame,
   endLivePeriod,
   pausePossession,
-  recordPlay,
+  recordEvent,
   setPossession,
 } from '../../../src/state/actions/liveActions';
 import { createAppPhone, pressControl, renderApp } from '../../support/renderApp';
@@ -16,10 +16,10 @@ import { createAppPhone, pressControl, renderApp } from '../../support/renderApp
 export const PAUSE = pausePossession;
 export const END_PERIOD = endLivePeriod;
 
-export function logEvents(team, type, eventCount = 1) {
+export function logEvents(side, type, eventCount = 1) {
   return (stores) => {
     for (let eventIndex = 0; eventIndex < eventCount; eventIndex += 1) {
-      recordPlay(stores, { team, type });
+      recordEvent(stores, { side, type });
     }
   };
 }
@@ -29,9 +29,9 @@ export function advanceClock(durationMs) {
 }
 
 /** Gives `team` possession and advances the clock, which is left running. */
-export function holdPossession(team, durationMs) {
+export function holdPossession(side, durationMs) {
   return (stores) => {
-    setPossession(stores, team);
+    setPossession(stores, side);
     stores.services.clock.advanceTime(durationMs);
   };
 }

@@ -1,12 +1,12 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type HostInstance } from 'react-native';
-import { HeaderGradient } from '../../../components/HeaderGradient';
 import { Scoreboard } from '../../../components/game/Scoreboard';
+import { HeaderGradient } from '../../../components/HeaderGradient';
 import { getScore } from '../../../domain/game/events';
 import type { Game } from '../../../domain/game/game';
+import type { BySide } from '../../../domain/game/sides';
 import { listHeadlineMetricKeys } from '../../../domain/statistics/metrics';
 import type { TeamStatistics } from '../../../domain/statistics/statistics';
-import type { ByTeam } from '../../../domain/teams/team';
 import { formatShareCaption } from '../../../serialization/text/summaryText';
 import { MaxFontScaleContext, Text } from '../../../ui/theme/Text';
 import { COLORS, SchemeContext } from '../../../ui/theme/theme';
@@ -17,7 +17,7 @@ const BASE_WIDTH = 360;
 
 interface SharePictureProps {
   game: Game;
-  statistics: ByTeam<TeamStatistics>;
+  statistics: BySide<TeamStatistics>;
   width: number;
   ref?: Ref<HostInstance>;
 }

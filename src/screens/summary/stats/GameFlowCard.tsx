@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTeamPalettes } from '../../../components/team/useTeamPalettes';
 import type { Game } from '../../../domain/game/game';
-import type { PeriodFlow } from '../../../domain/statistics/gameFlow';
 import { getPeriodName, getShortPeriodName } from '../../../domain/game/periods';
-import { TEAMS } from '../../../domain/teams/team';
+import { SIDES } from '../../../domain/game/sides';
+import type { PeriodFlow } from '../../../domain/statistics/gameFlow';
 import { Card, useCardContentWidth } from '../../../ui/layout/Card';
 import { ChartFigure } from '../../../ui/layout/Chart';
 import { Dot } from '../../../ui/layout/Dot';
@@ -93,11 +93,11 @@ export function GameFlowCard({ game, flows }: GameFlowCardProps): ReactNode {
           </View>
         </MaxFontScaleContext>
         <View style={styles.legend}>
-          {TEAMS.map((team) => (
-            <View key={team} style={styles.legendItem}>
-              <Dot color={palettes[team].fill} />
+          {SIDES.map((side) => (
+            <View key={side} style={styles.legendItem}>
+              <Dot color={palettes[side].fill} />
               <Text variant="caption" numberOfLines={1} style={styles.legendLabel}>
-                {game.teams[team].name}
+                {game.teams[side].name}
               </Text>
             </View>
           ))}

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
 import { Circle, G, Line, Rect, Text as SvgText } from 'react-native-svg';
+import type { BySide } from '../../../domain/game/sides';
 import type { PeriodFlow } from '../../../domain/statistics/gameFlow';
-import type { ByTeam } from '../../../domain/teams/team';
 import { useChartTheme } from '../../../ui/layout/Chart';
 import type { TeamPalette } from '../../../ui/theme/teamColors';
 import { useColors } from '../../../ui/theme/theme';
@@ -26,7 +26,7 @@ type FlowRow = {
   index: number;
   team1: number;
   team2: number;
-  goalCounts: ByTeam<number>;
+  goalCounts: BySide<number>;
   startsLaterPeriod: boolean;
 };
 
@@ -45,7 +45,7 @@ function listFlowRows(flows: PeriodFlow[]): FlowRow[] {
 
 interface GameFlowChartProps {
   flows: PeriodFlow[];
-  palettes: ByTeam<TeamPalette>;
+  palettes: BySide<TeamPalette>;
   width: number;
 }
 
@@ -63,12 +63,12 @@ export function GameFlowChart({ flows, palettes, width }: GameFlowChartProps): R
   const domainLimit = (fullBalance * PLOT_HEIGHT) / 2 / MAX_BAR_LENGTH;
 
   function renderBar({ bar }: BarChartRenderBarProps<FlowRow>): ReactNode {
-    const team = bar.seriesIndex === 0 ? 1 : 2;
-    const direction = team === 1 ? -1 : 1;
+    const side = bar.seriesIndex === 0 ? 1 : 2;
+    const direction = side === 1 ? -1 : 1;
     const centerX = bar.x + bar.width / 2;
     const barWidth = Math.min(bar.width, MAX_BAR_WIDTH);
     const dividerX = centerX - slotWidth / 2;
-    const goalCount = bar.raw?.goalCounts[team] ?? 0;
+    const goalCount = bar.raw?.goalCounts[side] ?? 0;
     return (
       <G>
         {bar.raw?.startsLaterPeriod && (
@@ -106,7 +106,7 @@ export function GameFlowChart({ flows, palettes, width }: GameFlowChartProps): R
           <SvgText
             x={centerX}
             y={bar.baselineY + direction * GOAL_COUNT_OFFSET + 4}
-            fill={palettes[team].text}
+            fill={palettes[side].text}
             fontFamily={FONTS.numberSemiBold}
             fontSize={slotWidth < 8 ? 10 : 13}
             textAnchor="middle"

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import type { BySide } from '../../../domain/game/sides';
 import { listMetricKeys, METRICS, type MetricGroup } from '../../../domain/statistics/metrics';
 import type { TeamStatistics } from '../../../domain/statistics/statistics';
-import type { ByTeam, TeamIdentity } from '../../../domain/teams/team';
+import type { TeamIdentity } from '../../../domain/teams/team';
 import { Card } from '../../../ui/layout/Card';
 import { ComparisonRow } from '../ComparisonRow';
 import { DefinitionsButton } from './DefinitionsButton';
@@ -9,8 +10,8 @@ import { DefinitionsButton } from './DefinitionsButton';
 interface MetricCardProps {
   title: string;
   group: MetricGroup;
-  teams: ByTeam<TeamIdentity>;
-  statistics: ByTeam<TeamStatistics>;
+  teams: BySide<TeamIdentity>;
+  statistics: BySide<TeamStatistics>;
 }
 
 export function MetricCard({ title, group, teams, statistics }: MetricCardProps): ReactNode {

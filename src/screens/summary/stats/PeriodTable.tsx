@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTeamPalettes } from '../../../components/team/useTeamPalettes';
 import type { Game } from '../../../domain/game/game';
+import { getPeriodName, getPeriodNoun } from '../../../domain/game/periods';
+import { SIDES } from '../../../domain/game/sides';
 import {
   describeMetricValues,
   formatMetricValue,
@@ -9,13 +11,11 @@ import {
   METRICS,
   type MetricKey,
 } from '../../../domain/statistics/metrics';
-import { getPeriodName, getPeriodNoun } from '../../../domain/game/periods';
 import type { PeriodStatistics } from '../../../domain/statistics/statistics';
-import { listPeriodMetricKeys } from './summaryCards';
-import { TEAMS } from '../../../domain/teams/team';
 import { Card, Divider, useCardContentWidth } from '../../../ui/layout/Card';
 import { MaxFontScaleContext, Text } from '../../../ui/theme/Text';
 import { SPACING } from '../../../ui/theme/tokens';
+import { listPeriodMetricKeys } from './summaryCards';
 
 const LABEL_WIDTH = 92;
 const COLUMN_WIDTH = 104;
@@ -43,17 +43,17 @@ function ColumnGroup({ game, periods, metricKeys, columnWidth }: ColumnGroupProp
         aria-label={`${getPeriodName(game, period)} ${METRICS[key].label}: ${spokenValues}`}
         style={[styles.cell, { width: columnWidth }]}
       >
-        {TEAMS.map((team) => (
+        {SIDES.map((side) => (
           <Text
-            key={team}
+            key={side}
             variant="value"
             size={columnWidth < COLUMN_WIDTH ? 17 : 21}
-            color={palettes[team].text}
-            align={team === 1 ? 'right' : 'left'}
+            color={palettes[side].text}
+            align={side === 1 ? 'right' : 'left'}
             maxFontSizeMultiplier={1.1}
             style={styles.value}
           >
-            {formatMetricValue(key, statistics[team][key]).replace('%', '')}
+            {formatMetricValue(key, statistics[side][key]).replace('%', '')}
           </Text>
         ))}
       </View>

@@ -3,16 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { DonutChart } from 'react-native-chart-kit/v2';
 import { useTeamPalettes } from '../../../components/team/useTeamPalettes';
 import { formatDuration, formatPercentage } from '../../../domain/formatting/format';
+import { mapSides, SIDES, type BySide, type Side } from '../../../domain/game/sides';
 import { describeMetricValues, listMetricKeys, METRICS } from '../../../domain/statistics/metrics';
-import { getDistinctName } from '../../../domain/teams/names';
-import {
-  mapTeams,
-  TEAMS,
-  type ByTeam,
-  type Team,
-  type TeamIdentity,
-} from '../../../domain/teams/team';
 import type { TeamTotals } from '../../../domain/statistics/totals';
+import { getDistinctName } from '../../../domain/teams/names';
+import type { TeamIdentity } from '../../../domain/teams/team';
 import { Card } from '../../../ui/layout/Card';
 import { ChartFigure, useChartTheme } from '../../../ui/layout/Chart';
 import { useContentLayout } from '../../../ui/layout/layout';
@@ -23,8 +18,8 @@ import { DefinitionsButton } from './DefinitionsButton';
 const DEFINITIONS = listMetricKeys('possession').map((key) => METRICS[key]);
 
 interface PossessionProps {
-  teams: ByTeam<TeamIdentity>;
-  totals: ByTeam<TeamTotals>;
+  teams: BySide<TeamIdentity>;
+  totals: BySide<TeamTotals>;
 }
 
 function PossessionDonut({ teams, totals, size }: PossessionProps & { size: number }): ReactNode {
@@ -33,13 +28,13 @@ function PossessionDonut({ teams, totals, size }: PossessionProps & { size: numb
   const timeInPlay = formatDuration(totals[1].possessionMs + totals[2].possessionMs);
   const shares = describeMetricValues(
     'possessionPct',
-    mapTeams((team) => totals[team].possessionPct),
+    mapSides((side) => totals[side].possessionPct),
     teams,
   );
   // Slices run clockwise from the top, so the reverse order puts each team on its own side.
-  const slices = TEAMS.map((team) => ({
-    value: totals[team].possessionMs,
-    color: palettes[team].fill,
+  const slices = SIDES.map((side) => ({
+    value: totals[side].possessionMs,
+    color: palettes[side].fill,
   }))
     .filter((slice) => slice.value > 0)
     .reverse();
@@ -76,27 +71,27 @@ export function PossessionCard({ teams, totals }: PossessionProps): ReactNode {
   const palettes = useTeamPalettes(teams);
   const { isNarrow } = useContentLayout();
 
-  function renderTeam(team: Team): ReactNode {
-    const align = team === 1 ? 'left' : 'right';
-    const share = formatPercentage(totals[team].possessionPct);
-    const time = formatDuration(totals[team].possessionMs);
+  function renderTeam(side: Side): ReactNode {
+    const align = side === 1 ? 'left' : 'right';
+    const share = formatPercentage(totals[side].possessionPct);
+    const time = formatDuration(totals[side].possessionMs);
     return (
       <View
         accessible
         role="group"
-        aria-label={`${getDistinctName(teams, team)} possession, ${share}, ${time}`}
-        style={styles.team}
+        aria-label={`${getDistinctName(teams, side)} possession, ${share}, ${time}`}
+        style={styles.side}
       >
         <Text variant="captionStrong" isMuted align={align} numberOfLines={1}>
-          {teams[team].name}
+          {teams[side].name}
         </Text>
         <Text
           variant="clock"
           size={isNarrow ? 24 : 33}
-          color={palettes[team].text}
+          color={palettes[side].text}
           align={align}
           maxFontSizeMultiplier={1}
-          testID={`summary.possessionPct.${team}`}
+          testID={`summary.possessionPct.${side}`}
         >
           {share}
         </Text>
@@ -105,7 +100,7 @@ export function PossessionCard({ teams, totals }: PossessionProps): ReactNode {
           size={isNarrow ? 19 : 22}
           align={align}
           maxFontSizeMultiplier={1.3}
-          testID={`summary.possessionTime.${team}`}
+          testID={`summary.possessionTime.${side}`}
         >
           {time}
         </Text>
@@ -131,6 +126,6 @@ export function PossessionCard({ teams, totals }: PossessionProps): ReactNode {
 const styles = StyleSheet.create({
   // The negative margin cancels the chart's own padding.
   row: { flexDirection: 'row', alignItems: 'center', marginVertical: -6 },
-  team: { flex: 1, gap: 2 },
+  side: { flex: 1, gap: 2 },
   donutLabel: { alignItems: 'center', justifyContent: 'center' },
 });

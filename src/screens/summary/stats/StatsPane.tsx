@@ -40,7 +40,7 @@ export function StatsPane({ record, period, onChangePeriod }: StatsPaneProps): R
   const isSelected = (row: { period: number }): boolean => period === null || row.period === period;
   useClockTick(
     game.openSegment && isSelected(game.openSegment)
-      ? statistics[game.openSegment.team].possessionMs
+      ? statistics[game.openSegment.side].possessionMs
       : null,
   );
 

@@ -1,3 +1,4 @@
+import type { BySide } from '../../../domain/game/sides';
 import {
   hasGroupData,
   METRICS,
@@ -5,7 +6,6 @@ import {
   type MetricKey,
 } from '../../../domain/statistics/metrics';
 import type { PeriodStatistics } from '../../../domain/statistics/statistics';
-import type { ByTeam } from '../../../domain/teams/team';
 import type { TeamTotals } from '../../../domain/statistics/totals';
 
 export type SummaryCard = MetricGroup | 'periods' | 'gameFlow';
@@ -15,7 +15,7 @@ const PERIOD_METRIC_KEYS: MetricKey[] = ['goals', 'shotsOnNet', 'passPct', 'poss
 
 /** Cards with data come first. A card that is not always shown is left out when it has none. */
 export function listSummaryCards(
-  totals: ByTeam<TeamTotals>,
+  totals: BySide<TeamTotals>,
   hasSeveralPeriods: boolean,
 ): SummaryCard[] {
   const trackedGroups = ALWAYS_SHOWN_GROUPS.filter((group) => hasGroupData(group, totals));

@@ -2,10 +2,10 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { TeamToggle } from '../../../components/team/TeamToggle';
 import type { Game } from '../../../domain/game/game';
-import { getDistinctName } from '../../../domain/teams/names';
 import { getPeriodName } from '../../../domain/game/periods';
-import type { Team } from '../../../domain/teams/team';
+import type { Side } from '../../../domain/game/sides';
 import { formatEntryTime, type TimelineEntry } from '../../../domain/game/timeline';
+import { getDistinctName } from '../../../domain/teams/names';
 import { useSubmitSheet } from '../../../navigation/NavigationContext';
 import { Button } from '../../../ui/controls/Button';
 import { ButtonPair } from '../../../ui/controls/ButtonPair';
@@ -15,8 +15,8 @@ interface CorrectionFormProps {
   title: string;
   game: Game;
   entry: TimelineEntry;
-  selectedTeam: Team;
-  onSelectTeam(team: Team): void;
+  selectedSide: Side;
+  onSelectSide(side: Side): void;
   onRemove(): boolean;
   /** Null while the form is invalid. */
   onSave: (() => boolean) | null;
@@ -27,8 +27,8 @@ export function CorrectionForm({
   title,
   game,
   entry,
-  selectedTeam,
-  onSelectTeam,
+  selectedSide,
+  onSelectSide,
   onRemove,
   onSave,
   children,
@@ -39,12 +39,12 @@ export function CorrectionForm({
     <>
       <SheetHeading
         title={title}
-        message={`${getDistinctName(game.teams, entry.team)} · ${getPeriodName(game, entry.period)}, ${time}`}
+        message={`${getDistinctName(game.teams, entry.side)} · ${getPeriodName(game, entry.period)}, ${time}`}
       />
       <TeamToggle
         teams={game.teams}
-        selectedTeam={selectedTeam}
-        onSelect={onSelectTeam}
+        selectedSide={selectedSide}
+        onSelect={onSelectSide}
         testIDPrefix="timeline.team"
       />
       {children}

@@ -16,17 +16,17 @@ interface EventSheetProps {
 
 export function EventSheet({ game, entry }: EventSheetProps): ReactNode {
   const stores = useStores();
-  const [team, setTeam] = useState(entry.team);
+  const [side, setSide] = useState(entry.side);
   const [type, setType] = useState(entry.type);
   return (
     <CorrectionForm
       title={EVENT_LABELS[entry.type]}
       game={game}
       entry={entry}
-      selectedTeam={team}
-      onSelectTeam={setTeam}
+      selectedSide={side}
+      onSelectSide={setSide}
       onRemove={() => removeTimelineEvent(stores, game.id, entry.sequence)}
-      onSave={() => editTimelineEvent(stores, game.id, entry.sequence, { team, type })}
+      onSave={() => editTimelineEvent(stores, game.id, entry.sequence, { side, type })}
     >
       <View role="radiogroup" aria-label="Play" style={styles.types}>
         {STAT_EVENT_TYPES.map((option) => (

@@ -2,7 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../../domain/formatting/format';
 import type { Game } from '../../../domain/game/game';
-import { createLengthInput, parseLengthInput } from './segmentDuration';
+import { createDurationInput, parseDurationInput } from './segmentDuration';
 import type { SegmentEntry } from '../../../domain/game/timeline';
 import {
   editTimelineSegment,
@@ -25,22 +25,22 @@ interface SegmentSheetProps {
 
 export function SegmentSheet({ game, entry, recordedMs }: SegmentSheetProps): ReactNode {
   const stores = useStores();
-  const [team, setTeam] = useState(entry.team);
-  const [length, setLength] = useState(() => createLengthInput(recordedMs));
+  const [side, setSide] = useState(entry.side);
+  const [length, setLength] = useState(() => createDurationInput(recordedMs));
   const secondsInputRef: TextFieldRef = useRef(null);
-  const { durationMs, error } = parseLengthInput(length, recordedMs);
+  const { durationMs, error } = parseDurationInput(length, recordedMs);
   return (
     <CorrectionForm
       title="Possession"
       game={game}
       entry={entry}
-      selectedTeam={team}
-      onSelectTeam={setTeam}
+      selectedSide={side}
+      onSelectSide={setSide}
       onRemove={() => removeTimelineSegment(stores, game.id, entry.sequence)}
       onSave={
         durationMs === null
           ? null
-          : () => editTimelineSegment(stores, game.id, entry.sequence, { team, durationMs })
+          : () => editTimelineSegment(stores, game.id, entry.sequence, { side, durationMs })
       }
     >
       <View style={styles.row}>

@@ -55,14 +55,14 @@ function EntryRow({
 }: EntryRowProps): ReactNode {
   const navigation = useNavigation();
   const colors = useColors();
-  const { name, color } = game.teams[entry.team];
+  const { name, color } = game.teams[entry.side];
   const palette = useTeamPalette(color);
   const tint = useTintOnSurface(color);
   const { isNarrow } = useContentLayout();
   const hasLargeText = useHasLargeText();
-  const hasRoomForAccessory = !hasLargeText && !isNarrow;
+  const isAccessoryShown = !hasLargeText && !isNarrow;
   const time = formatEntryTime(entry);
-  const label = [title, getDistinctName(game.teams, entry.team), time, value]
+  const label = [title, getDistinctName(game.teams, entry.side), time, value]
     .filter(Boolean)
     .join(', ');
 
@@ -95,7 +95,7 @@ function EntryRow({
         {hasLargeText && valueText}
       </View>
       {!hasLargeText && valueText}
-      {hasRoomForAccessory && (
+      {isAccessoryShown && (
         <View style={styles.accessory}>
           {sheet ? (
             <Icon glyph={Ellipsis} size={18} color={colors.textMuted} />

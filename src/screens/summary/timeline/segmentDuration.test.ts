@@ -1,5 +1,5 @@
 import { MINUTE } from '../../../../test/support/createTestPhone';
-import { createLengthInput, parseLengthInput } from './segmentDuration';
+import { createDurationInput, parseDurationInput } from './segmentDuration';
 
 const RECORDED_MS = 2 * MINUTE + 5_400;
 
@@ -9,13 +9,16 @@ test.each([
   ['0', '90', 90_000],
   ['', '', 0],
 ])('"%s" minutes and "%s" seconds are %i ms', (minutes, seconds, durationMs) => {
-  expect(parseLengthInput({ minutes, seconds }, RECORDED_MS)).toEqual({ durationMs, error: null });
+  expect(parseDurationInput({ minutes, seconds }, RECORDED_MS)).toEqual({
+    durationMs,
+    error: null,
+  });
 });
 
 test('an unchanged length keeps its milliseconds', () => {
-  const input = createLengthInput(RECORDED_MS);
+  const input = createDurationInput(RECORDED_MS);
 
-  expect(parseLengthInput(input, RECORDED_MS).durationMs).toBe(RECORDED_MS);
+  expect(parseDurationInput(input, RECORDED_MS).durationMs).toBe(RECORDED_MS);
 });
 
 test.each([
@@ -23,5 +26,5 @@ test.each([
   ['1.5', '0', 'whole minutes and seconds'],
   ['1', '-5', 'whole minutes and seconds'],
 ])('"%s" minutes and "%s" seconds are rejected with "%s"', (minutes, seconds, expected) => {
-  expect(parseLengthInput({ minutes, seconds }, RECORDED_MS).error).toContain(expected);
+  expect(parseDurationInput({ minutes, seconds }, RECORDED_MS).error).toContain(expected);
 });

@@ -1,23 +1,23 @@
 import { formatDuration } from '../../../domain/formatting/format';
 
 /** The length of a possession as typed in the timeline's two fields. */
-interface LengthInput {
+interface DurationInput {
   minutes: string;
   seconds: string;
 }
 
-type ParsedLength = { durationMs: number; error: null } | { durationMs: null; error: string };
+type ParsedDuration = { durationMs: number; error: null } | { durationMs: null; error: string };
 
-export function createLengthInput(durationMs: number): LengthInput {
+export function createDurationInput(durationMs: number): DurationInput {
   const totalSeconds = Math.floor(durationMs / 1000);
   return { minutes: String(Math.floor(totalSeconds / 60)), seconds: String(totalSeconds % 60) };
 }
 
 /** An empty field is 0. An unchanged length keeps the milliseconds that the fields do not show. */
-export function parseLengthInput(
-  { minutes, seconds }: LengthInput,
+export function parseDurationInput(
+  { minutes, seconds }: DurationInput,
   recordedMs: number,
-): ParsedLength {
+): ParsedDuration {
   if (![minutes, seconds].every((text) => /^\d*$/.test(text.trim()))) {
     return { durationMs: null, error: 'Enter whole minutes and seconds, using the digits 0 to 9.' };
   }
