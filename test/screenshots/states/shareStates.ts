@@ -1,0 +1,8 @@
+import { startGame } from '../../../src/state/actions/gameActions';
+
+export const SHARE_STATES = {
+  share: ['season', 'history.gameRow', 'summary.share'],
+  'share-extremes': ['extremes', 'live.summary', 'summary.share'],
+  'share-score-only': ['empty', startGame, 'live.summary', 'summary.share'],
+  'share-spreadsheet': ['season', 'history.gameRow', 'summary.share', 'share.spreadsheet'],
+};
