@@ -1,0 +1,1 @@
+export { default as SoccerBall } from 'lucide-react-native/icons/football';
