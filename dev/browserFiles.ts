@@ -39,6 +39,14 @@ export const browserShareService: ShareService = {
   },
 };
 
+function createPickedFile(file: File): PickedFile {
+  return {
+    sizeBytes: file.size,
+    readText: () => file.text(),
+    readPrefix: (byteCount) => file.slice(0, byteCount).text(),
+  };
+}
+
 function pickFile(): Promise<PickedFile | null> {
   return new Promise((resolve) => {
     const input = document.createElement('input');
@@ -46,7 +54,7 @@ function pickFile(): Promise<PickedFile | null> {
     input.addEventListener('cancel', () => resolve(null));
     input.addEventListener('change', () => {
       const file = input.files?.[0];
-      resolve(file ? { sizeBytes: file.size, readText: () => file.text() } : null);
+      resolve(file ? createPickedFile(file) : null);
     });
     input.click();
   });

@@ -1,6 +1,7 @@
 import type { Database } from '../src/services/Database';
-import type { BackHandler, Clock } from '../src/services/device';
+import type { BackHandler, Clock, Locale } from '../src/services/device';
 import type { Services } from '../src/services/Services';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFileService, browserShareService } from './browserFiles';
 import { createRandomUuid } from './random';
 
@@ -8,6 +9,13 @@ import { createRandomUuid } from './random';
 export const browserClock: Clock = {
   getWallClockMs: () => Date.now(),
   getUptimeMs: () => Math.round(performance.now()),
+  getBootCount: () => null,
+};
+
+const browserLocale: Locale = {
+  is24HourClock: () =>
+    !new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions().hour12,
+  getDecimalSeparator: () => ((0.5).toLocaleString(navigator.language).includes(',') ? ',' : '.'),
 };
 
 /** The Escape key stands in for Android's Back. */
@@ -39,6 +47,8 @@ export function createBrowserServices(openDatabase: () => Database): Services {
     createId: () => createRandomUuid(Math.random),
     logError: console.error,
     clock: browserClock,
+    locale: browserLocale,
+    dateTimePicker: { kind: 'inline', Component: BrowserDateTimePicker },
     haptics: { playPattern: (pattern) => showDeviceState('lastHaptic', pattern) },
     keepAwake: { setEnabled: (isEnabled) => showDeviceState('keepAwake', isEnabled) },
     backHandler: createBrowserBackHandler(),

@@ -43,6 +43,7 @@ export function createFileService(fileSystem: FileSystemModule): FileService {
       return {
         sizeBytes: size ?? (await fileSystem.getFileSize(uri)),
         readText: () => fileSystem.readTextFile(uri),
+        readPrefix: (byteCount) => fileSystem.readTextPrefix(uri, byteCount),
       };
     },
   };

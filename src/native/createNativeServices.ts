@@ -1,6 +1,7 @@
 import type { Services } from '../services/Services';
 import { createBackHandler } from './createBackHandler';
 import { createDatabaseOpener } from './createDatabaseOpener';
+import { createDateTimePicker } from './createDateTimePicker';
 import { createFileService } from './createFileService';
 import { createShareService } from './createShareService';
 import { createSystemBars } from './createSystemBars';
@@ -16,7 +17,13 @@ export function createNativeServices(): Services {
     clock: {
       getWallClockMs: () => Date.now(),
       getUptimeMs: () => NativeDevice.getUptimeMs(),
+      getBootCount: () => NativeDevice.getBootCount() ?? null,
     },
+    locale: {
+      is24HourClock: () => NativeDevice.is24HourClock(),
+      getDecimalSeparator: () => (NativeDevice.getDecimalSeparator() === ',' ? ',' : '.'),
+    },
+    dateTimePicker: createDateTimePicker(),
     haptics: { playPattern: (pattern) => NativeDevice.playHapticPattern(pattern) },
     keepAwake: { setEnabled: (isEnabled) => NativeDevice.setKeepAwakeEnabled(isEnabled) },
     backHandler: createBackHandler(),

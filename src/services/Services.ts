@@ -1,5 +1,6 @@
 import type { Database } from './Database';
-import type { BackHandler, Clock, Haptics, KeepAwake, SystemBars } from './device';
+import type { DateTimePicker } from './DateTimePicker';
+import type { BackHandler, Clock, Haptics, KeepAwake, Locale, SystemBars } from './device';
 import type { FileService, ShareService } from './files';
 
 /** Everything that differs between the phone, the browser preview and a test. */
@@ -11,6 +12,8 @@ export interface Services {
   /** Writes a handled error to the device's own log, for a developer. */
   logError(error: unknown): void;
   clock: Clock;
+  locale: Locale;
+  dateTimePicker: DateTimePicker;
   haptics: Haptics;
   keepAwake: KeepAwake;
   backHandler: BackHandler;

@@ -3,6 +3,14 @@ export interface Clock {
   getWallClockMs(): number;
   /** Returns integer milliseconds since the device booted, including time asleep. */
   getUptimeMs(): number;
+  /** Returns how many times the device has booted, or null if the system has no count (iOS). */
+  getBootCount(): number | null;
+}
+
+/** The system's regional settings. The user can change them while the app is running. */
+export interface Locale {
+  is24HourClock(): boolean;
+  getDecimalSeparator(): '.' | ',';
 }
 
 export type HapticPattern = 'stat' | 'goal' | 'possession' | 'undo' | 'error';

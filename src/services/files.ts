@@ -29,6 +29,8 @@ export interface PickedFile {
   sizeBytes: number;
   /** Decodes the file as UTF-8. Invalid bytes become U+FFFD. */
   readText(): Promise<string>;
+  /** Decodes at most the first `byteCount` bytes. A character cut at the end becomes U+FFFD. */
+  readPrefix(byteCount: number): Promise<string>;
 }
 
 /** Opens the system save and open dialogs. Each method rejects on failure. */

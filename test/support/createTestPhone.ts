@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createElement } from 'react';
 import { openTestDatabase } from './testDatabase';
 
 export const SECOND = 1000;
@@ -13,9 +14,16 @@ export const START_TIME = new Date(2024, 9, 12, 14, 5).getTime();
 function createTestClock(getTimerMs) {
   let wallClockOffset = START_TIME - getTimerMs();
   let uptimeOffset = 30 * DAY - getTimerMs();
+  let bootCount = 1;
+  let hasBootCount = false;
   return {
     getWallClockMs: () => wallClockOffset + getTimerMs(),
     getUptimeMs: () => uptimeOffset + getTimerMs(),
+    getBootCount: () => (hasBootCount ? bootCount : null),
+    /** Makes `getBootCount` count the calls of `rebootDevice`, as Android does. */
+    enableBootCount() {
+      hasBootCount = true;
+    },
     /** Advances both clocks and fires no timer, as while the app is suspended or closed. */
     advanceTime(durationMs) {
       wallClockOffset += durationMs;
@@ -28,8 +36,19 @@ function createTestClock(getTimerMs) {
     rebootDevice(downtimeMs) {
       wallClockOffset += downtimeMs;
       uptimeOffset = -getTimerMs();
+      bootCount += 1;
     },
   };
+}
+
+/** Drive it with `changeText`. It names the host component, as Node tests cannot load react-native. */
+function TestDateTimePicker({ value, onChange }) {
+  return createElement('TextInput', {
+    accessibilityLabel: 'Date and time',
+    testID: 'datePicker.input',
+    value,
+    onChangeText: onChange,
+  });
 }
 
 /** Returns services for a test. The database and the clock outlive a relaunch of the app. */
@@ -42,6 +61,8 @@ export function createTestPhone(getTimerMs = () => 0) {
     createId: randomUUID,
     logError: jest.fn(),
     clock: createTestClock(getTimerMs),
+    locale: { is24HourClock: jest.fn(() => true), getDecimalSeparator: jest.fn(() => '.') },
+    dateTimePicker: { kind: 'inline', Component: TestDateTimePicker },
     haptics: { playPattern: jest.fn() },
     keepAwake: { setEnabled: jest.fn() },
     backHandler: {
@@ -72,5 +93,9 @@ export function setReadOnly(phone, isReadOnly) {
 }
 
 export function createPickedFile(text) {
-  return { sizeBytes: Buffer.byteLength(text), readText: jest.fn(async () => text) };
+  return {
+    sizeBytes: Buffer.byteLength(text),
+    readText: jest.fn(async () => text),
+    readPrefix: jest.fn(async (byteCount) => Buffer.from(text).toString('utf8', 0, byteCount)),
+  };
 }

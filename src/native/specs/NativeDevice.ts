@@ -3,6 +3,11 @@ import { TurboModuleRegistry, type TurboModule } from 'react-native';
 export interface Spec extends TurboModule {
   /** Returns integer milliseconds since the device booted, including time asleep. */
   getUptimeMs(): number;
+  /** Returns Android's `Settings.Global.BOOT_COUNT`, or null on iOS or if it is not set. */
+  getBootCount(): number | null;
+  is24HourClock(): boolean;
+  /** Returns the decimal separator of the system's region. */
+  getDecimalSeparator(): string;
   /** Returns a lowercase version 4 UUID. */
   createUuid(): string;
   /** Plays one of the `HapticPattern` values and ignores any other. */

@@ -9,6 +9,8 @@ export interface Spec extends TurboModule {
   writeBase64File(fileName: string, base64: string): Promise<string>;
   /** Decodes a `file://` or `content://` URI as UTF-8. Invalid bytes become U+FFFD. */
   readTextFile(uri: string): Promise<string>;
+  /** Decodes at most the first `byteCount` bytes, like `readTextFile`. */
+  readTextPrefix(uri: string, byteCount: number): Promise<string>;
   /** Resolves to the size in bytes without loading the file into memory. */
   getFileSize(uri: string): Promise<number>;
   /**
