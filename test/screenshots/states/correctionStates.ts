@@ -1,4 +1,4 @@
-import { startGame } from '../../../src/state/actions/gameActions';
+import { startGame } from '../../browser/support/steps';
 import { fillField, tapButton } from '../stateSteps';
 
 const TIMELINE = ['history.gameRow', 'summary.pane.timeline'];

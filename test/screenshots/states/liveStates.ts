@@ -1,5 +1,4 @@
-import { startGame } from '../../../src/state/actions/gameActions';
-import { pressBack } from '../../browser/support/steps';
+import { pressBack, startGame } from '../../browser/support/steps';
 
 const BOTH_TEAMS = ['live.menu', 'layout.bothTeams', pressBack];
 

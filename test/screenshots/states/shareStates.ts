@@ -1,4 +1,4 @@
-import { startGame } from '../../../src/state/actions/gameActions';
+import { startGame } from '../../browser/support/steps';
 
 export const SHARE_STATES = {
   share: ['season', 'history.gameRow', 'summary.share'],

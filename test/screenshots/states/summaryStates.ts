@@ -1,4 +1,4 @@
-import { startGame } from '../../../src/state/actions/gameActions';
+import { startGame } from '../../browser/support/steps';
 import { openGameRow, scrollTo, tapButton } from '../stateSteps';
 
 export const SUMMARY_STATES = {
