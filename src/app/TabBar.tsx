@@ -31,6 +31,7 @@ export function TabBar({ selectedTab, onSelect }: TabBarProps): ReactNode {
   return (
     <View
       accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+      collapsable={false}
       style={[styles.bar, { paddingHorizontal, paddingBottom }]}
     >
       {TAB_NAMES.map((tab) => {
@@ -50,7 +51,7 @@ export function TabBar({ selectedTab, onSelect }: TabBarProps): ReactNode {
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
               <Icon glyph={icon} color={color} />
             </View>
-            <Text variant="captionStrong" size={12} color={color} maxFontSizeMultiplier={1.5}>
+            <Text variant="footnoteStrong" color={color} maxFontSizeMultiplier={1.5}>
               {label}
             </Text>
           </Pressable>

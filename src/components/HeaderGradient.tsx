@@ -13,14 +13,13 @@ const VIEW_BOX_WIDTH = 100;
 const VIEW_BOX_HEIGHT = 41;
 
 interface CornerGradientProps {
-  color: TeamColor;
+  stopColor: string;
   centerX: number;
   radius: number;
 }
 
-function CornerGradient({ color, centerX, radius }: CornerGradientProps): ReactNode {
+function CornerGradient({ stopColor, centerX, radius }: CornerGradientProps): ReactNode {
   const id = useId();
-  const stopColor = TEAM_COLOR_TOKENS[color].header;
   return (
     <>
       <Defs>
@@ -43,7 +42,8 @@ function CornerGradient({ color, centerX, radius }: CornerGradientProps): ReactN
 }
 
 export interface HeaderGradientProps {
-  leftColor: TeamColor;
+  /** Omitted on a page that belongs to no team, whose gradient is neutral. */
+  leftColor?: TeamColor;
   rightColor?: TeamColor;
 }
 
@@ -61,10 +61,14 @@ export const HeaderGradient = memo(function HeaderGradient({
         preserveAspectRatio="none"
       >
         {rightColor && (
-          <CornerGradient color={rightColor} centerX={VIEW_BOX_WIDTH} radius={GRADIENT_RADIUS} />
+          <CornerGradient
+            stopColor={TEAM_COLOR_TOKENS[rightColor].header}
+            centerX={VIEW_BOX_WIDTH}
+            radius={GRADIENT_RADIUS}
+          />
         )}
         <CornerGradient
-          color={leftColor}
+          stopColor={leftColor ? TEAM_COLOR_TOKENS[leftColor].header : FIXED_COLORS.headerNeutral}
           centerX={0}
           radius={rightColor ? GRADIENT_RADIUS : SINGLE_GRADIENT_RADIUS}
         />

@@ -3,7 +3,7 @@ import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
 import { useIsFocused } from '../state/FocusContext';
 import { useStores } from '../state/StoresContext';
 import { FormScrollView } from '../ui/layout/FormScrollView';
-import { useContentLayout } from '../ui/layout/layout';
+import { useContentLayout, WideLayoutContext } from '../ui/layout/layout';
 import { createStylesHook, useScheme } from '../ui/theme/theme';
 import { SPACING } from '../ui/theme/tokens';
 
@@ -12,6 +12,8 @@ interface ScreenProps {
   hasDarkHeader?: boolean;
   /** True when the screen shrinks to stay above the keyboard. */
   hasTextField?: boolean;
+  /** True when the screen uses a tablet's full width, for `Columns`. */
+  isWide?: boolean;
   testID: string;
 }
 
@@ -19,6 +21,7 @@ interface ScreenProps {
 export function Screen({
   hasDarkHeader = false,
   hasTextField = false,
+  isWide = false,
   testID,
   children,
 }: PropsWithChildren<ScreenProps>): ReactNode {
@@ -46,7 +49,7 @@ export function Screen({
       style={styles.screen}
       testID={testID}
     >
-      {children}
+      <WideLayoutContext value={isWide}>{children}</WideLayoutContext>
     </KeyboardAvoidingView>
   );
 }

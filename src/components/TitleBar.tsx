@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useCloseScreen } from '../navigation/NavigationContext';
 import { useContentLayout } from '../ui/layout/layout';
 import { Pressable, type PressableProps } from '../ui/controls/Pressable';
+import { FittedText } from '../ui/text/FittedText';
 import { Text } from '../ui/theme/Text';
 import { MIN_TARGET_SIZE, SPACING } from '../ui/theme/tokens';
 import { TopBar } from './TopBar';
@@ -21,9 +22,9 @@ interface TabTitleBarProps {
 export function TabTitleBar({ title, action }: TabTitleBarProps): ReactNode {
   return (
     <TopBar right={action} style={useTitleBarPadding()}>
-      <Text role="heading" variant="screenTitle" numberOfLines={1} style={styles.tabTitle}>
-        {title}
-      </Text>
+      <View style={styles.tabTitle}>
+        <FittedText role="heading" variant="screenTitle" text={title} />
+      </View>
     </TopBar>
   );
 }
@@ -59,9 +60,7 @@ export function StackTitleBar({ title, left, right }: StackTitleBarProps): React
   const spacer = <View style={styles.side} />;
   return (
     <TopBar left={left ?? spacer} right={right ?? spacer} style={useTitleBarPadding()}>
-      <Text role="heading" variant="heading" align="center" numberOfLines={1}>
-        {title}
-      </Text>
+      <FittedText role="heading" variant="heading" align="center" text={title} />
     </TopBar>
   );
 }

@@ -15,9 +15,14 @@ export function runGuardedPress(
   point: Point,
   handlePress: () => void,
 ): void {
-  const { stack, sheet } = store.getState();
+  const previous = store.getState();
   handlePress();
-  if (store.getState().stack !== stack || store.getState().sheet !== sheet) {
+  const { stack, sheet, discardPrompt } = store.getState();
+  if (
+    stack !== previous.stack ||
+    sheet !== previous.sheet ||
+    discardPrompt !== previous.discardPrompt
+  ) {
     store.setState({ guardedPoint: point });
   }
 }

@@ -11,7 +11,8 @@ const VELOCITY_PROJECTION_SECONDS = 0.2;
 interface EdgeSwipeProps {
   /** The screen's position: 1 when it is fully shown, 0 when it is off the right edge. */
   progress: Animated.Value;
-  onComplete(): void;
+  /** Returns false if the screen stays open, and must slide back. */
+  onComplete(): boolean;
 }
 
 /** The iOS gesture that drags a screen away from the left edge. */
@@ -29,9 +30,12 @@ export function EdgeSwipe({
     onUpdate: ({ translationX }) => progress.setValue(1 - Math.max(0, translationX) / width),
     onDeactivate: ({ translationX, velocityX, canceled }) => {
       const projectedDistance = translationX + velocityX * VELOCITY_PROJECTION_SECONDS;
-      if (!canceled && projectedDistance > width / 2) {
-        onComplete();
-      } else if (isMotionReduced) {
+      const isComplete = !canceled && projectedDistance > width / 2;
+      const isClosed = isComplete ? onComplete() : false;
+      if (isClosed) {
+        return;
+      }
+      if (isMotionReduced) {
         progress.setValue(1);
       } else {
         createTiming(progress, 1).start();

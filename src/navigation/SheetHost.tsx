@@ -1,99 +1,90 @@
-import { useMemo, type ReactNode } from 'react';
-import { Animated, Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { Pressable } from '../ui/controls/Pressable';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../ui/controls/Button';
 import { FormScrollView } from '../ui/layout/FormScrollView';
 import { useContentLayout } from '../ui/layout/layout';
-import { useTransitionEnd, useTransitionProgress } from '../ui/theme/motion';
-import { createStylesHook } from '../ui/theme/theme';
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../ui/theme/tokens';
-import { Layer } from './Layer';
-import type { SheetEntry } from './navigation';
+import { SheetHeading } from '../ui/layout/SheetHeading';
+import { useTransitionEnd } from '../ui/theme/motion';
+import { SPACING } from '../ui/theme/tokens';
 import { SheetKeyContext, useNavigation, useNavigationState } from './NavigationContext';
+import { SheetPanel, useSheetBodyWidth } from './SheetPanel';
 
-const MAX_SHEET_WIDTH = 560;
 export const SHEET_PADDING = 20;
+
+/** Returns the width that a sheet's content can use. */
+export function useSheetContentWidth(): number {
+  return useSheetBodyWidth() - 2 * SHEET_PADDING;
+}
+
+function SheetBody({ children }: PropsWithChildren): ReactNode {
+  const { paddingBottom } = useContentLayout();
+  return (
+    <FormScrollView contentStyle={[styles.content, { paddingBottom }]}>{children}</FormScrollView>
+  );
+}
+
+function DiscardPrompt(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <SheetBody>
+      <SheetHeading title="Discard your changes?" message="What you entered hasn’t been saved." />
+      <Button
+        label="Discard"
+        variant="dangerMuted"
+        onPress={navigation.confirmDiscard}
+        testID="discard.confirm"
+      />
+      <Button
+        label="Keep editing"
+        onPress={navigation.closeDiscardPrompt}
+        testID="discard.cancel"
+      />
+    </SheetBody>
+  );
+}
 
 interface SheetHostProps {
   /** Drawn above the scrim while a sheet is open. */
   toastOverlay: ReactNode;
 }
 
-function SheetPanel({ sheet, toastOverlay }: SheetHostProps & { sheet: SheetEntry }): ReactNode {
-  const navigation = useNavigation();
-  const styles = useStyles();
-  const { height } = useSafeAreaFrame();
-  const { paddingTop, paddingBottom, isShort } = useContentLayout();
-  const progress = useTransitionProgress(sheet.isOpen);
-  const translateY = useMemo(
-    () => progress.interpolate({ inputRange: [0, 1], outputRange: [height, 0] }),
-    [progress, height],
-  );
-  useTransitionEnd(!sheet.isOpen, navigation.unmountSheet);
-
-  // While the keyboard is open a tap outside only hides it, so typed text is not discarded.
-  function handleScrimPress(): void {
-    if (Keyboard.isVisible()) {
-      Keyboard.dismiss();
-    } else {
-      navigation.closeSheet();
-    }
-  }
-
-  return (
-    <Layer isActive={sheet.isOpen}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity: progress }]} />
-      {sheet.isDismissible && (
-        <Pressable
-          label="Close"
-          onPress={handleScrimPress}
-          feedback="opacity"
-          style={StyleSheet.absoluteFill}
-          testID="sheet.close"
-        />
-      )}
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.container, { paddingTop: paddingTop + (isShort ? 0 : MIN_TARGET_SIZE) }]}
-      >
-        <Animated.View
-          role="dialog"
-          onAccessibilityEscape={navigation.goBack}
-          style={[styles.panel, { transform: [{ translateY }] }]}
-          testID="sheet"
-        >
-          <FormScrollView key={sheet.key} contentStyle={[styles.content, { paddingBottom }]}>
-            <SheetKeyContext value={sheet.key}>{sheet.content}</SheetKeyContext>
-          </FormScrollView>
-        </Animated.View>
-      </KeyboardAvoidingView>
-      <View style={[styles.toastAnchor, { top: paddingTop }]}>{sheet.isOpen && toastOverlay}</View>
-    </Layer>
-  );
-}
-
 /**
  * Draws the one bottom sheet over every screen. It is a view rather than a Modal, because iOS
- * cannot present a Modal or a system dialog while another Modal is being dismissed.
+ * cannot present a Modal or a system dialog while another Modal is being dismissed. While the
+ * discard prompt is open, the sheet is hidden but mounted, so its form keeps its state.
  */
 export function SheetHost({ toastOverlay }: SheetHostProps): ReactNode {
+  const navigation = useNavigation();
   const sheet = useNavigationState((state) => state.sheet);
-  return sheet && <SheetPanel sheet={sheet} toastOverlay={toastOverlay} />;
+  const discardPrompt = useNavigationState((state) => state.discardPrompt);
+  useTransitionEnd(sheet?.isOpen === false, navigation.unmountSheet);
+  useTransitionEnd(discardPrompt?.isOpen === false, navigation.unmountDiscardPrompt);
+  return (
+    <>
+      {sheet && (
+        <SheetPanel
+          isShown={sheet.isOpen && !discardPrompt?.isOpen}
+          onDismiss={sheet.isDismissible ? () => navigation.requestClose(sheet.key) : undefined}
+          toastOverlay={toastOverlay}
+        >
+          <SheetBody key={sheet.key}>
+            <SheetKeyContext value={sheet.key}>{sheet.content}</SheetKeyContext>
+          </SheetBody>
+        </SheetPanel>
+      )}
+      {discardPrompt && (
+        <SheetPanel
+          isShown={discardPrompt.isOpen}
+          onDismiss={navigation.closeDiscardPrompt}
+          toastOverlay={toastOverlay}
+        >
+          <DiscardPrompt />
+        </SheetPanel>
+      )}
+    </>
+  );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  scrim: { backgroundColor: colors.scrim },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  toastAnchor: { position: 'absolute', left: 0, right: 0 },
-  panel: {
-    flexShrink: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_SHEET_WIDTH,
-    overflow: 'hidden',
-    borderTopLeftRadius: RADIUS.xl,
-    borderTopRightRadius: RADIUS.xl,
-    backgroundColor: colors.surface,
-  },
+const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingTop: SPACING.xl, paddingHorizontal: SHEET_PADDING },
-}));
+});

@@ -24,20 +24,20 @@ export function StackScreen({ entry, children }: PropsWithChildren<StackScreenPr
   );
   useTransitionEnd(entry.status !== 'open', () => navigation.unmountScreen(entry.key));
 
-  const closeScreen = (): void => navigation.closeScreen(entry.key);
+  const requestClose = (): boolean => navigation.requestClose(entry.key);
   // On Live Game a swipe could cancel a tap near the edge.
   const hasEdgeSwipe = Platform.OS === 'ios' && entry.route.name !== 'liveGame';
 
   return (
     <Layer isActive={isFocused}>
       <Animated.View
-        onAccessibilityEscape={closeScreen}
+        onAccessibilityEscape={requestClose}
         style={[StyleSheet.absoluteFill, { transform: [{ translateX }] }]}
       >
         <ScreenKeyContext value={entry.key}>
           <FocusContext value={isFocused}>
             {hasEdgeSwipe ? (
-              <EdgeSwipe progress={progress} onComplete={closeScreen}>
+              <EdgeSwipe progress={progress} onComplete={requestClose}>
                 {children}
               </EdgeSwipe>
             ) : (

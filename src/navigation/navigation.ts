@@ -20,10 +20,19 @@ export interface SheetEntry {
   isDismissible: boolean;
 }
 
+/** The question before unsaved input is lost. It is not a `SheetEntry`, so the form stays mounted. */
+interface DiscardPromptEntry {
+  /** The key of the screen or sheet that Discard closes. */
+  formKey: number;
+  /** False while the prompt animates out. */
+  isOpen: boolean;
+}
+
 export interface NavigationState {
   tab: TabName;
   stack: StackEntry[];
   sheet: SheetEntry | null;
+  discardPrompt: DiscardPromptEntry | null;
   /** Where the tap that last navigated landed, in window coordinates. See `DoubleTapGuard`. */
   guardedPoint: Point | null;
 }
@@ -40,6 +49,13 @@ export interface Navigation {
   openSheet(content: ReactNode, options?: { isDismissible: boolean }): void;
   closeSheet(): void;
   unmountSheet(): void;
+  /** Marks the screen or sheet `key` as holding unsaved input, until the result is called. */
+  addDiscardGuard(key: number): () => void;
+  /** Closes the screen or sheet `key`. If it holds unsaved input, asks instead and returns false. */
+  requestClose(key: number): boolean;
+  confirmDiscard(): void;
+  closeDiscardPrompt(): void;
+  unmountDiscardPrompt(): void;
   /** Closes a sheet, else a screen, else returns to History. Returns false if already there. */
   goBack(): boolean;
 }
@@ -52,12 +68,13 @@ export function isLiveGameInStack({ stack }: NavigationState): boolean {
   return stack.some(({ route, status }) => route.name === 'liveGame' && status === 'open');
 }
 
-export function hasOpenSheet({ sheet }: NavigationState): boolean {
-  return sheet?.isOpen === true;
+export function hasOpenSheet({ sheet, discardPrompt }: NavigationState): boolean {
+  return sheet?.isOpen === true || discardPrompt?.isOpen === true;
 }
 
 export function createNavigation(initialRoutes: Route[]): Navigation {
   let lastKey = 0;
+  const discardGuards = new Set<{ key: number }>();
 
   function createKey(): number {
     lastKey += 1;
@@ -72,6 +89,7 @@ export function createNavigation(initialRoutes: Route[]): Navigation {
     tab: 'history',
     stack: initialRoutes.map((route) => createEntry(route, true)),
     sheet: null,
+    discardPrompt: null,
     guardedPoint: null,
   }));
 
@@ -110,11 +128,13 @@ export function createNavigation(initialRoutes: Route[]): Navigation {
   function openSheet(content: ReactNode, { isDismissible } = { isDismissible: true }): void {
     // A sheet would open behind a keyboard that is already showing.
     Keyboard.dismiss();
+    closeDiscardPrompt();
     store.setState({ sheet: { key: createKey(), content, isOpen: true, isDismissible } });
   }
 
   function closeSheet(): void {
     Keyboard.dismiss();
+    closeDiscardPrompt();
     store.setState(({ sheet }) => ({ sheet: sheet && { ...sheet, isOpen: false } }));
   }
 
@@ -122,15 +142,61 @@ export function createNavigation(initialRoutes: Route[]): Navigation {
     store.setState(({ sheet }) => ({ sheet: sheet?.isOpen ? sheet : null }));
   }
 
+  function addDiscardGuard(key: number): () => void {
+    const guard = { key };
+    discardGuards.add(guard);
+    return () => discardGuards.delete(guard);
+  }
+
+  function closeEntry(key: number): void {
+    if (store.getState().sheet?.key === key) {
+      closeSheet();
+    } else {
+      closeScreen(key);
+    }
+  }
+
+  function requestClose(key: number): boolean {
+    if ([...discardGuards].some((guard) => guard.key === key)) {
+      Keyboard.dismiss();
+      store.setState({ discardPrompt: { formKey: key, isOpen: true } });
+      return false;
+    }
+    closeEntry(key);
+    return true;
+  }
+
+  function confirmDiscard(): void {
+    const { discardPrompt } = store.getState();
+    if (discardPrompt?.isOpen) {
+      closeDiscardPrompt();
+      closeEntry(discardPrompt.formKey);
+    }
+  }
+
+  function closeDiscardPrompt(): void {
+    store.setState(({ discardPrompt }) => ({
+      discardPrompt: discardPrompt && { ...discardPrompt, isOpen: false },
+    }));
+  }
+
+  function unmountDiscardPrompt(): void {
+    store.setState(({ discardPrompt }) => ({
+      discardPrompt: discardPrompt?.isOpen ? discardPrompt : null,
+    }));
+  }
+
   function goBack(): boolean {
     const state = store.getState();
     const topEntry = getTopEntry(state);
-    if (state.sheet?.isOpen) {
+    if (state.discardPrompt?.isOpen) {
+      closeDiscardPrompt();
+    } else if (state.sheet?.isOpen) {
       if (state.sheet.isDismissible) {
-        closeSheet();
+        requestClose(state.sheet.key);
       }
     } else if (topEntry) {
-      closeScreen(topEntry.key);
+      requestClose(topEntry.key);
     } else if (state.tab !== 'history') {
       selectTab('history');
     } else {
@@ -149,6 +215,11 @@ export function createNavigation(initialRoutes: Route[]): Navigation {
     openSheet,
     closeSheet,
     unmountSheet,
+    addDiscardGuard,
+    requestClose,
+    confirmDiscard,
+    closeDiscardPrompt,
+    unmountDiscardPrompt,
     goBack,
   };
 }

@@ -66,6 +66,18 @@ test.each([
   expect(incompleteControls.map((props) => props.testID ?? props.accessibilityLabel)).toEqual([]);
 });
 
+test('every group of controls is exempt from view flattening', async () => {
+  await renderWithGames([{ steps: STEPS }]);
+  await pressControls(['Settings', 'History', 'New Game', /^Team 1 colour/]);
+
+  const groups = screen.root.findAll(
+    ({ type, props }) =>
+      type === 'View' && /group|tabbar|tablist/.test(props.role ?? props.accessibilityRole),
+  );
+
+  expect(new Set(groups.map(({ props }) => props.collapsable))).toEqual(new Set([false]));
+});
+
 test('a History row offers Delete as a screen reader action', async () => {
   await renderWithGames([{ steps: STEPS }]);
   const row = getControl(GAME_ROW);
@@ -157,7 +169,7 @@ describe('covered content is hidden from screen readers', () => {
 
     await pressControl('End Game');
 
-    expect(listLabels(/./)).toEqual(['Close', 'End Game', 'Cancel']);
+    expect(listLabels(/./)).toEqual(['End Game', 'Cancel', 'Close']);
   });
 });
 

@@ -1,17 +1,13 @@
 import { expect, test } from '@playwright/test';
 import { DEVICES, emulateDevice } from '../browser/support/devices';
-import { openScenario, tapControls } from '../browser/support/steps';
+import { openState } from '../browser/support/steps';
 import { STATES } from './states';
 
 for (const [deviceName, device] of Object.entries(DEVICES)) {
-  for (const [stateName, [scenario, ...steps]] of Object.entries(STATES)) {
+  for (const [stateName, state] of Object.entries(STATES)) {
     test(`${deviceName}/${stateName}`, async ({ page }) => {
       await emulateDevice(page, device);
-      await page.emulateMedia({ reducedMotion: 'reduce' });
-      await openScenario(page, scenario);
-      for (const step of steps) {
-        await (typeof step === 'string' ? tapControls(page, step) : step(page));
-      }
+      await openState(page, state);
 
       for (const colorScheme of ['light', 'dark']) {
         await page.emulateMedia({ colorScheme });

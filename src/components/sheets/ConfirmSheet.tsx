@@ -12,18 +12,17 @@ interface ConfirmSheetProps extends SheetHeadingProps {
 }
 
 export function ConfirmSheet({
-  title,
-  message,
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = false,
   onConfirm,
+  ...heading
 }: ConfirmSheetProps): ReactNode {
   const navigation = useNavigation();
   const submitSheet = useSubmitSheet();
   return (
     <>
-      <SheetHeading title={title} message={message} />
+      <SheetHeading {...heading} />
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}

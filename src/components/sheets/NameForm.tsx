@@ -1,6 +1,7 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation, useSubmitSheet } from '../../navigation/NavigationContext';
+import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { Button } from '../../ui/controls/Button';
 import { ButtonPair } from '../../ui/controls/ButtonPair';
 import { InlineError } from '../../ui/controls/InlineError';
@@ -30,6 +31,8 @@ export function NameForm({
   const submitSheet = useSubmitSheet();
   const handleSave = (): void => submitSheet(() => error === null && onSave());
   const { isShort } = useContentLayout();
+  const [initialValue] = useState(fieldProps.value);
+  useDiscardGuard(fieldProps.value !== initialValue);
   return (
     <>
       {children}

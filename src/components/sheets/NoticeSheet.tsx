@@ -3,11 +3,11 @@ import { useNavigation } from '../../navigation/NavigationContext';
 import { Button } from '../../ui/controls/Button';
 import { SheetHeading, type SheetHeadingProps } from '../../ui/layout/SheetHeading';
 
-export function NoticeSheet({ title, message }: SheetHeadingProps): ReactNode {
+export function NoticeSheet(heading: SheetHeadingProps): ReactNode {
   const navigation = useNavigation();
   return (
     <>
-      <SheetHeading title={title} message={message} />
+      <SheetHeading {...heading} />
       <Button label="OK" onPress={navigation.closeSheet} testID="dialog.confirm" />
     </>
   );

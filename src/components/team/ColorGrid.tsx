@@ -1,8 +1,10 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TEAM_COLORS, type TeamColor } from '../../domain/teams/team';
 import { Icon } from '../../ui/theme/Icon';
+import { ControlGroup } from '../../ui/controls/ControlGroup';
 import { Pressable } from '../../ui/controls/Pressable';
 import { TEAM_COLOR_TOKENS } from '../../ui/theme/teamColors';
 import { Text } from '../../ui/theme/Text';
@@ -11,30 +13,37 @@ import { SPACING } from '../../ui/theme/tokens';
 
 interface ColorGridProps {
   selectedColor: TeamColor;
-  opponentColor: TeamColor;
+  /** Marked as a swap, which the caller makes with `replaceTeam`. */
+  opponentColor?: TeamColor;
   onSelect(color: TeamColor): void;
 }
 
 export function ColorGrid({ selectedColor, opponentColor, onSelect }: ColorGridProps): ReactNode {
   const scheme = useScheme();
   return (
-    <View role="radiogroup" aria-label="Colour" style={styles.grid}>
+    <ControlGroup role="radiogroup" label="Colour" style={styles.grid}>
       {TEAM_COLORS.map((color) => {
         const { label, [scheme]: palette } = TEAM_COLOR_TOKENS[color];
-        const isTaken = color === opponentColor;
+        const isSelected = color === selectedColor;
+        const isOpponentColor = color === opponentColor;
         return (
           <Pressable
             key={color}
             role="radio"
-            label={isTaken ? `${label}, used by the other team` : label}
-            isSelected={color === selectedColor}
-            isDisabled={isTaken}
+            label={isOpponentColor ? `${label}, swaps with the other team` : label}
+            isSelected={isSelected}
             onPress={() => onSelect(color)}
             style={styles.option}
             testID={`color.${color}`}
           >
             <View style={[styles.swatch, { backgroundColor: palette.fill }]}>
-              {color === selectedColor && <Icon glyph={Check} size={26} color={palette.onFill} />}
+              {(isSelected || isOpponentColor) && (
+                <Icon
+                  glyph={isSelected ? Check : ArrowLeftRight}
+                  size={24}
+                  color={palette.onFill}
+                />
+              )}
             </View>
             <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {label}
@@ -42,7 +51,7 @@ export function ColorGrid({ selectedColor, opponentColor, onSelect }: ColorGridP
           </Pressable>
         );
       })}
-    </View>
+    </ControlGroup>
   );
 }
 

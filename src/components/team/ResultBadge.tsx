@@ -15,7 +15,7 @@ export function ResultBadge({ result }: { result: GameResult }): ReactNode {
   const { background, foreground } = RESULT_COLORS[result];
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-      <Text variant="heading" size={12} color={colors[foreground]} maxFontSizeMultiplier={1.4}>
+      <Text variant="captionStrong" color={colors[foreground]} maxFontSizeMultiplier={1.4}>
         {RESULT_LABELS[result].letter}
       </Text>
     </View>

@@ -29,13 +29,7 @@ export function Button({ variant = 'primary', icon, style, ...props }: ButtonPro
   return (
     <Pressable {...props} style={[styles.button, { backgroundColor: colors[background] }, style]}>
       {icon && <Icon glyph={icon} size={21} color={colors[foreground]} />}
-      <Text
-        variant="label"
-        size={17}
-        color={colors[foreground]}
-        align="center"
-        style={styles.label}
-      >
+      <Text variant="labelLarge" color={colors[foreground]} align="center" style={styles.label}>
         {props.label}
       </Text>
     </Pressable>

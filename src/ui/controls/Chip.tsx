@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import {
   useRef,
   useState,
@@ -10,27 +11,47 @@ import { View, type LayoutChangeEvent, type ScrollView as NativeScrollView } fro
 import { ScrollView } from 'react-native-gesture-handler';
 import { Dot } from '../layout/Dot';
 import { useContentLayout } from '../layout/layout';
+import { ControlGroup, type ControlGroupProps } from './ControlGroup';
 import { Pressable, type PressableProps } from './Pressable';
 import type { ChoiceProps } from './SegmentedControl';
+import { Icon } from '../theme/Icon';
 import { Text } from '../theme/Text';
 import { createStylesHook, useColors } from '../theme/theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../theme/tokens';
 
-interface ChipProps extends Pick<PressableProps, 'label' | 'onPress' | 'isSelected' | 'testID'> {
+interface ChipProps extends Pick<
+  PressableProps,
+  'label' | 'onPress' | 'role' | 'isSelected' | 'isDisabled' | 'testID'
+> {
+  /** What a screen reader says in place of `label`. */
+  spokenLabel?: string;
+  /** Drawn before the label, in its color. */
+  icon?: LucideIcon;
+  /** Drawn before the label, such as a crest. */
+  leading?: ReactNode;
   dotColor?: string;
   /** True inside a card or a sheet, where the default background would not show. */
   isOnSurface?: boolean;
 }
 
 /** A radio button when `isSelected` is given, otherwise a plain button. */
-export function Chip({ dotColor, isOnSurface = false, ...props }: ChipProps): ReactNode {
+export function Chip({
+  spokenLabel,
+  icon,
+  leading,
+  dotColor,
+  isOnSurface = false,
+  ...props
+}: ChipProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const { label, isSelected } = props;
+  const color = isSelected ? colors.onPrimary : colors.text;
   return (
     <Pressable
-      {...props}
       role={isSelected === undefined ? 'button' : 'radio'}
+      {...props}
+      label={spokenLabel ?? label}
       style={styles.target}
     >
       <View
@@ -40,13 +61,20 @@ export function Chip({ dotColor, isOnSurface = false, ...props }: ChipProps): Re
           isSelected && styles.selectedPill,
         ]}
       >
+        {icon && <Icon glyph={icon} size={18} color={color} />}
+        {leading}
         {dotColor !== undefined && <Dot color={dotColor} />}
-        <Text variant="label" size={14} color={isSelected ? colors.onPrimary : colors.text}>
+        <Text variant="labelSmall" color={color} style={styles.label}>
           {label}
         </Text>
       </View>
     </Pressable>
   );
+}
+
+/** Wraps its chips onto as many lines as they need. */
+export function ChipGroup(props: PropsWithChildren<Omit<ControlGroupProps, 'style'>>): ReactNode {
+  return <ControlGroup {...props} style={useStyles().group} />;
 }
 
 type ScrollViewInstance = ComponentRef<typeof NativeScrollView>;
@@ -60,7 +88,7 @@ interface ChipRowProps {
 export function ChipRow({ label, ref, children }: PropsWithChildren<ChipRowProps>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="group" aria-label={label} style={styles.row}>
+    <ControlGroup label={label} style={styles.row}>
       <ScrollView
         ref={ref}
         horizontal
@@ -70,7 +98,7 @@ export function ChipRow({ label, ref, children }: PropsWithChildren<ChipRowProps
       >
         {children}
       </ScrollView>
-    </View>
+    </ControlGroup>
   );
 }
 
@@ -80,7 +108,8 @@ export function ChipChoice<Value>({
   value,
   onChange,
   testIDPrefix,
-}: ChoiceProps<Value>): ReactNode {
+  isOnSurface,
+}: ChoiceProps<Value> & Pick<ChipProps, 'isOnSurface'>): ReactNode {
   const rowRef = useRef<ScrollViewInstance>(null);
   const [initialValue] = useState(value);
   const rowWidth = useContentLayout().width;
@@ -100,6 +129,8 @@ export function ChipChoice<Value>({
           <View key={key} onLayout={option.value === initialValue ? revealInitialChip : undefined}>
             <Chip
               label={option.label}
+              icon={option.icon}
+              isOnSurface={isOnSurface}
               isSelected={option.value === value}
               onPress={() => onChange(option.value)}
               testID={`${testIDPrefix}.${key}`}
@@ -112,11 +143,12 @@ export function ChipChoice<Value>({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  target: { minWidth: MIN_TARGET_SIZE, paddingVertical: SPACING.xs },
+  target: { minWidth: MIN_TARGET_SIZE, maxWidth: '100%', paddingVertical: SPACING.xs },
   pill: {
     minHeight: 40,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 14,
     borderRadius: RADIUS.pill,
@@ -124,6 +156,13 @@ const useStyles = createStylesHook((colors) => ({
   },
   pillOnSurface: { backgroundColor: colors.surfaceMuted },
   selectedPill: { backgroundColor: colors.primary },
+  label: { flexShrink: 1 },
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    marginVertical: -SPACING.xs,
+  },
   row: { marginHorizontal: -SPACING.lg, marginVertical: -SPACING.xs },
   rowContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 }));

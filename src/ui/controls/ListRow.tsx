@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { FittedText } from '../text/FittedText';
 import { Icon } from '../theme/Icon';
 import { Pressable, type PressableProps } from './Pressable';
 import { Text } from '../theme/Text';
@@ -9,7 +11,9 @@ import { createStylesHook, useColors } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';
 
 interface RowContent {
-  icon: LucideIcon;
+  icon?: LucideIcon;
+  /** Drawn in place of an icon, such as a crest. */
+  leading?: ReactNode;
   title: string;
   subtitle?: string;
   testID?: string;
@@ -17,20 +21,31 @@ interface RowContent {
 
 interface BaseRowProps extends RowContent, Omit<PressableProps, 'label'> {
   color?: string;
+  value?: string;
   accessory: ReactNode;
 }
 
-function BaseRow({ icon, title, subtitle, color, accessory, ...props }: BaseRowProps): ReactNode {
+function BaseRow({
+  icon,
+  leading,
+  title,
+  subtitle,
+  value,
+  color,
+  accessory,
+  ...props
+}: BaseRowProps): ReactNode {
   const styles = useStyles();
   return (
     <Pressable
       {...props}
-      label={subtitle ? `${title}, ${subtitle}` : title}
+      label={[title, value, subtitle].filter(Boolean).join(', ')}
       feedback="opacity"
       style={styles.row}
     >
-      <Icon glyph={icon} color={color} />
-      <View style={styles.text}>
+      {icon && <Icon glyph={icon} color={color} />}
+      {leading}
+      <View style={value === undefined ? styles.text : styles.textBeforeValue}>
         <Text variant="label" color={color}>
           {title}
         </Text>
@@ -40,9 +55,16 @@ function BaseRow({ icon, title, subtitle, color, accessory, ...props }: BaseRowP
           </Text>
         )}
       </View>
+      {value !== undefined && (
+        <FittedText text={value} maxLines={2} isMuted align="right" style={styles.value} />
+      )}
       {accessory}
     </Pressable>
   );
+}
+
+function Chevron(): ReactNode {
+  return <Icon glyph={ChevronRight} size={18} color={useColors().textMuted} />;
 }
 
 interface ActionRowProps extends RowContent, Pick<PressableProps, 'onPress' | 'isDisabled'> {
@@ -54,12 +76,27 @@ export function ActionRow({ isDestructive = false, ...props }: ActionRowProps): 
   if (isDestructive) {
     return <BaseRow {...props} color={colors.danger} accessory={null} />;
   }
-  return (
-    <BaseRow
-      {...props}
-      accessory={<Icon glyph={ChevronRight} size={18} color={colors.textMuted} />}
-    />
-  );
+  return <BaseRow {...props} accessory={<Chevron />} />;
+}
+
+interface ValueRowProps extends RowContent, Pick<PressableProps, 'onPress' | 'isDisabled'> {
+  value: string;
+}
+
+/** Shows a setting's current value, and opens its picker. */
+export function ValueRow(props: ValueRowProps): ReactNode {
+  return <BaseRow {...props} accessory={<Chevron />} />;
+}
+
+interface OptionRowProps extends RowContent, Pick<PressableProps, 'onPress' | 'isDisabled'> {
+  isSelected: boolean;
+}
+
+/** One radio button of a list. */
+export function OptionRow(props: OptionRowProps): ReactNode {
+  const styles = useStyles();
+  const mark = <View style={styles.mark}>{props.isSelected && <Icon glyph={Check} />}</View>;
+  return <BaseRow {...props} role="radio" accessory={mark} />;
 }
 
 interface SwitchRowProps extends RowContent {
@@ -95,6 +132,9 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: SPACING.md,
   },
   text: { flex: 1 },
+  textBeforeValue: { maxWidth: '60%' },
+  value: { flex: 1, marginRight: -SPACING.sm },
+  mark: { width: 22 },
   track: { width: 51, padding: 2, borderRadius: RADIUS.pill, backgroundColor: colors.switchOff },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.switchOn },
   thumb: { width: 27, height: 27, borderRadius: RADIUS.pill, backgroundColor: colors.switchThumb },

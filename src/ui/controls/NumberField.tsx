@@ -2,19 +2,37 @@ import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { Text } from '../theme/Text';
 import type { TextFieldProps } from './TextField';
-import { createStylesHook } from '../theme/theme';
+import { createStylesHook, useColors } from '../theme/theme';
 import { FONTS, RADIUS } from '../theme/tokens';
 import { useFieldFocus } from './useFieldFocus';
 
 interface NumberFieldProps extends Pick<
   TextFieldProps,
-  'label' | 'value' | 'onChangeText' | 'returnKeyType' | 'onSubmitEditing' | 'inputRef' | 'testID'
+  | 'label'
+  | 'value'
+  | 'onChangeText'
+  | 'returnKeyType'
+  | 'onSubmitEditing'
+  | 'placeholder'
+  | 'hasError'
+  | 'inputRef'
+  | 'testID'
 > {
-  unit: string;
+  unit?: string;
+  /** A larger field with no length limit, so that an oversized score is reported, not truncated. */
+  isScore?: boolean;
 }
 
-export function NumberField({ label, unit, inputRef, ...props }: NumberFieldProps): ReactNode {
+export function NumberField({
+  label,
+  unit,
+  isScore = false,
+  hasError = false,
+  inputRef,
+  ...props
+}: NumberFieldProps): ReactNode {
   const styles = useStyles();
+  const colors = useColors();
   const { isFocused, frameRef, handleFocus, handleBlur } = useFieldFocus();
   return (
     <View ref={frameRef} style={styles.field}>
@@ -23,18 +41,26 @@ export function NumberField({ label, unit, inputRef, ...props }: NumberFieldProp
         ref={inputRef}
         aria-label={label}
         inputMode="numeric"
-        maxLength={3}
+        maxLength={isScore ? undefined : 3}
+        placeholderTextColor={colors.textMuted}
         disableFullscreenUI
         selectTextOnFocus
         submitBehavior={props.returnKeyType === 'next' ? 'submit' : 'blurAndSubmit'}
         maxFontSizeMultiplier={1.3}
         onFocus={handleFocus}
         onBlur={handleBlur}
-        style={[styles.input, isFocused && styles.focusedInput]}
+        style={[
+          styles.input,
+          isScore && styles.scoreInput,
+          isFocused && styles.focusedInput,
+          hasError && styles.invalidInput,
+        ]}
       />
-      <Text aria-hidden variant="label" maxFontSizeMultiplier={1.3}>
-        {unit}
-      </Text>
+      {unit !== undefined && (
+        <Text aria-hidden variant="label" maxFontSizeMultiplier={1.3}>
+          {unit}
+        </Text>
+      )}
     </View>
   );
 }
@@ -56,5 +82,7 @@ const useStyles = createStylesHook((colors) => ({
     fontSize: 25,
     textAlign: 'center',
   },
+  scoreInput: { width: 72, fontFamily: FONTS.numberBold, fontSize: 30 },
   focusedInput: { borderColor: colors.primary },
+  invalidInput: { borderColor: colors.danger },
 }));

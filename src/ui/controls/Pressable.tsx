@@ -1,5 +1,11 @@
 import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
-import { Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  type AccessibilityActionEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { Touchable } from 'react-native-gesture-handler';
 import { useIsMotionReduced } from '../theme/motion';
 
@@ -10,6 +16,11 @@ const DISABLED_OPACITY = 0.38;
 const PRESS_ANIMATION_MS = { in: 0, out: 120 };
 /** Covers the gaps between buttons, and the edge that a button gives up as it scales down. */
 const HIT_SLOP = { top: 6, right: 6, bottom: 6, left: 6 };
+/**
+ * Touchable ignores the click that Android's Switch Access and Voice Access send, so it is handled
+ * as an action. iOS sends a touch instead, and would list the action by its raw name.
+ */
+const DEFAULT_ACTIONS = Platform.OS === 'android' ? [{ name: 'activate' }] : [];
 
 export interface Point {
   x: number;
@@ -71,6 +82,17 @@ export function Pressable({
     }
   }
 
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    if (isDisabled) {
+      return;
+    }
+    if (nativeEvent.actionName === 'activate') {
+      onPress();
+    } else if (nativeEvent.actionName === 'longpress') {
+      longPressAction?.onLongPress();
+    }
+  }
+
   return (
     <Touchable
       // Without this, a press is dropped while another finger is on another button.
@@ -92,9 +114,11 @@ export function Pressable({
       accessibilityRole={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       accessibilityState={{ disabled: isDisabled, selected, checked }}
       accessibilityActions={
-        longPressAction && [{ name: 'longpress', label: longPressAction.label }]
+        longPressAction
+          ? [...DEFAULT_ACTIONS, { name: 'longpress', label: longPressAction.label }]
+          : DEFAULT_ACTIONS
       }
-      onAccessibilityAction={longPressAction?.onLongPress}
+      onAccessibilityAction={handleAccessibilityAction}
       aria-disabled={isDisabled}
       aria-selected={selected}
       aria-checked={checked}

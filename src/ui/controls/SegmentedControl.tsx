@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../theme/Icon';
 import { useContentLayout } from '../layout/layout';
+import { ControlGroup } from './ControlGroup';
 import { Pressable, type PressableProps } from './Pressable';
 import { Text } from '../theme/Text';
 import { createStylesHook, useColors } from '../theme/theme';
@@ -10,9 +11,9 @@ import { MIN_TARGET_SIZE, SPACING } from '../theme/tokens';
 
 export function SegmentTrack({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} style={useStyles().track}>
+    <ControlGroup role="radiogroup" label={label} style={useStyles().track}>
       {children}
-    </View>
+    </ControlGroup>
   );
 }
 
@@ -62,7 +63,7 @@ export function SegmentedControl<Value extends string | number>({
 }: ChoiceProps<Value>): ReactNode {
   const colors = useColors();
   const styles = useStyles();
-  const fontSize = useContentLayout().isNarrow ? 13 : 15;
+  const variant = useContentLayout().isNarrow ? 'captionStrong' : 'labelMedium';
   return (
     <SegmentTrack label={label}>
       {options.map((option) => {
@@ -79,7 +80,7 @@ export function SegmentedControl<Value extends string | number>({
             testID={`${testIDPrefix}.${option.value}`}
           >
             {option.icon && <Icon glyph={option.icon} size={16} color={color} />}
-            <Text variant="label" size={fontSize} color={color} numberOfLines={1}>
+            <Text variant={variant} color={color} numberOfLines={1}>
               {option.label}
             </Text>
           </Segment>

@@ -9,7 +9,7 @@ export function PrivacyNote({ text }: { text: string }): ReactNode {
   return (
     <View style={styles.note}>
       <Icon glyph={Lock} size={14} color={useColors().textMuted} />
-      <Text variant="caption" size={12.5} isMuted style={styles.text}>
+      <Text variant="footnote" isMuted style={styles.text}>
         {text}
       </Text>
     </View>

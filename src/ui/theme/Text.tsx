@@ -2,6 +2,7 @@ import { createContext, use, type ReactNode } from 'react';
 import {
   StyleSheet,
   Text as NativeText,
+  useWindowDimensions,
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
@@ -14,6 +15,7 @@ const NUMBER_LINE_HEIGHT = 1.2;
 const NUMBER_MARGIN = -0.05;
 
 interface TypeStyle extends TextStyle {
+  fontFamily: string;
   fontSize: number;
   lineHeight: number;
   marginVertical: number;
@@ -38,7 +40,7 @@ function defineNumberStyle(fontFamily: string, fontSize: number): TypeStyle {
   };
 }
 
-function resizeStyle({ fontSize, lineHeight, marginVertical }: TypeStyle, size: number): TypeStyle {
+function resizeStyle({ fontSize, lineHeight, marginVertical }: TypeStyle, size: number): TextStyle {
   const scale = size / fontSize;
   return {
     fontSize: size,
@@ -47,19 +49,31 @@ function resizeStyle({ fontSize, lineHeight, marginVertical }: TypeStyle, size: 
   };
 }
 
-const TYPOGRAPHY = {
+export const TYPOGRAPHY = {
   score: defineNumberStyle(FONTS.numberBold, 68),
   count: defineNumberStyle(FONTS.numberBold, 44),
+  countMedium: defineNumberStyle(FONTS.numberBold, 30),
+  countSmall: defineNumberStyle(FONTS.numberBold, 22),
   clock: defineNumberStyle(FONTS.numberSemiBold, 34),
   value: defineNumberStyle(FONTS.numberSemiBold, 23),
+  valueSmall: defineNumberStyle(FONTS.numberSemiBold, 18),
   screenTitle: { ...defineWordStyle(FONTS.bold, 30), letterSpacing: -0.6 },
   title: { ...defineWordStyle(FONTS.bold, 22), letterSpacing: -0.2 },
   heading: defineWordStyle(FONTS.bold, 17),
+  headingSmall: defineWordStyle(FONTS.bold, 15),
+  labelLarge: defineWordStyle(FONTS.semiBold, 17),
   label: defineWordStyle(FONTS.semiBold, 16),
+  labelMedium: defineWordStyle(FONTS.semiBold, 15),
+  labelSmall: defineWordStyle(FONTS.semiBold, 14),
   body: defineWordStyle(FONTS.medium, 15),
+  bodySmall: defineWordStyle(FONTS.medium, 14),
   caption: defineWordStyle(FONTS.medium, 13),
   captionStrong: defineWordStyle(FONTS.semiBold, 13),
+  footnote: defineWordStyle(FONTS.medium, 12),
+  footnoteStrong: defineWordStyle(FONTS.semiBold, 12),
 };
+
+export type TextVariant = keyof typeof TYPOGRAPHY;
 
 const styles = StyleSheet.create({
   ...TYPOGRAPHY,
@@ -71,9 +85,14 @@ const styles = StyleSheet.create({
 /** The most that the system's text size enlarges the text inside the provider. */
 export const MaxFontScaleContext = createContext(2);
 
-interface TextProps extends NativeTextProps {
-  variant?: keyof typeof TYPOGRAPHY;
-  /** Replaces the variant's font size. The line height scales with it. */
+/** Returns the factor by which the system's text size scales text here, at most `maxScale`. */
+export function useFontScale(maxScale: number = Infinity): number {
+  return Math.min(useWindowDimensions().fontScale, use(MaxFontScaleContext), maxScale);
+}
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  /** A calculated font size, which replaces the variant's. The line height scales with it. */
   size?: number;
   color?: string;
   isMuted?: boolean;

@@ -13,8 +13,8 @@ const BACKGROUNDS_BY_TEXT_COLOR = {
   danger: ['surface', 'dangerMuted'],
   onDangerFill: ['dangerFill'],
   onPaused: ['paused'],
-  onHeader: ['headerBase'],
-  onHeaderMuted: ['headerBase'],
+  onHeader: ['headerBase', 'headerNeutral'],
+  onHeaderMuted: ['headerBase', 'headerNeutral'],
 };
 
 /** Parses `#RRGGBB` or `rgba(r, g, b, a)` into `[red, green, blue, alpha]`. */

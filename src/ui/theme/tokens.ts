@@ -4,6 +4,8 @@ export const RADIUS = { md: 14, lg: 20, xl: 28, pill: 999 };
 
 export const MIN_TARGET_SIZE = 48;
 
+export const MIN_FONT_SIZE = 11;
+
 export const MAX_CONTENT_WIDTH = 640;
 
 /** PostScript names. Android falls back to the system font if a style also sets fontWeight. */
@@ -58,6 +60,7 @@ export const SCHEME_COLORS = {
 /** The colors that are the same in both schemes. */
 export const FIXED_COLORS = {
   headerBase: '#12162A',
+  headerNeutral: '#39425E',
   onHeader: '#FFFFFF',
   onHeaderMuted: 'rgba(255, 255, 255, 0.85)',
   headerSeparator: 'rgba(255, 255, 255, 0.5)',
@@ -71,6 +74,7 @@ export const FIXED_COLORS = {
   switchOn: '#16A155',
   switchOff: '#858EA3',
   switchThumb: '#FFFFFF',
+  crestShade: 'rgba(0, 0, 0, 0.08)',
   scrim: 'rgba(4, 6, 12, 0.58)',
 };
 

@@ -21,6 +21,15 @@ export async function openScenario(page, scenario) {
   await page.evaluate(() => document.fonts.ready);
 }
 
+/** Opens one of `STATES`, with Reduce Motion on so that it is not captured mid-transition. */
+export async function openState(page, [scenario, ...steps]) {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openScenario(page, scenario);
+  for (const step of steps) {
+    await (typeof step === 'string' ? tapControls(page, step) : step(page));
+  }
+}
+
 /** From History, starts Hawks against Owls after tapping each of `choiceTestIDs`. */
 export async function startGame(page, ...choiceTestIDs) {
   await tapControls(page, 'history.newGame');
