@@ -5,4 +5,4 @@ set -eu
 cd "$(dirname "$0")/.."
 
 ktlint --relative --editorconfig=android/.editorconfig 'android/app/src/**/*.kt' 'e2e/android/**/*.kt'
-clang-format --dry-run --Werror ios/TeamStats/*.mm
+clang-format --dry-run --Werror ios/TeamStats/*.h ios/TeamStats/*.mm

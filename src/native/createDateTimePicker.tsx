@@ -2,8 +2,11 @@ import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/dat
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import type { DateTimePicker, InlineDateTimePickerProps } from '../services/DateTimePicker';
+
+/** In a shorter window a sheet cannot fit the calendar, so the picker shows two buttons. */
+const MIN_CALENDAR_WINDOW_HEIGHT = 600;
 
 export function createDateTimePicker(): DateTimePicker {
   return Platform.OS === 'ios'
@@ -12,10 +15,12 @@ export function createDateTimePicker(): DateTimePicker {
 }
 
 function InlinePicker({ value, onChange, scheme }: InlineDateTimePickerProps): ReactElement {
+  const { height } = useWindowDimensions();
   return (
     <SystemPicker
       mode="datetime"
-      display="inline"
+      display={height < MIN_CALENDAR_WINDOW_HEIGHT ? 'compact' : 'inline'}
+      style={styles.picker}
       themeVariant={scheme}
       value={parseISO(value)}
       onValueChange={(_event, date) => onChange(formatPickedDate(date))}
@@ -44,3 +49,8 @@ function showDialog(mode: 'date' | 'time', value: Date): Promise<Date | null> {
 function formatPickedDate(date: Date): string {
   return lightFormat(date, "yyyy-MM-dd'T'HH:mm:'00'");
 }
+
+const styles = StyleSheet.create({
+  // The library overwrites `width` and `height` with the native view's own size.
+  picker: { alignSelf: 'center', maxWidth: '100%' },
+});

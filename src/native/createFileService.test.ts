@@ -1,5 +1,6 @@
 import { pick, releaseSecureAccess, saveDocuments } from '@react-native-documents/picker';
 import { createFileSystemMock } from '../../test/support/createFileSystemMock';
+import { createExportDirectory } from './createExportDirectory';
 import { createFileService } from './createFileService';
 
 jest.mock('@react-native-documents/picker', () => ({
@@ -17,6 +18,7 @@ const DOCUMENT_URI = 'content://documents/1';
 const pickMock = pick as jest.Mock;
 const saveDocumentsMock = saveDocuments as jest.Mock;
 const fileSystem = createFileSystemMock();
+const exportDirectory = createExportDirectory(fileSystem);
 
 function buildPickerError(code: string) {
   return Object.assign(new Error(code), { code });
@@ -24,14 +26,13 @@ function buildPickerError(code: string) {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  fileSystem.clearExportDirectory.mockResolvedValue(undefined);
-  fileSystem.writeTextFile.mockResolvedValue(EXPORT_URI);
+  fileSystem.files.set(DOCUMENT_URI, Buffer.from('{"games":[]}'));
   pickMock.mockResolvedValue([{ uri: DOCUMENT_URI, size: 2048 }]);
   saveDocumentsMock.mockResolvedValue([{ uri: DOCUMENT_URI, error: null }]);
 });
 
 describe('saveFile', () => {
-  const fileService = createFileService(fileSystem);
+  const fileService = createFileService(fileSystem, exportDirectory);
 
   test('saves a copy of the written file', async () => {
     const isSaved = await fileService.saveFile(BACKUP_FILE);
@@ -79,32 +80,38 @@ describe('saveFile', () => {
 
 describe('pickFile', () => {
   test('reports the size without reading the file', async () => {
-    const pickedFile = await createFileService(fileSystem).pickFile();
+    const pickedFile = await createFileService(fileSystem, exportDirectory).pickFile();
 
     expect(pickedFile?.sizeBytes).toBe(2048);
-    expect(fileSystem.readTextFile).not.toHaveBeenCalled();
+    expect(fileSystem.openFile).not.toHaveBeenCalled();
   });
 
   test('measures the file when the picker reports no size', async () => {
     pickMock.mockResolvedValue([{ uri: DOCUMENT_URI, size: null }]);
     fileSystem.getFileSize.mockResolvedValue(4096);
 
-    const pickedFile = await createFileService(fileSystem).pickFile();
+    const pickedFile = await createFileService(fileSystem, exportDirectory).pickFile();
 
     expect(pickedFile?.sizeBytes).toBe(4096);
   });
 
   test('reads the picked file without copying it', async () => {
-    const pickedFile = await createFileService(fileSystem).pickFile();
+    const pickedFile = await createFileService(fileSystem, exportDirectory).pickFile();
 
     await pickedFile?.readText();
 
     expect(pickMock).toHaveBeenCalledWith({ mode: 'open' });
-    expect(fileSystem.readTextFile).toHaveBeenCalledWith(DOCUMENT_URI);
+    expect(fileSystem.openFile).toHaveBeenCalledWith(DOCUMENT_URI);
+  });
+
+  test('reads a prefix of the picked file', async () => {
+    const pickedFile = await createFileService(fileSystem, exportDirectory).pickFile();
+
+    await expect(pickedFile?.readPrefix(8)).resolves.toBe('{"games"');
   });
 
   test('releases the previous file at the next pick', async () => {
-    const fileService = createFileService(fileSystem);
+    const fileService = createFileService(fileSystem, exportDirectory);
     await fileService.pickFile();
     pickMock.mockResolvedValue([{ uri: 'content://documents/2', size: 2048 }]);
 
@@ -117,12 +124,50 @@ describe('pickFile', () => {
   test('resolves to null on cancel', async () => {
     pickMock.mockRejectedValue(buildPickerError('OPERATION_CANCELED'));
 
-    await expect(createFileService(fileSystem).pickFile()).resolves.toBeNull();
+    await expect(createFileService(fileSystem, exportDirectory).pickFile()).resolves.toBeNull();
   });
 
   test('rejects on any other picker error', async () => {
     pickMock.mockRejectedValue(buildPickerError('NULL_PRESENTER'));
 
-    await expect(createFileService(fileSystem).pickFile()).rejects.toThrow('NULL_PRESENTER');
+    await expect(createFileService(fileSystem, exportDirectory).pickFile()).rejects.toThrow(
+      'NULL_PRESENTER',
+    );
+  });
+});
+
+describe('a stalled read', () => {
+  async function startStalledRead() {
+    const fileService = createFileService(fileSystem, exportDirectory);
+    let resolveChunk;
+    const chunk = new Promise((resolve) => (resolveChunk = resolve));
+    const pickedFile = await fileService.pickFile();
+    fileSystem.readTextChunk.mockReturnValueOnce(chunk);
+    const stalledText = pickedFile.readText();
+    await fileSystem.openFile.mock.results[0].value;
+    return { fileService, stalledText, resolveChunk };
+  }
+
+  test('does not block the next read', async () => {
+    const { fileService } = await startStalledRead();
+
+    const pickedFile = await fileService.pickFile();
+
+    await expect(pickedFile?.readText()).resolves.toBe('{"games":[]}');
+  });
+
+  test('does not block a save', async () => {
+    const { fileService } = await startStalledRead();
+
+    await expect(fileService.saveFile(BACKUP_FILE)).resolves.toBe(true);
+  });
+
+  test('is aborted by the next pick', async () => {
+    const { fileService, stalledText, resolveChunk } = await startStalledRead();
+
+    await fileService.pickFile();
+    resolveChunk('{');
+
+    await expect(stalledText).rejects.toThrow('aborted');
   });
 });

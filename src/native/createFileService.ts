@@ -6,29 +6,34 @@ import {
   saveDocuments,
 } from '@react-native-documents/picker';
 import type { FileService, PickedFile, TextFile } from '../services/files';
-import { writeTextExport } from './exportFiles';
+import type { ExportDirectory } from './createExportDirectory';
 import type { Spec as FileSystemModule } from './specs/NativeFileSystem';
+import { readTextFile, readTextPrefix } from './textFileReader';
 
-export function createFileService(fileSystem: FileSystemModule): FileService {
-  // iOS keeps a picked file's security scope open until it is released. The caller may never read
-  // the file, so the next pick releases it.
-  let lastPickedUri: string | null = null;
+export function createFileService(
+  fileSystem: FileSystemModule,
+  exportDirectory: ExportDirectory,
+): FileService {
+  // The caller may never read a picked file, or stop waiting for a stalled read. So the next pick
+  // aborts the read and releases the file's security scope, which iOS otherwise keeps open.
+  let lastPick: { uri: string; abortController: AbortController } | null = null;
 
   return {
     async saveFile(file: TextFile): Promise<boolean> {
       try {
-        const uri = await writeTextExport(fileSystem, file);
+        const uri = await exportDirectory.writeTextFile(file);
         return await showSaveDialog(uri, file);
       } finally {
         // A failed cleanup must not replace the result of the save. The next export repeats it.
-        await fileSystem.clearExportDirectory().catch(() => undefined);
+        await exportDirectory.deleteFiles().catch(() => undefined);
       }
     },
 
     async pickFile(): Promise<PickedFile | null> {
-      if (lastPickedUri !== null) {
-        await releaseSecureAccess([lastPickedUri]);
-        lastPickedUri = null;
+      if (lastPick !== null) {
+        lastPick.abortController.abort();
+        await releaseSecureAccess([lastPick.uri]);
+        lastPick = null;
       }
 
       // 'open' reads the file where it is; 'import' would copy it first, whatever its size. There
@@ -39,11 +44,12 @@ export function createFileService(fileSystem: FileSystemModule): FileService {
       }
 
       const [{ uri, size }] = documents;
-      lastPickedUri = uri;
+      const abortController = new AbortController();
+      lastPick = { uri, abortController };
       return {
         sizeBytes: size ?? (await fileSystem.getFileSize(uri)),
-        readText: () => fileSystem.readTextFile(uri),
-        readPrefix: (byteCount) => fileSystem.readTextPrefix(uri, byteCount),
+        readText: () => readTextFile(fileSystem, uri, abortController.signal),
+        readPrefix: (byteCount) => readTextPrefix(fileSystem, uri, byteCount),
       };
     },
   };

@@ -2,6 +2,7 @@ import type { Services } from '../services/Services';
 import { createBackHandler } from './createBackHandler';
 import { createDatabaseOpener } from './createDatabaseOpener';
 import { createDateTimePicker } from './createDateTimePicker';
+import { createExportDirectory } from './createExportDirectory';
 import { createFileService } from './createFileService';
 import { createShareService } from './createShareService';
 import { createSystemBars } from './createSystemBars';
@@ -10,6 +11,7 @@ import { NativeFileSystem } from './specs/NativeFileSystem';
 
 /** Returns the phone's services. Call it once: it owns the only database connection. */
 export function createNativeServices(): Services {
+  const exportDirectory = createExportDirectory(NativeFileSystem);
   return {
     openDatabase: createDatabaseOpener(),
     createId: () => NativeDevice.createUuid(),
@@ -17,7 +19,7 @@ export function createNativeServices(): Services {
     clock: {
       getWallClockMs: () => Date.now(),
       getUptimeMs: () => NativeDevice.getUptimeMs(),
-      getBootCount: () => NativeDevice.getBootCount() ?? null,
+      getBootCount: () => NativeDevice.getBootCount(),
     },
     locale: {
       is24HourClock: () => NativeDevice.is24HourClock(),
@@ -28,7 +30,7 @@ export function createNativeServices(): Services {
     keepAwake: { setEnabled: (isEnabled) => NativeDevice.setKeepAwakeEnabled(isEnabled) },
     backHandler: createBackHandler(),
     systemBars: createSystemBars(NativeDevice),
-    shareService: createShareService(NativeFileSystem),
-    fileService: createFileService(NativeFileSystem),
+    shareService: createShareService(NativeFileSystem, exportDirectory),
+    fileService: createFileService(NativeFileSystem, exportDirectory),
   };
 }

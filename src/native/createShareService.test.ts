@@ -1,6 +1,7 @@
 import { PixelRatio, Platform, type HostInstance } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { createFileSystemMock } from '../../test/support/createFileSystemMock';
+import { createExportDirectory } from './createExportDirectory';
 import { createShareService } from './createShareService';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
@@ -13,13 +14,11 @@ const CAPTURE = {
 };
 
 const fileSystem = createFileSystemMock();
-const shareService = createShareService(fileSystem);
+const shareService = createShareService(fileSystem, createExportDirectory(fileSystem));
 
 beforeEach(() => {
   jest.clearAllMocks();
   jest.mocked(captureRef).mockResolvedValue('iVBORw==');
-  fileSystem.writeTextFile.mockResolvedValue('file:///exports/totals.csv');
-  fileSystem.writeBase64File.mockResolvedValue('file:///exports/summary.png');
 });
 
 afterEach(() => {
@@ -35,7 +34,7 @@ test('shareFile shares the written file with its MIME type', async () => {
 test('shareView shares the capture as a PNG file', async () => {
   await shareService.shareView(CAPTURE);
 
-  expect(fileSystem.writeBase64File).toHaveBeenCalledWith('summary.png', 'iVBORw==');
+  expect(fileSystem.appendBase64).toHaveBeenCalledWith('summary.png', 'iVBORw==');
   expect(fileSystem.shareFile).toHaveBeenCalledWith('file:///exports/summary.png', 'image/png');
 });
 
@@ -52,7 +51,7 @@ test.each([
 });
 
 test('a failed write rejects without opening the share sheet', async () => {
-  fileSystem.writeBase64File.mockRejectedValue(new Error('No space left on device'));
+  fileSystem.appendBase64.mockRejectedValueOnce(new Error('No space left on device'));
 
   await expect(shareService.shareView(CAPTURE)).rejects.toThrow('No space left on device');
 

@@ -1,27 +1,30 @@
 import { PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import type { ShareService, TextFile, ViewCapture } from '../services/files';
-import { writeBase64Export, writeTextExport } from './exportFiles';
+import type { ExportDirectory } from './createExportDirectory';
 import type { Spec as FileSystemModule } from './specs/NativeFileSystem';
 
 /**
  * A shared file stays in the cache until the next export, because the receiving app can read it
  * after the share sheet has closed.
  */
-export function createShareService(fileSystem: FileSystemModule): ShareService {
+export function createShareService(
+  fileSystem: FileSystemModule,
+  exportDirectory: ExportDirectory,
+): ShareService {
   return {
     async shareText(text: string): Promise<void> {
       await fileSystem.shareText(text);
     },
 
     async shareFile(file: TextFile): Promise<void> {
-      const uri = await writeTextExport(fileSystem, file);
+      const uri = await exportDirectory.writeTextFile(file);
       await fileSystem.shareFile(uri, file.mimeType);
     },
 
     async shareView(capture: ViewCapture): Promise<void> {
       const base64 = await captureBase64Png(capture);
-      const uri = await writeBase64Export(fileSystem, capture.fileName, base64);
+      const uri = await exportDirectory.writeBase64File(capture.fileName, base64);
       await fileSystem.shareFile(uri, 'image/png');
     },
   };

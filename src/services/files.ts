@@ -29,7 +29,7 @@ export interface PickedFile {
   sizeBytes: number;
   /** Decodes the file as UTF-8. Invalid bytes become U+FFFD. */
   readText(): Promise<string>;
-  /** Decodes at most the first `byteCount` bytes. A character cut at the end becomes U+FFFD. */
+  /** Decodes only the first `byteCount` bytes. A character that they split may become U+FFFD. */
   readPrefix(byteCount: number): Promise<string>;
 }
 

@@ -1,7 +1,7 @@
 <manifest xmlns:android="http://schemas.android.com/apk/res/android">
 
     <!--
-        largeHeap: a backup of up to 100 MB passes through the Java heap as one string.
+        supportsRtl: views would mirror and SVG would not, putting names on the other team's colour.
         enableOnBackInvokedCallback stays unset: ReactActivity registers its Back callback only on
         API 36 and later, so "true" would make Back bypass JavaScript on API 33 to 35.
     -->
@@ -11,8 +11,7 @@
         android:dataExtractionRules="@xml/data_extraction_rules"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
-        android:largeHeap="true"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}">
 

@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#F4F6FB</color>
+</resources>
