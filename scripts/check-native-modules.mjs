@@ -5,13 +5,19 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, describe, test } from 'node:test';
+import { readActiveSource } from './source-files.mjs';
 
 const KOTLIN_DIRECTORY = 'android/app/src/main/java/com/teamstats';
+/** App Store review can reject an app that calls it. react-native-pager-view 10 does. */
+const PRIVATE_SELECTOR = '_parentGestureRecognizerContainer';
 
 const { codegenConfig, dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 const moduleNames = readdirSync(codegenConfig.jsSrcsDir)
   .filter((fileName) => fileName.endsWith('.ts'))
   .map((fileName) => path.basename(fileName, '.ts'));
+const nativeLibraryNames = Object.keys(dependencies).filter(
+  (name) => name !== 'react-native' && hasPodspec(name),
+);
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'team-stats-codegen-'));
 after(() => rmSync(outputDirectory, { recursive: true }));
@@ -19,12 +25,12 @@ runReactNative(['codegen', '--platform=all', `--outputPath=${outputDirectory}`])
 
 for (const moduleName of moduleNames) {
   describe(moduleName, () => {
-    const kotlinSource = readFileSync(`${KOTLIN_DIRECTORY}/${moduleName}Module.kt`, 'utf8');
-    const objectiveCSource = readFileSync(`ios/TeamStats/RCT${moduleName}.mm`, 'utf8');
+    const kotlinSource = readActiveSource(`${KOTLIN_DIRECTORY}/${moduleName}Module.kt`);
+    const objectiveCSource = readActiveSource(`ios/TeamStats/RCT${moduleName}.mm`);
 
     test('overrides every method of the generated Java class', () => {
       const javaSource = readGeneratedFile(`${moduleName}Spec.java`);
-      const methodNames = javaSource.match(/(?<=public abstract \w+ )\w+(?=\()/g);
+      const methodNames = javaSource.match(/(?<=public abstract [@\w ]+ )\w+(?=\()/g);
 
       const missingNames = methodNames.filter(
         (name) => !kotlinSource.includes(`override fun ${name}(`),
@@ -50,7 +56,7 @@ for (const moduleName of moduleNames) {
     });
 
     test('is registered on Android', () => {
-      const packageSource = readFileSync(`${KOTLIN_DIRECTORY}/TeamStatsPackage.kt`, 'utf8');
+      const packageSource = readActiveSource(`${KOTLIN_DIRECTORY}/TeamStatsPackage.kt`);
 
       assert.match(packageSource, new RegExp(`${moduleName}Spec.NAME -> ${moduleName}Module`));
       assert.match(packageSource, new RegExp(`listOf\\([^)]*${moduleName}Spec.NAME`));
@@ -65,21 +71,44 @@ for (const moduleName of moduleNames) {
 }
 
 test("MainApplication adds the app's package", () => {
-  const source = readFileSync(`${KOTLIN_DIRECTORY}/MainApplication.kt`, 'utf8');
+  const source = readActiveSource(`${KOTLIN_DIRECTORY}/MainApplication.kt`);
 
   assert.match(source, /add\(TeamStatsPackage\(\)\)/);
 });
 
 test('every dependency with native code is autolinked on both platforms', () => {
-  const expectedNames = Object.keys(dependencies).filter(
-    (name) => name !== 'react-native' && hasPodspec(name),
-  );
-
   const linkedNames = Object.values(JSON.parse(runReactNative(['config'])).dependencies)
     .filter(({ platforms }) => platforms.android && platforms.ios)
     .map(({ name }) => name);
 
-  assert.deepEqual(linkedNames.sort(), expectedNames.sort());
+  assert.deepEqual(linkedNames.sort(), nativeLibraryNames.toSorted());
+});
+
+test(`no iOS dependency names the private selector ${PRIVATE_SELECTOR}`, () => {
+  const sourcePaths = ['react-native', ...nativeLibraryNames].flatMap((name) =>
+    listPackageFiles(name, /\.(h|m|mm|swift)$/),
+  );
+
+  const matchingPaths = sourcePaths.filter((sourcePath) =>
+    readFileSync(sourcePath, 'utf8').includes(PRIVATE_SELECTOR),
+  );
+
+  assert.notEqual(sourcePaths.length, 0);
+  assert.deepEqual(matchingPaths, []);
+});
+
+// The release manifest removes every permission, so a library that needs one fails at run time.
+test('no Android dependency requests a permission', () => {
+  const manifestPaths = nativeLibraryNames.flatMap((name) =>
+    listPackageFiles(name, /AndroidManifest\w*\.xml$/),
+  );
+
+  const matchingPaths = manifestPaths.filter((manifestPath) =>
+    readActiveSource(manifestPath).includes('<uses-permission'),
+  );
+
+  assert.notEqual(manifestPaths.length, 0);
+  assert.deepEqual(matchingPaths, []);
 });
 
 /**
@@ -104,11 +133,13 @@ function readGeneratedFile(pathSuffix) {
 }
 
 /**
+ * Also removes the space after an asterisk, which codegen writes and clang-format does not.
+ *
  * @param {string} text
  * @returns {string}
  */
 function collapseWhitespace(text) {
-  return text.replace(/\s+/g, ' ');
+  return text.replace(/\s+/g, ' ').replaceAll('* ', '*');
 }
 
 /**
@@ -117,4 +148,16 @@ function collapseWhitespace(text) {
  */
 function hasPodspec(packageName) {
   return readdirSync(`node_modules/${packageName}`).some((name) => name.endsWith('.podspec'));
+}
+
+/**
+ * @param {string} packageName
+ * @param {RegExp} pattern
+ * @returns {string[]} The matching paths, relative to the project root.
+ */
+function listPackageFiles(packageName, pattern) {
+  const packageDirectory = `node_modules/${packageName}`;
+  return readdirSync(packageDirectory, { recursive: true })
+    .filter((relativePath) => pattern.test(relativePath))
+    .map((relativePath) => path.join(packageDirectory, relativePath));
 }

@@ -2,11 +2,16 @@
 import assert from 'node:assert/strict';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { describe, test } from 'node:test';
+import { readActiveSource } from './source-files.mjs';
+import {
+  getBuildPhaseFileNames,
+  getBuildSettingValues,
+  getShellScriptLines,
+} from './xcode-project.mjs';
 
 const app = JSON.parse(readFileSync('app.json', 'utf8'));
-const buildGradle = readFileSync('android/app/build.gradle', 'utf8');
-const xcodeProject = readFileSync('ios/TeamStats.xcodeproj/project.pbxproj', 'utf8');
-const databaseOpener = readFileSync('src/native/createDatabaseOpener.ts', 'utf8');
+const buildGradle = readActiveSource('android/app/build.gradle');
+const databaseOpener = readActiveSource('src/native/createDatabaseOpener.ts');
 const [, databaseDirectory] = databaseOpener.match(/DATABASE_DIRECTORY = '(.+)'/);
 
 describe('both projects', () => {
@@ -21,7 +26,7 @@ describe('both projects', () => {
 
     assert.deepEqual(getBuildSettingValues('MARKETING_VERSION'), [versionName]);
     assertIncludes(
-      readFileSync('src/screens/settings/SettingsScreen.tsx', 'utf8'),
+      readActiveSource('src/screens/settings/SettingsScreen.tsx'),
       `APP_VERSION = '${versionName}'`,
     );
   });
@@ -51,6 +56,7 @@ describe('the Android project', () => {
 
   test("removes the libraries' permissions from a release", () => {
     assertIncludes(releaseManifest, '<uses-permission tools:node="removeAll" />');
+    assertIncludes(releaseManifest, '<uses-permission-sdk-23 tools:node="removeAll" />');
   });
 
   test('does not sign a release with the debug key', () => {
@@ -86,6 +92,10 @@ describe('the Android project', () => {
     assert.doesNotMatch(mainManifest, /android:enableOnBackInvokedCallback/);
   });
 
+  test('does not mirror the layout for a right-to-left language', () => {
+    assertIncludes(mainManifest, 'android:supportsRtl="false"');
+  });
+
   test('does not lock the orientation', () => {
     assert.doesNotMatch(mainManifest, /android:screenOrientation/);
   });
@@ -118,7 +128,14 @@ describe('the iOS project', () => {
 
     assert.deepEqual(getInfoPlistStrings('RNNitroSQLite_DatabaseLocation'), ['ApplicationSupport']);
     assertIncludes(appDelegate, `appendingPathComponent("${databaseDirectory}"`);
-    assertIncludes(appDelegate, 'isExcludedFromBackup = true');
+    assertIncludes(appDelegate, 'resourceValues.isExcludedFromBackup = true');
+    assertIncludes(appDelegate, 'try directory.setResourceValues(resourceValues)');
+  });
+
+  test('applies the backup exclusion at launch', () => {
+    const [launchHandler] = readIosFile('AppDelegate.swift').match(/didFinishLaunching.*?return/s);
+
+    assertIncludes(launchHandler, 'try excludeDatabaseFromBackup()');
   });
 
   test('compiles every source file', () => {
@@ -140,7 +157,7 @@ describe('the iOS project', () => {
 
   // check-bundles.mjs measures the bytecode with the hermesc flag that this variable enables.
   test('writes a source map for its bundle', () => {
-    assertIncludes(xcodeProject, 'export SOURCEMAP_FILE=');
+    assert.ok(getShellScriptLines().some((line) => line.startsWith('export SOURCEMAP_FILE=')));
   });
 
   test('registers every font', () => {
@@ -148,10 +165,10 @@ describe('the iOS project', () => {
   });
 
   test('has an app icon', () => {
-    const iconSet = 'Images.xcassets/AppIcon.appiconset';
-    const [{ filename }] = JSON.parse(readIosFile(`${iconSet}/Contents.json`)).images;
+    const iconSet = 'ios/TeamStats/Images.xcassets/AppIcon.appiconset';
+    const [{ filename }] = JSON.parse(readFileSync(`${iconSet}/Contents.json`, 'utf8')).images;
 
-    assert.ok(existsSync(`ios/TeamStats/${iconSet}/${filename}`));
+    assert.ok(existsSync(`${iconSet}/${filename}`));
   });
 
   test('supports landscape on an iPhone', () => {
@@ -162,7 +179,7 @@ describe('the iOS project', () => {
   });
 
   test('targets iPhone and iPad', () => {
-    assert.deepEqual(getBuildSettingValues('TARGETED_DEVICE_FAMILY'), ['"1,2"']);
+    assert.deepEqual(getBuildSettingValues('TARGETED_DEVICE_FAMILY'), ['1,2']);
   });
 });
 
@@ -180,7 +197,7 @@ function assertIncludes(actual, expected) {
  * @returns {string}
  */
 function readAndroidFile(relativePath) {
-  return readFileSync(`android/app/src/${relativePath}`, 'utf8');
+  return readActiveSource(`android/app/src/${relativePath}`);
 }
 
 /**
@@ -188,7 +205,7 @@ function readAndroidFile(relativePath) {
  * @returns {string}
  */
 function readIosFile(relativePath) {
-  return readFileSync(`ios/TeamStats/${relativePath}`, 'utf8');
+  return readActiveSource(`ios/TeamStats/${relativePath}`);
 }
 
 /**
@@ -210,20 +227,4 @@ function getInfoPlistStrings(key) {
   const entryPattern = new RegExp(`<key>${key}</key>\\s*<(string|array)>.*?</\\1>`, 's');
   const entry = readIosFile('Info.plist').match(entryPattern);
   return entry?.[0].match(/(?<=<string>)[^<]+/g) ?? [];
-}
-
-/**
- * @param {string} name
- * @returns {string[]} The distinct values over all Xcode build configurations.
- */
-function getBuildSettingValues(name) {
-  return [...new Set(xcodeProject.match(new RegExp(`(?<=\\t${name} = ).+(?=;)`, 'g')))];
-}
-
-/**
- * @param {'Sources' | 'Resources'} phaseName
- * @returns {string[]} The names in the Xcode build phase's file list, sorted.
- */
-function getBuildPhaseFileNames(phaseName) {
-  return xcodeProject.match(new RegExp(`\\S+(?= in ${phaseName} \\*/,)`, 'g')).sort();
 }
