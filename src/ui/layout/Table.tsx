@@ -54,10 +54,14 @@ export function Table({ columns, rows, leadingWidth = 0, width, testID }: TableP
 
   const names = rows.map((row) => row.name);
   const nameOffset = leadingWidth > 0 ? leadingWidth + SPACING.sm : 0;
+  const getUnusedOffset = (row: TableRow): number => (row.leading ? 0 : nameOffset);
   const lastIndex = columns.length - 1;
   const { nameWidth, columnWidths, isScrolling } = calculateTableLayout({
     width: (width ?? cardContentWidth) - nameOffset,
-    longestNameWidth: estimateMaxWidth(names, NAME_VARIANT),
+    longestNameWidth: Math.max(
+      0,
+      ...rows.map((row) => estimateMaxWidth([row.name], NAME_VARIANT) - getUnusedOffset(row)),
+    ),
     contentWidths: columns.map(({ title }, index) => {
       const values = rows.map((row) => String(row.values[index]));
       return Math.max(
@@ -89,7 +93,7 @@ export function Table({ columns, rows, leadingWidth = 0, width, testID }: TableP
                 <FittedText
                   text={row.name}
                   siblingTexts={names}
-                  width={row.leading ? nameWidth : nameWidth + nameOffset}
+                  width={nameWidth + getUnusedOffset(row)}
                   maxLines={2}
                   variant={NAME_VARIANT}
                   isMuted={row.isMuted}

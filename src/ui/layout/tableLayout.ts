@@ -1,7 +1,9 @@
 const MIN_COLUMN_GAP = 7;
-const SCROLLING_COLUMN_GAP = 12;
+const PREFERRED_COLUMN_GAP = 12;
 const MAX_COLUMN_GAP = 28;
 const MIN_NAME_WIDTH = 56;
+/** Holds a name of 30 characters on two lines. */
+const WRAPPED_NAME_WIDTH = 112;
 const MAX_SCROLLING_NAME_WIDTH = 84;
 
 interface TableMeasurements {
@@ -20,7 +22,7 @@ interface TableLayout {
   isScrolling: boolean;
 }
 
-/** Gives spare width to the names first and then to the gaps. Figures are never shrunk. */
+/** Shares the spare width between the names and the gaps. Figures are never shrunk. */
 export function calculateTableLayout({
   width,
   longestNameWidth,
@@ -33,12 +35,16 @@ export function calculateTableLayout({
   if (isScrolling) {
     return {
       nameWidth: Math.min(longestNameWidth, MAX_SCROLLING_NAME_WIDTH),
-      columnWidths: contentWidths.map((contentWidth) => contentWidth + SCROLLING_COLUMN_GAP),
+      columnWidths: contentWidths.map((contentWidth) => contentWidth + PREFERRED_COLUMN_GAP),
       isScrolling,
     };
   }
-  const evenGap = Math.floor((spareWidth - longestNameWidth) / columnCount);
-  const gap = Math.min(MAX_COLUMN_GAP, Math.max(MIN_COLUMN_GAP, evenGap));
+  const getGap = (nameWidth: number): number => Math.floor((spareWidth - nameWidth) / columnCount);
+  const gap = Math.max(
+    MIN_COLUMN_GAP,
+    Math.min(PREFERRED_COLUMN_GAP, getGap(WRAPPED_NAME_WIDTH)),
+    Math.min(MAX_COLUMN_GAP, getGap(longestNameWidth)),
+  );
   return {
     nameWidth: spareWidth - columnCount * gap,
     columnWidths: contentWidths.map((contentWidth) => contentWidth + gap),
