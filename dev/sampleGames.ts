@@ -44,7 +44,11 @@ export function insertSampleGame(
   { database, clock, getRandom }: SampleContext,
   { idleMs = 0, ...options }: SampleOptions,
 ): void {
-  const reading = { wallClockMs: clock.getWallClockMs(), uptimeMs: clock.getUptimeMs() };
+  const reading = {
+    wallClockMs: clock.getWallClockMs(),
+    uptimeMs: clock.getUptimeMs(),
+    bootCount: clock.getBootCount(),
+  };
   const record = simulateGame(getRandom, {
     setup: SAMPLE_SETUP,
     createdAt: addMinutes(reading.wallClockMs, -90).getTime(),

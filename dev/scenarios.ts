@@ -83,7 +83,7 @@ const SCENARIOS: Record<string, Scenario> = {
   },
   damagedGame: { fill: fillDamagedGame },
   failedWrite: { fill: fillLive, failure: { pattern: /^COMMIT/, message: 'disk I/O error' } },
-  failedQuery: { failure: { pattern: /team1_goals/, message: 'disk I/O error' } },
+  failedQuery: { failure: { pattern: /game_totals/, message: 'disk I/O error' } },
   fullDatabase: { failure: { pattern: /^PRAGMA/, message: 'database or disk is full' } },
   damagedDatabase: { failure: { pattern: /^PRAGMA/, message: 'file is not a database' } },
   newerDatabase: { fill: ({ database }) => database.executeSql('PRAGMA user_version = 999') },

@@ -1,4 +1,4 @@
-import { isPass, type StatEvent, type StatEventType } from '../src/domain/game/events';
+import { isPass, type EventType, type StatEvent } from '../src/domain/game/events';
 import type { GameRecord, GameSetup, PossessionSegment } from '../src/domain/game/game';
 import type { GameChange } from '../src/domain/game/gameChange';
 import { createGame, endPeriod, finishGame } from '../src/domain/game/lifecycle';
@@ -27,7 +27,7 @@ function chooseEventType(
   getRandom: RandomGenerator,
   shotRate: number,
   passAccuracy: number,
-): StatEventType {
+): EventType {
   if (getRandom() >= shotRate) {
     return getRandom() < passAccuracy ? 'passComplete' : 'passAttempt';
   }
@@ -51,15 +51,14 @@ export function simulateGame(getRandom: RandomGenerator, options: SimulationOpti
   let game = createGame(createRandomUuid(getRandom), setup, {
     wallClockMs: timestamp,
     uptimeMs: 0,
+    bootCount: null,
   });
   let side: Side = 1;
 
   function applyChange(change: GameChange): void {
     game = change.game;
     change.segments?.forEach((segment) => segmentsBySequence.set(segment.sequence, segment));
-    if (change.event) {
-      events.push(change.event);
-    }
+    events.push(...(change.events ?? []));
   }
 
   for (let eventNumber = 1; eventNumber <= eventCount; eventNumber += 1) {

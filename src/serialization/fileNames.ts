@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { formatLocalDate } from '../domain/formatting/formatDate';
 import type { Game } from '../domain/game/game';
 
 // Two names of this many 4-byte characters stay under the 255-byte limit of a file name.
@@ -16,11 +17,11 @@ function createSlug(name: string): string {
 
 /** Returns a name such as "hawks-vs-owls-2026-10-12-totals.csv". */
 export function getGameFileName(
-  { teams, createdAt }: Game,
+  { teams, playedAt }: Game,
   content: string,
   extension: string,
 ): string {
-  const date = format(createdAt, 'yyyy-MM-dd');
+  const date = formatLocalDate(playedAt, 'yyyy-MM-dd');
   return `${createSlug(teams[1].name)}-vs-${createSlug(teams[2].name)}-${date}-${content}.${extension}`;
 }
 

@@ -1,8 +1,10 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import type { DateStyle } from '../domain/formatting/formatDate';
 import type { Game } from '../domain/game/game';
 import type { Settings } from '../domain/settings';
+import { readDateStyle } from './clock';
 import { requireLiveGame, type GameStoreState, type Stores, type Toast } from './stores';
 
 export const StoresContext = createContext<Stores | null>(null);
@@ -31,4 +33,8 @@ export function useSettings(): Settings {
 
 export function useToast(): Toast | null {
   return useStore(useStores().toastStore).toast;
+}
+
+export function useDateStyle(): DateStyle {
+  return readDateStyle(useStores());
 }

@@ -1,9 +1,14 @@
+import type { DateStyle } from '../domain/formatting/formatDate';
 import type { ClockReading, Game } from '../domain/game/game';
 import { getGameTimestamp } from '../domain/game/gameClock';
 import { requireLiveGame, type Stores } from './stores';
 
 export function readClock({ services: { clock } }: Stores): ClockReading {
-  return { wallClockMs: clock.getWallClockMs(), uptimeMs: clock.getUptimeMs() };
+  return {
+    wallClockMs: clock.getWallClockMs(),
+    uptimeMs: clock.getUptimeMs(),
+    bootCount: clock.getBootCount(),
+  };
 }
 
 export function readGameTimestamp(stores: Stores, game: Game): number {
@@ -14,4 +19,11 @@ export function readGameTimestamp(stores: Stores, game: Game): number {
 
 export function readLiveTimestamp(stores: Stores): number {
   return getGameTimestamp(requireLiveGame(stores.gameStore.getState()), readClock(stores));
+}
+
+export function readDateStyle({ services: { clock, locale } }: Stores): DateStyle {
+  return {
+    is24HourClock: locale.is24HourClock(),
+    currentYear: new Date(clock.getWallClockMs()).getFullYear(),
+  };
 }

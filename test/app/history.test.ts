@@ -200,7 +200,11 @@ describe('a damaged game', () => {
   });
 
   test('whose row is readable explains itself when opened', async () => {
-    await renderWithDamage(`period_start_timestamps = '['`);
+    const phone = createPhoneWithGames([
+      { names: ['Lions', 'Bears'], steps: [logEvents(1, 'shotMiss')] },
+    ]);
+    phone.database.executeSql('UPDATE stat_events SET occurred_at = -1');
+    await renderApp(phone);
 
     await pressControl(/^Lions 0–0 Bears/);
 

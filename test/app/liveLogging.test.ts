@@ -98,10 +98,10 @@ describe('stat buttons', () => {
 
     expect(listLabels(/^Hawks (Goal|Shot|Pass)/)).toEqual([
       'Hawks Goal, 1, 33.3% scored',
-      'Hawks Shot (miss), 5, 8 shot attempts',
-      'Hawks Shot on net, 3, 37.5% on net',
-      'Hawks Pass attempt, 9, 3 incomplete',
-      'Hawks Pass complete, 6, 66.7% complete',
+      'Hawks Shot (miss), 5, of 8 taken',
+      'Hawks Shot on net, 3, 37.5%',
+      'Hawks Pass attempt, 9, 3 lost',
+      'Hawks Pass complete, 6, 66.7%',
     ]);
   });
 

@@ -88,13 +88,14 @@ describe('the picture', () => {
     expect(StyleSheet.flatten(view.props.style).backgroundColor).toMatch(/^#[0-9A-F]{6}$/i);
   });
 
-  test('has only the rows that were tracked for both teams', async () => {
+  test('has only the rows that were tracked for either team', async () => {
     await renderShareSheet();
 
     expect(listLabels(/: Hawks/)).toEqual([
       'Possession: Hawks 75.0%, Owls 25.0%',
       'Shots on net: Hawks 1, Owls 0',
       'Shot attempts: Hawks 1, Owls 1',
+      'Passes completed: Hawks 1, Owls —',
     ]);
   });
 });

@@ -83,7 +83,7 @@ describe('the order of the cards', () => {
 
 test.each([
   { title: 'Possession', definition: /time with the ball out of both teams’ time/ },
-  { title: 'Shooting', definition: 'Goals out of shots on net.' },
+  { title: 'Shooting', definition: 'Goals out of shots on net, without own goals.' },
   { title: 'Game flow', definition: /A ring marks a goal/ },
 ])('the info button of $title shows its definitions', async ({ title, definition }) => {
   await renderSummary({ steps: [holdPossession(1, MINUTE)] });

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { selectGameIds } from '../../src/database/queries/gameQueries';
-import { STAT_EVENT_TYPES } from '../../src/domain/game/events';
 import { parseSetup } from '../../src/domain/game/gameSetup';
 import { listShownPeriods } from '../../src/domain/game/periods';
 import { SIDES } from '../../src/domain/game/sides';
+import { GOALS } from '../../src/domain/sports/systems/goals';
 import {
   clearIdleClockNotice,
   decrementCount,
@@ -118,7 +118,7 @@ const stepArbitrary = fc.record({
     })),
   ),
   side: fc.constantFrom(...SIDES),
-  type: fc.constantFrom(...STAT_EVENT_TYPES),
+  type: fc.constantFrom(...GOALS.buttonRows.flat()),
   durationMs: fc.constantFrom(0, 1, SECOND, MINUTE, 11 * MINUTE, 6 * HOUR - 1, 3 * DAY),
   deltaMs: fc.constantFrom(MINUTE, HOUR, -HOUR, 60 * DAY, -60 * DAY),
   gameIndex: fc.nat(9),

@@ -9,6 +9,7 @@ import { removeAllGames } from '../../src/state/actions/gameActions';
 import { pausePossession } from '../../src/state/actions/liveActions';
 import { readGameTimestamp } from '../../src/state/clock';
 import { createStores, getUnfinishedGame } from '../../src/state/stores';
+import { expectStoredTotalsToEqualRecount } from '../support/storedTotals';
 import {
   exportBackupText,
   getLiveGame,
@@ -66,14 +67,28 @@ test('a launch loads the unfinished game exactly as it is shown', () => {
   });
 });
 
-test('goals ≤ shots on net ≤ shot attempts, and completions ≤ pass attempts', () => {
+test('each total equals the number of its non-voided events', () => {
   expectOfEveryGame((record, timestamp) => {
-    for (const totals of Object.values(calculateStatistics(record, null, timestamp))) {
-      expect(totals.goals).toBeLessThanOrEqual(totals.shotsOnNet);
-      expect(totals.shotsOnNet).toBeLessThanOrEqual(totals.shotAttempts);
-      expect(totals.passesCompleted).toBeLessThanOrEqual(totals.passAttempts);
+    const statistics = calculateStatistics(record, null, timestamp);
+    for (const side of SIDES) {
+      const countRows = (...types) =>
+        record.events.filter(
+          (event) => event.side === side && !event.isVoided && types.includes(event.type),
+        ).length;
+
+      expect(statistics[side]).toMatchObject({
+        goals: countRows('goal'),
+        shotsOnNet: countRows('goal', 'shotOnNet'),
+        shotAttempts: countRows('goal', 'shotOnNet', 'shotMiss'),
+        passesCompleted: countRows('passComplete'),
+        passAttempts: countRows('passComplete', 'passAttempt'),
+      });
     }
   });
+});
+
+test('the stored totals equal a recount', () => {
+  expectAfterEveryStep(expectStoredTotalsToEqualRecount);
 });
 
 test('the periods sum to the game', () => {
@@ -117,7 +132,7 @@ test('the backup writer accepts every reachable game', () => {
 /** Returns each game without what a backup omits: sequences, clock references and Undo's links. */
 function readPortableGames(stores) {
   return readAllRecords(stores).map(({ game, events, segments }) => ({
-    game: { ...game, lastSequence: null, lastTapAt: null, clockReference: null },
+    game: { ...game, latestEvent: null, lastSequence: null, lastTapAt: null, clockReference: null },
     events: events.map((event) => ({ ...event, sequence: null })),
     segments: segments.map((segment) => ({ ...segment, sequence: null, openedBy: null })),
   }));

@@ -1,3 +1,4 @@
+import { getEventCounts } from '../../src/domain/game/eventCounts';
 import {
   calculateStatistics,
   calculateStatisticsByPeriod,
@@ -26,7 +27,7 @@ describe.each(loadMatches())('%s', (_fileName, match) => {
   test('the stored counts and possession times give the same totals', () => {
     const { game } = replayMatch(match);
 
-    expect(calculateTotals(game.eventCounts, game.possessionMs)).toMatchObject(
+    expect(calculateTotals(game, getEventCounts(game), game.possessionMs)).toMatchObject(
       convertToBySide(expected),
     );
   });

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { createEventCounts } from '../../src/domain/game/events';
 import { createDefaultSetup } from '../../src/domain/game/gameSetup';
 import { createGame } from '../../src/domain/game/lifecycle';
 import { calculateTotals } from '../../src/domain/statistics/totals';
@@ -16,28 +15,24 @@ export function buildSetup(overrides = {}) {
 }
 
 export function buildGame(overrides = {}) {
-  const reading = { wallClockMs: START_TIME, uptimeMs: 0 };
+  const reading = { wallClockMs: START_TIME, uptimeMs: 0, bootCount: null };
   return { ...createGame(randomUUID(), buildSetup(), reading), ...overrides };
 }
 
-export function buildListing(overrides = {}) {
-  return {
-    id: randomUUID(),
-    teams: buildTeams(),
-    sport: null,
+/** Returns a finished game. `score` is shorthand for that many goals in period 1. */
+export function buildListing({ score, ...overrides } = {}) {
+  return buildGame({
     state: 'finished',
-    score: { 1: 0, 2: 0 },
-    possessionMs: { 1: 0, 2: 0 },
-    createdAt: START_TIME,
+    periodCounts: score ? [buildEventCounts({ goal: score[1] }, { goal: score[2] })] : [],
+    hasLongIdleSpell: false,
     ...overrides,
-  };
+  });
 }
 
 export function buildEventCounts(team1Counts = {}, team2Counts = {}) {
-  const counts = createEventCounts();
-  return { 1: { ...counts[1], ...team1Counts }, 2: { ...counts[2], ...team2Counts } };
+  return { 1: team1Counts, 2: team2Counts };
 }
 
 export function buildTotals(team1Counts = {}, team2Counts = {}, possessionMs = { 1: 0, 2: 0 }) {
-  return calculateTotals(buildEventCounts(team1Counts, team2Counts), possessionMs);
+  return calculateTotals(buildSetup(), buildEventCounts(team1Counts, team2Counts), possessionMs);
 }

@@ -1,9 +1,8 @@
-const TABLE_NAMES = ['games', 'stat_events', 'possession_segments', 'settings'];
-
 /** Returns every row of every table, by table name. */
 export function dumpDatabase(database) {
+  const tables = database.executeSql("SELECT name FROM sqlite_schema WHERE type = 'table'");
   return Object.fromEntries(
-    TABLE_NAMES.map((name) => [name, database.executeSql(`SELECT * FROM ${name} ORDER BY 1, 2`)]),
+    tables.map(({ name }) => [name, database.executeSql(`SELECT * FROM ${name} ORDER BY 1, 2`)]),
   );
 }
 

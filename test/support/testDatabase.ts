@@ -11,10 +11,20 @@ export async function loadSqlite() {
   sqlite.config.warn = () => {};
 }
 
-/** Opens an empty in-memory SQLite database, which is closed after the test. */
-export function openTestDatabase() {
+/** Opens an in-memory SQLite database, empty or a copy of `fileBytes`. It is closed after the test. */
+export function openTestDatabase(fileBytes) {
   const connection = new sqlite.oo1.DB(':memory:');
   openConnections.push(connection);
+  if (fileBytes) {
+    const { capi, wasm } = sqlite;
+    const pointer = wasm.alloc(fileBytes.length);
+    wasm.heap8u().set(fileBytes, pointer);
+    const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
+    const { length } = fileBytes;
+    connection.checkRc(
+      capi.sqlite3_deserialize(connection, 'main', pointer, length, length, flags),
+    );
+  }
   return wrapWasmDatabase(connection);
 }
 

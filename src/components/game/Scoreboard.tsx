@@ -1,6 +1,8 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { formatScoreline } from '../../domain/formatting/format';
+import { formatScoreline } from '../../domain/formatting/formatScore';
+import type { GameFacts } from '../../domain/game/game';
+import { getScore } from '../../domain/game/score';
 import type { BySide, Side } from '../../domain/game/sides';
 import type { TeamIdentity } from '../../domain/teams/team';
 import { useIsFocused } from '../../state/FocusContext';
@@ -60,8 +62,7 @@ function ScoreNumber({ goals, size, testID }: ScoreNumberProps): ReactNode {
 }
 
 interface ScoreboardProps {
-  teams: BySide<TeamIdentity>;
-  score: BySide<number>;
+  game: GameFacts;
   /** The row's height, and the font size of a one-digit score. Longer scores are smaller. */
   scoreSize: number;
   nameSize: number;
@@ -70,12 +71,13 @@ interface ScoreboardProps {
 
 /** Both names and the score, in white for the header gradient. */
 export function Scoreboard({
-  teams,
-  score,
+  game,
   scoreSize,
   nameSize,
   testIDPrefix,
 }: ScoreboardProps): ReactNode {
+  const { teams } = game;
+  const score = getScore(game);
   const digitCount = `${score[1]}${score[2]}`.length;
   const digitSize = Math.round(scoreSize * Math.min(1, 7 / (digitCount + 5)));
   const fittedNameSize = Math.round(nameSize * getNameScale(teams));
@@ -101,7 +103,7 @@ export function Scoreboard({
     <View
       accessible
       role="heading"
-      aria-label={formatScoreline(teams, score)}
+      aria-label={formatScoreline(game)}
       style={[styles.row, { height: scoreSize, gap: Math.round(digitSize * 0.17) }]}
     >
       {renderName(1)}

@@ -1,5 +1,4 @@
-import { getScore } from '../../domain/game/events';
-import { formatScoreline } from '../../domain/formatting/format';
+import { formatScoreline } from '../../domain/formatting/formatScore';
 import { getTopEntry } from '../../navigation/navigation';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { getUnfinishedGame } from '../../state/stores';
@@ -34,7 +33,7 @@ export function useOpenLiveGame(): (makeGameLive: () => boolean) => void {
       openLiveGame();
       return;
     }
-    const scoreline = formatScoreline(unfinishedGame.teams, getScore(unfinishedGame.eventCounts));
+    const scoreline = formatScoreline(unfinishedGame);
     navigation.openSheet(
       <ConfirmSheet
         title="Finish current game?"

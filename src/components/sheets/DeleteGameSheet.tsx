@@ -1,21 +1,23 @@
 import type { ReactNode } from 'react';
-import { formatDate, formatScoreline } from '../../domain/formatting/format';
-import type { GameListing } from '../../domain/game/game';
+import { formatDate } from '../../domain/formatting/formatDate';
+import { formatScoreline } from '../../domain/formatting/formatScore';
+import type { GameFacts } from '../../domain/game/game';
 import { removeGame } from '../../state/actions/gameActions';
+import { readDateStyle } from '../../state/clock';
 import { useStores } from '../../state/StoresContext';
 import { ConfirmSheet } from './ConfirmSheet';
 
 interface DeleteGameSheetProps {
   gameId: string;
   /** Null for a damaged game. */
-  listing: Pick<GameListing, 'teams' | 'score' | 'createdAt'> | null;
+  listing: GameFacts | null;
   onDeleted?(): void;
 }
 
 export function DeleteGameSheet({ gameId, listing, onDeleted }: DeleteGameSheetProps): ReactNode {
   const stores = useStores();
   const description = listing
-    ? `${formatScoreline(listing.teams, listing.score)}, ${formatDate(listing.createdAt)}.`
+    ? `${formatScoreline(listing)}, ${formatDate(listing.playedAt, readDateStyle(stores))}.`
     : 'Its saved data is damaged.';
 
   function handleConfirm(): boolean {

@@ -1,49 +1,61 @@
 import * as v from 'valibot';
 import {
   countSchema,
-  eventTypeSchema,
+  createEventTypeSchema,
+  isPeriodNumber,
+  isTimestamp,
   periodSchema,
   sideSchema,
-  timestampSchema,
 } from '../../domain/fieldSchemas';
-import {
-  createEventCounts,
-  STAT_EVENT_TYPES,
-  type EventCounts,
-  type EventInput,
-  type StatEvent,
-} from '../../domain/game/events';
-import type { BySide } from '../../domain/game/sides';
+import { addToPeriodCounts, type PeriodCounts } from '../../domain/game/eventCounts';
+import type { EventInput, EventType, StatEvent } from '../../domain/game/events';
+import type { Game } from '../../domain/game/game';
+import { SIDES, type Side } from '../../domain/game/sides';
+import { getScoringSystem } from '../../domain/sports/scoringSystems';
 import type { Database, SqlValue } from '../../services/Database';
-import { booleanColumnSchema } from './booleanColumn';
-import { insertChildRows, selectChildRows, type ChildTable } from './childRows';
+import { insertChildRows, selectChildRows, upsertChildRow } from './childRows';
+import { defineTable } from './table';
 
-const TABLE: ChildTable = {
-  name: 'stat_events',
-  columns: ['sequence', 'team', 'type', 'period', 'occurred_at', 'is_voided', 'is_correction'],
-};
+const EVENTS = defineTable('stat_events', [
+  'sequence',
+  'side',
+  'type',
+  'period',
+  'occurredAt',
+  'isVoided',
+  'isCorrection',
+  'playerId',
+  'assistPlayerId',
+]);
 
-const eventRowsSchema = v.array(
-  v.tuple([
-    countSchema,
-    sideSchema,
-    eventTypeSchema,
-    periodSchema,
-    timestampSchema,
-    booleanColumnSchema,
-    booleanColumnSchema,
-  ]),
-);
+type EventRow = [
+  number,
+  Side,
+  EventType,
+  number,
+  number,
+  0 | 1,
+  0 | 1,
+  string | null,
+  string | null,
+];
 
-const countRowsSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.array(v.tuple([v.string(), sideSchema, eventTypeSchema, countSchema])),
-);
+function decodeRow(row: EventRow): StatEvent {
+  return {
+    sequence: row[0],
+    side: row[1],
+    type: row[2],
+    period: row[3],
+    occurredAt: row[4],
+    isVoided: row[5] === 1,
+    isCorrection: row[6] === 1,
+    playerId: row[7],
+    assistPlayerId: row[8],
+  };
+}
 
-function getEventValues(event: StatEvent): SqlValue[] {
-  const { sequence, side, type, period, occurredAt, isVoided, isCorrection } = event;
-  return [sequence, side, type, period, occurredAt, Number(isVoided), Number(isCorrection)];
+function isValid({ side, period, occurredAt }: StatEvent): boolean {
+  return SIDES.includes(side) && isPeriodNumber(period) && isTimestamp(occurredAt);
 }
 
 function selectEventsWhere(
@@ -51,20 +63,26 @@ function selectEventsWhere(
   clauses: string,
   parameters: SqlValue[],
 ): StatEvent[] {
-  const rows = v.parse(eventRowsSchema, selectChildRows(database, TABLE, clauses, parameters));
-  return rows.map(([sequence, side, type, period, occurredAt, isVoided, isCorrection]) => ({
-    sequence,
-    side,
-    type,
-    period,
-    occurredAt,
-    isVoided,
-    isCorrection,
-  }));
+  return selectChildRows(database, EVENTS, {
+    clauses,
+    parameters,
+    orderBy: 'sequence',
+    decodeRow,
+    isValid,
+  });
 }
 
 export function selectEvents(database: Database, gameId: string): StatEvent[] {
   return selectEventsWhere(database, 'game_id = ?', [gameId]);
+}
+
+/** Returns the events that have a player or an assist. */
+export function selectAttributedEvents(database: Database, gameId: string): StatEvent[] {
+  return selectEventsWhere(
+    database,
+    'game_id = ? AND coalesce(player_id, assist_player_id) IS NOT NULL',
+    [gameId],
+  );
 }
 
 /** Returns the latest non-voided event. */
@@ -73,7 +91,7 @@ export function selectLatestEvent(database: Database, gameId: string): StatEvent
   return selectEventsWhere(database, clauses, [gameId])[0] ?? null;
 }
 
-/** Returns the latest non-voided event of a team and type. A null `period` matches every period. */
+/** Returns the latest non-voided event of a side and type. A null `period` matches every period. */
 export function selectLatestMatchingEvent(
   database: Database,
   gameId: string,
@@ -82,28 +100,11 @@ export function selectLatestMatchingEvent(
 ): StatEvent | null {
   const [event] = selectEventsWhere(
     database,
-    `game_id = ? AND team = ? AND type = ? AND period = coalesce(?, period) AND is_voided = 0
+    `game_id = ? AND side = ? AND type = ? AND period = coalesce(?, period) AND NOT is_voided
      ORDER BY sequence DESC LIMIT 1`,
     [gameId, side, type, period],
   );
   return event ?? null;
-}
-
-/** Returns true if the period of `event` has another non-voided event. */
-export function hasOtherEventInPeriod(
-  database: Database,
-  gameId: string,
-  event: StatEvent,
-): boolean {
-  // Listing every team and type lets SQLite seek to the period in the counted_events index.
-  const rows = database.executeSql(
-    `SELECT 1 FROM stat_events
-     WHERE game_id = ? AND team IN (1, 2) AND type IN (${STAT_EVENT_TYPES.map(() => '?').join(', ')})
-       AND period = ? AND sequence <> ? AND is_voided = 0
-     LIMIT 1`,
-    [gameId, ...STAT_EVENT_TYPES, event.period, event.sequence],
-  );
-  return rows.length > 0;
 }
 
 /** Returns null if the event does not exist or is voided. */
@@ -119,50 +120,33 @@ export function selectEvent(
   return event ?? null;
 }
 
-/**
- * Counts the events of one period, or of the full game when `period` is null.
- * A game that has no such event is absent from the result.
- */
-export function selectEventCountsByGame(
+/** Counts a game's events. Throws a ValiError if one has a type that its system lacks. */
+export function selectPeriodCounts(
   database: Database,
-  gameIds: string[],
-  period: number | null = null,
-): Map<string, BySide<EventCounts>> {
-  const [row] = database.executeSql(
-    `SELECT json_group_array(json_array(game_id, team, type, count)) AS json FROM (
-       SELECT game_id, team, type, count(*) AS count FROM stat_events
-       WHERE game_id IN (SELECT value FROM json_each(?1))
-         AND is_voided = 0 AND (?2 IS NULL OR period = ?2)
-       GROUP BY game_id, team, type
-     )`,
-    [JSON.stringify(gameIds), period],
+  game: Pick<Game, 'id' | 'scoringSystemId'>,
+): PeriodCounts {
+  const rowSchema = v.object({
+    period: periodSchema,
+    side: sideSchema,
+    type: createEventTypeSchema(getScoringSystem(game)),
+    count: countSchema,
+  });
+  const rows = database.executeSql(
+    `SELECT period, side, type, sum(NOT is_voided) AS count FROM stat_events
+     WHERE game_id = ? GROUP BY period, side, type`,
+    [game.id],
   );
-  const countsByGame = new Map<string, BySide<EventCounts>>();
-  for (const [gameId, side, type, count] of v.parse(countRowsSchema, row?.json)) {
-    const counts = countsByGame.get(gameId) ?? createEventCounts();
-    counts[side][type] = count;
-    countsByGame.set(gameId, counts);
+  const periodCounts: PeriodCounts = [];
+  for (const row of v.parse(v.array(rowSchema), rows).filter(({ count }) => count > 0)) {
+    addToPeriodCounts(periodCounts, row, row.count);
   }
-  return countsByGame;
-}
-
-export function selectEventCounts(
-  database: Database,
-  gameId: string,
-  period: number | null = null,
-): BySide<EventCounts> {
-  return selectEventCountsByGame(database, [gameId], period).get(gameId) ?? createEventCounts();
+  return periodCounts;
 }
 
 export function upsertEvent(database: Database, gameId: string, event: StatEvent): void {
-  database.executeSql(
-    `INSERT INTO stat_events (game_id, ${TABLE.columns.join(', ')}) VALUES (?, ?, ?, ?, ?, ?, ?, ?)
-     ON CONFLICT (game_id, sequence)
-     DO UPDATE SET team = excluded.team, type = excluded.type, is_voided = excluded.is_voided`,
-    [gameId, ...getEventValues(event)],
-  );
+  upsertChildRow(database, EVENTS, gameId, event);
 }
 
 export function insertEvents(database: Database, gameId: string, events: StatEvent[]): void {
-  insertChildRows(database, TABLE, gameId, events.map(getEventValues));
+  insertChildRows(database, EVENTS, gameId, events);
 }

@@ -9,6 +9,7 @@ import {
   startTestGame,
 } from '../../../test/support/storeSteps';
 import { pickSetup } from '../../domain/game/gameSetup';
+import { getScore } from '../../domain/game/score';
 import { reopenFinishedGame, startGame } from '../../state/actions/gameActions';
 import { undoLastEvent } from '../../state/actions/liveActions';
 import { selectGameIds, selectGameList, selectGameRecord, selectLatestGame } from './gameQueries';
@@ -29,7 +30,7 @@ test("the list's scores leave out undone goals", () => {
   recordEvents(stores, 2, 'goal', 'shotOnNet', 'goal');
   undoLastEvent(stores);
 
-  expect(selectGameList(stores.database).listings).toMatchObject([{ score: { 1: 0, 2: 1 } }]);
+  expect(selectGameList(stores.database).listings.map(getScore)).toEqual([{ 1: 0, 2: 1 }]);
 });
 
 test('a limited list includes the unfinished game, however old', () => {
@@ -60,7 +61,8 @@ describe('a damaged game', () => {
 
   test.each([
     DAMAGE_UNFINISHED_GAME,
-    "UPDATE games SET period_start_timestamps = '[1,'",
+    "UPDATE games SET periods = '[1,'",
+    "UPDATE stat_events SET type = 'touchdown'",
     'UPDATE stat_events SET occurred_at = -1',
     'UPDATE possession_segments SET started_at = -1',
   ])('reads as null after %s', (sql) => {

@@ -1,21 +1,21 @@
-import type { Game, GameList, GameRecord } from '../../domain/game/game';
-import type { Side } from '../../domain/game/sides';
-import type { Database, SqlValue } from '../../services/Database';
+import type { Game, GameList, GameListing, GameRecord } from '../../domain/game/game';
+import type { Database, SqlRow, SqlValue } from '../../services/Database';
 import { readUnlessDamaged } from '../databaseErrors';
-import { selectEventCounts, selectEvents } from './eventQueries';
-import { COMMON_COLUMNS, parseGameRow, parseListingRow } from './gameRows';
+import { selectEvents, selectLatestEvent, selectPeriodCounts } from './eventQueries';
+import { GAMES, parseGameRow } from './gameRows';
 import { selectOpenSegment, selectSegments } from './segmentQueries';
+import { selectListTotals, type ListTotals } from './totalsQueries';
 
 // Each query for one game returns null when that game is missing or damaged.
 
-const NEWEST_FIRST = 'ORDER BY created_at DESC, rowid DESC';
+const NEWEST_FIRST = 'ORDER BY played_at DESC, created_at DESC, rowid DESC';
 
 function selectFirstGame(
   database: Database,
   clauses: string,
   parameters: SqlValue[] = [],
 ): Game | null {
-  const [row] = database.executeSql(`SELECT * FROM games ${clauses} LIMIT 1`, parameters);
+  const [row] = database.executeSql(`${GAMES.selectSql} ${clauses} LIMIT 1`, parameters);
   if (!row) {
     return null;
   }
@@ -23,7 +23,8 @@ function selectFirstGame(
     const game = parseGameRow(row);
     return {
       ...game,
-      eventCounts: selectEventCounts(database, game.id),
+      periodCounts: selectPeriodCounts(database, game),
+      latestEvent: selectLatestEvent(database, game.id),
       openSegment: selectOpenSegment(database, game.id),
     };
   });
@@ -37,8 +38,12 @@ export function selectUnfinishedGame(database: Database): Game | null {
   return selectFirstGame(database, `WHERE state <> 'finished'`);
 }
 
+/** Returns the tracked game that was set up last. */
 export function selectLatestGame(database: Database): Game | null {
-  return selectFirstGame(database, NEWEST_FIRST);
+  return selectFirstGame(
+    database,
+    'WHERE entered_result IS NULL ORDER BY created_at DESC, rowid DESC',
+  );
 }
 
 export function selectGameRecord(database: Database, gameId: string): GameRecord | null {
@@ -56,28 +61,36 @@ export function selectGameRecord(database: Database, gameId: string): GameRecord
 /** Returns the id of every game, oldest first. */
 export function selectGameIds(database: Database): string[] {
   return database
-    .executeSql('SELECT id FROM games ORDER BY created_at, rowid')
+    .executeSql('SELECT id FROM games ORDER BY played_at, created_at, rowid')
     .map((row) => String(row.id));
 }
 
-function buildGoalCountColumn(side: Side): string {
-  return `(SELECT count(*) FROM stat_events
-    WHERE game_id = games.id AND team = ${side} AND type = 'goal' AND is_voided = 0
-  ) AS team${side}_goals`;
+/** The unfinished game has no stored totals, so its events are counted. */
+function parseListing(database: Database, row: SqlRow, totals: ListTotals | null): GameListing {
+  const game = parseGameRow(row);
+  return {
+    ...game,
+    ...(totals ?? { periodCounts: selectPeriodCounts(database, game), hasLongIdleSpell: false }),
+  };
 }
 
 /** Returns the unfinished game, however old, and the newest `limit` games. SQLite reads -1 as all. */
 export function selectGameList(database: Database, limit: number = -1): GameList {
-  const columns = [...COMMON_COLUMNS, buildGoalCountColumn(1), buildGoalCountColumn(2)];
   const gameList: GameList = { listings: [], damagedGameIds: [] };
   const rows = database.executeSql(
-    `SELECT ${columns.join(', ')} FROM games
+    `${GAMES.selectSql}
      WHERE state <> 'finished' OR rowid IN (SELECT rowid FROM games ${NEWEST_FIRST} LIMIT ?)
      ${NEWEST_FIRST}`,
     [limit],
   );
+  const totalsByGame = selectListTotals(
+    database,
+    rows.map((row) => String(row.id)),
+  );
   for (const row of rows) {
-    const listing = readUnlessDamaged(() => parseListingRow(row));
+    const listing = readUnlessDamaged(() =>
+      parseListing(database, row, totalsByGame.get(String(row.id)) ?? null),
+    );
     if (listing) {
       gameList.listings.push(listing);
     } else {

@@ -1,122 +1,109 @@
 import * as v from 'valibot';
 import {
   buttonLayoutSchema,
+  checkAnswersSchema,
+  countersSchema,
   countSchema,
-  gameIdSchema,
+  enteredResultSchema,
+  idSchema,
+  localDateTimeSchema,
   nonEmptyNameSchema,
   periodSchema,
+  periodsSchema,
   regulationPeriodCountSchema,
-  teamColorSchema,
+  scoreSchema,
+  scoringSystemIdSchema,
   sideSchema,
+  teamColorSchema,
   timestampSchema,
 } from '../../domain/fieldSchemas';
-import { GAME_STATES, type Game, type GameListing, type GameSetup } from '../../domain/game/game';
-import type { SqlRow, SqlValue } from '../../services/Database';
-import { booleanColumnSchema } from './booleanColumn';
+import { GAME_STATES, type Game } from '../../domain/game/game';
+import type { SqlRow } from '../../services/Database';
+import { booleanColumnSchema, createJsonColumnSchema } from './columns';
+import { defineTable, listFields, type TableRow } from './table';
 
 /** The fields of a game that are stored in its own row. */
-type StoredGame = Omit<Game, 'eventCounts' | 'openSegment'>;
+export type StoredGame = Omit<Game, 'periodCounts' | 'openSegment' | 'latestEvent'>;
 
-const commonColumnsSchema = v.object({
-  id: gameIdSchema,
-  team1_name: nonEmptyNameSchema,
-  team2_name: nonEmptyNameSchema,
-  team1_color: teamColorSchema,
-  team2_color: teamColorSchema,
+const gameRowSchema = v.object({
+  id: idSchema,
+  team1Name: nonEmptyNameSchema,
+  team2Name: nonEmptyNameSchema,
+  team1Color: teamColorSchema,
+  team2Color: teamColorSchema,
   sport: v.nullable(nonEmptyNameSchema),
+  scoringSystemId: scoringSystemIdSchema,
+  hasScoringOverride: booleanColumnSchema,
+  regulationPeriodCount: regulationPeriodCountSchema,
+  buttonLayout: buttonLayoutSchema,
+  isAutomaticPossession: booleanColumnSchema,
+  counters: createJsonColumnSchema(countersSchema),
+  competition: v.nullable(nonEmptyNameSchema),
   state: v.picklist(GAME_STATES),
-  team1_possession_ms: countSchema,
-  team2_possession_ms: countSchema,
-  created_at: timestampSchema,
+  isIncomplete: booleanColumnSchema,
+  playedAt: localDateTimeSchema,
+  isDateEdited: booleanColumnSchema,
+  possessionSide: v.nullable(sideSchema),
+  team1PossessionMs: countSchema,
+  team2PossessionMs: countSchema,
+  currentPeriod: periodSchema,
+  periods: createJsonColumnSchema(periodsSchema),
+  shootout: v.nullable(createJsonColumnSchema(scoreSchema)),
+  enteredResult: v.nullable(createJsonColumnSchema(enteredResultSchema)),
+  checkAnswers: createJsonColumnSchema(checkAnswersSchema),
+  lastSequence: countSchema,
+  lastTapAt: timestampSchema,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  finishedAt: v.nullable(timestampSchema),
+  clockReference: v.nullable(
+    createJsonColumnSchema(
+      v.object({
+        wallClockMs: timestampSchema,
+        uptimeMs: countSchema,
+        bootCount: v.nullable(countSchema),
+      }),
+    ),
+  ),
 });
 
-const scoreColumnsSchema = v.object({ team1_goals: countSchema, team2_goals: countSchema });
+const FIELDS = [...listFields(gameRowSchema), 'isBackedUp' as const];
 
-const trackingColumnsSchema = v.object({
-  regulation_period_count: regulationPeriodCountSchema,
-  button_layout: buttonLayoutSchema,
-  is_automatic_possession: booleanColumnSchema,
-  possession_team: v.nullable(sideSchema),
-  current_period: periodSchema,
-  period_start_timestamps: v.pipe(v.string(), v.parseJson(), v.array(timestampSchema)),
-  last_sequence: countSchema,
-  last_tap_at: timestampSchema,
-  updated_at: timestampSchema,
-  finished_at: v.nullable(timestampSchema),
-  reference_wall_clock_ms: v.nullable(timestampSchema),
-  reference_uptime_ms: v.nullable(countSchema),
-});
+export const GAMES = defineTable('games', FIELDS);
 
-/** The columns that a game and its listing share. */
-export const COMMON_COLUMNS = Object.keys(commonColumnsSchema.entries);
-
-function parseCommonColumns(row: SqlRow): Omit<GameListing, 'score'> {
-  const columns = v.parse(commonColumnsSchema, row);
-  return {
-    id: columns.id,
-    teams: {
-      1: { name: columns.team1_name, color: columns.team1_color },
-      2: { name: columns.team2_name, color: columns.team2_color },
-    },
-    sport: columns.sport,
-    state: columns.state,
-    possessionMs: { 1: columns.team1_possession_ms, 2: columns.team2_possession_ms },
-    createdAt: columns.created_at,
-  };
-}
-
-export function parseListingRow(row: SqlRow): GameListing {
-  const columns = v.parse(scoreColumnsSchema, row);
-  return { ...parseCommonColumns(row), score: { 1: columns.team1_goals, 2: columns.team2_goals } };
-}
+/** Without `id`: assigning a parent key makes SQLite visit every row that refers to it. */
+export const GAME_UPDATES = defineTable(
+  'games',
+  FIELDS.filter((field) => field !== 'id'),
+);
 
 export function parseGameRow(row: SqlRow): StoredGame {
-  const columns = v.parse(trackingColumnsSchema, row);
-  const wallClockMs = columns.reference_wall_clock_ms;
-  const uptimeMs = columns.reference_uptime_ms;
+  const {
+    team1Name,
+    team2Name,
+    team1Color,
+    team2Color,
+    team1PossessionMs,
+    team2PossessionMs,
+    ...fields
+  } = v.parse(gameRowSchema, row);
   return {
-    ...parseCommonColumns(row),
-    regulationPeriodCount: columns.regulation_period_count,
-    buttonLayout: columns.button_layout,
-    isAutomaticPossession: columns.is_automatic_possession,
-    possessionSide: columns.possession_team,
-    currentPeriod: columns.current_period,
-    periodStartTimestamps: columns.period_start_timestamps,
-    lastSequence: columns.last_sequence,
-    lastTapAt: columns.last_tap_at,
-    updatedAt: columns.updated_at,
-    finishedAt: columns.finished_at,
-    clockReference: wallClockMs === null || uptimeMs === null ? null : { wallClockMs, uptimeMs },
+    ...fields,
+    teams: { 1: { name: team1Name, color: team1Color }, 2: { name: team2Name, color: team2Color } },
+    possessionMs: { 1: team1PossessionMs, 2: team2PossessionMs },
   };
 }
 
-export function getSetupColumns(setup: GameSetup): Record<string, SqlValue> {
+export function flattenGame(game: StoredGame): TableRow<(typeof FIELDS)[number]> {
   return {
-    team1_name: setup.teams[1].name,
-    team2_name: setup.teams[2].name,
-    team1_color: setup.teams[1].color,
-    team2_color: setup.teams[2].color,
-    sport: setup.sport,
-    regulation_period_count: setup.regulationPeriodCount,
-    button_layout: setup.buttonLayout,
-    is_automatic_possession: Number(setup.isAutomaticPossession),
-  };
-}
-
-/** Returns the columns that a tap can change. */
-export function getProgressColumns(game: StoredGame): Record<string, SqlValue> {
-  return {
-    state: game.state,
-    possession_team: game.possessionSide,
-    team1_possession_ms: game.possessionMs[1],
-    team2_possession_ms: game.possessionMs[2],
-    current_period: game.currentPeriod,
-    period_start_timestamps: JSON.stringify(game.periodStartTimestamps),
-    last_sequence: game.lastSequence,
-    last_tap_at: game.lastTapAt,
-    updated_at: game.updatedAt,
-    finished_at: game.finishedAt,
-    reference_wall_clock_ms: game.clockReference?.wallClockMs ?? null,
-    reference_uptime_ms: game.clockReference?.uptimeMs ?? null,
+    ...game,
+    team1Name: game.teams[1].name,
+    team2Name: game.teams[2].name,
+    team1Color: game.teams[1].color,
+    team2Color: game.teams[2].color,
+    team1PossessionMs: game.possessionMs[1],
+    team2PossessionMs: game.possessionMs[2],
+    // Any write makes the game newer than the last backup.
+    isBackedUp: false,
   };
 }

@@ -1,39 +1,61 @@
-import * as v from 'valibot';
-import { countSchema, periodSchema, sideSchema, timestampSchema } from '../../domain/fieldSchemas';
-import { GAME_STATES, type ClosedSegment, type PossessionSegment } from '../../domain/game/game';
+import { isPeriodNumber, isTimestamp } from '../../domain/fieldSchemas';
+import type { ClosedSegment, GameState, PossessionSegment } from '../../domain/game/game';
 import { isClosedSegment } from '../../domain/game/possession';
+import { SIDES, type Side } from '../../domain/game/sides';
 import type { Database, SqlValue } from '../../services/Database';
-import { insertChildRows, selectChildRows, type ChildTable } from './childRows';
+import { insertChildRows, selectChildRows, upsertChildRow } from './childRows';
+import { defineTable } from './table';
 
-const TABLE: ChildTable = {
-  name: 'possession_segments',
-  columns: [
-    'sequence',
-    'team',
-    'period',
-    'started_at',
-    'ended_at',
-    'opening_event_sequence',
-    'previous_state',
-  ],
-};
+const SEGMENTS = defineTable('possession_segments', [
+  'sequence',
+  'side',
+  'period',
+  'startedAt',
+  'endedAt',
+  'isVoided',
+  'openingEventSequence',
+  'previousState',
+]);
 
-const segmentRowsSchema = v.array(
-  v.tuple([
-    countSchema,
-    sideSchema,
-    periodSchema,
-    timestampSchema,
-    v.nullable(timestampSchema),
-    v.nullable(countSchema),
-    v.nullable(v.picklist(GAME_STATES)),
-  ]),
-);
+type SegmentRow = [
+  number,
+  Side,
+  number,
+  number,
+  number | null,
+  0 | 1,
+  number | null,
+  GameState | null,
+];
 
-function getSegmentValues(segment: PossessionSegment): SqlValue[] {
-  const { sequence, side, period, startedAt, endedAt, openedBy } = segment;
-  const { eventSequence = null, previousState = null } = openedBy ?? {};
-  return [sequence, side, period, startedAt, endedAt, eventSequence, previousState];
+function flattenSegment(segment: PossessionSegment): Parameters<typeof SEGMENTS.encodeRow>[0] {
+  return {
+    ...segment,
+    openingEventSequence: segment.openedBy?.eventSequence ?? null,
+    previousState: segment.openedBy?.previousState ?? null,
+  };
+}
+
+function decodeRow(row: SegmentRow): PossessionSegment {
+  return {
+    sequence: row[0],
+    side: row[1],
+    period: row[2],
+    startedAt: row[3],
+    endedAt: row[4],
+    isVoided: row[5] === 1,
+    openedBy:
+      row[6] === null || row[7] === null ? null : { eventSequence: row[6], previousState: row[7] },
+  };
+}
+
+function isValid({ side, period, startedAt, endedAt }: PossessionSegment): boolean {
+  return (
+    SIDES.includes(side) &&
+    isPeriodNumber(period) &&
+    isTimestamp(startedAt) &&
+    isTimestamp(endedAt ?? startedAt)
+  );
 }
 
 function selectSegmentsWhere(
@@ -41,12 +63,24 @@ function selectSegmentsWhere(
   clauses: string,
   parameters: SqlValue[],
 ): PossessionSegment[] {
-  const rows = v.parse(segmentRowsSchema, selectChildRows(database, TABLE, clauses, parameters));
-  return rows.map(([sequence, side, period, startedAt, endedAt, eventSequence, previousState]) => {
-    const openedBy =
-      eventSequence === null || previousState === null ? null : { eventSequence, previousState };
-    return { sequence, side, period, startedAt, endedAt, openedBy };
+  return selectChildRows(database, SEGMENTS, {
+    clauses,
+    parameters,
+    orderBy: 'started_at, sequence',
+    decodeRow,
+    isValid,
   });
+}
+
+export function selectSegmentsLongerThan(
+  database: Database,
+  gameId: string,
+  durationMs: number,
+): PossessionSegment[] {
+  return selectSegmentsWhere(database, 'game_id = ? AND ended_at - started_at > ?', [
+    gameId,
+    durationMs,
+  ]);
 }
 
 export function selectSegments(database: Database, gameId: string): PossessionSegment[] {
@@ -57,13 +91,13 @@ export function selectOpenSegment(database: Database, gameId: string): Possessio
   return selectSegmentsWhere(database, 'game_id = ? AND ended_at IS NULL', [gameId])[0] ?? null;
 }
 
-/** Returns null if the segment does not exist or is open. */
+/** Returns null if the segment does not exist, is voided or is open. */
 export function selectClosedSegment(
   database: Database,
   gameId: string,
   sequence: number,
 ): ClosedSegment | null {
-  const segments = selectSegmentsWhere(database, 'game_id = ? AND sequence = ?', [
+  const segments = selectSegmentsWhere(database, 'game_id = ? AND sequence = ? AND NOT is_voided', [
     gameId,
     sequence,
   ]);
@@ -74,7 +108,8 @@ export function selectLatestClosedSegment(
   database: Database,
   gameId: string,
 ): ClosedSegment | null {
-  const clauses = 'game_id = ? AND ended_at IS NOT NULL ORDER BY sequence DESC LIMIT 1';
+  const clauses =
+    'game_id = ? AND ended_at IS NOT NULL AND NOT is_voided ORDER BY started_at DESC, sequence DESC LIMIT 1';
   return selectSegmentsWhere(database, clauses, [gameId]).find(isClosedSegment) ?? null;
 }
 
@@ -83,12 +118,7 @@ export function upsertSegment(
   gameId: string,
   segment: PossessionSegment,
 ): void {
-  database.executeSql(
-    `INSERT INTO possession_segments (game_id, ${TABLE.columns.join(', ')})
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?)
-     ON CONFLICT (game_id, sequence) DO UPDATE SET team = excluded.team, ended_at = excluded.ended_at`,
-    [gameId, ...getSegmentValues(segment)],
-  );
+  upsertChildRow(database, SEGMENTS, gameId, flattenSegment(segment));
 }
 
 export function insertSegments(
@@ -96,7 +126,7 @@ export function insertSegments(
   gameId: string,
   segments: PossessionSegment[],
 ): void {
-  insertChildRows(database, TABLE, gameId, segments.map(getSegmentValues));
+  insertChildRows(database, SEGMENTS, gameId, segments.map(flattenSegment));
 }
 
 export function deleteSegment(database: Database, gameId: string, sequence: number): void {

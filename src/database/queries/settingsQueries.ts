@@ -2,27 +2,29 @@ import * as v from 'valibot';
 import type { BySide } from '../../domain/game/sides';
 import { THEME_PREFERENCES, type Settings } from '../../domain/settings';
 import type { Database } from '../../services/Database';
-import { booleanColumnSchema } from './booleanColumn';
+import { booleanColumnSchema, createJsonColumnSchema } from './columns';
+import { defineTable, listFields } from './table';
 
 const settingsRowSchema = v.object({
   theme: v.picklist(THEME_PREFERENCES),
   isHapticsEnabled: booleanColumnSchema,
+  arePlayerNamesShared: booleanColumnSchema,
+  autoAskTeamNames: createJsonColumnSchema(v.array(v.string())),
+  mirroredGameId: v.nullable(v.string()),
+  lastBackupAt: v.nullable(v.number()),
 });
+
+const SETTINGS = defineTable('settings', listFields(settingsRowSchema));
 
 const lastNamesRowSchema = v.object({ last_team1_name: v.string(), last_team2_name: v.string() });
 
 export function selectSettings(database: Database): Settings {
-  const [row] = database.executeSql(
-    'SELECT theme, is_haptics_enabled AS isHapticsEnabled FROM settings',
-  );
+  const [row] = database.executeSql(SETTINGS.selectSql);
   return v.parse(settingsRowSchema, row);
 }
 
-export function updateSettings(database: Database, { theme, isHapticsEnabled }: Settings): void {
-  database.executeSql('UPDATE settings SET theme = ?, is_haptics_enabled = ?', [
-    theme,
-    Number(isHapticsEnabled),
-  ]);
+export function updateSettings(database: Database, settings: Settings): void {
+  database.executeSql(SETTINGS.updateSql, SETTINGS.encodeRow(settings));
 }
 
 export function selectLastTeamNames(database: Database): BySide<string> {

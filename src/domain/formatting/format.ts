@@ -1,9 +1,5 @@
-import { format } from 'date-fns/format';
 import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds';
-import type { BySide } from '../game/sides';
-import { getDistinctName } from '../teams/names';
-import type { TeamIdentity } from '../teams/team';
 
 export const NO_VALUE = '—';
 
@@ -35,23 +31,6 @@ export function formatDecimal(value: number | null): string {
 
 export function formatPercentage(percentage: number | null): string {
   return percentage === null ? NO_VALUE : `${percentage.toFixed(1)}%`;
-}
-
-export function formatDateTime(timestamp: number): string {
-  return format(timestamp, 'EEE d MMM, HH:mm');
-}
-
-export function formatDate(timestamp: number): string {
-  return format(timestamp, 'EEE d MMM');
-}
-
-export function formatScore(score: BySide<number>): string {
-  return `${score[1]}–${score[2]}`;
-}
-
-/** Formats as "Hawks 2–1 Owls". */
-export function formatScoreline(teams: BySide<TeamIdentity>, score: BySide<number>): string {
-  return `${getDistinctName(teams, 1)} ${formatScore(score)} ${getDistinctName(teams, 2)}`;
 }
 
 /** Joins the non-null parts with a middle dot. */

@@ -1,6 +1,6 @@
 import { isTimedEvent } from './events';
 import type { Game, GameRecord } from './game';
-import { getLastShownPeriod, getPeriodStart } from './periods';
+import { getPeriodStart } from './periods';
 import { MAX_SEGMENT_MS } from './possession';
 
 export type Inconsistency =
@@ -35,12 +35,16 @@ function findGameInconsistency({ game, segments }: GameRecord): Inconsistency | 
   ) {
     return 'stateMismatch';
   }
-  const startedCount = game.periodStartTimestamps.length;
+  const startedCount = game.periods.length;
   const isCurrentPeriodValid =
     game.currentPeriod === startedCount || game.currentPeriod === startedCount + 1;
   if (
     !isCurrentPeriodValid ||
-    !isNonDecreasing([game.createdAt, ...game.periodStartTimestamps, game.updatedAt])
+    !isNonDecreasing([
+      game.createdAt,
+      ...game.periods.map(({ startedAt }) => startedAt),
+      game.updatedAt,
+    ])
   ) {
     return 'periodOrder';
   }
@@ -54,7 +58,7 @@ function findEventInconsistency({ game, events }: GameRecord): Inconsistency | n
   const isEachInPeriod = events.every((event) =>
     isTimedEvent(event)
       ? isWithinPeriod(game, event.period, event.occurredAt)
-      : event.isVoided || event.period <= getLastShownPeriod(game),
+      : event.isVoided || event.period <= Math.max(game.regulationPeriodCount, game.periods.length),
   );
   return isEachInPeriod ? null : 'eventOutsidePeriod';
 }

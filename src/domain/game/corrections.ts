@@ -1,9 +1,9 @@
-import { adjustEventCount, type EventInput, type StatEvent } from './events';
+import type { EventInput, StatEvent } from './events';
 import type { ClosedSegment, Game } from './game';
 import type { GameChange } from './gameChange';
 import { getLastShownPeriod } from './periods';
 import { addSegmentTime, getDurationMs, subtractSegmentTime } from './possession';
-import { addEvent } from './recording';
+import { addEvent, updateEvent } from './recording';
 import type { Side } from './sides';
 
 export interface SegmentCorrection {
@@ -28,15 +28,12 @@ export function addCorrection(
 }
 
 export function correctEvent(game: Game, event: StatEvent, { side, type }: EventInput): GameChange {
-  const correctedEvent = { ...event, side, type };
-  const countsWithoutEvent = adjustEventCount(game.eventCounts, event, -1);
-  const eventCounts = adjustEventCount(countsWithoutEvent, correctedEvent, 1);
-  return { game: { ...game, eventCounts }, event: correctedEvent };
+  return updateEvent(game, event, { side, type });
 }
 
 export function removeSegment(game: Game, segment: ClosedSegment): GameChange {
   const possessionMs = subtractSegmentTime(game.possessionMs, segment);
-  return { game: { ...game, possessionMs }, removedSegment: segment };
+  return { game: { ...game, possessionMs }, deletedSegments: [segment] };
 }
 
 /** Reassigns a segment or shortens it from its end. Shortening it to 0 ms removes it. */

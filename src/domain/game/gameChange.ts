@@ -1,5 +1,5 @@
 import type { StatEvent } from './events';
-import type { ClosedSegment, Game, GameSetup, PossessionSegment } from './game';
+import type { ClosedSegment, Game, PossessionSegment } from './game';
 
 /** A segment that ran on long after the last tap, probably because nobody stopped the clock. */
 export interface IdleClock {
@@ -10,18 +10,20 @@ export interface IdleClock {
 /** The next value of a game, and the rows to write with it in one transaction. */
 export interface GameChange {
   game: Game;
-  /** The setup is written only when this is set, which halves the UPDATE of a tap. */
-  setup?: GameSetup;
-  /** Inserted, or updated if the sequence exists. */
-  event?: StatEvent;
-  /** Inserted or updated in this order, after `removedSegment` is deleted. */
+  /** Inserted, or updated if the sequence exists, in this order. */
+  events?: StatEvent[];
+  /** Inserted or updated in this order, after `deletedSegments` are deleted. */
   segments?: PossessionSegment[];
-  removedSegment?: PossessionSegment;
+  deletedSegments?: PossessionSegment[];
   idleClock?: IdleClock;
 }
 
 /** A rule of the game. It returns the same `game` object when it has no effect. */
 export type GameTransition = (game: Game, timestamp: number) => GameChange;
+
+function concatenateRows<Row>(first: Row[] = [], second: Row[] = []): Row[] {
+  return first.concat(second);
+}
 
 /** Applies `getNextChange` to the result of `change` and merges the two changes. */
 export function chainChange(
@@ -29,6 +31,11 @@ export function chainChange(
   getNextChange: (game: Game) => GameChange,
 ): GameChange {
   const nextChange = getNextChange(change.game);
-  const segments = [...(change.segments ?? []), ...(nextChange.segments ?? [])];
-  return { ...change, ...nextChange, segments };
+  return {
+    ...change,
+    ...nextChange,
+    events: concatenateRows(change.events, nextChange.events),
+    segments: concatenateRows(change.segments, nextChange.segments),
+    deletedSegments: concatenateRows(change.deletedSegments, nextChange.deletedSegments),
+  };
 }

@@ -1,3 +1,4 @@
+import { GOALS } from '../sports/systems/goals';
 import { findNameError, parseSport, parseTeamName } from '../teams/names';
 import type { TeamColor } from '../teams/team';
 import type { Game, GameSetup } from './game';
@@ -22,16 +23,29 @@ export function createDefaultSetup(names: BySide<string>): GameSetup {
   return {
     teams: mapSides((side) => ({ name: names[side], color: DEFAULT_COLORS[side] })),
     sport: null,
+    scoringSystemId: GOALS.id,
+    hasScoringOverride: false,
     regulationPeriodCount: 2,
     buttonLayout: 'oneTeam',
     isAutomaticPossession: false,
+    counters: [],
+    competition: null,
   };
 }
 
 /** Copies the setup fields of `source` and drops any others. */
 export function pickSetup(source: GameSetup): GameSetup {
-  const { teams, sport, regulationPeriodCount, buttonLayout, isAutomaticPossession } = source;
-  return { teams, sport, regulationPeriodCount, buttonLayout, isAutomaticPossession };
+  return {
+    teams: source.teams,
+    sport: source.sport,
+    scoringSystemId: source.scoringSystemId,
+    hasScoringOverride: source.hasScoringOverride,
+    regulationPeriodCount: source.regulationPeriodCount,
+    buttonLayout: source.buttonLayout,
+    isAutomaticPossession: source.isAutomaticPossession,
+    counters: source.counters,
+    competition: source.competition,
+  };
 }
 
 /** Sanitizes the names and the sport of a setup as typed. Returns null if one is too long. */
@@ -51,6 +65,5 @@ export function parseSetup(form: GameSetup): GameSetup | null {
 export type SetupChanges = Partial<Omit<GameSetup, 'regulationPeriodCount'>>;
 
 export function changeSetup(game: Game, changes: SetupChanges): GameChange {
-  const setup = { ...pickSetup(game), ...changes };
-  return { game: { ...game, ...setup }, setup };
+  return { game: { ...game, ...changes } };
 }

@@ -1,7 +1,7 @@
-import { createEventCounts } from './events';
+import { convertToLocalDateTime } from '../formatting/formatDate';
 import type { ClockReading, Game, GameSetup } from './game';
 import { chainChange, type GameChange } from './gameChange';
-import { canEndPeriod } from './periods';
+import { canEndPeriod, setCurrentPeriodEnd } from './periods';
 import { pauseClockAndDetectIdle } from './possession';
 
 export function createGame(id: string, setup: GameSetup, reading: ClockReading): Game {
@@ -12,9 +12,20 @@ export function createGame(id: string, setup: GameSetup, reading: ClockReading):
     possessionSide: null,
     openSegment: null,
     possessionMs: { 1: 0, 2: 0 },
-    eventCounts: createEventCounts(),
+    periodCounts: [],
+    latestEvent: null,
+    isIncomplete: false,
+    playedAt: convertToLocalDateTime(reading.wallClockMs),
+    isDateEdited: false,
+    shootout: null,
+    enteredResult: null,
+    checkAnswers: {
+      keptIdleStarts: [],
+      areShotsTracked: { 1: null, 2: null },
+      isScorelessConfirmed: false,
+    },
     currentPeriod: 1,
-    periodStartTimestamps: [],
+    periods: [],
     lastSequence: 0,
     lastTapAt: reading.wallClockMs,
     createdAt: reading.wallClockMs,
@@ -33,6 +44,7 @@ export function endPeriod(game: Game, timestamp: number): GameChange {
       ...pausedGame,
       state: 'paused',
       possessionSide: null,
+      periods: setCurrentPeriodEnd(game, timestamp),
       currentPeriod: game.currentPeriod + 1,
     },
   }));
@@ -43,7 +55,12 @@ export function finishGame(game: Game, timestamp: number): GameChange {
     return { game };
   }
   return chainChange(pauseClockAndDetectIdle(game, timestamp), (pausedGame) => ({
-    game: { ...pausedGame, state: 'finished', finishedAt: timestamp },
+    game: {
+      ...pausedGame,
+      state: 'finished',
+      finishedAt: timestamp,
+      periods: setCurrentPeriodEnd(game, timestamp),
+    },
   }));
 }
 
@@ -51,5 +68,13 @@ export function reopenGame(game: Game): GameChange {
   if (game.state !== 'finished') {
     return { game };
   }
-  return { game: { ...game, state: 'paused', finishedAt: null } };
+  return {
+    game: {
+      ...game,
+      state: 'paused',
+      isIncomplete: false,
+      finishedAt: null,
+      periods: setCurrentPeriodEnd(game, null),
+    },
+  };
 }

@@ -25,7 +25,7 @@ test('games are grouped by local month and year', () => {
     '2024-10-31T23:59',
     '2024-10-01T00:00',
     '2023-10-15T12:00',
-  ].map((localTime) => buildListing({ createdAt: new Date(localTime).getTime() }));
+  ].map((localTime) => buildListing({ playedAt: `${localTime}:00` }));
 
   expect(groupByMonth(listings).map((group) => [group.title, group.listings.length])).toEqual([
     ['November 2024', 1],

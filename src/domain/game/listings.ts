@@ -1,5 +1,4 @@
-import { format } from 'date-fns/format';
-import { isSameMonth } from 'date-fns/isSameMonth';
+import { formatLocalDate } from '../formatting/formatDate';
 import { getNameKey, isFallbackName, isSameName, sanitizeName } from '../teams/names';
 import type { TeamIdentity } from '../teams/team';
 import type { GameListing } from './game';
@@ -41,10 +40,10 @@ export function groupByMonth(listings: GameListing[]): MonthGroup[] {
   const groups: MonthGroup[] = [];
   for (const listing of listings) {
     const group = groups.at(-1);
-    if (group && isSameMonth(group.listings[0].createdAt, listing.createdAt)) {
+    if (group && group.listings[0].playedAt.slice(0, 7) === listing.playedAt.slice(0, 7)) {
       group.listings.push(listing);
     } else {
-      groups.push({ title: format(listing.createdAt, 'MMMM yyyy'), listings: [listing] });
+      groups.push({ title: formatLocalDate(listing.playedAt, 'MMMM yyyy'), listings: [listing] });
     }
   }
   return groups;

@@ -1,26 +1,39 @@
-import type { Game } from './game';
+import { isPlayedInSets } from '../sports/scoringSystems';
+import type { Game, GameFacts, GameSetup, Period } from './game';
 
-export const MAX_REGULATION_PERIOD_COUNT = 4;
+export const MAX_REGULATION_PERIOD_COUNT = 5;
 export const MAX_PERIOD_COUNT = 12;
 
-const ORDINALS = ['1st', '2nd', '3rd', '4th'];
+const ORDINALS = ['1st', '2nd', '3rd', '4th', '5th'];
 
-export function getPeriodNoun(regulationPeriodCount: number): 'half' | 'quarter' | 'period' {
+type PeriodFormat = Pick<GameSetup, 'scoringSystemId' | 'regulationPeriodCount'>;
+
+export function getPeriodNoun(game: PeriodFormat): 'half' | 'quarter' | 'period' | 'set' {
+  const { regulationPeriodCount } = game;
+  if (isPlayedInSets(game)) {
+    return 'set';
+  }
   if (regulationPeriodCount === 2) {
     return 'half';
   }
   return regulationPeriodCount === 4 ? 'quarter' : 'period';
 }
 
-export function getPeriodName({ regulationPeriodCount }: Game, period: number): string {
-  const overtimeNumber = period - regulationPeriodCount;
+export function getPeriodName(game: PeriodFormat, period: number): string {
+  if (isPlayedInSets(game)) {
+    return `Set ${period}`;
+  }
+  const overtimeNumber = period - game.regulationPeriodCount;
   if (overtimeNumber <= 0) {
-    return `${ORDINALS[period - 1]} ${getPeriodNoun(regulationPeriodCount)}`;
+    return `${ORDINALS[period - 1]} ${getPeriodNoun(game)}`;
   }
   return overtimeNumber === 1 ? 'Overtime' : `Overtime ${overtimeNumber}`;
 }
 
-export function getShortPeriodName({ regulationPeriodCount }: Game, period: number): string {
+export function getShortPeriodName(
+  { regulationPeriodCount }: PeriodFormat,
+  period: number,
+): string {
   const overtimeNumber = period - regulationPeriodCount;
   if (overtimeNumber <= 0) {
     return `${ORDINALS[period - 1]}`;
@@ -28,9 +41,9 @@ export function getShortPeriodName({ regulationPeriodCount }: Game, period: numb
   return overtimeNumber === 1 ? 'OT' : `OT${overtimeNumber}`;
 }
 
-/** Returns the timestamp of the period's first live tap, or null before that tap. */
-export function getPeriodStart(game: Game, period: number): number | null {
-  return game.periodStartTimestamps[period - 1] ?? null;
+/** Returns null for a period that has neither started nor ended. */
+export function getPeriodStart(game: GameFacts, period: number): number | null {
+  return game.periods[period - 1]?.startedAt ?? null;
 }
 
 /** Returns the real time from the start of `period` to `timestamp`, stoppages included. */
@@ -42,12 +55,12 @@ function hasCurrentPeriodStarted(game: Game): boolean {
   return getPeriodStart(game, game.currentPeriod) !== null;
 }
 
-/** Returns the last period that has started, or period 1 before the game's first tap. */
-export function getLastShownPeriod(game: Game): number {
-  return Math.max(1, game.periodStartTimestamps.length);
+/** Returns the last period that has started, ended or has an event, or 1 before the game's first tap. */
+export function getLastShownPeriod(game: GameFacts): number {
+  return Math.max(1, game.periods.length, game.periodCounts.length);
 }
 
-export function listShownPeriods(game: Game): number[] {
+export function listShownPeriods(game: GameFacts): number[] {
   return Array.from({ length: getLastShownPeriod(game) }, (_, index) => index + 1);
 }
 
@@ -65,8 +78,15 @@ export function isOvertimeNext(game: Game): boolean {
 
 /** Records the time of a live tap. The first one in a period starts that period. */
 export function registerLiveTap(game: Game, timestamp: number): Game {
-  const periodStartTimestamps = hasCurrentPeriodStarted(game)
-    ? game.periodStartTimestamps
-    : [...game.periodStartTimestamps, timestamp];
-  return { ...game, lastTapAt: timestamp, periodStartTimestamps };
+  const periods: Period[] = hasCurrentPeriodStarted(game)
+    ? game.periods
+    : [...game.periods, { startedAt: timestamp, endedAt: null, origin: 'tap' }];
+  return { ...game, lastTapAt: timestamp, periods };
+}
+
+/** Returns the periods with the current one ended at `endedAt`, or back in play if that is null. */
+export function setCurrentPeriodEnd(game: Game, endedAt: number | null): Period[] {
+  return game.periods.map((period, index) =>
+    index + 1 === game.currentPeriod ? { ...period, endedAt } : period,
+  );
 }

@@ -5,7 +5,7 @@ import { registerLiveTap } from './periods';
 import type { BySide, Side } from './sides';
 
 export const MAX_SEGMENT_MS = 6 * millisecondsInHour;
-const IDLE_THRESHOLD_MS = 10 * millisecondsInMinute;
+export const LONG_IDLE_MS = 10 * millisecondsInMinute;
 
 type PossessionClock = Pick<Game, 'possessionMs' | 'openSegment'>;
 
@@ -19,6 +19,16 @@ export function closeSegment(segment: PossessionSegment, timestamp: number): Clo
     return segment;
   }
   return { ...segment, endedAt: Math.min(timestamp, segment.startedAt + MAX_SEGMENT_MS) };
+}
+
+/** Returns the non-voided segments, with the open one closed at `timestamp`. */
+export function listCountedSegments(
+  segments: PossessionSegment[],
+  timestamp: number,
+): ClosedSegment[] {
+  return segments
+    .filter((segment) => !segment.isVoided)
+    .map((segment) => closeSegment(segment, timestamp));
 }
 
 export function getDurationMs(segment: ClosedSegment): number {
@@ -73,7 +83,7 @@ export function pauseClockAndDetectIdle(game: Game, timestamp: number): GameChan
   const change = pauseClock(game, timestamp);
   const segment = closeSegment(game.openSegment, timestamp);
   const idleMs = segment.endedAt - game.lastTapAt;
-  return idleMs > IDLE_THRESHOLD_MS ? { ...change, idleClock: { segment, idleMs } } : change;
+  return idleMs > LONG_IDLE_MS ? { ...change, idleClock: { segment, idleMs } } : change;
 }
 
 export function applySegmentCap(game: Game, timestamp: number): GameChange {
@@ -97,6 +107,7 @@ export function givePossession(
     period: game.currentPeriod,
     startedAt: timestamp,
     endedAt: null,
+    isVoided: false,
     openedBy,
   };
   return chainChange(pauseClock(game, timestamp), (pausedGame) => ({

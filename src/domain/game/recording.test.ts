@@ -1,6 +1,7 @@
-import { buildEventCounts, buildGame } from '../../../test/support/builders';
+import { buildGame } from '../../../test/support/builders';
 import { START_TIME } from '../../../test/support/createTestPhone';
 import { addLiveEvent } from './recording';
+import { getScore } from './score';
 
 test.each([
   ['setup', 1],
@@ -10,7 +11,7 @@ test.each([
 ])('a goal tapped in the %s state counts %i', (state, expected) => {
   const { game } = addLiveEvent(buildGame({ state }), { side: 2, type: 'goal' }, START_TIME);
 
-  expect(game).toMatchObject({ state, eventCounts: buildEventCounts({}, { goal: expected }) });
+  expect([game.state, getScore(game)]).toEqual([state, { 1: 0, 2: expected }]);
 });
 
 test.each([

@@ -1,4 +1,6 @@
 import { formatDuration } from '../formatting/format';
+import { getEventDefinition } from '../sports/eventDefinitions';
+import { getScoringSystem } from '../sports/scoringSystems';
 import { isPass, type StatEvent } from './events';
 import type { GameRecord, PossessionSegment } from './game';
 import { getPeriodElapsedMs, listShownPeriods } from './periods';
@@ -32,10 +34,12 @@ export function listEventEntries({ game, events }: GameRecord): EventEntry[] {
     .filter((event) => !event.isVoided)
     .sort((first, second) => first.period - second.period || first.sequence - second.sequence);
 
+  const system = getScoringSystem(game);
   let score: BySide<number> = { 1: 0, 2: 0 };
   return orderedEvents.map((event) => {
-    if (event.type === 'goal') {
-      score = { ...score, [event.side]: score[event.side] + 1 };
+    const { points } = getEventDefinition(system, event.type);
+    if (points > 0) {
+      score = { ...score, [event.side]: score[event.side] + points };
     }
     const elapsedMs = event.isCorrection
       ? null
@@ -51,11 +55,13 @@ function listEntries(record: GameRecord, filter: TimelineFilter): TimelineEntry[
     case 'passes':
       return listEventEntries(record).filter((entry) => isPass(entry.type));
     case 'possession':
-      return record.segments.map((segment) => ({
-        ...segment,
-        kind: 'segment',
-        elapsedMs: getPeriodElapsedMs(record.game, segment.period, segment.startedAt),
-      }));
+      return record.segments
+        .filter((segment) => !segment.isVoided)
+        .map((segment) => ({
+          ...segment,
+          kind: 'segment',
+          elapsedMs: getPeriodElapsedMs(record.game, segment.period, segment.startedAt),
+        }));
   }
 }
 

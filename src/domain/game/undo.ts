@@ -1,10 +1,12 @@
-import { EVENT_LABELS, type StatEvent } from './events';
+import { getEventDefinition } from '../sports/eventDefinitions';
+import { getScoringSystem } from '../sports/scoringSystems';
+import { getDistinctName } from '../teams/names';
+import type { StatEvent } from './events';
 import type { ClosedSegment, Game } from './game';
 import { chainChange, type GameChange } from './gameChange';
-import { voidEvent } from './recording';
-import { getDistinctName } from '../teams/names';
 import { getPeriodName, getPeriodStart } from './periods';
 import { subtractSegmentTime } from './possession';
+import { voidEvent } from './recording';
 
 /** The stored rows that decide what Undo does. */
 export interface UndoTarget {
@@ -31,12 +33,15 @@ function revertAutomaticPossession(game: Game, target: UndoTarget): GameChange {
     const possessionMs = subtractSegmentTime(game.possessionMs, previousSegment);
     return {
       game: { ...game, possessionSide, openSegment, possessionMs },
-      removedSegment,
+      deletedSegments: [removedSegment],
       segments: [openSegment],
     };
   }
   const state = previousState === 'setup' ? 'setup' : 'paused';
-  return { game: { ...game, state, possessionSide, openSegment: null }, removedSegment };
+  return {
+    game: { ...game, state, possessionSide, openSegment: null },
+    deletedSegments: [removedSegment],
+  };
 }
 
 /** Stops the period clock if the undone event started it and the period is now empty. */
@@ -48,8 +53,8 @@ function revertPeriodStart(game: Game, target: UndoTarget): GameChange {
   if (!hasStartedPeriod || !isOnlyEventInPeriod || hasSegment) {
     return { game };
   }
-  const periodStartTimestamps = game.periodStartTimestamps.slice(0, -1);
-  return { game: { ...game, periodStartTimestamps, possessionSide: null } };
+  const periods = game.periods.slice(0, -1);
+  return { game: { ...game, periods, possessionSide: null } };
 }
 
 export function undoEvent(game: Game, target: UndoTarget, timestamp: number): GameChange {
@@ -64,7 +69,7 @@ export function undoEvent(game: Game, target: UndoTarget, timestamp: number): Ga
 }
 
 export function formatUndoMessage(game: Game, event: StatEvent): string {
-  const message = `Undid ${getDistinctName(game.teams, event.side)} ${EVENT_LABELS[event.type]}`;
+  const message = `Undid ${getDistinctName(game.teams, event.side)} ${getEventDefinition(getScoringSystem(game), event.type).label}`;
   return event.period < game.currentPeriod
     ? `${message} (${getPeriodName(game, event.period)})`
     : message;

@@ -1,8 +1,10 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { isTimedEvent } from '../game/events';
 import type { GameRecord } from '../game/game';
-import { closeSegment } from '../game/possession';
+import { listCountedSegments } from '../game/possession';
 import type { BySide, Side } from '../game/sides';
+import { listTypesWithRole } from '../sports/eventDefinitions';
+import { getScoringSystem } from '../sports/scoringSystems';
 
 const MAX_INTERVAL_COUNT = 48;
 const MAX_GAP_MS = millisecondsInHour;
@@ -53,13 +55,15 @@ function listPeriodActivities(
   { game, events, segments }: GameRecord,
   timestamp: number,
 ): PeriodActivity[] {
-  return game.periodStartTimestamps.map((periodStart, index) => {
-    const possessions = segments
+  const scoreTypes = listTypesWithRole(getScoringSystem(game), 'score');
+  const countedSegments = listCountedSegments(segments, timestamp);
+  return game.periods.map(({ startedAt: periodStart }, index) => {
+    const possessions = countedSegments
       .filter((segment) => segment.period === index + 1)
       .map((segment) => ({
         side: segment.side,
         startMs: segment.startedAt - periodStart,
-        endMs: closeSegment(segment, timestamp).endedAt - periodStart,
+        endMs: segment.endedAt - periodStart,
       }));
     // An instant is a range of 1 ms, so that it falls in exactly one interval.
     const timedEvents = events
@@ -72,7 +76,7 @@ function listPeriodActivities(
       }));
     return {
       possessions,
-      goals: timedEvents.filter((event) => event.type === 'goal'),
+      goals: timedEvents.filter((event) => scoreTypes.includes(event.type)),
       activeRanges: mergeRanges([{ startMs: 0, endMs: 1 }, ...possessions, ...timedEvents]),
     };
   });

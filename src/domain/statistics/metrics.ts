@@ -1,216 +1,151 @@
-import { formatDuration, formatPercentage, NO_VALUE } from '../formatting/format';
-import { mapSides, SIDES, type BySide, type Side } from '../game/sides';
-import { getDistinctName } from '../teams/names';
-import type { TeamIdentity } from '../teams/team';
-import type { TeamStatistics } from './statistics';
-import type { TeamTotals } from './totals';
+import type { EventType } from '../game/events';
+import type { GameSetup } from '../game/game';
+import { getOpponent, type Side } from '../game/sides';
+import { getCounterDefinition, hasPasses } from '../sports/eventDefinitions';
+import { createCountMetric } from '../sports/eventMetrics';
+import { getScoringSystem } from '../sports/scoringSystems';
+import type { TrackingGroup } from './tracking';
 
-export type MetricKey = keyof TeamStatistics;
-export type MetricGroup = 'possession' | 'shooting' | 'passing' | 'control';
-type MetricValues = BySide<number | null>;
+export type MetricKey = string;
+
+/** The card of Summary that shows a metric. An `unlisted` one has no row and no CSV column. */
+export type MetricGroup =
+  'possession' | 'scoring' | 'shooting' | 'passing' | 'counters' | 'control' | 'unlisted';
 
 export interface Metric {
+  key: MetricKey;
   label: string;
   /** Replaces `label` beside values that show their own unit. */
   shortLabel?: string;
   group: MetricGroup;
   unit: 'count' | 'percentage' | 'duration';
   definition: string;
+  /** What must have been tracked for the value to be true. A score needs nothing. */
+  requires?: TrackingGroup | 'counter';
+  /** Set when one game's Summary shows the formula's value even if `requires` is not met. */
+  isShownUntracked?: true;
+  /** Set when it is calculated from the other side's events, as saves are. */
+  isOfOpponent?: true;
   /** Set when the higher value is not an advantage. */
-  hasNoLeader?: true;
+  hasNoLeader?: boolean;
 }
 
-/** Every statistic, in display order. Drives Summary's rows and definitions and the CSV columns. */
-export const METRICS: Record<MetricKey, Metric> = {
-  goals: { label: 'Goals', group: 'shooting', unit: 'count', definition: 'Every goal counts one.' },
-  shotsOnNet: {
-    label: 'Shots on net',
-    group: 'shooting',
-    unit: 'count',
-    definition: 'Goals plus shots that were saved.',
-  },
-  shotAttempts: {
-    label: 'Shot attempts',
-    group: 'shooting',
-    unit: 'count',
-    definition: 'Shots on net plus shots missed.',
-  },
-  shotsMissed: {
-    label: 'Shots missed',
-    group: 'shooting',
-    unit: 'count',
-    definition: 'Shots that went wide, hit the post or were blocked.',
-    hasNoLeader: true,
-  },
-  goalPct: {
-    label: 'Goal %',
-    group: 'shooting',
-    unit: 'percentage',
-    definition: 'Goals out of shots on net.',
-  },
-  onNetPct: {
-    label: 'On net %',
-    group: 'shooting',
-    unit: 'percentage',
-    definition: 'Shots on net out of shot attempts.',
-  },
-  saves: {
-    label: 'Saves',
-    group: 'shooting',
-    unit: 'count',
-    definition: 'The other team’s shots on net that didn’t go in.',
-  },
-  savePct: {
-    label: 'Save %',
-    group: 'shooting',
-    unit: 'percentage',
-    definition: 'Saves out of the other team’s shots on net.',
-  },
-  passesCompleted: {
-    label: 'Passes completed',
-    group: 'passing',
-    unit: 'count',
-    definition: 'Passes that reached a teammate.',
-  },
-  passAttempts: {
-    label: 'Pass attempts',
-    group: 'passing',
-    unit: 'count',
-    definition: 'Every pass, completed or not.',
-  },
-  passPct: {
-    label: 'Pass %',
-    group: 'passing',
-    unit: 'percentage',
-    definition: 'Passes completed out of pass attempts.',
-  },
-  passSequenceCount: {
+/** The number of events of `types`, or their percentage of the events of `outOfTypes`. */
+export interface EventMetric extends Metric {
+  types: EventType[];
+  outOfTypes?: EventType[];
+}
+
+const PASS_SEQUENCE_METRICS: Metric[] = [
+  {
+    key: 'passSequenceCount',
     label: 'Strings of 3+ passes',
     group: 'passing',
     unit: 'count',
     definition:
       'Three or more completed passes in a row. Any other play, a stoppage or a change of possession ends a string.',
+    requires: 'passes',
   },
-  longestPassSequence: {
+  {
+    key: 'longestPassSequence',
     label: 'Longest pass string',
     group: 'passing',
     unit: 'count',
     definition: 'The most completed passes in a row.',
+    requires: 'passes',
   },
-  possessionPct: {
-    label: 'Possession %',
-    shortLabel: 'Possession',
-    group: 'possession',
-    unit: 'percentage',
-    definition: 'A team’s time with the ball out of both teams’ time.',
-  },
-  possessionMs: {
-    label: 'Possession time',
-    group: 'possession',
-    unit: 'duration',
-    definition: 'Time with the ball while the clock was running.',
-  },
-  possessionCount: {
+];
+
+export const POSSESSION_PCT: Metric = {
+  key: 'possessionPct',
+  label: 'Possession %',
+  shortLabel: 'Possession',
+  group: 'possession',
+  unit: 'percentage',
+  definition: 'A team’s time with the ball out of both teams’ time.',
+  requires: 'possession',
+  isShownUntracked: true,
+};
+
+export const POSSESSION_TIME: Metric = {
+  key: 'possessionMs',
+  label: 'Possession time',
+  group: 'possession',
+  unit: 'duration',
+  definition: 'Time with the ball while the clock was running.',
+  requires: 'possession',
+  isShownUntracked: true,
+};
+
+const POSSESSION_METRICS: Metric[] = [
+  POSSESSION_PCT,
+  POSSESSION_TIME,
+  {
+    key: 'possessionCount',
     label: 'Possessions',
     group: 'control',
     unit: 'count',
     definition: 'Spells with the ball. A pause doesn’t end one; losing the ball or a break does.',
+    requires: 'possession',
   },
-  averagePossessionMs: {
+  {
+    key: 'averagePossessionMs',
     label: 'Average possession',
     group: 'control',
     unit: 'duration',
     definition: 'Time with the ball divided by possessions.',
+    requires: 'possession',
   },
-  longestPossessionMs: {
+  {
+    key: 'longestPossessionMs',
     label: 'Longest possession',
     group: 'control',
     unit: 'duration',
     definition: 'The longest spell with the ball, not counting pauses.',
+    requires: 'possession',
   },
-};
-
-export const METRIC_KEYS = Object.keys(METRICS) as MetricKey[];
-
-const HEADLINE_METRIC_KEYS: MetricKey[] = [
-  'possessionPct',
-  'shotsOnNet',
-  'shotAttempts',
-  'passesCompleted',
-  'passPct',
 ];
 
-/** The total that is above 0 when a group was tracked for a team. */
-const TRACKING_TOTALS = {
-  possession: 'possessionMs',
-  control: 'possessionMs',
-  shooting: 'shotAttempts',
-  passing: 'passAttempts',
-} as const;
+/** What decides which metrics a game has. */
+export type MetricSource = Pick<GameSetup, 'scoringSystemId' | 'counters'>;
 
-export function listMetricKeys(group: MetricGroup): MetricKey[] {
-  return METRIC_KEYS.filter((key) => METRICS[key].group === group);
+export function createCounterMetric(type: EventType): EventMetric {
+  const counter = getCounterDefinition(type);
+  return {
+    ...createCountMetric(counter, counter.pluralLabel),
+    group: 'counters',
+    requires: 'counter',
+    hasNoLeader: !counter.isAdvantage,
+  };
 }
 
-export function isGroupTracked(group: MetricGroup, totals: TeamTotals): boolean {
-  return totals[TRACKING_TOTALS[group]] > 0;
+/** Returns the metrics that need only event counts: the system's, then the counters'. */
+export function listEventMetrics(game: MetricSource): EventMetric[] {
+  return [
+    ...getScoringSystem(game).metrics,
+    ...game.counters.map(({ type }) => createCounterMetric(type)),
+  ];
 }
 
-export function hasGroupData(group: MetricGroup, totals: BySide<TeamTotals>): boolean {
-  return SIDES.some((side) => isGroupTracked(group, totals[side]));
+/** Returns every metric of a game, in display order. */
+export function listMetrics(game: MetricSource): Metric[] {
+  const system = getScoringSystem(game);
+  return [
+    ...listEventMetrics(game),
+    ...(hasPasses(system) ? PASS_SEQUENCE_METRICS : []),
+    ...(system.hasNoPossession ? [] : POSSESSION_METRICS),
+  ];
 }
 
-/** Returns the metrics of a shared picture or text: the main ones tracked for both teams. */
-export function listHeadlineMetricKeys(totals: BySide<TeamTotals>): MetricKey[] {
-  return HEADLINE_METRIC_KEYS.filter((key) =>
-    SIDES.every((side) => isGroupTracked(METRICS[key].group, totals[side])),
-  );
-}
-
-export function getMetricValues<Key extends MetricKey>(
-  statistics: BySide<TeamStatistics>,
-  key: Key,
-): BySide<TeamStatistics[Key]> {
-  return mapSides((side) => statistics[side][key]);
-}
-
-export function formatMetricValue(key: MetricKey, value: number | null): string {
-  if (value === null) {
-    return NO_VALUE;
+export function getMetric(game: MetricSource, key: MetricKey): Metric {
+  const metric = listMetrics(game).find((candidate) => candidate.key === key);
+  if (!metric) {
+    throw new Error(`Scoring system ${game.scoringSystemId} has no metric ${key}`);
   }
-  switch (METRICS[key].unit) {
-    case 'count':
-      return String(value);
-    case 'percentage':
-      return formatPercentage(value);
-    case 'duration':
-      return formatDuration(value);
-  }
+  return metric;
 }
 
-/** Formats as "Hawks 8, Owls 5", for a screen reader. */
-export function describeMetricValues(
-  key: MetricKey,
-  values: MetricValues,
-  teams: BySide<TeamIdentity>,
-): string {
-  return SIDES.map(
-    (side) => `${getDistinctName(teams, side)} ${formatMetricValue(key, values[side])}`,
-  ).join(', ');
-}
-
-/** Returns the team with the higher displayed value, or null for a tie or a missing value. */
-export function getLeadingSide(key: MetricKey, values: MetricValues): Side | null {
-  const isTie = formatMetricValue(key, values[1]) === formatMetricValue(key, values[2]);
-  if (METRICS[key].hasNoLeader || isTie || values[1] === null || values[2] === null) {
-    return null;
-  }
-  return values[1] > values[2] ? 1 : 2;
-}
-
-/** Returns bar lengths from 0 to 1: a percentage on its own scale, otherwise a share of the sum. */
-export function getBarFractions(key: MetricKey, values: MetricValues): BySide<number> {
-  const amounts = mapSides((side) => values[side] ?? 0);
-  const fullScale = METRICS[key].unit === 'percentage' ? 100 : amounts[1] + amounts[2];
-  return mapSides((side) => (fullScale === 0 ? 0 : amounts[side] / fullScale));
+/** Returns the side whose events give the value of `metric` for `side`. */
+export function getSourceSide(metric: Metric, side: Side): Side {
+  return metric.isOfOpponent ? getOpponent(side) : side;
 }

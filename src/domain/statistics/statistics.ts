@@ -1,7 +1,7 @@
-import { countEvents } from '../game/events';
+import { getEventCounts } from '../game/eventCounts';
 import type { ClosedSegment, GameRecord } from '../game/game';
 import { listShownPeriods } from '../game/periods';
-import { closeSegment, getDurationMs, sumSegmentTimes } from '../game/possession';
+import { getDurationMs, listCountedSegments, sumSegmentTimes } from '../game/possession';
 import { mapSides, type BySide, type Side } from '../game/sides';
 import { listPassSequences } from './passSequences';
 import { calculateTotals, type TeamTotals } from './totals';
@@ -55,10 +55,12 @@ export function calculateStatistics(
 ): BySide<TeamStatistics> {
   const isInPeriod = (row: { period: number }): boolean => period === null || row.period === period;
   const events = record.events.filter(isInPeriod);
-  const segments = record.segments
-    .filter(isInPeriod)
-    .map((segment) => closeSegment(segment, timestamp));
-  const totals = calculateTotals(countEvents(events), sumSegmentTimes(segments));
+  const segments = listCountedSegments(record.segments.filter(isInPeriod), timestamp);
+  const totals = calculateTotals(
+    record.game,
+    getEventCounts(record.game, period),
+    sumSegmentTimes(segments),
+  );
   const passSequences = listPassSequences(events, segments);
   const possessions = listPossessions(segments);
 

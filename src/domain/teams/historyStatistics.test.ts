@@ -3,8 +3,8 @@ import { MINUTE } from '../../../test/support/createTestPhone';
 import { calculateHistoryStatistics, calculateTrend } from './historyStatistics';
 
 function buildTeamGame({ side = 1, team1Counts, team2Counts, possessionMs = { 1: 0, 2: 0 } }) {
-  const eventCounts = buildEventCounts(team1Counts, team2Counts);
-  return { side, eventCounts, listing: buildListing({ possessionMs }) };
+  const periodCounts = [buildEventCounts(team1Counts, team2Counts)];
+  return { side, listing: buildListing({ periodCounts, possessionMs }) };
 }
 
 test('season percentages divide summed totals, whichever side the team was on', () => {

@@ -1,14 +1,10 @@
-import { createEventCounts, STAT_EVENT_TYPES, type EventCounts } from '../game/events';
-import { getOpponent, type BySide } from '../game/sides';
-import { isGroupTracked } from '../statistics/metrics';
+import { getEventCounts, sumEventCounts, type EventCounts } from '../game/eventCounts';
+import { getOpponent, mapSides } from '../game/sides';
+import { GOALS } from '../sports/systems/goals';
 import { calculateTotals, type TeamTotals } from '../statistics/totals';
 import type { TeamGame } from './teamHistory';
 
 const MAX_TREND_POINT_COUNT = 30;
-
-export interface CountedTeamGame extends TeamGame {
-  eventCounts: BySide<EventCounts>;
-}
 
 /** A value is null when its statistic was not tracked in any of the games. */
 export interface HistoryStatistics {
@@ -28,22 +24,23 @@ export interface Trend {
 }
 
 /** Returns the totals of the season's team, as if `games` were one long game. */
-function sumTotals(games: CountedTeamGame[]): TeamTotals {
+function sumTotals(games: TeamGame[]): TeamTotals {
   // Team 2's possession rounds differently, so a single game keeps its side to match its Summary.
   const ownSide = games[0]?.side ?? 1;
   const otherSide = getOpponent(ownSide);
-  const counts = createEventCounts();
+  const counts = mapSides((): EventCounts => ({}));
   const possessionMs = { 1: 0, 2: 0 };
-  for (const { side, eventCounts, listing } of games) {
+  for (const { side, listing } of games) {
+    const eventCounts = getEventCounts(listing);
     const opponent = getOpponent(side);
     possessionMs[ownSide] += listing.possessionMs[side];
     possessionMs[otherSide] += listing.possessionMs[opponent];
-    for (const type of STAT_EVENT_TYPES) {
-      counts[ownSide][type] += eventCounts[side][type];
-      counts[otherSide][type] += eventCounts[opponent][type];
-    }
+    counts[ownSide] = sumEventCounts([counts[ownSide], eventCounts[side]]);
+    counts[otherSide] = sumEventCounts([counts[otherSide], eventCounts[opponent]]);
   }
-  return calculateTotals(counts, possessionMs)[ownSide];
+  return calculateTotals({ scoringSystemId: GOALS.id, counters: [] }, counts, possessionMs)[
+    ownSide
+  ];
 }
 
 /** Returns the mean, with one decimal, over the games in which shots were tracked. */
@@ -51,28 +48,29 @@ function calculateShotAverage(
   totalsByGame: TeamTotals[],
   key: 'shotAttempts' | 'shotsOnNet',
 ): number | null {
-  const trackedTotals = totalsByGame.filter((totals) => isGroupTracked('shooting', totals));
+  const trackedTotals = totalsByGame.filter((totals) => (totals.shotAttempts ?? 0) > 0);
   if (trackedTotals.length === 0) {
     return null;
   }
-  const shotCount = trackedTotals.reduce((sum, totals) => sum + totals[key], 0);
+  const shotCount = trackedTotals.reduce((sum, totals) => sum + (totals[key] ?? 0), 0);
   return Math.round((shotCount * 10) / trackedTotals.length) / 10;
 }
 
-export function calculateHistoryStatistics(games: CountedTeamGame[]): HistoryStatistics {
+export function calculateHistoryStatistics(games: TeamGame[]): HistoryStatistics {
   const ownTotals: TeamTotals[] = [];
   const opponentTotals: TeamTotals[] = [];
-  for (const { side, eventCounts, listing } of games) {
-    const totals = calculateTotals(eventCounts, listing.possessionMs);
+  for (const { side, listing } of games) {
+    const eventCounts = getEventCounts(listing);
+    const totals = calculateTotals(listing, eventCounts, listing.possessionMs);
     ownTotals.push(totals[side]);
     opponentTotals.push(totals[getOpponent(side)]);
   }
   const historyTotals = sumTotals(games);
   return {
-    possessionPct: isGroupTracked('possession', historyTotals) ? historyTotals.possessionPct : null,
-    passPct: historyTotals.passPct,
-    goalPct: historyTotals.goalPct,
-    savePct: historyTotals.savePct,
+    possessionPct: historyTotals.possessionMs > 0 ? historyTotals.possessionPct : null,
+    passPct: historyTotals.passPct ?? null,
+    goalPct: historyTotals.goalPct ?? null,
+    savePct: historyTotals.savePct ?? null,
     averageShotAttempts: calculateShotAverage(ownTotals, 'shotAttempts'),
     averageShotsOnNet: calculateShotAverage(ownTotals, 'shotsOnNet'),
     averageShotsFaced: calculateShotAverage(opponentTotals, 'shotsOnNet'),
@@ -83,7 +81,7 @@ export function calculateHistoryStatistics(games: CountedTeamGame[]): HistorySta
  * Returns a point for each of `games`, which are newest first. A long season is divided into runs
  * of consecutive games, counted from the newest, so that the line stays readable.
  */
-export function calculateTrend(games: CountedTeamGame[]): Trend {
+export function calculateTrend(games: TeamGame[]): Trend {
   const gamesPerPoint = Math.ceil(games.length / MAX_TREND_POINT_COUNT);
   const points: HistoryStatistics[] = [];
   for (let index = 0; index < games.length; index += gamesPerPoint) {

@@ -1,4 +1,5 @@
 import type { GameListing } from '../game/game';
+import { getScore, isResult } from '../game/score';
 import { getOpponent, SIDES, type Side } from '../game/sides';
 import { getNameKey, isFallbackName, isSameName } from './names';
 import type { TeamIdentity } from './team';
@@ -42,8 +43,9 @@ function getResult(goalsFor: number, goalsAgainst: number): GameResult {
 }
 
 function listTeamGames(listing: GameListing): TeamGame[] {
-  const { teams, score, state } = listing;
-  if (state !== 'finished' || isSameName(teams[1].name, teams[2].name)) {
+  const { teams } = listing;
+  const score = getScore(listing);
+  if (!isResult(listing) || isSameName(teams[1].name, teams[2].name)) {
     return [];
   }
   return SIDES.filter((side) => !isFallbackName(teams[side].name)).map((side) => {

@@ -1,19 +1,23 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getEventCounts } from '../../domain/game/eventCounts';
 import type { Game } from '../../domain/game/game';
 import { SIDES, type Side } from '../../domain/game/sides';
-import { METRICS } from '../../domain/statistics/metrics';
-import { calculateEventTotals } from '../../domain/statistics/totals';
 import { getDistinctName } from '../../domain/teams/names';
 import { decrementCount, incrementCount } from '../../state/actions/correctionActions';
-import { useEventCounts } from '../../state/queries/useEventCounts';
 import { useStores } from '../../state/StoresContext';
 import { InlineError } from '../../ui/controls/InlineError';
 import { Card, Divider, useCardContentWidth } from '../../ui/layout/Card';
 import { Text } from '../../ui/theme/Text';
 import { SPACING } from '../../ui/theme/tokens';
 import { CountStepper } from './CountStepper';
-import { findDecrementError, STEPPERS, type Stepper } from './steppers';
+import {
+  findDecrementError,
+  getStepperCount,
+  getStepperMetric,
+  STEPPERS,
+  type Stepper,
+} from './steppers';
 
 const MAX_STEPPER_WIDTH = 200;
 const STEPPER_SHARE_OF_WIDTH = 0.46;
@@ -27,7 +31,7 @@ interface SteppersCardProps {
 
 export function SteppersCard({ game, period }: SteppersCardProps): ReactNode {
   const stores = useStores();
-  const counts = useEventCounts(game, period);
+  const counts = getEventCounts(game, period);
   const [rejection, setRejection] = useState<{
     stepper: Stepper;
     period: number | null;
@@ -58,14 +62,14 @@ export function SteppersCard({ game, period }: SteppersCardProps): ReactNode {
         <View key={stepper.total} style={styles.group}>
           {index > 0 && <Divider />}
           <Text variant="captionStrong" align="center" style={styles.title}>
-            {METRICS[stepper.total].label}
+            {getStepperMetric(stepper.total).label}
           </Text>
           <View style={styles.row}>
             {SIDES.map((side) => (
               <CountStepper
                 key={side}
-                label={`${getDistinctName(game.teams, side)} ${METRICS[stepper.total].label}`}
-                count={calculateEventTotals(counts[side])[stepper.total]}
+                label={`${getDistinctName(game.teams, side)} ${getStepperMetric(stepper.total).label}`}
+                count={getStepperCount(stepper, counts[side])}
                 color={game.teams[side].color}
                 width={stepperWidth}
                 stepper={stepper}

@@ -1,11 +1,13 @@
-import type { EventCounts, StatEventType } from '../../domain/game/events';
-import { METRICS } from '../../domain/statistics/metrics';
-import { calculateEventTotals, type CountTotals } from '../../domain/statistics/totals';
+import type { EventCounts } from '../../domain/game/eventCounts';
+import type { EventType } from '../../domain/game/events';
+import { GOALS } from '../../domain/sports/systems/goals';
+import { getMetric, type Metric, type MetricKey } from '../../domain/statistics/metrics';
+import { calculateTotals } from '../../domain/statistics/totals';
 
 export interface Stepper {
-  total: keyof CountTotals;
+  total: MetricKey;
   /** The event that + adds and − voids. */
-  type: StatEventType;
+  type: EventType;
 }
 
 export const STEPPERS: Stepper[] = [
@@ -16,11 +18,11 @@ export const STEPPERS: Stepper[] = [
   { total: 'passAttempts', type: 'passAttempt' },
 ];
 
-function getBlockingTotal({ total }: Stepper, counts: EventCounts): keyof CountTotals {
+function getBlockingTotal({ total }: Stepper, counts: EventCounts): MetricKey {
   if (total === 'passAttempts') {
     return 'passesCompleted';
   }
-  return counts.shotOnNet > 0 ? 'shotsOnNet' : 'goals';
+  return counts.shotOnNet ? 'shotsOnNet' : 'goals';
 }
 
 /**
@@ -32,10 +34,20 @@ export function findDecrementError(
   counts: EventCounts,
   teamName: string,
 ): string | null {
-  if (counts[stepper.type] > 0 || calculateEventTotals(counts)[stepper.total] === 0) {
+  if (counts[stepper.type] || getStepperCount(stepper, counts) === 0) {
     return null;
   }
-  const label = METRICS[stepper.total].label.toLowerCase();
-  const blockingLabel = METRICS[getBlockingTotal(stepper, counts)].label;
+  const label = getStepperMetric(stepper.total).label.toLowerCase();
+  const blockingLabel = getStepperMetric(getBlockingTotal(stepper, counts)).label;
   return `${teamName} can’t have fewer ${label} than ${blockingLabel.toLowerCase()}. Lower ${blockingLabel} first.`;
+}
+
+const METRIC_SOURCE = { scoringSystemId: GOALS.id, counters: [] };
+
+export function getStepperMetric(key: MetricKey): Metric {
+  return getMetric(METRIC_SOURCE, key);
+}
+
+export function getStepperCount({ total }: Stepper, counts: EventCounts): number {
+  return calculateTotals(METRIC_SOURCE, { 1: counts, 2: {} }, { 1: 0, 2: 0 })[1][total] ?? 0;
 }

@@ -1,10 +1,14 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TeamBadge } from '../../components/team/TeamBadge';
-import { formatDateTime, formatScoreline, joinDetails } from '../../domain/formatting/format';
+import { joinDetails } from '../../domain/formatting/format';
+import { formatDateTime } from '../../domain/formatting/formatDate';
+import { formatScoreline } from '../../domain/formatting/formatScore';
 import type { GameListing } from '../../domain/game/game';
+import { getScore } from '../../domain/game/score';
 import { getOpponent, SIDES } from '../../domain/game/sides';
 import { useNavigation } from '../../navigation/NavigationContext';
+import { useDateStyle } from '../../state/StoresContext';
 import { Pressable } from '../../ui/controls/Pressable';
 import { Text } from '../../ui/theme/Text';
 import { SPACING } from '../../ui/theme/tokens';
@@ -12,11 +16,12 @@ import { useDeleteAction } from './useDeleteAction';
 
 export const GameRow = memo(function GameRow({ listing }: { listing: GameListing }): ReactNode {
   const navigation = useNavigation();
-  const { id, teams, score, sport } = listing;
-  const date = formatDateTime(listing.createdAt);
+  const { id, teams, sport } = listing;
+  const score = getScore(listing);
+  const date = formatDateTime(listing.playedAt, useDateStyle());
   return (
     <Pressable
-      label={joinDetails(formatScoreline(teams, score), date, sport)}
+      label={joinDetails(formatScoreline(listing), date, sport)}
       onPress={() => navigation.pushRoute({ name: 'summary', gameId: id })}
       longPressAction={useDeleteAction(listing)}
       feedback="opacity"

@@ -1,20 +1,22 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HeaderBadge } from '../../components/HeaderBadge';
-import { HeaderGradient } from '../../components/HeaderGradient';
 import { LiveClock, useLiveTimes } from '../../components/game/LiveClock';
 import { PossessionSplitBar } from '../../components/game/PossessionSplitBar';
 import { Scoreboard } from '../../components/game/Scoreboard';
-import { formatDateTime, formatScoreline, joinDetails } from '../../domain/formatting/format';
+import { HeaderBadge } from '../../components/HeaderBadge';
+import { HeaderGradient } from '../../components/HeaderGradient';
+import { joinDetails } from '../../domain/formatting/format';
+import { formatDateTime } from '../../domain/formatting/formatDate';
+import { formatScoreline } from '../../domain/formatting/formatScore';
 import type { GameListing } from '../../domain/game/game';
 import { getLiveStatus } from '../../domain/game/gameStatus';
 import { calculatePossessionPct } from '../../domain/statistics/totals';
 import { useNavigation } from '../../navigation/NavigationContext';
-import { useLiveGame } from '../../state/StoresContext';
-import { Icon } from '../../ui/theme/Icon';
-import { useContentLayout } from '../../ui/layout/layout';
+import { useDateStyle, useLiveGame } from '../../state/StoresContext';
 import { Pressable } from '../../ui/controls/Pressable';
+import { useContentLayout } from '../../ui/layout/layout';
+import { Icon } from '../../ui/theme/Icon';
 import { Text } from '../../ui/theme/Text';
 import { FIXED_COLORS, RADIUS, SPACING } from '../../ui/theme/tokens';
 import { useDeleteAction } from './useDeleteAction';
@@ -28,11 +30,11 @@ export function UnfinishedGameCard({ listing }: { listing: GameListing }): React
   const navigation = useNavigation();
   const statusLabel = useLiveGame((game) => getLiveStatus(game).label);
   const { isNarrow } = useContentLayout();
-  const { teams, score } = listing;
-  const date = formatDateTime(listing.createdAt);
+  const { teams } = listing;
+  const date = formatDateTime(listing.playedAt, useDateStyle());
   return (
     <Pressable
-      label={joinDetails(formatScoreline(teams, score), 'In progress', statusLabel, date)}
+      label={joinDetails(formatScoreline(listing), 'In progress', statusLabel, date)}
       onPress={() => navigation.pushRoute({ name: 'liveGame' })}
       longPressAction={useDeleteAction(listing)}
       testID="history.gameRow"
@@ -46,8 +48,7 @@ export function UnfinishedGameCard({ listing }: { listing: GameListing }): React
           </Text>
         </View>
         <Scoreboard
-          teams={teams}
-          score={score}
+          game={listing}
           scoreSize={isNarrow ? 44 : 56}
           nameSize={isNarrow ? 17 : 20}
           testIDPrefix="history"

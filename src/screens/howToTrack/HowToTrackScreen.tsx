@@ -8,14 +8,16 @@ import Vibrate from 'lucide-react-native/icons/vibrate';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { EVENT_ICONS } from '../../components/game/eventIcons';
-import { EVENT_LABELS, type StatEventType } from '../../domain/game/events';
+import { ICONS } from '../../components/game/icons';
+import { Screen, ScreenScrollView } from '../../components/Screen';
+import { DoneButton, StackTitleBar } from '../../components/TitleBar';
+import type { EventType } from '../../domain/game/events';
+import { getEventDefinition } from '../../domain/sports/eventDefinitions';
+import { GOALS } from '../../domain/sports/systems/goals';
 import { Card } from '../../ui/layout/Card';
 import { Icon } from '../../ui/theme/Icon';
-import { Screen, ScreenScrollView } from '../../components/Screen';
 import { Text } from '../../ui/theme/Text';
 import { createStylesHook } from '../../ui/theme/theme';
-import { DoneButton, StackTitleBar } from '../../components/TitleBar';
 import { RADIUS, SPACING } from '../../ui/theme/tokens';
 
 interface Tip {
@@ -24,8 +26,9 @@ interface Tip {
   text: string;
 }
 
-function createEventTip(type: StatEventType, text: string): Tip {
-  return { icon: EVENT_ICONS[type], title: EVENT_LABELS[type], text };
+function createEventTip(type: EventType, text: string): Tip {
+  const { icon, label } = getEventDefinition(GOALS, type);
+  return { icon: ICONS[icon], title: label, text };
 }
 
 const TOPICS: { title: string; tips: Tip[] }[] = [

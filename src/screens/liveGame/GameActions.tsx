@@ -5,15 +5,14 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { hasAnyEvent } from '../../domain/game/events';
 import type { Game } from '../../domain/game/game';
 import { canEndPeriod, getPeriodNoun, isOvertimeNext } from '../../domain/game/periods';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { undoLastEvent } from '../../state/actions/liveActions';
 import { requireLiveGame } from '../../state/stores';
 import { useLiveGame, useStores } from '../../state/StoresContext';
-import { Icon } from '../../ui/theme/Icon';
 import { Pressable, type PressableProps } from '../../ui/controls/Pressable';
+import { Icon } from '../../ui/theme/Icon';
 import { Text } from '../../ui/theme/Text';
 import { MIN_TARGET_SIZE } from '../../ui/theme/tokens';
 import { EndGameSheet, EndPeriodSheet } from './endSheets';
@@ -30,14 +29,14 @@ function ActionButton({ icon, ...props }: PressableProps & { icon: LucideIcon })
 }
 
 function getPeriodActionLabel(game: Game): string {
-  return isOvertimeNext(game) ? 'Overtime' : `End ${getPeriodNoun(game.regulationPeriodCount)}`;
+  return isOvertimeNext(game) ? 'Overtime' : `End ${getPeriodNoun(game)}`;
 }
 
 export function GameActions(): ReactNode {
   const stores = useStores();
   const navigation = useNavigation();
   const { canUndo, isPeriodActionEnabled, periodActionLabel } = useLiveGame((game) => ({
-    canUndo: hasAnyEvent(game.eventCounts),
+    canUndo: game.latestEvent !== null,
     isPeriodActionEnabled: canEndPeriod(game),
     periodActionLabel: getPeriodActionLabel(game),
   }));

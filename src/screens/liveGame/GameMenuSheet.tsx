@@ -3,13 +3,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ButtonLayoutPicker } from '../../components/game/ButtonLayoutPicker';
-import { getScore } from '../../domain/game/events';
-import { formatScoreline } from '../../domain/formatting/format';
+import { formatScoreline } from '../../domain/formatting/formatScore';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { changeGameSetup } from '../../state/actions/gameActions';
 import { useLiveGame, useStores } from '../../state/StoresContext';
-import { Divider } from '../../ui/layout/Card';
 import { ActionRow } from '../../ui/controls/ListRow';
+import { Divider } from '../../ui/layout/Card';
 import { SheetHeading } from '../../ui/layout/SheetHeading';
 
 export function GameMenuSheet(): ReactNode {
@@ -18,7 +17,7 @@ export function GameMenuSheet(): ReactNode {
   const game = useLiveGame((liveGame) => liveGame);
   return (
     <>
-      <SheetHeading title={formatScoreline(game.teams, getScore(game.eventCounts))} />
+      <SheetHeading title={formatScoreline(game)} />
       <View>
         <ButtonLayoutPicker
           setup={game}

@@ -1,24 +1,34 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HeaderGradient } from '../../components/HeaderGradient';
+import { BackButton } from '../../components/BackButton';
 import { Scoreboard } from '../../components/game/Scoreboard';
-import { getScore } from '../../domain/game/events';
+import { HeaderGradient } from '../../components/HeaderGradient';
+import { TopBar } from '../../components/TopBar';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { useLiveGame } from '../../state/StoresContext';
-import { BackButton } from '../../components/BackButton';
 import { IconButton } from '../../ui/controls/IconButton';
 import { RADIUS, SPACING } from '../../ui/theme/tokens';
-import { TopBar } from '../../components/TopBar';
 import { GameMenuSheet } from './GameMenuSheet';
 import type { LiveLayout } from './liveLayout';
 import { PossessionClocks } from './PossessionClocks';
 import { StatusBadge } from './StatusBadge';
 
+function LiveScoreboard({ layout }: { layout: LiveLayout }): ReactNode {
+  const game = useLiveGame((liveGame) => liveGame);
+  return (
+    <Scoreboard
+      game={game}
+      scoreSize={layout.scoreSize}
+      nameSize={layout.nameSize}
+      testIDPrefix="live"
+    />
+  );
+}
+
 export function LiveHeader({ layout }: { layout: LiveLayout }): ReactNode {
   const navigation = useNavigation();
   const teams = useLiveGame((game) => game.teams);
-  const score = useLiveGame((game) => getScore(game.eventCounts));
   const { hasTwoPanes, padding, margin, headerHeight } = layout;
   const frameStyle = hasTwoPanes
     ? styles.pane
@@ -47,13 +57,7 @@ export function LiveHeader({ layout }: { layout: LiveLayout }): ReactNode {
       >
         <StatusBadge />
       </TopBar>
-      <Scoreboard
-        teams={teams}
-        score={score}
-        scoreSize={layout.scoreSize}
-        nameSize={layout.nameSize}
-        testIDPrefix="live"
-      />
+      <LiveScoreboard layout={layout} />
       <PossessionClocks clockSize={layout.clockSize} />
     </View>
   );

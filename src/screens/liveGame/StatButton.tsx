@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { EVENT_LABELS, type EventInput } from '../../domain/game/events';
+import type { EventInput } from '../../domain/game/events';
 import type { BySide } from '../../domain/game/sides';
+import { getEventDefinition } from '../../domain/sports/eventDefinitions';
+import { getScoringSystem } from '../../domain/sports/scoringSystems';
 import { getDistinctName } from '../../domain/teams/names';
 import type { TeamIdentity } from '../../domain/teams/team';
 import { recordEvent } from '../../state/actions/liveActions';
@@ -32,14 +34,13 @@ export function StatButton({
   const stores = useStores();
   const colors = useColors();
   const palette = useTeamPalette(teams[side].color);
-  const { count, detail } = useLiveGame((game) =>
-    getStatButtonValues(type, game.eventCounts[side]),
-  );
+  const { count, detail } = useLiveGame((game) => getStatButtonValues(game, { side, type }));
+  const definition = useLiveGame((game) => getEventDefinition(getScoringSystem(game), type));
   const backgroundColor = isPrimary ? palette.fill : palette.tint;
 
   return (
     <Pressable
-      label={`${getDistinctName(teams, side)} ${EVENT_LABELS[type]}, ${count}, ${detail}`}
+      label={`${getDistinctName(teams, side)} ${definition.label}, ${count}, ${detail}`}
       isRapid
       hasHitSlop
       onPress={() => recordEvent(stores, { side, type })}
@@ -51,7 +52,7 @@ export function StatButton({
       testID={`live.stat.${side}.${type}`}
     >
       <StatButtonFace
-        type={type}
+        definition={definition}
         count={count}
         detail={detail}
         width={width}

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EVENT_ICONS } from '../../components/game/eventIcons';
-import { EVENT_LABELS, type StatEventType } from '../../domain/game/events';
+import { ICONS } from '../../components/game/icons';
+import type { EventType } from '../../domain/game/events';
+import type { EventDefinition } from '../../domain/sports/scoringSystem';
 import { Icon } from '../../ui/theme/Icon';
 import { MaxFontScaleContext, Text } from '../../ui/theme/Text';
 import { FONT_SIZE_PER_DIGIT_WIDTH, SPACING } from '../../ui/theme/tokens';
 import type { Size } from './liveLayout';
-import { STAT_HINTS, type StatButtonValues } from './statButtonValues';
+import type { StatButtonValues } from './statButtonValues';
 
 // Thresholds at a scale of 1.
 const MIN_BANNER_ASPECT_RATIO = 3;
@@ -17,7 +18,7 @@ const MIN_TILE_HEIGHT_WITH_HINT = 116;
 const MIN_TILE_WIDTH_WITH_ICON = 166;
 const MAX_COUNT_SIZE = 60;
 /** The width that a short button needs for its padding, label and longest detail. */
-const ROW_TEXT_WIDTHS: Record<StatEventType, number> = {
+const ROW_TEXT_WIDTHS: Record<EventType, number> = {
   goal: 122,
   shotMiss: 130,
   shotOnNet: 116,
@@ -26,22 +27,22 @@ const ROW_TEXT_WIDTHS: Record<StatEventType, number> = {
 };
 
 interface FaceProps extends StatButtonValues, Size {
-  type: StatEventType;
+  definition: EventDefinition;
   scale: number;
   textColor: string;
   accentColor: string;
   countTestID: string;
 }
 
-function renderLabel({ type, scale, textColor }: FaceProps, size: number): ReactNode {
+function renderLabel({ definition, scale, textColor }: FaceProps, size: number): ReactNode {
   return (
     <Text variant="label" size={size * scale} color={textColor} numberOfLines={1}>
-      {EVENT_LABELS[type]}
+      {definition.label}
     </Text>
   );
 }
 
-function renderHint({ type, scale, accentColor }: FaceProps): ReactNode {
+function renderHint({ definition, scale, accentColor }: FaceProps): ReactNode {
   return (
     <Text
       variant="caption"
@@ -50,7 +51,7 @@ function renderHint({ type, scale, accentColor }: FaceProps): ReactNode {
       numberOfLines={1}
       maxFontSizeMultiplier={1}
     >
-      {STAT_HINTS[type]}
+      {definition.hint}
     </Text>
   );
 }
@@ -79,11 +80,11 @@ function renderCount({ count, scale, textColor, countTestID }: FaceProps, size: 
 
 /** The full-width Goal button. */
 function BannerFace(props: FaceProps): ReactNode {
-  const { type, width, height, scale, accentColor } = props;
+  const { definition, width, height, scale, accentColor } = props;
   const hasHint = width / scale >= MIN_BANNER_WIDTH_WITH_HINT && props.count < 100;
   return (
     <View style={[styles.row, { gap: 10 * scale, paddingHorizontal: 14 * scale }]}>
-      <Icon glyph={EVENT_ICONS[type]} size={28 * scale} color={accentColor} />
+      <Icon glyph={ICONS[definition.icon]} size={28 * scale} color={accentColor} />
       <View style={styles.rowText}>
         {renderLabel(props, 19)}
         {hasHint ? renderHint(props) : renderDetail(props)}
@@ -96,8 +97,9 @@ function BannerFace(props: FaceProps): ReactNode {
 
 /** A short button, with the count beside the label. */
 function RowFace(props: FaceProps): ReactNode {
-  const { type, count, width, scale } = props;
-  const widthPerDigit = (width / scale - ROW_TEXT_WIDTHS[type]) / String(count).length;
+  const { definition, count, width, scale } = props;
+  const widthPerDigit =
+    (width / scale - (ROW_TEXT_WIDTHS[definition.type] ?? 130)) / String(count).length;
   return (
     <View style={[styles.row, { paddingHorizontal: 10 * scale }]}>
       <View style={styles.rowText}>
@@ -113,7 +115,7 @@ function RowFace(props: FaceProps): ReactNode {
 
 /** A tall button, with the count below the label. */
 function TileFace(props: FaceProps): ReactNode {
-  const { type, width, height, scale, accentColor } = props;
+  const { definition, width, height, scale, accentColor } = props;
   const hasHint = height / scale >= MIN_TILE_HEIGHT_WITH_HINT;
   const heightForCount = height / scale - (hasHint ? 78 : 54);
   return (
@@ -128,7 +130,7 @@ function TileFace(props: FaceProps): ReactNode {
         {hasHint && renderHint(props)}
         {width / scale >= MIN_TILE_WIDTH_WITH_ICON && (
           <View style={styles.tileIcon}>
-            <Icon glyph={EVENT_ICONS[type]} size={21 * scale} color={accentColor} />
+            <Icon glyph={ICONS[definition.icon]} size={21 * scale} color={accentColor} />
           </View>
         )}
       </View>

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { getScore } from '../../domain/game/events';
-import { formatScoreline } from '../../domain/formatting/format';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { formatScoreline } from '../../domain/formatting/formatScore';
 import type { Game } from '../../domain/game/game';
 import { getPeriodName, isOvertimeNext } from '../../domain/game/periods';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { endLiveGame, endLivePeriod } from '../../state/actions/liveActions';
 import { useStores } from '../../state/StoresContext';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 
 export function EndPeriodSheet({ game }: { game: Game }): ReactNode {
   const stores = useStores();
@@ -48,7 +47,7 @@ export function EndGameSheet({ game }: { game: Game }): ReactNode {
     return isSaved;
   }
 
-  const scoreline = formatScoreline(game.teams, getScore(game.eventCounts));
+  const scoreline = formatScoreline(game);
   return (
     <ConfirmSheet
       title="End this game?"

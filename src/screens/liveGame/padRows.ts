@@ -1,4 +1,4 @@
-import type { StatEventType } from '../../domain/game/events';
+import type { EventType } from '../../domain/game/events';
 import type { ButtonLayout } from '../../domain/game/game';
 import { MIN_TARGET_SIZE } from '../../ui/theme/tokens';
 import type { LiveLayout } from './liveLayout';
@@ -6,14 +6,14 @@ import type { LiveLayout } from './liveLayout';
 export const COLUMN_HEADING_HEIGHT = 20;
 
 interface RowDefinition {
-  types: StatEventType[];
+  types: EventType[];
   minHeight: number;
   /** The row's share of the height that is left after every row has its `minHeight`. */
   growth: number;
 }
 
 /** The most frequent taps are the largest and the nearest to the thumb. */
-const ROW_DEFINITIONS: Record<ButtonLayout, RowDefinition[]> = {
+const ROW_DEFINITIONS: Record<Exclude<ButtonLayout, 'myTeam'>, RowDefinition[]> = {
   oneTeam: [
     { types: ['goal'], minHeight: 52, growth: 1 },
     { types: ['shotMiss', 'shotOnNet'], minHeight: 64, growth: 2.1 },
@@ -34,13 +34,13 @@ const ROW_DEFINITIONS: Record<ButtonLayout, RowDefinition[]> = {
 };
 
 interface PadRow {
-  types: StatEventType[];
+  types: EventType[];
   height: number;
 }
 
 /** Divides the pad's height among the rows of `buttonLayout`. */
 export function listPadRows(buttonLayout: ButtonLayout, { padSize, gap }: LiveLayout): PadRow[] {
-  const rows = ROW_DEFINITIONS[buttonLayout];
+  const rows = ROW_DEFINITIONS[buttonLayout === 'myTeam' ? 'oneTeam' : buttonLayout];
   const topRowHeight = buttonLayout === 'oneTeam' ? MIN_TARGET_SIZE : COLUMN_HEADING_HEIGHT;
   const minimumHeight = rows.reduce((sum, row) => sum + gap + row.minHeight, topRowHeight);
   const totalGrowth = rows.reduce((sum, row) => sum + row.growth, 0);

@@ -1,6 +1,11 @@
 import { describeSystemError } from '../../components/useSystemTask';
+import { formatCount } from '../../domain/formatting/format';
+import {
+  convertToLocalDateTime,
+  formatDate,
+  type DateStyle,
+} from '../../domain/formatting/formatDate';
 import type { Inconsistency } from '../../domain/game/consistency';
-import { formatCount, formatDate } from '../../domain/formatting/format';
 import { BackupError, type BackupProblem } from '../../serialization/backup/BackupError';
 import { MAX_BACKUP_BYTES } from '../../serialization/backup/backupFormat';
 import type { RestorePlan, RestoreResult } from '../../state/actions/restoreActions';
@@ -65,9 +70,9 @@ function describeDifferences({ differingCount }: RestorePlan): string {
   return ` ${differingCount} of those ${formatVerb(differingCount, 'differs', 'differ')} from the backup.`;
 }
 
-export function describeRestorePlan(plan: RestorePlan): string {
+export function describeRestorePlan(plan: RestorePlan, dateStyle: DateStyle): string {
   const { savedAt, newRecords, existingCount } = plan;
-  const source = `From a backup saved on ${formatDate(savedAt)}.`;
+  const source = `From a backup saved on ${formatDate(convertToLocalDateTime(savedAt), dateStyle)}.`;
   const areHere = `${formatVerb(existingCount, 'is', 'are')} already on this phone.${describeDifferences(plan)}`;
   if (newRecords.length === 0) {
     return existingCount === 0

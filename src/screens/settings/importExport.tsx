@@ -1,4 +1,6 @@
 import { createStore } from 'zustand/vanilla';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { NoticeSheet } from '../../components/sheets/NoticeSheet';
 import { formatCount } from '../../domain/formatting/format';
 import type { GameRecord } from '../../domain/game/game';
 import type { Navigation } from '../../navigation/navigation';
@@ -6,9 +8,8 @@ import type { ProgressListener } from '../../serialization/batches';
 import { exportAllTotals, exportBackup } from '../../state/actions/exportActions';
 import { showToast } from '../../state/actions/feedback';
 import { planRestore, restoreGames } from '../../state/actions/restoreActions';
+import { readDateStyle } from '../../state/clock';
 import type { Stores } from '../../state/stores';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { NoticeSheet } from '../../components/sheets/NoticeSheet';
 import { describeInterruptedRestore, describeRestorePlan } from './backupMessages';
 import { ProgressSheet, type Progress } from './ProgressSheet';
 
@@ -96,7 +97,7 @@ export async function restoreBackup(stores: Stores, navigation: Navigation): Pro
   const plan = await runWithProgress(navigation, 'Checking the backup', (onProgress) =>
     planRestore(stores, file, onProgress),
   );
-  const message = describeRestorePlan(plan);
+  const message = describeRestorePlan(plan, readDateStyle(stores));
   if (plan.newRecords.length === 0) {
     navigation.openSheet(<NoticeSheet title="Nothing to restore" message={message} />);
     return;

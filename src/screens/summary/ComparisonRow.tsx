@@ -2,14 +2,13 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTeamPalettes } from '../../components/team/useTeamPalettes';
 import { SIDES, type BySide, type Side } from '../../domain/game/sides';
+import type { Metric } from '../../domain/statistics/metrics';
 import {
   describeMetricValues,
   formatMetricValue,
   getBarFractions,
   getLeadingSide,
-  METRICS,
-  type MetricKey,
-} from '../../domain/statistics/metrics';
+} from '../../domain/statistics/metricValues';
 import type { TeamIdentity } from '../../domain/teams/team';
 import { useHasLargeText } from '../../ui/layout/layout';
 import { Text } from '../../ui/theme/Text';
@@ -17,7 +16,7 @@ import { createStylesHook } from '../../ui/theme/theme';
 import { RADIUS } from '../../ui/theme/tokens';
 
 interface ComparisonRowProps {
-  metricKey: MetricKey;
+  metric: Metric;
   team1Value: number | null;
   team2Value: number | null;
   teams: BySide<TeamIdentity>;
@@ -28,7 +27,7 @@ interface ComparisonRowProps {
 
 /** Both teams' values over bars that grow outward from the center. */
 export const ComparisonRow = memo(function ComparisonRow({
-  metricKey,
+  metric,
   team1Value,
   team2Value,
   teams,
@@ -38,9 +37,9 @@ export const ComparisonRow = memo(function ComparisonRow({
   const styles = useStyles();
   const palettes = useTeamPalettes(teams);
   const values = { 1: team1Value, 2: team2Value };
-  const { label, shortLabel = label, unit } = METRICS[metricKey];
-  const leadingSide = getLeadingSide(metricKey, values);
-  const fractions = getBarFractions(metricKey, values);
+  const { label, shortLabel = label, unit } = metric;
+  const leadingSide = getLeadingSide(metric, values);
+  const fractions = getBarFractions(metric, values);
   const isLabelAbove = useHasLargeText();
 
   function renderValue(side: Side): ReactNode {
@@ -64,9 +63,9 @@ export const ComparisonRow = memo(function ComparisonRow({
             size={22 * scale}
             color={isLeading ? onFill : undefined}
             style={styles.value}
-            testID={`${testIDPrefix}.${metricKey}.${side}`}
+            testID={`${testIDPrefix}.${metric.key}.${side}`}
           >
-            {formatMetricValue(metricKey, values[side])}
+            {formatMetricValue(metric, values[side])}
           </Text>
         </View>
       </View>
@@ -82,7 +81,7 @@ export const ComparisonRow = memo(function ComparisonRow({
     <View
       accessible
       role="group"
-      aria-label={`${shortLabel}: ${describeMetricValues(metricKey, values, teams)}`}
+      aria-label={`${shortLabel}: ${describeMetricValues(metric, values, teams)}`}
       style={{ gap: 5 * scale }}
     >
       {isLabelAbove && labelText}
@@ -93,7 +92,7 @@ export const ComparisonRow = memo(function ComparisonRow({
       </View>
       <View
         style={[styles.bars, { height: 8 * scale, gap: 4 * scale }]}
-        testID={`${testIDPrefix}.${metricKey}.bar`}
+        testID={`${testIDPrefix}.${metric.key}.bar`}
       >
         {SIDES.map((side) => (
           <View key={side} style={[styles.track, side === 1 && styles.rightAligned]}>

@@ -1,9 +1,8 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { DeleteGameSheet } from '../../components/sheets/DeleteGameSheet';
 import { useOpenLiveGame } from '../../components/game/useOpenLiveGame';
-import { getScore } from '../../domain/game/events';
+import { DeleteGameSheet } from '../../components/sheets/DeleteGameSheet';
 import type { Game } from '../../domain/game/game';
 import { useCloseScreen, useNavigation } from '../../navigation/NavigationContext';
 import { reopenFinishedGame } from '../../state/actions/gameActions';
@@ -16,7 +15,6 @@ export function FinishedGameActions({ game }: { game: Game }): ReactNode {
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const openLiveGame = useOpenLiveGame();
-  const listing = { ...game, score: getScore(game.eventCounts) };
   return (
     <ButtonPair>
       <Button
@@ -32,7 +30,7 @@ export function FinishedGameActions({ game }: { game: Game }): ReactNode {
         variant="dangerMuted"
         onPress={() =>
           navigation.openSheet(
-            <DeleteGameSheet gameId={game.id} listing={listing} onDeleted={closeScreen} />,
+            <DeleteGameSheet gameId={game.id} listing={game} onDeleted={closeScreen} />,
           )
         }
         testID="summary.delete"

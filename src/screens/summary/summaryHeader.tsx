@@ -4,15 +4,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { CollapsingTopBarProps } from '../../components/CollapsingTopBar';
-import { HeaderBadge } from '../../components/HeaderBadge';
 import { Scoreboard } from '../../components/game/Scoreboard';
-import { getScore } from '../../domain/game/events';
-import { formatDateTime, formatScore, joinDetails } from '../../domain/formatting/format';
+import { HeaderBadge } from '../../components/HeaderBadge';
+import { joinDetails } from '../../domain/formatting/format';
+import { formatDateTime } from '../../domain/formatting/formatDate';
+import { formatScore } from '../../domain/formatting/formatScore';
 import type { Game, GameRecord } from '../../domain/game/game';
 import { getProgressLabel } from '../../domain/game/gameStatus';
+import { getScore } from '../../domain/game/score';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { readGameTimestamp } from '../../state/clock';
-import { useStores } from '../../state/StoresContext';
+import { useDateStyle, useStores } from '../../state/StoresContext';
 import { IconButton } from '../../ui/controls/IconButton';
 import { Text } from '../../ui/theme/Text';
 import { FIXED_COLORS, MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens';
@@ -64,7 +66,7 @@ export function buildSummaryTopBar(record: GameRecord): CollapsingTopBarProps {
         align="center"
         style={styles.title}
       >
-        {formatScore(getScore(game.eventCounts))}
+        {formatScore(getScore(game))}
       </Text>
     ),
     backTestID: 'summary.back',
@@ -76,8 +78,7 @@ export function SummaryHeader({ game }: { game: Game }): ReactNode {
   return (
     <>
       <Scoreboard
-        teams={game.teams}
-        score={getScore(game.eventCounts)}
+        game={game}
         scoreSize={isLarge ? 68 : 46}
         nameSize={isLarge ? 20 : 18}
         testIDPrefix="summary"
@@ -88,7 +89,7 @@ export function SummaryHeader({ game }: { game: Game }): ReactNode {
         align="center"
         style={styles.caption}
       >
-        {joinDetails(game.sport, formatDateTime(game.createdAt))}
+        {joinDetails(game.sport, formatDateTime(game.playedAt, useDateStyle()))}
       </Text>
     </>
   );

@@ -1,10 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ResultBadge } from '../../components/team/ResultBadge';
-import { formatDateTime, formatScore } from '../../domain/formatting/format';
+import { formatDateTime } from '../../domain/formatting/formatDate';
+import { formatScore } from '../../domain/formatting/formatScore';
 import { getOpponent } from '../../domain/game/sides';
 import { RESULT_LABELS, type TeamGame } from '../../domain/teams/teamHistory';
 import { useNavigation } from '../../navigation/NavigationContext';
+import { useDateStyle } from '../../state/StoresContext';
 import { Pressable } from '../../ui/controls/Pressable';
 import { Text } from '../../ui/theme/Text';
 import { SPACING } from '../../ui/theme/tokens';
@@ -14,7 +16,7 @@ export const TeamGameRow = memo(function TeamGameRow({ game }: { game: TeamGame 
   const { listing, result } = game;
   const opponentName = listing.teams[getOpponent(game.side)].name;
   const score = formatScore({ 1: game.goalsFor, 2: game.goalsAgainst });
-  const date = formatDateTime(listing.createdAt);
+  const date = formatDateTime(listing.playedAt, useDateStyle());
   return (
     <Pressable
       label={`${RESULT_LABELS[result].word} ${score} against ${opponentName}, ${date}`}

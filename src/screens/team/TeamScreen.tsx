@@ -4,10 +4,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { CollapsingHeaderList } from '../../components/CollapsingHeaderList';
 import { Screen } from '../../components/Screen';
 import { calculateHistoryStatistics } from '../../domain/teams/historyStatistics';
-import type { TeamHistory, TeamGame } from '../../domain/teams/teamHistory';
+import type { TeamGame, TeamHistory } from '../../domain/teams/teamHistory';
 import { useCloseScreen, useNavigation } from '../../navigation/NavigationContext';
 import { useIsFocused } from '../../state/FocusContext';
-import { useCountedGames } from '../../state/queries/useCountedGames';
 import { useTeamHistories } from '../../state/queries/useTeamHistories';
 import { IconButton } from '../../ui/controls/IconButton';
 import type { ListSection } from '../../ui/layout/CardList';
@@ -35,7 +34,6 @@ interface TeamPageProps {
 }
 
 function TeamPage({ history, onRenamePress }: TeamPageProps): ReactNode {
-  const countedGames = useCountedGames(history);
   const { name, color } = history.identity;
   return (
     <CollapsingHeaderList
@@ -62,8 +60,8 @@ function TeamPage({ history, onRenamePress }: TeamPageProps): ReactNode {
       renderItem={(game) => <TeamGameRow game={game} />}
       testID="team.list"
     >
-      <StatisticTiles statistics={calculateHistoryStatistics(countedGames)} />
-      <TrendCard games={countedGames} color={color} />
+      <StatisticTiles statistics={calculateHistoryStatistics(history.games)} />
+      <TrendCard games={history.games} color={color} />
     </CollapsingHeaderList>
   );
 }

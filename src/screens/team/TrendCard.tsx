@@ -3,11 +3,12 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount, formatPercentage } from '../../domain/formatting/format';
-import { calculateTrend, type CountedTeamGame } from '../../domain/teams/historyStatistics';
+import { calculateTrend } from '../../domain/teams/historyStatistics';
 import type { TeamColor } from '../../domain/teams/team';
+import type { TeamGame } from '../../domain/teams/teamHistory';
+import { SegmentedControl } from '../../ui/controls/SegmentedControl';
 import { Card } from '../../ui/layout/Card';
 import { ChartFigure } from '../../ui/layout/Chart';
-import { SegmentedControl } from '../../ui/controls/SegmentedControl';
 import { Text } from '../../ui/theme/Text';
 import { SPACING } from '../../ui/theme/tokens';
 import { TrendChart } from './TrendChart';
@@ -32,7 +33,7 @@ function describeTrend(key: TrendKey, values: (number | null)[]): string {
 }
 
 /** Returns the dates of the oldest and the newest game, or one date for a single game. */
-function listAxisDates(games: CountedTeamGame[]): string[] {
+function listAxisDates(games: TeamGame[]): string[] {
   const timestamps = games.map((game) => game.listing.createdAt);
   const oldest = Math.min(...timestamps);
   const newest = Math.max(...timestamps);
@@ -50,7 +51,7 @@ function getFootnote(gameCount: number, gamesPerPoint: number): string | null {
 }
 
 interface TrendCardProps {
-  games: CountedTeamGame[];
+  games: TeamGame[];
   color: TeamColor;
 }
 

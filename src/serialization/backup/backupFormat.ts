@@ -1,18 +1,20 @@
 import * as v from 'valibot';
-import { countEvents } from '../../domain/game/events';
 import {
   buttonLayoutSchema,
-  eventTypeSchema,
-  gameIdSchema,
+  idSchema,
   nonEmptyNameSchema,
   periodSchema,
   regulationPeriodCountSchema,
-  teamColorSchema,
   sideSchema,
+  teamColorSchema,
   timestampSchema,
 } from '../../domain/fieldSchemas';
+import { countEvents } from '../../domain/game/eventCounts';
 import type { GameRecord } from '../../domain/game/game';
+import { createDefaultSetup } from '../../domain/game/gameSetup';
+import { createGame } from '../../domain/game/lifecycle';
 import { closeSegment, sumSegmentTimes } from '../../domain/game/possession';
+import { FALLBACK_NAMES } from '../../domain/teams/names';
 
 export const BACKUP_FORMAT = 'team-stats-backup';
 export const BACKUP_FORMAT_VERSION = 1;
@@ -23,7 +25,7 @@ const backupNameSchema = v.pipe(v.string(), v.excludes('\uFFFD'), nonEmptyNameSc
 
 const eventSchema = v.object({
   team: sideSchema,
-  type: eventTypeSchema,
+  type: v.picklist<string[]>(['goal', 'shotOnNet', 'shotMiss', 'passComplete', 'passAttempt']),
   period: periodSchema,
   occurredAt: timestampSchema,
   isVoided: v.optional(v.boolean()),
@@ -38,7 +40,7 @@ const segmentSchema = v.object({
 });
 
 export const backupGameSchema = v.object({
-  id: gameIdSchema,
+  id: idSchema,
   team1Name: backupNameSchema,
   team1Color: teamColorSchema,
   team2Name: backupNameSchema,
@@ -81,7 +83,7 @@ export function convertToBackupGame(
     createdAt: game.createdAt,
     updatedAt: game.state === 'running' ? timestamp : game.updatedAt,
     finishedAt: game.finishedAt,
-    periods: game.periodStartTimestamps.map((startedAt) => ({ startedAt })),
+    periods: game.periods.map(({ startedAt }) => ({ startedAt })),
     // JSON.stringify omits undefined, so a false flag takes no space in the file.
     events: events.map(({ side, type, period, occurredAt, isVoided, isCorrection }) => ({
       team: side,
@@ -109,6 +111,8 @@ export function convertToGameRecord(backupGame: BackupGame): GameRecord {
       occurredAt,
       isVoided,
       isCorrection,
+      playerId: null,
+      assistPlayerId: null,
     }),
   );
   const segments = backupGame.segments.map(({ team: side, period, startedAt, endedAt }, index) => ({
@@ -117,11 +121,16 @@ export function convertToGameRecord(backupGame: BackupGame): GameRecord {
     period,
     startedAt,
     endedAt,
+    isVoided: false,
     openedBy: null,
   }));
   return {
     game: {
-      id: backupGame.id,
+      ...createGame(backupGame.id, createDefaultSetup(FALLBACK_NAMES), {
+        wallClockMs: backupGame.createdAt,
+        uptimeMs: 0,
+        bootCount: null,
+      }),
       teams: {
         1: { name: backupGame.team1Name, color: backupGame.team1Color },
         2: { name: backupGame.team2Name, color: backupGame.team2Color },
@@ -134,9 +143,16 @@ export function convertToGameRecord(backupGame: BackupGame): GameRecord {
       possessionSide: backupGame.possessionTeam,
       openSegment: null,
       possessionMs: sumSegmentTimes(segments),
-      eventCounts: countEvents(events),
+      periodCounts: countEvents(events),
+      latestEvent: events.filter((event) => !event.isVoided).at(-1) ?? null,
       currentPeriod: backupGame.currentPeriod,
-      periodStartTimestamps: backupGame.periods.map((period) => period.startedAt),
+      periods: backupGame.periods.map(({ startedAt }, index) => ({
+        startedAt,
+        endedAt:
+          backupGame.periods[index + 1]?.startedAt ??
+          (index + 1 < backupGame.currentPeriod ? backupGame.updatedAt : backupGame.finishedAt),
+        origin: 'tap',
+      })),
       lastSequence: Math.max(events.length, segments.length),
       lastTapAt: backupGame.updatedAt,
       createdAt: backupGame.createdAt,

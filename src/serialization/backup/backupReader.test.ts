@@ -55,7 +55,7 @@ test('totals come from the events and segments of a version 1 file', async () =>
   const { records } = await readText(VALID_TEXT);
 
   expect(records[0].game).toMatchObject({
-    eventCounts: buildEventCounts({ goal: 1 }, { goal: 1 }),
+    periodCounts: [buildEventCounts({ goal: 1 }, { goal: 1 })],
     possessionMs: { 1: 3_000, 2: 0 },
   });
 });
@@ -114,7 +114,7 @@ test.each([
   ['periodOrder', { periods: [{ startedAt: 999 }] }],
   ['eventOrder', { events: [GOAL, { ...GOAL, occurredAt: 2_999 }] }],
   ['eventOutsidePeriod', { events: [{ ...GOAL, occurredAt: 1_999 }] }],
-  ['eventOutsidePeriod', { events: [{ ...GOAL, period: 2, isCorrection: true }] }],
+  ['eventOutsidePeriod', { events: [{ ...GOAL, period: 3, isCorrection: true }] }],
   ['segmentDuration', { segments: [{ ...SEGMENT, endedAt: 1_999 }] }],
   ['segmentDuration', { segments: [{ ...SEGMENT, endedAt: 2_001 + 6 * HOUR }] }],
   ['segmentOverlap', { segments: [SEGMENT, { ...SEGMENT, startedAt: 4_999 }] }],

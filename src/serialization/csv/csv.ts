@@ -1,12 +1,15 @@
 import { formatISO } from 'date-fns/formatISO';
 import Papa from 'papaparse';
-import { EVENT_LABELS } from '../../domain/game/events';
 import type { Game, GameRecord } from '../../domain/game/game';
 import { getProgressLabel } from '../../domain/game/gameStatus';
 import { getPeriodName } from '../../domain/game/periods';
 import { getOpponent, SIDES, type Side } from '../../domain/game/sides';
 import { listEventEntries } from '../../domain/game/timeline';
-import { METRIC_KEYS, METRICS, type MetricKey } from '../../domain/statistics/metrics';
+import { getEventDefinition } from '../../domain/sports/eventDefinitions';
+import { getScoringSystem } from '../../domain/sports/scoringSystems';
+import { GOALS } from '../../domain/sports/systems/goals';
+import { listMetrics } from '../../domain/statistics/metrics';
+import { getMetricValues } from '../../domain/statistics/metricValues';
 import { calculateStatisticsByPeriod } from '../../domain/statistics/statistics';
 import { getDistinctName } from '../../domain/teams/names';
 import type { TextFile } from '../../services/files';
@@ -38,9 +41,9 @@ function convertToSeconds(durationMs: number | null): number | null {
   return durationMs === null ? null : durationMs / 1000;
 }
 
-function isDuration(key: MetricKey): boolean {
-  return METRICS[key].unit === 'duration';
-}
+const METRICS = listMetrics({ scoringSystemId: GOALS.id, counters: [] }).filter(
+  ({ group }) => group !== 'unlisted',
+);
 
 /** Returns a row for each team and period of the game as it stands at `timestamp`. */
 export function listTotalsRows(record: GameRecord, timestamp: number): CsvRow[] {
@@ -48,16 +51,17 @@ export function listTotalsRows(record: GameRecord, timestamp: number): CsvRow[] 
   return SIDES.flatMap((side) =>
     periods.map(({ period, statistics }) => [
       ...listCommonCells(record.game, side, period),
-      ...METRIC_KEYS.map((key) =>
-        isDuration(key) ? convertToSeconds(statistics[side][key]) : statistics[side][key],
-      ),
+      ...METRICS.map((metric) => {
+        const value = getMetricValues(metric, statistics)[side];
+        return metric.unit === 'duration' ? convertToSeconds(value) : value;
+      }),
     ]),
   );
 }
 
 export function createTotalsCsv(fileName: string, rows: CsvRow[]): TextFile {
-  const metricHeaders = METRIC_KEYS.map((key) =>
-    isDuration(key) ? `${METRICS[key].label} (s)` : METRICS[key].label,
+  const metricHeaders = METRICS.map(({ unit, label }) =>
+    unit === 'duration' ? `${label} (s)` : label,
   );
   return createCsvFile(fileName, [[...COMMON_HEADERS, ...metricHeaders], ...rows]);
 }
@@ -74,7 +78,7 @@ export function createEventsCsv(fileName: string, record: GameRecord): TextFile 
   const rows = listEventEntries(record).map((entry) => [
     ...listCommonCells(record.game, entry.side, entry.period),
     convertToSeconds(entry.elapsedMs),
-    EVENT_LABELS[entry.type],
+    getEventDefinition(getScoringSystem(record.game), entry.type).label,
     entry.isCorrection ? 'Yes' : 'No',
     entry.score[entry.side],
     entry.score[getOpponent(entry.side)],

@@ -5,12 +5,16 @@ import {
   recordEvents,
   startTestGame,
 } from '../../../test/support/storeSteps';
-import { readLiveTimestamp } from '../../state/clock';
 import { endLiveGame, endLivePeriod } from '../../state/actions/liveActions';
+import { readDateStyle, readLiveTimestamp } from '../../state/clock';
 import { formatSummaryText } from './summaryText';
 
 function readLines(stores) {
-  return formatSummaryText(readRecord(stores), readLiveTimestamp(stores)).split('\n');
+  return formatSummaryText(
+    readRecord(stores),
+    readLiveTimestamp(stores),
+    readDateStyle(stores),
+  ).split('\n');
 }
 
 test('the text has the score, the period scores and the main totals', () => {

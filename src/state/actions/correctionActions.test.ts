@@ -12,6 +12,8 @@ import {
   startTestGame,
 } from '../../../test/support/storeSteps';
 import { selectGameList } from '../../database/queries/gameQueries';
+import { getEventCounts } from '../../domain/game/eventCounts';
+import { getScore } from '../../domain/game/score';
 import {
   decrementCount,
   editTimelineEvent,
@@ -77,7 +79,7 @@ describe('a stepper', () => {
 
     incrementCount(stores, getLiveGame(stores).id, { side: 1, type: 'passComplete' }, null);
 
-    expect(getLiveGame(stores)).toMatchObject({ state: 'setup', periodStartTimestamps: [] });
+    expect(getLiveGame(stores)).toMatchObject({ state: 'setup', periods: [] });
   });
 
   test('+ on a finished game changes its score in History and in Summary', () => {
@@ -86,7 +88,7 @@ describe('a stepper', () => {
 
     incrementCount(relaunchStores(stores), getLiveGame(stores).id, TEAM_1_GOAL, null);
 
-    expect(selectGameList(stores.database).listings[0].score[1]).toBe(5);
+    expect(getScore(selectGameList(stores.database).listings[0])[1]).toBe(5);
     expect(readStatistics(stores)[1].goals).toBe(5);
   });
 });
@@ -114,7 +116,7 @@ describe('an event in the timeline', () => {
     removeTimelineEvent(stores, game.id, events[0].sequence);
     removeTimelineEvent(stores, game.id, events[0].sequence);
 
-    expect(getLiveGame(stores).eventCounts[1].goal).toBe(1);
+    expect(getEventCounts(getLiveGame(stores))[1].goal).toBe(1);
   });
 });
 

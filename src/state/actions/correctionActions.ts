@@ -41,9 +41,10 @@ export function incrementCount(
   input: EventInput,
   period: number | null,
 ): void {
-  if (
-    changeGame(stores, gameId, (game, timestamp) => addCorrection(game, input, period, timestamp))
-  ) {
+  const change = changeGame(stores, gameId, (game, timestamp) =>
+    addCorrection(game, input, period, timestamp),
+  );
+  if (change) {
     playHaptic(stores, 'stat');
   }
 }
@@ -62,8 +63,9 @@ export function decrementCount(
   if (!change) {
     return 'failed';
   }
-  playHaptic(stores, change.event ? 'undo' : 'error');
-  return change.event ? 'saved' : 'noSuchEvent';
+  const isVoided = Boolean(change.events?.length);
+  playHaptic(stores, isVoided ? 'undo' : 'error');
+  return isVoided ? 'saved' : 'noSuchEvent';
 }
 
 export function editTimelineEvent(

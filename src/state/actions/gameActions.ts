@@ -1,3 +1,4 @@
+import { linkCompetition } from '../../database/queries/competitionQueries';
 import { selectGameList } from '../../database/queries/gameQueries';
 import {
   deleteAllGames,
@@ -7,6 +8,7 @@ import {
   updateTeamName,
 } from '../../database/queries/gameWrites';
 import { updateLastTeamNames } from '../../database/queries/settingsQueries';
+import { deleteGameTotals } from '../../database/queries/totalsQueries';
 import type { GameSetup } from '../../domain/game/game';
 import type { GameChange } from '../../domain/game/gameChange';
 import { changeSetup, type SetupChanges } from '../../domain/game/gameSetup';
@@ -18,7 +20,7 @@ import { readClock } from '../clock';
 import { getInitialSelectedSide, getUnfinishedGame, type Stores } from '../stores';
 import { changeGame, commitChanges, invalidateQueries, writeTransition } from './gameChanges';
 import { setSelectedSide } from './liveActions';
-import { runWrite } from './runWrite';
+import { tryWrite } from './runWrite';
 
 // Each action returns false if its write failed.
 
@@ -39,8 +41,12 @@ function replaceLiveGame(stores: Stores, writeNextGame: () => GameChange): boole
 }
 
 export function startGame(stores: Stores, setup: GameSetup): boolean {
-  const game = createGame(stores.services.createId(), setup, readClock(stores));
   return replaceLiveGame(stores, () => {
+    const game = createGame(
+      stores.services.createId(),
+      linkCompetition(stores.database, setup),
+      readClock(stores),
+    );
     insertGame(stores.database, game);
     updateLastTeamNames(
       stores.database,
@@ -54,18 +60,25 @@ export function reopenFinishedGame(stores: Stores, gameId: string): boolean {
   if (getUnfinishedGame(stores.gameStore.getState())?.id === gameId) {
     return true;
   }
-  return replaceLiveGame(stores, () => writeTransition(stores, gameId, reopenGame));
+  return replaceLiveGame(stores, () => {
+    deleteGameTotals(stores.database, gameId);
+    return writeTransition(stores, gameId, reopenGame);
+  });
 }
 
 export function changeGameSetup(stores: Stores, gameId: string, changes: SetupChanges): boolean {
-  return changeGame(stores, gameId, (game) => changeSetup(game, changes)) !== null;
+  return (
+    changeGame(stores, gameId, (game) => ({
+      game: linkCompetition(stores.database, changeSetup(game, changes).game),
+    })) !== null
+  );
 }
 
 /** Gives `name` to every team whose name has `nameKey`, in finished and unfinished games. */
 export function renameTeam(stores: Stores, nameKey: string, name: string): boolean {
   const { database, gameStore } = stores;
   const isRenamed = (identity: TeamIdentity): boolean => getNameKey(identity.name) === nameKey;
-  const isSaved = runWrite(stores, () => {
+  const isSaved = tryWrite(stores, () => {
     for (const { id, teams } of selectGameList(database).listings) {
       SIDES.filter((side) => isRenamed(teams[side])).forEach((side) =>
         updateTeamName(database, id, side, name),
@@ -88,7 +101,7 @@ export function renameTeam(stores: Stores, nameKey: string, name: string): boole
 }
 
 export function removeGame(stores: Stores, gameId: string): boolean {
-  const isSaved = runWrite(stores, () => deleteGame(stores.database, gameId));
+  const isSaved = tryWrite(stores, () => deleteGame(stores.database, gameId));
   if (isSaved) {
     stores.gameStore.setState(({ liveGame }) => ({
       liveGame: liveGame?.id === gameId ? null : liveGame,
@@ -99,7 +112,7 @@ export function removeGame(stores: Stores, gameId: string): boolean {
 }
 
 export function removeAllGames(stores: Stores): boolean {
-  const isSaved = runWrite(stores, () => {
+  const isSaved = tryWrite(stores, () => {
     deleteAllGames(stores.database);
     updateLastTeamNames(stores.database, { 1: '', 2: '' });
   });

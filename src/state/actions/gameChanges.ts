@@ -1,3 +1,4 @@
+import { selectLatestEvent } from '../../database/queries/eventQueries';
 import { selectGame } from '../../database/queries/gameQueries';
 import { writeGameChange } from '../../database/queries/gameWrites';
 import type { Game } from '../../domain/game/game';
@@ -5,8 +6,8 @@ import { chainChange, type GameChange, type GameTransition } from '../../domain/
 import { getGameTimestamp, setClockReference } from '../../domain/game/gameClock';
 import { applySegmentCap } from '../../domain/game/possession';
 import { readClock } from '../clock';
-import { runWrite } from './runWrite';
 import type { Stores } from '../stores';
+import { runWrite } from './runWrite';
 
 function loadGame({ database, gameStore }: Stores, gameId: string): Game {
   const { liveGame } = gameStore.getState();
@@ -15,6 +16,12 @@ function loadGame({ database, gameStore }: Stores, gameId: string): Game {
     throw new Error(`No readable game has id ${gameId}`);
   }
   return game;
+}
+
+function refreshLatestEvent({ database }: Stores, game: Game): Game {
+  return game.latestEvent?.isVoided
+    ? { ...game, latestEvent: selectLatestEvent(database, game.id) }
+    : game;
 }
 
 /**
@@ -37,7 +44,7 @@ export function writeTransition(
     }
     const timedChange = { ...change, game: setClockReference(change.game, timestamp, reading) };
     writeGameChange(stores.database, timedChange);
-    return timedChange;
+    return { ...timedChange, game: refreshLatestEvent(stores, timedChange.game) };
   }
 
   const capChange = applyAndWrite(initialGame, applySegmentCap);
@@ -61,14 +68,8 @@ export function commitChanges(
   stores: Stores,
   writeChanges: () => GameChange[],
 ): GameChange[] | null {
-  let changes: GameChange[] = [];
-  const isSaved = runWrite(stores, () => {
-    changes = writeChanges();
-  });
-  if (!isSaved) {
-    return null;
-  }
-  changes.forEach((change) => publishChange(stores, change));
+  const changes = runWrite(stores, writeChanges);
+  changes?.forEach((change) => publishChange(stores, change));
   return changes;
 }
 

@@ -24,7 +24,7 @@ test.each([
     state: 'paused',
     regulationPeriodCount,
     currentPeriod: period + 1,
-    periodStartTimestamps: Array(period).fill(START_TIME),
+    periods: Array(period).fill({ startedAt: START_TIME }),
   });
 
   expect(getLiveStatus(game)).toEqual({ kind: 'waiting', label });

@@ -7,7 +7,7 @@ import {
   recordEvents,
   startTestGame,
 } from '../../../test/support/storeSteps';
-import { STAT_EVENT_TYPES } from '../../domain/game/events';
+import { GOALS } from '../../domain/sports/systems/goals';
 import {
   endLiveGame,
   endLivePeriod,
@@ -19,7 +19,7 @@ import {
 
 test('100 taps in the same millisecond are 100 events, in order', () => {
   const stores = startTestGame();
-  const types = Array(20).fill(STAT_EVENT_TYPES).flat();
+  const types = Array(20).fill(GOALS.buttonRows.flat()).flat();
 
   recordEvents(stores, 1, ...types);
 

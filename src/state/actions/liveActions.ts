@@ -1,6 +1,7 @@
-import { hasOtherEventInPeriod, selectLatestEvent } from '../../database/queries/eventQueries';
 import { selectLatestClosedSegment } from '../../database/queries/segmentQueries';
+import { getEventCounts, hasAnyEvent } from '../../domain/game/eventCounts';
 import type { EventInput } from '../../domain/game/events';
+import type { Game } from '../../domain/game/game';
 import type { GameChange, GameTransition } from '../../domain/game/gameChange';
 import { endPeriod, finishGame } from '../../domain/game/lifecycle';
 import {
@@ -9,9 +10,11 @@ import {
   pauseClock,
   resumeClock,
 } from '../../domain/game/possession';
-import { addLiveEvent } from '../../domain/game/recording';
+import { addLiveEvent, voidEvent } from '../../domain/game/recording';
 import type { Side } from '../../domain/game/sides';
 import { formatUndoMessage, undoEvent, type UndoTarget } from '../../domain/game/undo';
+import { getEventDefinition } from '../../domain/sports/eventDefinitions';
+import { getScoringSystem } from '../../domain/sports/scoringSystems';
 import type { Database } from '../../services/Database';
 import type { Stores } from '../stores';
 import { playHaptic, showToast } from './feedback';
@@ -27,10 +30,10 @@ export function setSelectedSide({ gameStore }: Stores, selectedSide: Side): void
 
 export function recordEvent(stores: Stores, input: EventInput): void {
   const change = changeLiveGame(stores, (game, timestamp) => addLiveEvent(game, input, timestamp));
-  if (!change?.event) {
+  if (!change?.events?.length) {
     return;
   }
-  if (input.type === 'goal') {
+  if (getEventDefinition(getScoringSystem(change.game), input.type).role === 'score') {
     playHaptic(stores, 'goal');
   } else {
     playHaptic(stores, hasChangedClock(change) ? 'possession' : 'stat');
@@ -65,25 +68,26 @@ export function enforceSegmentCap(stores: Stores): void {
   changeLiveGame(stores, applySegmentCap);
 }
 
-function selectUndoTarget(database: Database, gameId: string): UndoTarget | null {
-  const event = selectLatestEvent(database, gameId);
+function selectUndoTarget(database: Database, game: Game): UndoTarget | null {
+  const event = game.latestEvent;
   if (!event) {
     return null;
   }
   return {
     event,
-    isOnlyEventInPeriod: !hasOtherEventInPeriod(database, gameId, event),
-    latestClosedSegment: selectLatestClosedSegment(database, gameId),
+    isOnlyEventInPeriod: !hasAnyEvent(getEventCounts(voidEvent(game, event).game, event.period)),
+    latestClosedSegment: selectLatestClosedSegment(database, game.id),
   };
 }
 
 export function undoLastEvent(stores: Stores): void {
   const change = changeLiveGame(stores, (game, timestamp) => {
-    const target = selectUndoTarget(stores.database, game.id);
+    const target = selectUndoTarget(stores.database, game);
     return target ? undoEvent(game, target, timestamp) : { game };
   });
-  if (change?.event) {
-    showToast(stores, { kind: 'undo', message: formatUndoMessage(change.game, change.event) });
+  const event = change?.events?.[0];
+  if (change && event) {
+    showToast(stores, { kind: 'undo', message: formatUndoMessage(change.game, event) });
     playHaptic(stores, 'undo');
   }
 }

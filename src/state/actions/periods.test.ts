@@ -70,7 +70,7 @@ test('ending a period stops the clock and leaves no team in possession', () => {
 });
 
 test('the next period is not shown during the break', () => {
-  const game = buildGame({ currentPeriod: 2, periodStartTimestamps: [START_TIME] });
+  const game = buildGame({ currentPeriod: 2, periods: [{ startedAt: START_TIME }] });
 
   expect(listShownPeriods(game)).toEqual([1]);
 });

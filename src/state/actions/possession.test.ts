@@ -134,7 +134,7 @@ describe('the 6-hour cap', () => {
 
     undoLastEvent(stores);
 
-    expect(getLiveGame(stores).periodStartTimestamps).toEqual([START_TIME]);
+    expect(getLiveGame(stores).periods).toMatchObject([{ startedAt: START_TIME }]);
   });
 
   test('a correction after the 6-hour cap treats the capped segment as the last one', () => {

@@ -1,12 +1,12 @@
 import { updateSettings } from '../../database/queries/settingsQueries';
 import type { Settings, ThemePreference } from '../../domain/settings';
-import { playHaptic } from './feedback';
-import { runWrite } from './runWrite';
 import type { Stores } from '../stores';
+import { playHaptic } from './feedback';
+import { tryWrite } from './runWrite';
 
-function saveSettings(stores: Stores, changes: Partial<Settings>): boolean {
+export function saveSettings(stores: Stores, changes: Partial<Settings>): boolean {
   const settings = { ...stores.settingsStore.getState(), ...changes };
-  const isSaved = runWrite(stores, () => updateSettings(stores.database, settings));
+  const isSaved = tryWrite(stores, () => updateSettings(stores.database, settings));
   if (isSaved) {
     stores.settingsStore.setState(settings);
   }

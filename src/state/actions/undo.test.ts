@@ -11,9 +11,10 @@ import {
   relaunchStores,
   startTestGame,
 } from '../../../test/support/storeSteps';
+import { getEventCounts } from '../../domain/game/eventCounts';
+import { getLiveStatus } from '../../domain/game/gameStatus';
 import { editTimelineSegment } from './correctionActions';
 import { endLivePeriod, pausePossession, undoLastEvent } from './liveActions';
-import { getLiveStatus } from '../../domain/game/gameStatus';
 
 test('Undo voids the latest event that counts, whichever team it belongs to', () => {
   const stores = startTestGame();
@@ -23,7 +24,7 @@ test('Undo voids the latest event that counts, whichever team it belongs to', ()
   undoLastEvent(stores);
   undoLastEvent(stores);
 
-  expect(getLiveGame(stores).eventCounts).toEqual(buildEventCounts({ goal: 1 }));
+  expect(getEventCounts(getLiveGame(stores))).toEqual(buildEventCounts({ goal: 1 }));
 });
 
 test('Undo works after a relaunch', () => {
@@ -134,7 +135,7 @@ describe('with automatic possession', () => {
     undoLastEvent(stores);
 
     expect(readRecord(stores)).toMatchObject({
-      game: { state: 'setup', possessionSide: null, periodStartTimestamps: [] },
+      game: { state: 'setup', possessionSide: null, periods: [] },
       segments: [],
     });
   });

@@ -2,12 +2,16 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type HostInstance } from 'react-native';
 import { Scoreboard } from '../../../components/game/Scoreboard';
 import { HeaderGradient } from '../../../components/HeaderGradient';
-import { getScore } from '../../../domain/game/events';
 import type { Game } from '../../../domain/game/game';
 import type { BySide } from '../../../domain/game/sides';
-import { listHeadlineMetricKeys } from '../../../domain/statistics/metrics';
 import type { TeamStatistics } from '../../../domain/statistics/statistics';
+import {
+  getTrackedValues,
+  listHeadlineMetrics,
+  type Tracking,
+} from '../../../domain/statistics/tracking';
 import { formatShareCaption } from '../../../serialization/text/summaryText';
+import { useDateStyle } from '../../../state/StoresContext';
 import { MaxFontScaleContext, Text } from '../../../ui/theme/Text';
 import { COLORS, SchemeContext } from '../../../ui/theme/theme';
 import { ComparisonRow } from '../ComparisonRow';
@@ -18,15 +22,22 @@ const BASE_WIDTH = 360;
 interface SharePictureProps {
   game: Game;
   statistics: BySide<TeamStatistics>;
+  tracking: BySide<Tracking>;
   width: number;
   ref?: Ref<HostInstance>;
 }
 
 /** The same picture at any width, theme and system text size. */
-export function SharePicture({ game, statistics, width, ref }: SharePictureProps): ReactNode {
+export function SharePicture({
+  game,
+  statistics,
+  tracking,
+  width,
+  ref,
+}: SharePictureProps): ReactNode {
   const scale = width / BASE_WIDTH;
   const { teams } = game;
-  const metricKeys = listHeadlineMetricKeys(statistics);
+  const metrics = listHeadlineMetrics(game, tracking);
   return (
     <SchemeContext value="dark">
       <MaxFontScaleContext value={1}>
@@ -35,7 +46,7 @@ export function SharePicture({ game, statistics, width, ref }: SharePictureProps
             style={{
               gap: 2 * scale,
               paddingHorizontal: 18 * scale,
-              paddingVertical: (metricKeys.length > 0 ? 14 : 48) * scale,
+              paddingVertical: (metrics.length > 0 ? 14 : 48) * scale,
             }}
           >
             <HeaderGradient leftColor={teams[1].color} rightColor={teams[2].color} />
@@ -45,24 +56,23 @@ export function SharePicture({ game, statistics, width, ref }: SharePictureProps
               color={COLORS.dark.onHeaderMuted}
               align="center"
             >
-              {formatShareCaption(game)}
+              {formatShareCaption(game, useDateStyle())}
             </Text>
             <Scoreboard
-              teams={teams}
-              score={getScore(game.eventCounts)}
+              game={game}
               scoreSize={64 * scale}
               nameSize={19 * scale}
               testIDPrefix="share"
             />
           </View>
-          {metricKeys.length > 0 && (
+          {metrics.length > 0 && (
             <View style={{ gap: 10 * scale, padding: 18 * scale }}>
-              {metricKeys.map((key) => (
+              {metrics.map((metric) => (
                 <ComparisonRow
-                  key={key}
-                  metricKey={key}
-                  team1Value={statistics[1][key]}
-                  team2Value={statistics[2][key]}
+                  key={metric.key}
+                  metric={metric}
+                  team1Value={getTrackedValues(metric, statistics, tracking)[1]}
+                  team2Value={getTrackedValues(metric, statistics, tracking)[2]}
                   teams={teams}
                   scale={scale}
                   testIDPrefix="share"

@@ -6,16 +6,17 @@ import { PixelRatio, StyleSheet, View, type HostInstance } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useSystemTask } from '../../../components/useSystemTask';
 import { calculateStatistics } from '../../../domain/statistics/statistics';
+import { createListing, getTracking } from '../../../domain/statistics/tracking';
 import { useNavigation } from '../../../navigation/NavigationContext';
+import { SHEET_PADDING } from '../../../navigation/SheetHost';
 import { getGameFileName } from '../../../serialization/fileNames';
 import { formatSummaryText } from '../../../serialization/text/summaryText';
-import { useStores } from '../../../state/StoresContext';
+import { useDateStyle, useStores } from '../../../state/StoresContext';
 import { Button } from '../../../ui/controls/Button';
+import { ActionRow } from '../../../ui/controls/ListRow';
 import { Divider } from '../../../ui/layout/Card';
 import { useContentLayout } from '../../../ui/layout/layout';
-import { ActionRow } from '../../../ui/controls/ListRow';
 import { SheetHeading } from '../../../ui/layout/SheetHeading';
-import { SHEET_PADDING } from '../../../navigation/SheetHost';
 import { RADIUS, SPACING } from '../../../ui/theme/tokens';
 import { SharePicture } from './SharePicture';
 import { SpreadsheetSheet, type SharedGame } from './SpreadsheetSheet';
@@ -32,6 +33,8 @@ export function ShareSheet({ record, timestamp }: SharedGame): ReactNode {
   const [aspectRatio, setAspectRatio] = useState(1);
   const { game } = record;
   const statistics = calculateStatistics(record, null, timestamp);
+  const tracking = getTracking(createListing(record, timestamp));
+  const dateStyle = useDateStyle();
   const { isShort } = useContentLayout();
   // The limit from the height keeps the actions in view.
   const previewWidth = Math.min(
@@ -56,7 +59,12 @@ export function ShareSheet({ record, timestamp }: SharedGame): ReactNode {
       <SheetHeading title="Share this game" />
       <View style={[styles.group, isShort && styles.row]}>
         <View style={styles.preview}>
-          <SharePicture game={game} statistics={statistics} width={previewWidth} />
+          <SharePicture
+            game={game}
+            statistics={statistics}
+            tracking={tracking}
+            width={previewWidth}
+          />
           {/* The captured copy is laid out at the PNG's own size, so that it is never enlarged. */}
           <View
             aria-hidden
@@ -67,6 +75,7 @@ export function ShareSheet({ record, timestamp }: SharedGame): ReactNode {
               ref={pictureRef}
               game={game}
               statistics={statistics}
+              tracking={tracking}
               width={PICTURE_PIXEL_WIDTH / PixelRatio.get()}
             />
           </View>
@@ -85,7 +94,7 @@ export function ShareSheet({ record, timestamp }: SharedGame): ReactNode {
               subtitle="For the team chat"
               onPress={() =>
                 runTask('Couldn’t share the text', () =>
-                  shareService.shareText(formatSummaryText(record, timestamp)),
+                  shareService.shareText(formatSummaryText(record, timestamp, dateStyle)),
                 )
               }
               testID="share.text"

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import type { Game } from '../../../domain/game/game';
 import type { BySide } from '../../../domain/game/sides';
-import { listMetricKeys, METRICS, type MetricGroup } from '../../../domain/statistics/metrics';
+import { listMetrics, type MetricGroup } from '../../../domain/statistics/metrics';
+import { getMetricValues } from '../../../domain/statistics/metricValues';
 import type { TeamStatistics } from '../../../domain/statistics/statistics';
-import type { TeamIdentity } from '../../../domain/teams/team';
 import { Card } from '../../../ui/layout/Card';
 import { ComparisonRow } from '../ComparisonRow';
 import { DefinitionsButton } from './DefinitionsButton';
@@ -10,27 +11,25 @@ import { DefinitionsButton } from './DefinitionsButton';
 interface MetricCardProps {
   title: string;
   group: MetricGroup;
-  teams: BySide<TeamIdentity>;
+  game: Game;
   statistics: BySide<TeamStatistics>;
 }
 
-export function MetricCard({ title, group, teams, statistics }: MetricCardProps): ReactNode {
-  const metricKeys = listMetricKeys(group);
+export function MetricCard({ title, group, game, statistics }: MetricCardProps): ReactNode {
+  const metrics = listMetrics(game).filter((metric) => metric.group === group);
   return (
     <Card
       title={title}
-      accessory={
-        <DefinitionsButton title={title} definitions={metricKeys.map((key) => METRICS[key])} />
-      }
+      accessory={<DefinitionsButton title={title} definitions={metrics} />}
       testID={`summary.card.${group}`}
     >
-      {metricKeys.map((key) => (
+      {metrics.map((metric) => (
         <ComparisonRow
-          key={key}
-          metricKey={key}
-          team1Value={statistics[1][key]}
-          team2Value={statistics[2][key]}
-          teams={teams}
+          key={metric.key}
+          metric={metric}
+          team1Value={getMetricValues(metric, statistics)[1]}
+          team2Value={getMetricValues(metric, statistics)[2]}
+          teams={game.teams}
           testIDPrefix="summary"
         />
       ))}

@@ -4,13 +4,12 @@ import { useTeamPalettes } from '../../../components/team/useTeamPalettes';
 import type { Game } from '../../../domain/game/game';
 import { getPeriodName, getPeriodNoun } from '../../../domain/game/periods';
 import { SIDES } from '../../../domain/game/sides';
+import { getMetric, type MetricKey } from '../../../domain/statistics/metrics';
 import {
   describeMetricValues,
   formatMetricValue,
   getMetricValues,
-  METRICS,
-  type MetricKey,
-} from '../../../domain/statistics/metrics';
+} from '../../../domain/statistics/metricValues';
 import type { PeriodStatistics } from '../../../domain/statistics/statistics';
 import { Card, Divider, useCardContentWidth } from '../../../ui/layout/Card';
 import { MaxFontScaleContext, Text } from '../../../ui/theme/Text';
@@ -34,13 +33,15 @@ function ColumnGroup({ game, periods, metricKeys, columnWidth }: ColumnGroupProp
   const palettes = useTeamPalettes(game.teams);
 
   function renderCell(key: MetricKey, { period, statistics }: PeriodStatistics): ReactNode {
-    const spokenValues = describeMetricValues(key, getMetricValues(statistics, key), game.teams);
+    const metric = getMetric(game, key);
+    const values = getMetricValues(metric, statistics);
+    const spokenValues = describeMetricValues(metric, values, game.teams);
     return (
       <View
         key={period}
         accessible
         role="group"
-        aria-label={`${getPeriodName(game, period)} ${METRICS[key].label}: ${spokenValues}`}
+        aria-label={`${getPeriodName(game, period)} ${getMetric(game, key).label}: ${spokenValues}`}
         style={[styles.cell, { width: columnWidth }]}
       >
         {SIDES.map((side) => (
@@ -53,7 +54,7 @@ function ColumnGroup({ game, periods, metricKeys, columnWidth }: ColumnGroupProp
             maxFontSizeMultiplier={1.1}
             style={styles.value}
           >
-            {formatMetricValue(key, statistics[side][key]).replace('%', '')}
+            {formatMetricValue(metric, values[side]).replace('%', '')}
           </Text>
         ))}
       </View>
@@ -78,7 +79,7 @@ function ColumnGroup({ game, periods, metricKeys, columnWidth }: ColumnGroupProp
       {metricKeys.map((key) => (
         <View key={key} style={styles.row}>
           <Text size={13.5} style={styles.label}>
-            {METRICS[key].label}
+            {getMetric(game, key).label}
           </Text>
           {periods.map((period) => renderCell(key, period))}
         </View>
@@ -97,10 +98,7 @@ export function PeriodTable({ game, periods }: PeriodTableProps): ReactNode {
   const groups = Array.from({ length: Math.ceil(periods.length / columnCount) }, (_, index) =>
     periods.slice(index * columnCount, (index + 1) * columnCount),
   );
-  const noun =
-    periods.length > game.regulationPeriodCount
-      ? 'period'
-      : getPeriodNoun(game.regulationPeriodCount);
+  const noun = periods.length > game.regulationPeriodCount ? 'period' : getPeriodNoun(game);
   return (
     <Card title={`By ${noun}`} testID="summary.card.periods">
       <MaxFontScaleContext value={1.2}>

@@ -4,7 +4,8 @@ import { DonutChart } from 'react-native-chart-kit/v2';
 import { useTeamPalettes } from '../../../components/team/useTeamPalettes';
 import { formatDuration, formatPercentage } from '../../../domain/formatting/format';
 import { mapSides, SIDES, type BySide, type Side } from '../../../domain/game/sides';
-import { describeMetricValues, listMetricKeys, METRICS } from '../../../domain/statistics/metrics';
+import { POSSESSION_PCT, POSSESSION_TIME } from '../../../domain/statistics/metrics';
+import { describeMetricValues } from '../../../domain/statistics/metricValues';
 import type { TeamTotals } from '../../../domain/statistics/totals';
 import { getDistinctName } from '../../../domain/teams/names';
 import type { TeamIdentity } from '../../../domain/teams/team';
@@ -15,7 +16,7 @@ import { Text } from '../../../ui/theme/Text';
 import { useColors } from '../../../ui/theme/theme';
 import { DefinitionsButton } from './DefinitionsButton';
 
-const DEFINITIONS = listMetricKeys('possession').map((key) => METRICS[key]);
+const DEFINITIONS = [POSSESSION_PCT, POSSESSION_TIME];
 
 interface PossessionProps {
   teams: BySide<TeamIdentity>;
@@ -27,7 +28,7 @@ function PossessionDonut({ teams, totals, size }: PossessionProps & { size: numb
   const palettes = useTeamPalettes(teams);
   const timeInPlay = formatDuration(totals[1].possessionMs + totals[2].possessionMs);
   const shares = describeMetricValues(
-    'possessionPct',
+    POSSESSION_PCT,
     mapSides((side) => totals[side].possessionPct),
     teams,
   );

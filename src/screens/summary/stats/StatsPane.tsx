@@ -1,15 +1,13 @@
 import { useDeferredValue, type ReactNode } from 'react';
 import { PeriodFilter } from '../../../components/game/PeriodFilter';
 import { useClockTick } from '../../../components/game/useClockTick';
-import { formatScore } from '../../../domain/formatting/format';
+import { formatPeriodScore } from '../../../domain/formatting/formatScore';
 import type { GameRecord } from '../../../domain/game/game';
 import { calculatePossessionByInterval } from '../../../domain/statistics/gameFlow';
-import { getMetricValues } from '../../../domain/statistics/metrics';
 import {
   calculateStatistics,
   calculateStatisticsByPeriod,
 } from '../../../domain/statistics/statistics';
-import { listSummaryCards, type SummaryCard } from './summaryCards';
 import { readGameTimestamp } from '../../../state/clock';
 import { useStores } from '../../../state/StoresContext';
 import { FinishedGameActions } from '../FinishedGameActions';
@@ -17,6 +15,7 @@ import { GameFlowCard } from './GameFlowCard';
 import { MetricCard } from './MetricCard';
 import { PeriodTable } from './PeriodTable';
 import { PossessionCard } from './PossessionCard';
+import { listSummaryCards, type SummaryCard } from './summaryCards';
 
 /** The cards below the fold render right after the first frame. */
 const FIRST_FRAME_CARD_COUNT = 2;
@@ -36,7 +35,7 @@ export function StatsPane({ record, period, onChangePeriod }: StatsPaneProps): R
   const timestamp = readGameTimestamp(useStores(), game);
   const statistics = calculateStatistics(record, period, timestamp);
   const periods = calculateStatisticsByPeriod(record, timestamp);
-  const periodScores = periods.map((row) => formatScore(getMetricValues(row.statistics, 'goals')));
+  const periodScores = periods.map((row) => formatPeriodScore(game, row.period));
   const isSelected = (row: { period: number }): boolean => period === null || row.period === period;
   useClockTick(
     game.openSegment && isSelected(game.openSegment)
@@ -64,7 +63,7 @@ export function StatsPane({ record, period, onChangePeriod }: StatsPaneProps): R
             key={card}
             title={GROUP_TITLES[card]}
             group={card}
-            teams={game.teams}
+            game={game}
             statistics={statistics}
           />
         );

@@ -1,16 +1,24 @@
-import type { BySide } from '../../../domain/game/sides';
-import {
-  hasGroupData,
-  METRICS,
-  type MetricGroup,
-  type MetricKey,
-} from '../../../domain/statistics/metrics';
+import { SIDES, type BySide } from '../../../domain/game/sides';
+import { GOALS } from '../../../domain/sports/systems/goals';
+import { getMetric, type MetricKey } from '../../../domain/statistics/metrics';
 import type { PeriodStatistics } from '../../../domain/statistics/statistics';
 import type { TeamTotals } from '../../../domain/statistics/totals';
 
-export type SummaryCard = MetricGroup | 'periods' | 'gameFlow';
+const GROUP_TOTALS = {
+  possession: 'possessionMs',
+  control: 'possessionMs',
+  shooting: 'shotAttempts',
+  passing: 'passAttempts',
+};
+type CardGroup = keyof typeof GROUP_TOTALS;
 
-const ALWAYS_SHOWN_GROUPS: MetricGroup[] = ['possession', 'shooting', 'passing'];
+function hasGroupData(group: CardGroup, totals: BySide<TeamTotals>): boolean {
+  return SIDES.some((side) => totals[side][GROUP_TOTALS[group]]);
+}
+
+export type SummaryCard = CardGroup | 'periods' | 'gameFlow';
+
+const ALWAYS_SHOWN_GROUPS: CardGroup[] = ['possession', 'shooting', 'passing'];
 const PERIOD_METRIC_KEYS: MetricKey[] = ['goals', 'shotsOnNet', 'passPct', 'possessionPct'];
 
 /** Cards with data come first. A card that is not always shown is left out when it has none. */
@@ -34,6 +42,11 @@ export function listPeriodMetricKeys(periods: PeriodStatistics[]): MetricKey[] {
   return PERIOD_METRIC_KEYS.filter(
     (key) =>
       key === 'goals' ||
-      periods.some(({ statistics }) => hasGroupData(METRICS[key].group, statistics)),
+      periods.some(({ statistics }) =>
+        hasGroupData(
+          getMetric({ scoringSystemId: GOALS.id, counters: [] }, key).group as CardGroup,
+          statistics,
+        ),
+      ),
   );
 }

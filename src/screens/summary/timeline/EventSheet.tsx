@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EVENT_LABELS, STAT_EVENT_TYPES } from '../../../domain/game/events';
 import type { Game } from '../../../domain/game/game';
 import type { EventEntry } from '../../../domain/game/timeline';
+import { getEventDefinition } from '../../../domain/sports/eventDefinitions';
+import { getScoringSystem } from '../../../domain/sports/scoringSystems';
 import { editTimelineEvent, removeTimelineEvent } from '../../../state/actions/correctionActions';
 import { useStores } from '../../../state/StoresContext';
 import { Chip } from '../../../ui/controls/Chip';
@@ -20,7 +21,7 @@ export function EventSheet({ game, entry }: EventSheetProps): ReactNode {
   const [type, setType] = useState(entry.type);
   return (
     <CorrectionForm
-      title={EVENT_LABELS[entry.type]}
+      title={getEventDefinition(getScoringSystem(game), entry.type).label}
       game={game}
       entry={entry}
       selectedSide={side}
@@ -29,10 +30,10 @@ export function EventSheet({ game, entry }: EventSheetProps): ReactNode {
       onSave={() => editTimelineEvent(stores, game.id, entry.sequence, { side, type })}
     >
       <View role="radiogroup" aria-label="Play" style={styles.types}>
-        {STAT_EVENT_TYPES.map((option) => (
+        {getScoringSystem(game).events.map(({ type: option, label }) => (
           <Chip
             key={option}
-            label={EVENT_LABELS[option]}
+            label={label}
             isSelected={option === type}
             isOnSurface
             onPress={() => setType(option)}

@@ -3,12 +3,11 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Timer from 'lucide-react-native/icons/timer';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EVENT_ICONS } from '../../../components/game/eventIcons';
+import { ICONS } from '../../../components/game/icons';
 import { useClockTick } from '../../../components/game/useClockTick';
-import { EVENT_LABELS } from '../../../domain/game/events';
-import { formatDuration, formatScore } from '../../../domain/formatting/format';
+import { formatDuration } from '../../../domain/formatting/format';
+import { formatScore } from '../../../domain/formatting/formatScore';
 import type { Game } from '../../../domain/game/game';
-import { getDistinctName } from '../../../domain/teams/names';
 import { closeSegment, getDurationMs } from '../../../domain/game/possession';
 import {
   formatEntryTime,
@@ -16,13 +15,16 @@ import {
   type SegmentEntry,
   type TimelineEntry,
 } from '../../../domain/game/timeline';
+import { getEventDefinition } from '../../../domain/sports/eventDefinitions';
+import { getScoringSystem } from '../../../domain/sports/scoringSystems';
+import { getDistinctName } from '../../../domain/teams/names';
 import { useNavigation } from '../../../navigation/NavigationContext';
 import { readGameTimestamp } from '../../../state/clock';
 import { useStores } from '../../../state/StoresContext';
-import { Dot } from '../../../ui/layout/Dot';
-import { Icon } from '../../../ui/theme/Icon';
-import { useContentLayout, useHasLargeText } from '../../../ui/layout/layout';
 import { Pressable } from '../../../ui/controls/Pressable';
+import { Dot } from '../../../ui/layout/Dot';
+import { useContentLayout, useHasLargeText } from '../../../ui/layout/layout';
+import { Icon } from '../../../ui/theme/Icon';
 import { Text } from '../../../ui/theme/Text';
 import { useColors, useTeamPalette, useTintOnSurface } from '../../../ui/theme/theme';
 import { RADIUS, SPACING } from '../../../ui/theme/tokens';
@@ -129,12 +131,13 @@ function EntryRow({
 
 function EventRow(props: EntryProps<EventEntry>): ReactNode {
   const { type, score } = props.entry;
-  const isGoal = type === 'goal';
+  const { icon, label, role } = getEventDefinition(getScoringSystem(props.game), type);
+  const isGoal = role === 'score';
   return (
     <EntryRow
       {...props}
-      icon={EVENT_ICONS[type]}
-      title={EVENT_LABELS[type]}
+      icon={ICONS[icon]}
+      title={label}
       value={isGoal ? formatScore(score) : null}
       isHighlighted={isGoal}
       sheet={<EventSheet {...props} />}
