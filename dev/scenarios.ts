@@ -3,13 +3,13 @@ import { prepareDatabase } from '../src/database/prepareDatabase';
 import type { GameSetup } from '../src/domain/game/game';
 import type { Database } from '../src/services/Database';
 import type { Clock } from '../src/services/device';
+import { CHECK_SCENARIOS } from './checkScenarios';
+import { LEAGUE_SCENARIOS } from './leagueScenarios';
+import { PLAYER_SCENARIOS } from './playerScenarios';
 import { createRandomGenerator } from './random';
-import {
-  insertSampleGame,
-  insertSampleSeason,
-  SAMPLE_SETUP,
-  type SampleContext,
-} from './sampleGames';
+import { insertSampleGame, insertSampleSeason, SAMPLE_SETUP } from './sampleGames';
+import type { Scenario, ScenarioContext } from './Scenario';
+import { SPORT_SCENARIOS } from './sportScenarios';
 
 const LONG_NAMES_SETUP: GameSetup = {
   ...SAMPLE_SETUP,
@@ -20,16 +20,6 @@ const LONG_NAMES_SETUP: GameSetup = {
   sport: 'Wheelchair basketball, indoors',
   regulationPeriodCount: 4,
 };
-
-interface ScenarioContext extends SampleContext {
-  getNumberParameter(name: string, defaultValue: number): number;
-}
-
-interface Scenario {
-  fill?(context: ScenarioContext): void;
-  /** Statements that match `pattern` throw `message`, as SQLite would. */
-  failure?: { pattern: RegExp; message: string };
-}
 
 function fillSeason(context: ScenarioContext): void {
   insertSampleSeason(
@@ -81,6 +71,10 @@ const SCENARIOS: Record<string, Scenario> = {
     fill: (context) =>
       insertSampleGame(context, { isFinished: false, idleMs: 7 * millisecondsInHour }),
   },
+  ...SPORT_SCENARIOS,
+  ...CHECK_SCENARIOS,
+  ...PLAYER_SCENARIOS,
+  ...LEAGUE_SCENARIOS,
   damagedGame: { fill: fillDamagedGame },
   failedWrite: { fill: fillLive, failure: { pattern: /^COMMIT/, message: 'disk I/O error' } },
   failedQuery: { failure: { pattern: /game_totals/, message: 'disk I/O error' } },

@@ -7,10 +7,14 @@ import { NavigationContext, useNavigationState } from '../navigation/NavigationC
 import type { Route } from '../navigation/routes';
 import { SheetHost } from '../navigation/SheetHost';
 import { StackScreen } from '../navigation/StackScreen';
+import { CompetitionScreen } from '../screens/competition/CompetitionScreen';
 import { EditGameScreen } from '../screens/editGame/EditGameScreen';
 import { HowToTrackScreen } from '../screens/howToTrack/HowToTrackScreen';
 import { LiveGameScreen } from '../screens/liveGame/LiveGameScreen';
 import { NewGameScreen } from '../screens/newGame/NewGameScreen';
+import { PlayerScreen } from '../screens/player/PlayerScreen';
+import { ResultScreen } from '../screens/result/ResultScreen';
+import { RosterScreen } from '../screens/roster/RosterScreen';
 import { SummaryScreen } from '../screens/summary/SummaryScreen';
 import { TeamScreen } from '../screens/team/TeamScreen';
 import { PressDispatcherContext, type PressDispatcher } from '../ui/controls/Pressable';
@@ -30,6 +34,14 @@ const RouteScreen = memo(function RouteScreen({ route }: { route: Route }): Reac
       return <EditGameScreen gameId={route.gameId} />;
     case 'team':
       return <TeamScreen initialNameKey={route.nameKey} />;
+    case 'roster':
+      return <RosterScreen teamName={route.teamName} />;
+    case 'player':
+      return <PlayerScreen playerId={route.playerId} />;
+    case 'competition':
+      return <CompetitionScreen initialName={route.competitionName} />;
+    case 'result':
+      return <ResultScreen gameId={route.gameId} competitionName={route.competitionName} />;
     case 'howToTrack':
       return <HowToTrackScreen />;
   }

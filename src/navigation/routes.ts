@@ -8,4 +8,9 @@ export type Route =
   | { name: 'summary'; gameId: string; initialPeriod?: number }
   | { name: 'editGame'; gameId: string }
   | { name: 'team'; nameKey: string }
+  | { name: 'roster'; teamName: string }
+  | { name: 'player'; playerId: string }
+  | { name: 'competition'; competitionName: string }
+  /** Edits the entered result `gameId`, or adds one, to `competitionName` if that is set. */
+  | { name: 'result'; gameId?: string; competitionName?: string }
   | { name: 'howToTrack' };

@@ -1,0 +1,11 @@
+import type { SampleContext } from './sampleGames';
+
+export interface ScenarioContext extends SampleContext {
+  getNumberParameter(name: string, defaultValue: number): number;
+}
+
+export interface Scenario {
+  fill?(context: ScenarioContext): void;
+  /** Statements that match `pattern` throw `message`, as SQLite would. */
+  failure?: { pattern: RegExp; message: string };
+}

@@ -1,0 +1,3 @@
+import type { Scenario } from './Scenario';
+
+export const SPORT_SCENARIOS: Record<string, Scenario> = {};
