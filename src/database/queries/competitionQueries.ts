@@ -51,3 +51,40 @@ export function linkCompetition<Setup extends GameSetup>(database: Database, gam
   const { name } = ensureCompetition(database, createCompetition(game.competition, game));
   return { ...game, competition: name };
 }
+
+/** A change to a competition changes what a backup of its games holds. */
+function markGamesNotBackedUp(database: Database, name: string): void {
+  database.executeSql('UPDATE games SET is_backed_up = 0 WHERE competition = ?', [name]);
+}
+
+/** Replaces the competition stored as `name`. Its games follow a new name by their foreign key. */
+export function updateCompetition(
+  database: Database,
+  name: string,
+  competition: Competition,
+): void {
+  markGamesNotBackedUp(database, name);
+  database.executeSql(`${COMPETITIONS.updateSql} WHERE name = ?`, [
+    ...COMPETITIONS.encodeRow(competition),
+    name,
+  ]);
+}
+
+/** Its games stay, and their foreign key becomes null. */
+export function deleteCompetition(database: Database, name: string): void {
+  markGamesNotBackedUp(database, name);
+  database.executeSql('DELETE FROM competitions WHERE name = ?', [name]);
+}
+
+/** `name` is in its stored spelling. */
+export function updateCompetitionOfGames(
+  database: Database,
+  gameIds: string[],
+  name: string,
+): void {
+  database.executeSql(
+    `UPDATE games SET competition = ?, is_backed_up = 0
+     WHERE id IN (SELECT value FROM json_each(?))`,
+    [name, JSON.stringify(gameIds)],
+  );
+}

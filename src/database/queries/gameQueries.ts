@@ -1,4 +1,5 @@
 import type { Game, GameList, GameListing, GameRecord } from '../../domain/game/game';
+import { getNameKey } from '../../domain/teams/names';
 import type { Database, SqlRow, SqlValue } from '../../services/Database';
 import { readUnlessDamaged } from '../databaseErrors';
 import { selectEvents, selectLatestEvent, selectPeriodCounts } from './eventQueries';
@@ -74,15 +75,8 @@ function parseListing(database: Database, row: SqlRow, totals: ListTotals | null
   };
 }
 
-/** Returns the unfinished game, however old, and the newest `limit` games. SQLite reads -1 as all. */
-export function selectGameList(database: Database, limit: number = -1): GameList {
+function parseGameList(database: Database, rows: SqlRow[]): GameList {
   const gameList: GameList = { listings: [], damagedGameIds: [] };
-  const rows = database.executeSql(
-    `${GAMES.selectSql}
-     WHERE state <> 'finished' OR rowid IN (SELECT rowid FROM games ${NEWEST_FIRST} LIMIT ?)
-     ${NEWEST_FIRST}`,
-    [limit],
-  );
   const totalsByGame = selectListTotals(
     database,
     rows.map((row) => String(row.id)),
@@ -98,4 +92,38 @@ export function selectGameList(database: Database, limit: number = -1): GameList
     }
   }
   return gameList;
+}
+
+/** Returns the unfinished game, however old, and the newest `limit` games. SQLite reads -1 as all. */
+export function selectGameList(database: Database, limit: number = -1): GameList {
+  const rows = database.executeSql(
+    `${GAMES.selectSql}
+     WHERE state <> 'finished' OR rowid IN (SELECT rowid FROM games ${NEWEST_FIRST} LIMIT ?)
+     ${NEWEST_FIRST}`,
+    [limit],
+  );
+  return parseGameList(database, rows);
+}
+
+/** Returns the newest `limit` tracked results of a team before `playedAt`, newest first. */
+export function selectEarlierResults(
+  database: Database,
+  teamName: string,
+  playedAt: string,
+  limit: number,
+): GameListing[] {
+  // SQLite cannot compare names as `getNameKey` does, so the spellings are found first.
+  const nameKey = getNameKey(teamName);
+  const spellings = database
+    .executeSql('SELECT team1_name AS name FROM games UNION SELECT team2_name FROM games')
+    .map((row) => String(row.name))
+    .filter((name) => getNameKey(name) === nameKey);
+  const rows = database.executeSql(
+    `${GAMES.selectSql}
+     WHERE played_at < ? AND state = 'finished' AND is_incomplete = 0 AND entered_result IS NULL
+       AND EXISTS (SELECT 1 FROM json_each(?) WHERE value IN (team1_name, team2_name))
+     ${NEWEST_FIRST} LIMIT ?`,
+    [playedAt, JSON.stringify(spellings), limit],
+  );
+  return parseGameList(database, rows).listings;
 }

@@ -1,6 +1,6 @@
-import type { GameSetup } from '../game/game';
 import type { TablePoints } from '../sports/scoringSystem';
-import { findSport } from '../sports/sportLabels';
+import { isSameName } from '../teams/names';
+import { getRecordSport, type SportSetup } from '../teams/recordSport';
 
 /** Bonus points, or a deduction when `points` is negative. */
 export interface PointAdjustment {
@@ -32,16 +32,34 @@ const BASE_TABLE_POINTS: TablePoints = {
 };
 
 /** Returns a competition with the sport, the scoring system and the usual rules of its first game. */
-export function createCompetition(
-  name: string,
-  { sport, scoringSystemId }: Pick<GameSetup, 'sport' | 'scoringSystemId'>,
-): Competition {
-  const sportPoints = sport === null ? { win: 3 } : findSport(sport)?.tablePoints;
-  const points = { ...BASE_TABLE_POINTS, ...sportPoints };
+export function createCompetition(name: string, game: SportSetup): Competition {
+  const { sport } = game;
+  const { scoringSystemId, knownSport } = getRecordSport(game);
+  const points = {
+    ...BASE_TABLE_POINTS,
+    ...(sport === null ? { win: 3 } : knownSport?.tablePoints),
+  };
   return {
     name,
     sport,
     scoringSystemId,
     rules: { points, isHeadToHeadFirst: false, adjustments: [] },
   };
+}
+
+export function getAdjustment({ adjustments }: TableRules, teamName: string): number {
+  return adjustments.find((adjustment) => isSameName(adjustment.teamName, teamName))?.points ?? 0;
+}
+
+/** Replaces the adjustment of `teamName`. `points` of 0 removes it. */
+export function setAdjustment(rules: TableRules, teamName: string, points: number): TableRules {
+  const others = rules.adjustments.filter((other) => !isSameName(other.teamName, teamName));
+  return { ...rules, adjustments: points === 0 ? others : [...others, { teamName, points }] };
+}
+
+/** Moves the adjustment of `oldName` to `newName`. In a merge, the two teams' adjustments add up. */
+export function moveAdjustment(rules: TableRules, oldName: string, newName: string): TableRules {
+  const otherRules = setAdjustment(rules, oldName, 0);
+  const points = getAdjustment(rules, oldName) + getAdjustment(otherRules, newName);
+  return setAdjustment(otherRules, newName, points);
 }

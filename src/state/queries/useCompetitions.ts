@@ -1,0 +1,8 @@
+import { selectCompetitions } from '../../database/queries/competitionQueries';
+import type { Competition } from '../../domain/competitions/competition';
+import { useFocusedQuery } from './useFocusedQuery';
+
+/** Returns the competitions, oldest first. */
+export function useCompetitions(): Competition[] {
+  return useFocusedQuery(selectCompetitions);
+}
