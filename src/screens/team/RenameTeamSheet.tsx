@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { NameForm } from '../../components/sheets/NameForm';
 import { findNameError, getNameKey, isFallbackName, sanitizeName } from '../../domain/teams/names';
 import type { TeamHistory } from '../../domain/teams/teamHistory';
-import { renameTeam } from '../../state/actions/gameActions';
+import { renameTeam } from '../../state/actions/teamActions';
 import { useStores } from '../../state/StoresContext';
 import { SheetHeading } from '../../ui/layout/SheetHeading';
 
