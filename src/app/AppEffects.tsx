@@ -12,7 +12,8 @@ import { getUnfinishedGame } from '../state/stores';
 import { useGameStore, useStores, useToast } from '../state/StoresContext';
 import { IdleClockSheet } from './IdleClockSheet';
 
-const TOAST_DURATION_MS = { undo: 2000, success: 3000, error: 4000 };
+const TOAST_DURATION_MS = { info: 3000, undo: 2000, success: 3000, error: 4000 };
+const ACTION_TOAST_DURATION_MS = 8000;
 /** A timer can fire slightly before the uptime clock reaches its deadline. */
 const CAP_TIMER_MARGIN_MS = 500;
 
@@ -75,8 +76,10 @@ function useToastLifetime(): void {
     if (!toast) {
       return;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => hideToast(stores), TOAST_DURATION_MS[toast.kind]);
+    const { kind, message, action } = toast;
+    AccessibilityInfo.announceForAccessibility(action ? `${message}. ${action.label}` : message);
+    const durationMs = action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS[kind];
+    const timer = setTimeout(() => hideToast(stores), durationMs);
     return () => clearTimeout(timer);
   }, [stores, toast]);
 }

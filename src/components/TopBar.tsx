@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { hasOpenSheet } from '../navigation/navigation';
 import { useNavigationState } from '../navigation/NavigationContext';
 import { useIsFocused } from '../state/FocusContext';
-import { useToast } from '../state/StoresContext';
+import { useHasToast } from '../state/StoresContext';
 import { MaxFontScaleContext } from '../ui/theme/Text';
 import { MIN_TARGET_SIZE } from '../ui/theme/tokens';
 import { ToastOverlay } from './Toast';
@@ -15,7 +15,7 @@ const MAX_FONT_SCALE = 1.2;
 function BarCenter({ children }: PropsWithChildren): ReactNode {
   const isFocused = useIsFocused();
   const isUnderSheet = useNavigationState(hasOpenSheet);
-  const hasToast = useToast() !== null && isFocused && !isUnderSheet;
+  const hasToast = useHasToast() && isFocused && !isUnderSheet;
   return (
     <View style={styles.center}>
       <View collapsable={false} style={hasToast && styles.hidden}>
@@ -53,5 +53,5 @@ export function TopBar({
 const styles = StyleSheet.create({
   bar: { zIndex: 1, flexDirection: 'row', alignItems: 'center' },
   center: { flex: 1, height: TOP_BAR_HEIGHT, justifyContent: 'center' },
-  hidden: { opacity: 0 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
 });

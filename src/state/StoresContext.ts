@@ -35,6 +35,10 @@ export function useToast(): Toast | null {
   return useStore(useStores().toastStore).toast;
 }
 
+export function useHasToast(): boolean {
+  return useStore(useStores().toastStore, ({ toast }) => toast !== null);
+}
+
 export function useDateStyle(): DateStyle {
   return readDateStyle(useStores());
 }

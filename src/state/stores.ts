@@ -3,6 +3,7 @@ import { selectUnfinishedGame } from '../database/queries/gameQueries';
 import { selectSettings } from '../database/queries/settingsQueries';
 import type { Game } from '../domain/game/game';
 import type { IdleClock } from '../domain/game/gameChange';
+import { findMinorChange, type MinorChange } from '../domain/game/minorChange';
 import type { Side } from '../domain/game/sides';
 import type { Settings } from '../domain/settings';
 import type { Database } from '../services/Database';
@@ -22,9 +23,17 @@ export interface GameStoreState {
   idleClockNotice: IdleClockNotice | null;
 }
 
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+  /** The changes of the live game that leave it on offer. Any other change of any game withdraws it. */
+  survives?: MinorChange[];
+}
+
 export interface Toast {
-  kind: 'undo' | 'success' | 'error';
+  kind: 'info' | 'undo' | 'success' | 'error';
   message: string;
+  action?: ToastAction;
 }
 
 /** The first parameter of every action. */
@@ -40,9 +49,23 @@ export function getInitialSelectedSide(liveGame: Game | null): Side {
   return liveGame?.possessionSide ?? 1;
 }
 
+/** Hides a toast as soon as a change is published that its action does not survive. */
+function withdrawStaleActions({ gameStore, toastStore }: Stores): void {
+  gameStore.subscribe((state, previousState) => {
+    const action = toastStore.getState().toast?.action;
+    if (!action || state.revision === previousState.revision) {
+      return;
+    }
+    const change = findMinorChange(previousState.liveGame, state.liveGame);
+    if (!change || !action.survives?.includes(change)) {
+      toastStore.setState({ toast: null });
+    }
+  });
+}
+
 export function createStores(services: Services, database: Database): Stores {
   const liveGame = selectUnfinishedGame(database);
-  return {
+  const stores = {
     services,
     database,
     gameStore: createStore<GameStoreState>(() => ({
@@ -54,6 +77,8 @@ export function createStores(services: Services, database: Database): Stores {
     settingsStore: createStore(() => selectSettings(database)),
     toastStore: createStore<{ toast: Toast | null }>(() => ({ toast: null })),
   };
+  withdrawStaleActions(stores);
+  return stores;
 }
 
 export function getUnfinishedGame({ liveGame }: GameStoreState): Game | null {

@@ -14,3 +14,11 @@ export function showToast({ toastStore }: Stores, toast: Toast): void {
 export function hideToast({ toastStore }: Stores): void {
   toastStore.setState({ toast: null });
 }
+
+/** Does nothing if `toast` was withdrawn or replaced, so a late or repeated press has no effect. */
+export function runToastAction(stores: Stores, toast: Toast): void {
+  if (stores.toastStore.getState().toast === toast) {
+    hideToast(stores);
+    toast.action?.onPress();
+  }
+}
