@@ -1,10 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { selectUnfinishedGame } from '../database/queries/gameQueries';
+import { selectRosters } from '../database/queries/playerQueries';
 import { selectSettings } from '../database/queries/settingsQueries';
 import type { Game } from '../domain/game/game';
 import type { IdleClock } from '../domain/game/gameChange';
 import { findMinorChange, type MinorChange } from '../domain/game/minorChange';
 import type { Side } from '../domain/game/sides';
+import type { Rosters } from '../domain/players/player';
 import type { Settings } from '../domain/settings';
 import type { Database } from '../services/Database';
 import type { Services } from '../services/Services';
@@ -42,6 +44,8 @@ export interface Stores {
   database: Database;
   gameStore: StoreApi<GameStoreState>;
   settingsStore: StoreApi<Settings>;
+  /** Every team's players, so that a stat tap reads none from the database. */
+  rosterStore: StoreApi<Rosters>;
   toastStore: StoreApi<{ toast: Toast | null }>;
 }
 
@@ -75,6 +79,7 @@ export function createStores(services: Services, database: Database): Stores {
       idleClockNotice: null,
     })),
     settingsStore: createStore(() => selectSettings(database)),
+    rosterStore: createStore(() => selectRosters(database)),
     toastStore: createStore<{ toast: Toast | null }>(() => ({ toast: null })),
   };
   withdrawStaleActions(stores);

@@ -22,8 +22,8 @@ import {
   recordEvent,
   resumePossession,
   setPossession,
-  undoLastEvent,
 } from '../../src/state/actions/liveActions';
+import { undoLastEvent } from '../../src/state/actions/undoActions';
 import { buildSetup, buildTeams, SPECIAL_CHARACTER_NAMES } from '../support/builders';
 import { DAY, HOUR, MINUTE, SECOND } from '../support/createTestPhone';
 import {

@@ -24,9 +24,9 @@ import {
   recordEvent,
   resumePossession,
   setPossession,
-  undoLastEvent,
 } from '../../src/state/actions/liveActions';
 import { setHapticsEnabled, setTheme } from '../../src/state/actions/settingsActions';
+import { undoLastEvent } from '../../src/state/actions/undoActions';
 import { buildSetup, buildTeams } from '../support/builders';
 import { HOUR, SECOND } from '../support/createTestPhone';
 import { createTwoGameFixture, describeFailedWrites } from '../support/failedWrites';

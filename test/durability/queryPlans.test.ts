@@ -1,10 +1,6 @@
 import { selectGameList } from '../../src/database/queries/gameQueries';
-import {
-  endLiveGame,
-  pausePossession,
-  setPossession,
-  undoLastEvent,
-} from '../../src/state/actions/liveActions';
+import { endLiveGame, pausePossession, setPossession } from '../../src/state/actions/liveActions';
+import { undoLastEvent } from '../../src/state/actions/undoActions';
 import { recordStatements } from '../support/databaseProbes';
 import { AUTOMATIC_POSSESSION, recordEvents, startTestGame } from '../support/storeSteps';
 

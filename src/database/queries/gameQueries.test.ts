@@ -11,7 +11,7 @@ import {
 import { pickSetup } from '../../domain/game/gameSetup';
 import { getScore } from '../../domain/game/score';
 import { reopenFinishedGame, startGame } from '../../state/actions/gameActions';
-import { undoLastEvent } from '../../state/actions/liveActions';
+import { undoLastEvent } from '../../state/actions/undoActions';
 import { selectGameIds, selectGameList, selectGameRecord, selectLatestGame } from './gameQueries';
 
 test('the list is newest first', () => {

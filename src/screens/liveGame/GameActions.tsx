@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Game } from '../../domain/game/game';
 import { canEndPeriod, getPeriodNoun, isOvertimeNext } from '../../domain/game/periods';
 import { useNavigation } from '../../navigation/NavigationContext';
-import { undoLastEvent } from '../../state/actions/liveActions';
+import { undoLastEvent } from '../../state/actions/undoActions';
 import { requireLiveGame } from '../../state/stores';
 import { useLiveGame, useStores } from '../../state/StoresContext';
 import { Pressable, type PressableProps } from '../../ui/controls/Pressable';

@@ -8,9 +8,10 @@ import {
   recordEvents,
   startTestGame,
 } from '../../../test/support/storeSteps';
-import { readLiveTimestamp } from '../../state/clock';
 import { incrementCount } from '../../state/actions/correctionActions';
-import { endLivePeriod, undoLastEvent } from '../../state/actions/liveActions';
+import { endLivePeriod } from '../../state/actions/liveActions';
+import { undoLastEvent } from '../../state/actions/undoActions';
+import { readLiveTimestamp } from '../../state/clock';
 import { createEventsCsv, createTotalsCsv, listTotalsRows } from './csv';
 
 function exportTotals(stores) {

@@ -14,8 +14,8 @@ import {
   resumePossession,
   setPossession,
   setSelectedSide,
-  undoLastEvent,
 } from './liveActions';
+import { undoLastEvent } from './undoActions';
 
 test('100 taps in the same millisecond are 100 events, in order', () => {
   const stores = startTestGame();

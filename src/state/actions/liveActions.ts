@@ -1,7 +1,4 @@
-import { selectLatestClosedSegment } from '../../database/queries/segmentQueries';
-import { getEventCounts, hasAnyEvent } from '../../domain/game/eventCounts';
 import type { EventInput } from '../../domain/game/events';
-import type { Game } from '../../domain/game/game';
 import type { GameChange, GameTransition } from '../../domain/game/gameChange';
 import { endPeriod, finishGame } from '../../domain/game/lifecycle';
 import {
@@ -10,14 +7,12 @@ import {
   pauseClock,
   resumeClock,
 } from '../../domain/game/possession';
-import { addLiveEvent, voidEvent } from '../../domain/game/recording';
+import { addLiveEvent } from '../../domain/game/recording';
 import type { Side } from '../../domain/game/sides';
-import { formatUndoMessage, undoEvent, type UndoTarget } from '../../domain/game/undo';
 import { getEventDefinition } from '../../domain/sports/eventDefinitions';
 import { getScoringSystem } from '../../domain/sports/scoringSystems';
-import type { Database } from '../../services/Database';
 import type { Stores } from '../stores';
-import { playHaptic, showToast } from './feedback';
+import { playHaptic } from './feedback';
 import { changeLiveGame } from './gameChanges';
 
 function hasChangedClock({ segments = [] }: GameChange): boolean {
@@ -66,30 +61,6 @@ export function resumePossession(stores: Stores): void {
 
 export function enforceSegmentCap(stores: Stores): void {
   changeLiveGame(stores, applySegmentCap);
-}
-
-function selectUndoTarget(database: Database, game: Game): UndoTarget | null {
-  const event = game.latestEvent;
-  if (!event) {
-    return null;
-  }
-  return {
-    event,
-    isOnlyEventInPeriod: !hasAnyEvent(getEventCounts(voidEvent(game, event).game, event.period)),
-    latestClosedSegment: selectLatestClosedSegment(database, game.id),
-  };
-}
-
-export function undoLastEvent(stores: Stores): void {
-  const change = changeLiveGame(stores, (game, timestamp) => {
-    const target = selectUndoTarget(stores.database, game);
-    return target ? undoEvent(game, target, timestamp) : { game };
-  });
-  const event = change?.events?.[0];
-  if (change && event) {
-    showToast(stores, { kind: 'undo', message: formatUndoMessage(change.game, event) });
-    playHaptic(stores, 'undo');
-  }
 }
 
 export function endLivePeriod(stores: Stores): boolean {

@@ -21,8 +21,8 @@ import {
   pausePossession,
   resumePossession,
   setPossession,
-  undoLastEvent,
 } from './liveActions';
+import { undoLastEvent } from './undoActions';
 
 describe('the clock', () => {
   test('starts with the first possession', () => {

@@ -14,7 +14,8 @@ import {
 import { getEventCounts } from '../../domain/game/eventCounts';
 import { getLiveStatus } from '../../domain/game/gameStatus';
 import { editTimelineSegment } from './correctionActions';
-import { endLivePeriod, pausePossession, undoLastEvent } from './liveActions';
+import { endLivePeriod, pausePossession } from './liveActions';
+import { undoLastEvent } from './undoActions';
 
 test('Undo voids the latest event that counts, whichever team it belongs to', () => {
   const stores = startTestGame();

@@ -10,7 +10,8 @@ import {
 import { SIDES } from '../../domain/game/sides';
 import { calculatePossessionByInterval } from '../../domain/statistics/gameFlow';
 import { incrementCount } from '../actions/correctionActions';
-import { endLivePeriod, pausePossession, undoLastEvent } from '../actions/liveActions';
+import { endLivePeriod, pausePossession } from '../actions/liveActions';
+import { undoLastEvent } from '../actions/undoActions';
 import { readLiveTimestamp } from '../clock';
 
 function readIntervals(stores) {

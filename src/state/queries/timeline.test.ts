@@ -7,14 +7,10 @@ import {
   recordEvents,
   startTestGame,
 } from '../../../test/support/storeSteps';
-import { incrementCount } from '../actions/correctionActions';
-import {
-  endLivePeriod,
-  pausePossession,
-  setPossession,
-  undoLastEvent,
-} from '../actions/liveActions';
 import { buildTimeline, formatEntryTime } from '../../domain/game/timeline';
+import { incrementCount } from '../actions/correctionActions';
+import { endLivePeriod, pausePossession, setPossession } from '../actions/liveActions';
+import { undoLastEvent } from '../actions/undoActions';
 
 function readEntries(stores, filter = 'shots') {
   return buildTimeline(readRecord(stores), filter).flatMap(({ entries }) => entries);
