@@ -1,6 +1,7 @@
 import type { SampleContext } from './sampleGames';
 
 export interface ScenarioContext extends SampleContext {
+  parameters: URLSearchParams;
   getNumberParameter(name: string, defaultValue: number): number;
 }
 

@@ -1,11 +1,13 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
+import { linkCompetition } from '../src/database/queries/competitionQueries';
 import { insertGameRecord } from '../src/database/queries/gameWrites';
 import { runInTransaction } from '../src/database/transaction';
-import type { GameSetup } from '../src/domain/game/game';
+import type { GameRecord, GameSetup } from '../src/domain/game/game';
 import { setClockReference } from '../src/domain/game/gameClock';
 import { createDefaultSetup } from '../src/domain/game/gameSetup';
+import type { BySide } from '../src/domain/game/sides';
 import type { TeamIdentity } from '../src/domain/teams/team';
 import type { Database } from '../src/services/Database';
 import type { Clock } from '../src/services/device';
@@ -15,6 +17,11 @@ import { simulateGame, type SimulationOptions } from './simulateGame';
 export const SAMPLE_SETUP: GameSetup = {
   ...createDefaultSetup({ 1: 'Hawks', 2: 'Owls' }),
   sport: 'Soccer',
+};
+
+export const LONG_NAME_TEAMS: BySide<TeamIdentity> = {
+  1: { name: 'Saint-Étienne Juniors U14 West', color: 'green' },
+  2: { name: 'Lakeview Lions Academy Women B', color: 'purple' },
 };
 
 const OPPONENTS: TeamIdentity[] = [
@@ -35,32 +42,47 @@ export interface SampleContext {
   getRandom: RandomGenerator;
 }
 
-interface SampleOptions extends Partial<SimulationOptions> {
+export interface SampleOptions extends Partial<SimulationOptions> {
   /** How long the clock has been running since the last tap of an unfinished game. */
   idleMs?: number;
+  /** Games are simulated until this returns true. */
+  isAccepted?: (record: GameRecord) => boolean;
+  /** Applies if the game ends level. */
+  shootout?: BySide<number> | null;
+}
+
+/** Returns Hawks and one of their opponents. */
+export function getSampleTeams(index: number): BySide<TeamIdentity> {
+  return { ...SAMPLE_SETUP.teams, 2: OPPONENTS[index % OPPONENTS.length] ?? SAMPLE_SETUP.teams[2] };
 }
 
 export function insertSampleGame(
   { database, clock, getRandom }: SampleContext,
-  { idleMs = 0, ...options }: SampleOptions,
+  { idleMs = 0, isAccepted = () => true, shootout = null, ...options }: SampleOptions,
 ): void {
   const reading = {
     wallClockMs: clock.getWallClockMs(),
     uptimeMs: clock.getUptimeMs(),
     bootCount: clock.getBootCount(),
   };
-  const record = simulateGame(getRandom, {
+  const simulationOptions = {
     setup: SAMPLE_SETUP,
     createdAt: addMinutes(reading.wallClockMs, -90).getTime(),
-    eventCount: 600,
-    periodCount: 2,
-    periodMinutes: 35,
-    shotRate: 0.04,
     isFinished: true,
     ...options,
-  });
-  const game = setClockReference(record.game, record.game.updatedAt + idleMs, reading);
-  runInTransaction(database, () => insertGameRecord(database, { ...record, game }));
+  };
+  let record = simulateGame(getRandom, simulationOptions);
+  while (!isAccepted(record)) {
+    record = simulateGame(getRandom, simulationOptions);
+  }
+  const game = setClockReference(
+    { ...record.game, shootout },
+    record.game.updatedAt + idleMs,
+    reading,
+  );
+  runInTransaction(database, () =>
+    insertGameRecord(database, { ...record, game: linkCompetition(database, game) }),
+  );
 }
 
 /** Inserts finished games of one team, about two a week. One in ten tracks only shots. */
@@ -71,12 +93,11 @@ export function insertSampleSeason(
 ): void {
   const today = startOfDay(context.clock.getWallClockMs());
   for (let index = gameCount - 1; index >= 0; index -= 1) {
-    const opponent = OPPONENTS[index % OPPONENTS.length] ?? SAMPLE_SETUP.teams[2];
     const day = subDays(today, Math.floor(3 + index * 3.5));
     insertSampleGame(context, {
       setup: {
         ...SAMPLE_SETUP,
-        teams: { 1: SAMPLE_SETUP.teams[1], 2: opponent },
+        teams: getSampleTeams(index),
         buttonLayout: index % 10 === 4 ? 'shotsOnly' : 'oneTeam',
       },
       createdAt: addMinutes(day, KICK_OFF_MINUTES[index % KICK_OFF_MINUTES.length] ?? 0).getTime(),

@@ -7,16 +7,13 @@ import { CHECK_SCENARIOS } from './checkScenarios';
 import { LEAGUE_SCENARIOS } from './leagueScenarios';
 import { PLAYER_SCENARIOS } from './playerScenarios';
 import { createRandomGenerator } from './random';
-import { insertSampleGame, insertSampleSeason, SAMPLE_SETUP } from './sampleGames';
+import { insertSampleGame, insertSampleSeason, LONG_NAME_TEAMS, SAMPLE_SETUP } from './sampleGames';
 import type { Scenario, ScenarioContext } from './Scenario';
 import { SPORT_SCENARIOS } from './sportScenarios';
 
 const LONG_NAMES_SETUP: GameSetup = {
   ...SAMPLE_SETUP,
-  teams: {
-    1: { name: 'Saint-Étienne Juniors U14 West', color: 'green' },
-    2: { name: 'Lakeview Lions Academy Women B', color: 'purple' },
-  },
+  teams: LONG_NAME_TEAMS,
   sport: 'Wheelchair basketball, indoors',
   regulationPeriodCount: 4,
 };
@@ -106,6 +103,7 @@ export function loadScenario(
     database,
     clock,
     getRandom: createRandomGenerator(getNumberParameter('seed', 1)),
+    parameters,
     getNumberParameter,
   });
   return {

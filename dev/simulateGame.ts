@@ -1,95 +1,243 @@
-import { isPass, type EventType, type StatEvent } from '../src/domain/game/events';
-import type { GameRecord, GameSetup, PossessionSegment } from '../src/domain/game/game';
-import type { GameChange } from '../src/domain/game/gameChange';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { isPass, type EventInput, type StatEvent } from '../src/domain/game/events';
+import type { Game, GameRecord, GameSetup, PossessionSegment } from '../src/domain/game/game';
+import type { GameTransition } from '../src/domain/game/gameChange';
 import { createGame, endPeriod, finishGame } from '../src/domain/game/lifecycle';
 import { givePossession, pauseClock } from '../src/domain/game/possession';
 import { addLiveEvent } from '../src/domain/game/recording';
-import { getOpponent, type Side } from '../src/domain/game/sides';
+import { getPoints, getScore } from '../src/domain/game/score';
+import { getOpponent, SIDES, type BySide, type Side } from '../src/domain/game/sides';
+import { getEventDefinition } from '../src/domain/sports/eventDefinitions';
+import type { ScoreFormat } from '../src/domain/sports/scoringSystem';
+import { getScoringSystem } from '../src/domain/sports/scoringSystems';
 import { createRandomUuid, type RandomGenerator } from './random';
+import {
+  applyShotRate,
+  chooseEventType,
+  getSampleProfile,
+  sumWeights,
+  type EventWeights,
+  type SampleProfile,
+} from './sampleProfiles';
 
-const BREAK_MS = 10 * 60_000;
+const BREAK_MS = 5 * millisecondsInMinute;
+const MAX_STOPPAGE_MS = 20_000;
+/** A longer wait for the next event is filled with changes of possession. */
+const MAX_POSSESSION_MS = 75_000;
 const STOPPAGE_RATE = 0.25;
+const ASSIST_RATE = 0.55;
 
+/** What is left out comes from the sport's profile. */
 export interface SimulationOptions {
   setup: GameSetup;
   createdAt: number;
-  /** The number of plays. A shots-only game logs only those that are shots. */
-  eventCount: number;
-  periodCount: number;
-  periodMinutes: number;
-  /** The share of plays that are shots. */
-  shotRate: number;
-  /** False leaves the clock running in the last period. */
+  /** False leaves the last period in play. */
   isFinished: boolean;
+  /** Includes the events that the layout has no button for, which are not logged. */
+  eventCount?: number;
+  periodCount?: number;
+  periodMinutes?: number;
+  /** The share of events that are not passes. */
+  shotRate?: number;
+  /** Adds to or replaces the profile's weights, such as `{ ownGoal: 0.3 }`. */
+  eventWeights?: EventWeights;
+  /** Every event but a pass goes to one of these players, the first ones most often. */
+  playerIds?: BySide<string[]>;
 }
 
-function chooseEventType(
-  getRandom: RandomGenerator,
-  shotRate: number,
-  passAccuracy: number,
-): EventType {
-  if (getRandom() >= shotRate) {
-    return getRandom() < passAccuracy ? 'passComplete' : 'passAttempt';
+interface Simulation {
+  getRandom: RandomGenerator;
+  profile: SampleProfile;
+  game: Game;
+  events: StatEvent[];
+  segmentsBySequence: Map<number, PossessionSegment>;
+  timestamp: number;
+  /** The side that has the ball. */
+  side: Side;
+}
+
+function applyTransition(simulation: Simulation, transition: GameTransition): void {
+  const { game, events = [], segments = [] } = transition(simulation.game, simulation.timestamp);
+  simulation.game = game;
+  simulation.events.push(...events);
+  segments.forEach((segment) => simulation.segmentsBySequence.set(segment.sequence, segment));
+}
+
+function logEvent(simulation: Simulation, { side, type }: EventInput): void {
+  const { buttonLayout } = simulation.game;
+  const { role } = getEventDefinition(getScoringSystem(simulation.game), type);
+  const hasNoButton =
+    (buttonLayout === 'shotsOnly' && isPass(type)) ||
+    (buttonLayout === 'myTeam' && side === 2 && role !== 'score');
+  if (!hasNoButton) {
+    applyTransition(simulation, (game, timestamp) => addLiveEvent(game, { side, type }, timestamp));
   }
-  if (getRandom() < 0.48) {
-    return 'shotMiss';
+}
+
+function advancePlay(simulation: Simulation, durationMs: number): void {
+  const isTimed =
+    simulation.game.buttonLayout !== 'shotsOnly' &&
+    !getScoringSystem(simulation.game).hasNoPossession;
+  const endTimestamp = simulation.timestamp + Math.ceil(durationMs);
+  while (simulation.timestamp < endTimestamp) {
+    if (isTimed) {
+      applyTransition(simulation, (game, timestamp) =>
+        givePossession(game, simulation.side, timestamp),
+      );
+    }
+    const possessionMs = Math.round(MAX_POSSESSION_MS * (0.3 + simulation.getRandom() * 0.7));
+    simulation.timestamp = Math.min(endTimestamp, simulation.timestamp + possessionMs);
+    if (simulation.timestamp < endTimestamp) {
+      simulation.side = getOpponent(simulation.side);
+    }
   }
-  return getRandom() < 0.3 ? 'goal' : 'shotOnNet';
+}
+
+function simulateEvent(simulation: Simulation, meanIntervalMs: number): void {
+  const { getRandom, profile } = simulation;
+  const system = getScoringSystem(simulation.game);
+  advancePlay(simulation, meanIntervalMs * (0.3 + getRandom() * 1.2));
+  const type = chooseEventType(getRandom, profile.eventWeights);
+  const { role } = getEventDefinition(system, type);
+  if (role === 'counter' || system.hasNoPossession) {
+    logEvent(simulation, { side: getRandom() < 0.5 ? 1 : 2, type });
+    return;
+  }
+  const { side } = simulation;
+  logEvent(simulation, { side, type });
+  if (role === 'completePass') {
+    return;
+  }
+  if (role === 'score' || getRandom() < STOPPAGE_RATE) {
+    applyTransition(simulation, pauseClock);
+    simulation.timestamp += Math.round(Math.min(MAX_STOPPAGE_MS, meanIntervalMs * 3));
+  }
+  const followUpWeights = profile.followUps?.[type];
+  if (followUpWeights) {
+    logEvent(simulation, { side, type: chooseEventType(getRandom, followUpWeights) });
+  }
+  simulation.side = getOpponent(side);
+}
+
+function takeBreak(simulation: Simulation): void {
+  applyTransition(simulation, endPeriod);
+  simulation.timestamp += BREAK_MS;
+}
+
+function simulatePeriods(simulation: Simulation, periodCount: number, eventCount: number): void {
+  for (let period = 1; period <= periodCount; period += 1) {
+    if (period > 1) {
+      takeBreak(simulation);
+    }
+    const endTimestamp =
+      simulation.timestamp + simulation.profile.periodMinutes * millisecondsInMinute;
+    for (
+      let remainingCount = Math.ceil(eventCount / periodCount);
+      remainingCount > 0;
+      remainingCount -= 1
+    ) {
+      simulateEvent(simulation, Math.max(1, endTimestamp - simulation.timestamp) / remainingCount);
+    }
+  }
+}
+
+/** Plays until a side has won the match. An unfinished match stops part-way through its second set. */
+function simulateSets(
+  simulation: Simulation,
+  format: Extract<ScoreFormat, { kind: 'sets' }>,
+  isFinished: boolean,
+): void {
+  const setCount = simulation.game.regulationPeriodCount;
+  const meanIntervalMs =
+    (simulation.profile.periodMinutes * millisecondsInMinute) / (2 * format.setPoints);
+  const getHigherValue = (score: BySide<number>): number => Math.max(score[1], score[2]);
+  for (;;) {
+    simulateEvent(simulation, meanIntervalMs);
+    const { game } = simulation;
+    const points = getPoints(game, game.currentPeriod);
+    const targetPoints =
+      game.currentPeriod === setCount ? format.decidingSetPoints : format.setPoints;
+    if (!isFinished && game.currentPeriod === 2 && getHigherValue(points) > targetPoints / 2) {
+      return;
+    }
+    if (
+      getHigherValue(points) >= targetPoints &&
+      Math.abs(points[1] - points[2]) >= format.winningMargin
+    ) {
+      if (getHigherValue(getScore({ ...game, state: 'finished' })) > setCount / 2) {
+        return;
+      }
+      takeBreak(simulation);
+    }
+  }
+}
+
+function assignPlayers(
+  { game, getRandom }: Simulation,
+  event: StatEvent,
+  playerIds: string[],
+): StatEvent {
+  const { scoreVariants = [], assistedTypes = [] } = getScoringSystem(game);
+  if (
+    isPass(event.type) ||
+    scoreVariants.some(({ type, hasNoPlayer }) => type === event.type && hasNoPlayer)
+  ) {
+    return event;
+  }
+  const choosePlayerId = (ids: string[]): string | null =>
+    ids[Math.floor(getRandom() ** 1.7 * ids.length)] ?? null;
+  const playerId = choosePlayerId(playerIds);
+  const hasAssist = assistedTypes.includes(event.type) && getRandom() < ASSIST_RATE;
+  const assistPlayerId = hasAssist
+    ? choosePlayerId(playerIds.filter((id) => id !== playerId))
+    : null;
+  return { ...event, playerId, assistPlayerId };
+}
+
+function createProfile({ setup, shotRate, ...options }: SimulationOptions): SampleProfile {
+  const profile = getSampleProfile(setup);
+  const eventWeights = { ...profile.eventWeights, ...options.eventWeights };
+  return {
+    ...profile,
+    periodMinutes: options.periodMinutes ?? profile.periodMinutes,
+    eventWeights: shotRate === undefined ? eventWeights : applyShotRate(eventWeights, shotRate),
+  };
 }
 
 /** Plays a random game through the domain's own rules. The result has no clock reference. */
 export function simulateGame(getRandom: RandomGenerator, options: SimulationOptions): GameRecord {
-  const { setup, eventCount, periodCount } = options;
-  const isShotsOnly = setup.buttonLayout === 'shotsOnly';
-  const passAccuracy = { 1: 0.7 + getRandom() * 0.14, 2: 0.64 + getRandom() * 0.16 };
-  const eventsPerPeriod = Math.ceil(eventCount / periodCount);
-  // Stoppages take about a quarter of a period.
-  const meanIntervalMs = (options.periodMinutes * 60_000 * 0.75) / eventsPerPeriod;
-  const events: StatEvent[] = [];
-  const segmentsBySequence = new Map<number, PossessionSegment>();
-  let timestamp = options.createdAt;
-  let game = createGame(createRandomUuid(getRandom), setup, {
-    wallClockMs: timestamp,
-    uptimeMs: 0,
-    bootCount: null,
-  });
-  let side: Side = 1;
-
-  function applyChange(change: GameChange): void {
-    game = change.game;
-    change.segments?.forEach((segment) => segmentsBySequence.set(segment.sequence, segment));
-    events.push(...(change.events ?? []));
+  const { setup, createdAt, isFinished, eventCount, playerIds } = options;
+  const { scoreFormat } = getScoringSystem(setup);
+  const reading = { wallClockMs: createdAt, uptimeMs: 0, bootCount: null };
+  const simulation: Simulation = {
+    getRandom,
+    profile: createProfile(options),
+    game: createGame(createRandomUuid(getRandom), setup, reading),
+    events: [],
+    segmentsBySequence: new Map(),
+    timestamp: createdAt,
+    side: 1,
+  };
+  if (scoreFormat.kind === 'sets' && eventCount === undefined) {
+    simulateSets(simulation, scoreFormat, isFinished);
+  } else {
+    simulatePeriods(
+      simulation,
+      options.periodCount ?? setup.regulationPeriodCount,
+      eventCount ?? SIDES.length * sumWeights(getSampleProfile(setup).eventWeights),
+    );
   }
-
-  for (let eventNumber = 1; eventNumber <= eventCount; eventNumber += 1) {
-    const type = chooseEventType(getRandom, options.shotRate, passAccuracy[side]);
-    if (!isShotsOnly) {
-      applyChange(givePossession(game, side, timestamp));
-    }
-    timestamp += Math.round(meanIntervalMs * (0.3 + getRandom() * 1.4));
-    if (!isShotsOnly || !isPass(type)) {
-      applyChange(addLiveEvent(game, { side, type }, timestamp));
-    }
-    if (eventNumber === eventCount) {
-      break;
-    }
-    if (eventNumber % eventsPerPeriod === 0) {
-      applyChange(endPeriod(game, timestamp));
-      timestamp += BREAK_MS;
-    } else if (type !== 'passComplete') {
-      side = getOpponent(side);
-      if (type === 'goal' || getRandom() < STOPPAGE_RATE) {
-        applyChange(pauseClock(game, timestamp));
-        timestamp += Math.round(meanIntervalMs * 5);
-      }
-    }
-  }
-  if (options.isFinished) {
-    applyChange(finishGame(game, timestamp));
+  if (isFinished) {
+    applyTransition(simulation, finishGame);
+  } else {
+    // Restarts the clock if the last event stopped it.
+    advancePlay(simulation, 1);
   }
   return {
-    game: { ...game, updatedAt: timestamp, clockReference: null },
-    events,
-    segments: Array.from(segmentsBySequence.values()),
+    game: { ...simulation.game, updatedAt: simulation.timestamp, clockReference: null },
+    events: simulation.events.map((event) =>
+      playerIds ? assignPlayers(simulation, event, playerIds[event.side]) : event,
+    ),
+    segments: Array.from(simulation.segmentsBySequence.values()),
   };
 }

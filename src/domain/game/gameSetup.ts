@@ -1,8 +1,13 @@
+import { getScoringSystem } from '../sports/scoringSystems';
+import { getLabelSystemId } from '../sports/sportLabels';
 import { GOALS } from '../sports/systems/goals';
 import { findNameError, parseSport, parseTeamName } from '../teams/names';
 import type { TeamColor } from '../teams/team';
-import type { Game, GameSetup } from './game';
+import type { Game, GameFacts, GameSetup } from './game';
 import type { GameChange } from './gameChange';
+import { createCounters, listShownCounterTypes, updateCounterSides } from './gameCounters';
+import { pauseClock } from './possession';
+import { DEFAULT_PERIOD_COUNT, normalizeSetup } from './setupOptions';
 import { mapSides, type BySide } from './sides';
 
 const DEFAULT_COLORS: BySide<TeamColor> = { 1: 'blue', 2: 'orange' };
@@ -25,7 +30,7 @@ export function createDefaultSetup(names: BySide<string>): GameSetup {
     sport: null,
     scoringSystemId: GOALS.id,
     hasScoringOverride: false,
-    regulationPeriodCount: 2,
+    regulationPeriodCount: DEFAULT_PERIOD_COUNT,
     buttonLayout: 'oneTeam',
     isAutomaticPossession: false,
     counters: [],
@@ -58,12 +63,60 @@ export function parseSetup(form: GameSetup): GameSetup | null {
     ...form.teams[side],
     name: parseTeamName(form.teams[side].name, side),
   }));
-  return { ...form, teams, sport: parseSport(sport) };
+  const counters = createCounters(listShownCounterTypes(form), form);
+  return { ...form, teams, counters, sport: parseSport(sport) };
 }
 
-/** The number of periods is fixed once a game exists. */
-export type SetupChanges = Partial<Omit<GameSetup, 'regulationPeriodCount'>>;
+/** The system is fixed while a game has an event that counts, or an entered score. */
+export function canChangeScoringSystem(game: GameFacts): boolean {
+  return game.periodCounts.length === 0 && game.enteredResult === null;
+}
 
+/** Gives `setup` another system, with choices that suit it. A competition has only one system. */
+export function setScoringSystem<Setup extends GameSetup>(
+  setup: Setup,
+  scoringSystemId: string,
+): Setup {
+  const hasScoringOverride = scoringSystemId !== getLabelSystemId(setup.sport);
+  if (scoringSystemId === setup.scoringSystemId) {
+    return { ...setup, hasScoringOverride };
+  }
+  return normalizeSetup({
+    ...setup,
+    scoringSystemId,
+    hasScoringOverride,
+    buttonLayout: getScoringSystem({ scoringSystemId }).defaultLayout ?? setup.buttonLayout,
+    competition: null,
+  });
+}
+
+/** The number of periods has its own rule, because it renames the periods that were played. */
+export type SetupChanges = Partial<Omit<GameSetup, 'regulationPeriodCount' | 'hasScoringOverride'>>;
+
+/** Returns the system that `changes` names or that its label implies, or null for neither. */
+function findRequestedSystemId(game: Game, changes: SetupChanges): string | null {
+  const followsLabel = !game.hasScoringOverride && game.competition === null;
+  if (changes.scoringSystemId === undefined && changes.sport !== undefined && followsLabel) {
+    return getLabelSystemId(changes.sport);
+  }
+  return changes.scoringSystemId ?? null;
+}
+
+/**
+ * If the scoring system changes, the caller must delete the game's voided events, whose types the
+ * new system may not define.
+ */
 export function changeSetup(game: Game, changes: SetupChanges): GameChange {
-  return { game: { ...game, ...changes } };
+  const counters = (changes.counters ?? game.counters).map((counter) => ({
+    ...counter,
+    sides: game.counters.find(({ type }) => type === counter.type)?.sides ?? [],
+  }));
+  const editedGame = { ...game, ...changes, counters, scoringSystemId: game.scoringSystemId };
+  const systemId = canChangeScoringSystem(game) ? findRequestedSystemId(game, changes) : null;
+  const rescoredGame = systemId === null ? editedGame : setScoringSystem(editedGame, systemId);
+  const nextGame = { ...rescoredGame, counters: updateCounterSides(rescoredGame) };
+  // A system without possession has no control that could stop a running clock.
+  return getScoringSystem(nextGame).hasNoPossession
+    ? pauseClock(nextGame, game.updatedAt)
+    : { game: nextGame };
 }

@@ -56,3 +56,6 @@ export const RED_CARD = createCounter('redCard', 'Red card', {
   shortLabel: 'Red',
   icon: 'redCard',
 });
+
+/** Suggested where neither the label nor the scoring system names a sport. */
+export const GENERAL_COUNTERS = [FOUL, TURNOVER, PENALTY, BLOCK];

@@ -7,6 +7,10 @@ const SUGGESTED_COUNTERS = new Map(
   SPORTS.flatMap((sport) => sport.suggestedCounters).map((counter) => [counter.type, counter]),
 );
 
+export function listSuggestedCounterTypes(): EventType[] {
+  return Array.from(SUGGESTED_COUNTERS.keys());
+}
+
 /** Returns a counter that any sport suggests or that the user named. Null for any other type. */
 export function findCounterDefinition(type: EventType): CounterDefinition | null {
   if (type.startsWith(CUSTOM_COUNTER_PREFIX)) {

@@ -1,5 +1,6 @@
 import type { Sport } from './scoringSystem';
 import { SCORING_SYSTEMS } from './scoringSystems';
+import { GOALS } from './systems/goals';
 
 export interface KnownSport extends Sport {
   scoringSystemId: string;
@@ -36,4 +37,9 @@ export function listMatchingSports(label: string): KnownSport[] {
 export function findSport(label: string | null): KnownSport | null {
   const [sport = null, ...otherSports] = listMatchingSports(label ?? '');
   return otherSports.length === 0 ? sport : null;
+}
+
+/** Returns the id of the system that `label` gives. A label that names no one sport gives Goals. */
+export function getLabelSystemId(label: string | null): string {
+  return findSport(label)?.scoringSystemId ?? GOALS.id;
 }
