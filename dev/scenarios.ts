@@ -62,7 +62,7 @@ function fillDamagedGame(context: ScenarioContext): void {
 const SCENARIOS: Record<string, Scenario> = {
   empty: {},
   live: { fill: fillLive },
-  history: { fill: fillSeason },
+  season: { fill: fillSeason },
   extremes: { fill: fillExtremes },
   idleClock: {
     fill: (context) =>

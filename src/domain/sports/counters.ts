@@ -10,6 +10,8 @@ export const CUSTOM_COUNTER_PREFIX = 'custom:';
 export interface CounterDefinition extends EventDefinition {
   /** The name of its total. */
   pluralLabel: string;
+  /** Heads its column of a box score, in place of a long `pluralLabel`. */
+  abbreviation?: string;
   /** True when a higher total is an advantage. */
   isAdvantage: boolean;
 }
@@ -18,7 +20,7 @@ export function createCounter(
   type: EventType,
   label: string,
   options: Partial<
-    Pick<CounterDefinition, 'pluralLabel' | 'shortLabel' | 'icon' | 'isAdvantage'>
+    Pick<CounterDefinition, 'pluralLabel' | 'shortLabel' | 'abbreviation' | 'icon' | 'isAdvantage'>
   > = {},
 ): CounterDefinition {
   return {
@@ -38,23 +40,32 @@ export function createCounter(
 // The counters that sports of several systems suggest.
 
 export const FOUL = createCounter('foul', 'Foul');
-export const PENALTY = createCounter('penalty', 'Penalty', { pluralLabel: 'Penalties' });
-export const TURNOVER = createCounter('turnover', 'Turnover');
-export const BLOCK = createCounter('block', 'Block', { isAdvantage: true });
-export const STEAL = createCounter('steal', 'Steal', { isAdvantage: true });
-export const TACKLE = createCounter('tackle', 'Tackle', { isAdvantage: true });
-export const REBOUND = createCounter('rebound', 'Rebound', { isAdvantage: true });
+export const PENALTY = createCounter('penalty', 'Penalty', {
+  pluralLabel: 'Penalties',
+  abbreviation: 'Pen',
+});
+export const TURNOVER = createCounter('turnover', 'Turnover', { abbreviation: 'TO' });
+export const BLOCK = createCounter('block', 'Block', { isAdvantage: true, abbreviation: 'Blk' });
+export const STEAL = createCounter('steal', 'Steal', { isAdvantage: true, abbreviation: 'Stl' });
+export const TACKLE = createCounter('tackle', 'Tackle', { isAdvantage: true, abbreviation: 'Tkl' });
+export const REBOUND = createCounter('rebound', 'Rebound', {
+  isAdvantage: true,
+  abbreviation: 'Reb',
+});
 export const INTERCEPTION = createCounter('interception', 'Interception', {
   shortLabel: 'Intercept',
   isAdvantage: true,
+  abbreviation: 'Int',
 });
 export const YELLOW_CARD = createCounter('yellowCard', 'Yellow card', {
   shortLabel: 'Yellow',
   icon: 'yellowCard',
+  abbreviation: 'YC',
 });
 export const RED_CARD = createCounter('redCard', 'Red card', {
   shortLabel: 'Red',
   icon: 'redCard',
+  abbreviation: 'RC',
 });
 
 /** Suggested where neither the label nor the scoring system names a sport. */

@@ -64,9 +64,13 @@ const SAFETY: EventDefinition = {
 const FIRST_DOWN = createCounter('firstDown', 'First down', {
   shortLabel: '1st down',
   isAdvantage: true,
+  abbreviation: '1st',
 });
 const SACK = createCounter('sack', 'Sack', { isAdvantage: true });
-const FLAG_PULL = createCounter('flagPull', 'Flag pull', { isAdvantage: true });
+const FLAG_PULL = createCounter('flagPull', 'Flag pull', {
+  isAdvantage: true,
+  abbreviation: 'Pulls',
+});
 
 export const AMERICAN_FOOTBALL: ScoringSystem = {
   id: 'americanFootball',

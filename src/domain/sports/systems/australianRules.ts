@@ -36,9 +36,15 @@ const SHOT_MISS: EventDefinition = {
   detail: 'of {shotAttempts} taken',
 };
 
-const INSIDE_50 = createCounter('inside50', 'Inside 50', { isAdvantage: true });
+const INSIDE_50 = createCounter('inside50', 'Inside 50', {
+  isAdvantage: true,
+  abbreviation: 'I50',
+});
 const MARK = createCounter('mark', 'Mark', { isAdvantage: true });
-const CLEARANCE = createCounter('clearance', 'Clearance', { isAdvantage: true });
+const CLEARANCE = createCounter('clearance', 'Clearance', {
+  isAdvantage: true,
+  abbreviation: 'Clr',
+});
 
 export const AUSTRALIAN_RULES: ScoringSystem = {
   id: 'australianRules',

@@ -52,20 +52,24 @@ const WIDE: EventDefinition = {
 const FREE_CONCEDED = createCounter('freeConceded', 'Free conceded', {
   pluralLabel: 'Frees conceded',
   shortLabel: 'Free',
+  abbreviation: 'Frees',
 });
 const KICK_OUT_WON = createCounter('kickOutWon', 'Kick-out won', {
   pluralLabel: 'Kick-outs won',
   shortLabel: 'Kick-out',
   isAdvantage: true,
+  abbreviation: 'KO won',
 });
 const PUCK_OUT_WON = createCounter('puckOutWon', 'Puck-out won', {
   pluralLabel: 'Puck-outs won',
   shortLabel: 'Puck-out',
   isAdvantage: true,
+  abbreviation: 'PO won',
 });
 const BLACK_CARD = createCounter('blackCard', 'Black card', {
   shortLabel: 'Black',
   icon: 'blackCard',
+  abbreviation: 'BC',
 });
 const HURLING_COUNTERS = [PUCK_OUT_WON, FREE_CONCEDED, BLOCK, YELLOW_CARD, RED_CARD];
 
@@ -122,6 +126,7 @@ export const HURLING: ScoringSystem = {
   teamKeys: ['shootingPct', 'goals', 'point', 'wides', 'possessionPct'],
   playerColumns: [
     { heading: 'Goals', metricKey: 'goals' },
+    { heading: 'Points', metricKey: 'point' },
     { heading: 'Shooting', metricKey: 'shootingPct' },
   ],
 };
@@ -150,5 +155,11 @@ export const GAELIC_FOOTBALL: ScoringSystem = {
     createCountMetric(TWO_POINTER, '2-pointers'),
     createCountMetric(POINT, 'Points'),
     ...listShootingMetrics([GOAL, TWO_POINTER, POINT]),
+  ],
+  playerColumns: [
+    { heading: 'Goals', metricKey: 'goals' },
+    { heading: '2-pt', metricKey: 'twoPointer' },
+    { heading: 'Points', metricKey: 'point' },
+    { heading: 'Shooting', metricKey: 'shootingPct' },
   ],
 };

@@ -16,31 +16,40 @@ const FACE_OFF_WON = createCounter('faceOffWon', 'Face-off won', {
   pluralLabel: 'Face-offs won',
   shortLabel: 'Face-off',
   isAdvantage: true,
+  abbreviation: 'FOW',
 });
 const HIT = createCounter('hit', 'Hit', { isAdvantage: true });
 const PENALTY_CORNER = createCounter('penaltyCorner', 'Penalty corner', {
   shortLabel: 'Corner',
   isAdvantage: true,
+  abbreviation: 'PC',
 });
 const CIRCLE_ENTRY = createCounter('circleEntry', 'Circle entry', {
   pluralLabel: 'Circle entries',
   shortLabel: 'Entry',
   isAdvantage: true,
+  abbreviation: 'Entries',
 });
 const GREEN_CARD = createCounter('greenCard', 'Green card', {
   shortLabel: 'Green',
   icon: 'greenCard',
+  abbreviation: 'GC',
 });
-const SUSPENSION = createCounter('suspension', 'Suspension', { shortLabel: '2 min' });
+const SUSPENSION = createCounter('suspension', 'Suspension', {
+  shortLabel: '2 min',
+  abbreviation: '2 min',
+});
 const SEVEN_METER_THROW = createCounter('sevenMeterThrow', '7 m throw', {
   shortLabel: '7 m',
   isAdvantage: true,
+  abbreviation: '7 m',
 });
 const GROUND_BALL = createCounter('groundBall', 'Ground ball', {
   shortLabel: 'Ground',
   isAdvantage: true,
+  abbreviation: 'GB',
 });
-const EXCLUSION = createCounter('exclusion', 'Exclusion');
+const EXCLUSION = createCounter('exclusion', 'Exclusion', { abbreviation: 'Excl' });
 
 export const GOAL_SPORTS: Sport[] = [
   {

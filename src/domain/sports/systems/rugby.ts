@@ -26,22 +26,29 @@ const KICK_MISS: EventDefinition = {
 const PENALTY_CONCEDED = createCounter('penaltyConceded', 'Penalty conceded', {
   pluralLabel: 'Penalties conceded',
   shortLabel: 'Offence',
+  abbreviation: 'Pen',
 });
 const LINEOUT_WON = createCounter('lineoutWon', 'Lineout won', {
   pluralLabel: 'Lineouts won',
   shortLabel: 'Lineout',
   isAdvantage: true,
+  abbreviation: 'Lineouts',
 });
 const SCRUM_WON = createCounter('scrumWon', 'Scrum won', {
   pluralLabel: 'Scrums won',
   shortLabel: 'Scrum',
   isAdvantage: true,
+  abbreviation: 'Scrums',
 });
 const LINE_BREAK = createCounter('lineBreak', 'Line break', {
   shortLabel: 'Break',
   isAdvantage: true,
+  abbreviation: 'Breaks',
 });
-const HANDLING_ERROR = createCounter('handlingError', 'Handling error', { shortLabel: 'Error' });
+const HANDLING_ERROR = createCounter('handlingError', 'Handling error', {
+  shortLabel: 'Error',
+  abbreviation: 'Errors',
+});
 
 /** Returns what union and league share. They differ in their points. */
 function createRugbySystem(points: RugbyPoints): Omit<ScoringSystem, 'id' | 'name' | 'sports'> {

@@ -47,8 +47,14 @@ const BLOCK_POINT: EventDefinition = {
 };
 
 const DIG = createCounter('dig', 'Dig', { isAdvantage: true });
-const SERVE_ERROR = createCounter('serveError', 'Serve error', { shortLabel: 'Serve err' });
-const ATTACK_ERROR = createCounter('attackError', 'Attack error', { shortLabel: 'Attack err' });
+const SERVE_ERROR = createCounter('serveError', 'Serve error', {
+  shortLabel: 'Serve err',
+  abbreviation: 'SE',
+});
+const ATTACK_ERROR = createCounter('attackError', 'Attack error', {
+  shortLabel: 'Attack err',
+  abbreviation: 'AE',
+});
 const TIMEOUT = createCounter('timeout', 'Timeout');
 
 export const VOLLEYBALL: ScoringSystem = {
