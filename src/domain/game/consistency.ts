@@ -1,7 +1,9 @@
 import { isTimedEvent } from './events';
 import type { Game, GameRecord } from './game';
-import { getPeriodStart } from './periods';
 import { MAX_SEGMENT_MS } from './possession';
+
+// A game that fails here is left out of backups, so each rule must hold for every game that any
+// version of the app could store. Voided rows count nowhere and can lie outside their period.
 
 export type Inconsistency =
   | 'sharedColor'
@@ -18,57 +20,75 @@ function isNonDecreasing(values: number[]): boolean {
 }
 
 function isWithinPeriod(game: Game, period: number, timestamp: number): boolean {
-  const start = getPeriodStart(game, period);
-  const end = getPeriodStart(game, period + 1) ?? game.updatedAt;
-  return start !== null && timestamp >= start && timestamp <= end;
+  const entry = game.periods[period - 1];
+  return (
+    entry !== undefined &&
+    entry.origin !== 'skipped' &&
+    timestamp >= entry.startedAt &&
+    timestamp <= (entry.endedAt ?? game.updatedAt)
+  );
 }
 
-function findGameInconsistency({ game, segments }: GameRecord): Inconsistency | null {
+function isStateValid({ game, segments }: GameRecord): boolean {
+  const isFinished = game.state === 'finished';
+  const hasUsedClock = game.possessionSide !== null || segments.some(({ isVoided }) => !isVoided);
+  return (
+    isFinished === (game.finishedAt !== null) &&
+    (game.finishedAt ?? 0) <= game.updatedAt &&
+    (isFinished || !game.isIncomplete) &&
+    !(game.state === 'setup' && hasUsedClock)
+  );
+}
+
+function arePeriodsValid({ periods, currentPeriod, state, createdAt, updatedAt }: Game): boolean {
+  const isInPlay = (index: number): boolean => index + 1 === currentPeriod && state !== 'finished';
+  // The first period can start before `createdAt`, if the user joined late and set the clock.
+  const boundaries = periods.flatMap(({ startedAt, endedAt }) => [startedAt, endedAt ?? updatedAt]);
+  return (
+    (currentPeriod === periods.length || currentPeriod === periods.length + 1) &&
+    createdAt <= updatedAt &&
+    isNonDecreasing([...boundaries, updatedAt]) &&
+    periods.every(
+      ({ startedAt, endedAt, origin }, index) =>
+        (endedAt === null) === isInPlay(index) &&
+        (origin !== 'skipped' || (endedAt === startedAt && index + 1 < currentPeriod)),
+    )
+  );
+}
+
+function findGameInconsistency(record: GameRecord): Inconsistency | null {
+  const { game } = record;
   if (game.teams[1].color === game.teams[2].color) {
     return 'sharedColor';
   }
-  const hasUsedClock = segments.length > 0 || game.possessionSide !== null;
-  if (
-    (game.state === 'finished') !== (game.finishedAt !== null) ||
-    (game.finishedAt ?? 0) > game.updatedAt ||
-    (game.state === 'setup' && hasUsedClock)
-  ) {
+  if (!isStateValid(record)) {
     return 'stateMismatch';
   }
-  const startedCount = game.periods.length;
-  const isCurrentPeriodValid =
-    game.currentPeriod === startedCount || game.currentPeriod === startedCount + 1;
-  if (
-    !isCurrentPeriodValid ||
-    !isNonDecreasing([
-      game.createdAt,
-      ...game.periods.map(({ startedAt }) => startedAt),
-      game.updatedAt,
-    ])
-  ) {
-    return 'periodOrder';
-  }
-  return null;
+  return arePeriodsValid(game) ? null : 'periodOrder';
 }
 
 function findEventInconsistency({ game, events }: GameRecord): Inconsistency | null {
   if (!isNonDecreasing([...events.map((event) => event.occurredAt), game.updatedAt])) {
     return 'eventOrder';
   }
+  const lastPeriod = Math.max(game.regulationPeriodCount, game.currentPeriod);
   const isEachInPeriod = events.every((event) =>
     isTimedEvent(event)
       ? isWithinPeriod(game, event.period, event.occurredAt)
-      : event.isVoided || event.period <= Math.max(game.regulationPeriodCount, game.periods.length),
+      : event.isVoided || event.period <= lastPeriod,
   );
   return isEachInPeriod ? null : 'eventOutsidePeriod';
 }
 
 function findSegmentInconsistency({ game, segments }: GameRecord): Inconsistency | null {
   let previousEnd = 0;
-  for (const { period, startedAt, endedAt } of segments) {
+  for (const { period, startedAt, endedAt, isVoided } of segments) {
     const end = endedAt ?? startedAt;
     if (end < startedAt || end - startedAt > MAX_SEGMENT_MS) {
       return 'segmentDuration';
+    }
+    if (isVoided) {
+      continue;
     }
     if (startedAt < previousEnd) {
       return 'segmentOverlap';
@@ -76,7 +96,7 @@ function findSegmentInconsistency({ game, segments }: GameRecord): Inconsistency
     if (!isWithinPeriod(game, period, startedAt) || !isWithinPeriod(game, period, end)) {
       return 'segmentOutsidePeriod';
     }
-    previousEnd = end;
+    previousEnd = endedAt ?? Infinity;
   }
   return null;
 }

@@ -16,6 +16,11 @@ export interface ClockReading {
   bootCount: number | null;
 }
 
+export interface TimeRange {
+  startedAt: number;
+  endedAt: number;
+}
+
 export interface PossessionSegment {
   sequence: number;
   side: Side;

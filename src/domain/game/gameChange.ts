@@ -1,5 +1,5 @@
 import type { StatEvent } from './events';
-import type { ClosedSegment, Game, PossessionSegment } from './game';
+import type { ClosedSegment, Game, GameRecord, PossessionSegment } from './game';
 
 /** A segment that ran on long after the last tap, probably because nobody stopped the clock. */
 export interface IdleClock {
@@ -21,6 +21,9 @@ export interface GameChange {
 /** A rule of the game. It returns the same `game` object when it has no effect. */
 export type GameTransition = (game: Game, timestamp: number) => GameChange;
 
+/** A rule that needs the game's rows. A stat tap never uses one, because reading them is slow. */
+export type RecordTransition = (record: GameRecord, timestamp: number) => GameChange;
+
 function concatenateRows<Row>(first: Row[] = [], second: Row[] = []): Row[] {
   return first.concat(second);
 }
@@ -37,5 +40,23 @@ export function chainChange(
     events: concatenateRows(change.events, nextChange.events),
     segments: concatenateRows(change.segments, nextChange.segments),
     deletedSegments: concatenateRows(change.deletedSegments, nextChange.deletedSegments),
+  };
+}
+
+function replaceRows<Row extends { sequence: number }>(
+  rows: Row[],
+  changedRows: Row[] = [],
+): Row[] {
+  return [...new Map(rows.concat(changedRows).map((row) => [row.sequence, row])).values()];
+}
+
+/** Returns `record` as the database holds it once `change`, which deletes no row, is written. */
+export function applyChange(record: GameRecord, change: GameChange): GameRecord {
+  return {
+    game: change.game,
+    events: replaceRows(record.events, change.events),
+    segments: replaceRows(record.segments, change.segments).sort(
+      (first, second) => first.startedAt - second.startedAt || first.sequence - second.sequence,
+    ),
   };
 }

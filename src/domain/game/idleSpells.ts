@@ -1,29 +1,56 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { getScoringSystem } from '../sports/scoringSystems';
-import type { GameFacts, GameRecord, PossessionSegment } from './game';
-import { closeSegment, LONG_IDLE_MS } from './possession';
+import type { Game, GameFacts, GameRecord, PossessionSegment, TimeRange } from './game';
+import {
+  closeSegment,
+  getDurationMs,
+  getIdleStart,
+  getPossessionMs,
+  LONG_IDLE_MS,
+} from './possession';
 
 const DEFAULT_IDLE_MINUTES = 3;
 
 /** A part of `segment` in which the clock ran with no tap. */
-export interface IdleSpell {
+export interface IdleSpell extends TimeRange {
   segment: PossessionSegment;
-  startedAt: number;
-  endedAt: number;
 }
 
 export function getIdleThresholdMs(game: GameFacts): number {
   return (getScoringSystem(game).idleMinutes ?? DEFAULT_IDLE_MINUTES) * millisecondsInMinute;
 }
 
+function hasTimeForBothSides(game: Game, timestamp: number): boolean {
+  const possessionMs = getPossessionMs(game, timestamp);
+  return possessionMs[1] > 0 && possessionMs[2] > 0;
+}
+
+/** Returns the spell that a tap at `timestamp` would end, or null. It needs none of the rows. */
+export function findRunningIdleSpell(game: Game, timestamp: number): IdleSpell | null {
+  const segment = game.openSegment;
+  if (segment === null) {
+    return null;
+  }
+  const spell = {
+    segment,
+    startedAt: getIdleStart(game),
+    endedAt: closeSegment(segment, timestamp).endedAt,
+  };
+  const isIdle = getDurationMs(spell) >= getIdleThresholdMs(game);
+  return isIdle && hasTimeForBothSides(game, timestamp) ? spell : null;
+}
+
 /**
  * Returns the spells of at least the system's threshold that the user has not kept, oldest first.
- * A voided event was a tap too.
+ * A voided event was a tap too. Until both sides have time there is no share to distort.
  */
 export function listIdleSpells(
   { game, events, segments }: GameRecord,
   timestamp: number,
 ): IdleSpell[] {
+  if (!hasTimeForBothSides(game, timestamp)) {
+    return [];
+  }
   const thresholdMs = getIdleThresholdMs(game);
 
   function listSegmentSpells(segment: PossessionSegment): IdleSpell[] {
@@ -46,14 +73,14 @@ export function listIdleSpells(
       .filter((spell) => spell.endedAt - spell.startedAt >= thresholdMs);
   }
 
-  return segments
-    .flatMap(listSegmentSpells)
-    .filter((spell) => !game.checkAnswers.keptIdleStarts.includes(spell.startedAt));
+  // A kept start lies inside its spell when the last tap was Undo, which leaves no timed row.
+  const isKept = ({ startedAt, endedAt }: IdleSpell): boolean =>
+    game.checkAnswers.keptIdleStarts.some((start) => start >= startedAt && start < endedAt);
+
+  return segments.flatMap(listSegmentSpells).filter((spell) => !isKept(spell));
 }
 
 /** An unanswered spell of over 10 minutes keeps a game's possession out of shares and averages. */
 export function hasLongIdleSpell(record: GameRecord, timestamp: number): boolean {
-  return listIdleSpells(record, timestamp).some(
-    ({ startedAt, endedAt }) => endedAt - startedAt > LONG_IDLE_MS,
-  );
+  return listIdleSpells(record, timestamp).some((spell) => getDurationMs(spell) > LONG_IDLE_MS);
 }

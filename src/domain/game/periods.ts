@@ -30,6 +30,16 @@ export function getPeriodName(game: PeriodFormat, period: number): string {
   return overtimeNumber === 1 ? 'Overtime' : `Overtime ${overtimeNumber}`;
 }
 
+/** Returns the name as it reads inside a sentence: "the 1st half", "overtime", "set 2". */
+export function getPeriodPhrase(game: PeriodFormat, period: number): string {
+  const name = getPeriodName(game, period).toLowerCase();
+  return isPlayedInSets(game) || period > game.regulationPeriodCount ? name : `the ${name}`;
+}
+
+export function isHalfTimeAfter(game: PeriodFormat, period: number): boolean {
+  return period * 2 === game.regulationPeriodCount;
+}
+
 export function getShortPeriodName(
   { regulationPeriodCount }: PeriodFormat,
   period: number,
@@ -51,7 +61,7 @@ export function getPeriodElapsedMs(game: Game, period: number, timestamp: number
   return timestamp - (getPeriodStart(game, period) ?? timestamp);
 }
 
-function hasCurrentPeriodStarted(game: Game): boolean {
+export function hasCurrentPeriodStarted(game: GameFacts): boolean {
   return getPeriodStart(game, game.currentPeriod) !== null;
 }
 
@@ -65,15 +75,12 @@ export function listShownPeriods(game: GameFacts): number[] {
 }
 
 export function canEndPeriod(game: Game): boolean {
-  return (
-    game.state !== 'finished' &&
-    hasCurrentPeriodStarted(game) &&
-    game.currentPeriod < MAX_PERIOD_COUNT
-  );
+  const maxPeriodCount = isPlayedInSets(game) ? game.regulationPeriodCount : MAX_PERIOD_COUNT;
+  return game.state !== 'finished' && game.currentPeriod < maxPeriodCount;
 }
 
 export function isOvertimeNext(game: Game): boolean {
-  return game.currentPeriod >= game.regulationPeriodCount;
+  return !isPlayedInSets(game) && game.currentPeriod >= game.regulationPeriodCount;
 }
 
 /** Records the time of a live tap. The first one in a period starts that period. */
@@ -82,6 +89,15 @@ export function registerLiveTap(game: Game, timestamp: number): Game {
     ? game.periods
     : [...game.periods, { startedAt: timestamp, endedAt: null, origin: 'tap' }];
   return { ...game, lastTapAt: timestamp, periods };
+}
+
+export function createSkippedPeriod(timestamp: number): Period {
+  return { startedAt: timestamp, endedAt: timestamp, origin: 'skipped' };
+}
+
+/** Returns the periods with `entries` in place of the entry of `period`, which need not exist. */
+export function replacePeriod(game: GameFacts, period: number, ...entries: Period[]): Period[] {
+  return [...game.periods.slice(0, period - 1), ...entries, ...game.periods.slice(period)];
 }
 
 /** Returns the periods with the current one ended at `endedAt`, or back in play if that is null. */

@@ -1,5 +1,5 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
-import type { ClosedSegment, Game, PossessionSegment } from './game';
+import type { ClosedSegment, Game, PossessionSegment, TimeRange } from './game';
 import { chainChange, type GameChange } from './gameChange';
 import { registerLiveTap } from './periods';
 import type { BySide, Side } from './sides';
@@ -31,8 +31,8 @@ export function listCountedSegments(
     .map((segment) => closeSegment(segment, timestamp));
 }
 
-export function getDurationMs(segment: ClosedSegment): number {
-  return segment.endedAt - segment.startedAt;
+export function getDurationMs({ startedAt, endedAt }: TimeRange): number {
+  return endedAt - startedAt;
 }
 
 export function addSegmentTime(
@@ -75,6 +75,11 @@ export function pauseClock(game: Game, timestamp: number): GameChange {
   };
 }
 
+/** Returns the time from which the open segment has run with no tap. */
+export function getIdleStart({ lastTapAt, openSegment }: Game): number {
+  return Math.max(lastTapAt, openSegment?.startedAt ?? 0);
+}
+
 /** Pauses the clock and reports a segment that ends more than 10 minutes after the last tap. */
 export function pauseClockAndDetectIdle(game: Game, timestamp: number): GameChange {
   if (game.openSegment === null) {
@@ -82,7 +87,7 @@ export function pauseClockAndDetectIdle(game: Game, timestamp: number): GameChan
   }
   const change = pauseClock(game, timestamp);
   const segment = closeSegment(game.openSegment, timestamp);
-  const idleMs = segment.endedAt - game.lastTapAt;
+  const idleMs = segment.endedAt - getIdleStart(game);
   return idleMs > LONG_IDLE_MS ? { ...change, idleClock: { segment, idleMs } } : change;
 }
 

@@ -12,7 +12,7 @@ import { deleteGameTotals } from '../../database/queries/totalsQueries';
 import type { GameSetup } from '../../domain/game/game';
 import type { GameChange } from '../../domain/game/gameChange';
 import { changeSetup, type SetupChanges } from '../../domain/game/gameSetup';
-import { createGame, finishGame, reopenGame } from '../../domain/game/lifecycle';
+import { closeReplacedGame, createGame, reopenGame } from '../../domain/game/lifecycle';
 import { mapSides, SIDES } from '../../domain/game/sides';
 import { getNameKey } from '../../domain/teams/names';
 import type { TeamIdentity } from '../../domain/teams/team';
@@ -29,7 +29,7 @@ function replaceLiveGame(stores: Stores, writeNextGame: () => GameChange): boole
   const unfinishedGame = getUnfinishedGame(stores.gameStore.getState());
   const changes = commitChanges(stores, () => {
     if (unfinishedGame) {
-      return [writeTransition(stores, unfinishedGame.id, finishGame), writeNextGame()];
+      return [writeTransition(stores, unfinishedGame.id, closeReplacedGame), writeNextGame()];
     }
     finishDamagedGame(stores.database);
     return [writeNextGame()];

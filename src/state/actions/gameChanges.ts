@@ -1,15 +1,24 @@
-import { selectLatestEvent } from '../../database/queries/eventQueries';
+import { selectEvents, selectLatestEvent } from '../../database/queries/eventQueries';
 import { selectGame } from '../../database/queries/gameQueries';
 import { writeGameChange } from '../../database/queries/gameWrites';
+import { selectHasActivity } from '../../database/queries/periodQueries';
+import { selectSegments } from '../../database/queries/segmentQueries';
 import type { Game } from '../../domain/game/game';
-import { chainChange, type GameChange, type GameTransition } from '../../domain/game/gameChange';
+import {
+  chainChange,
+  type GameChange,
+  type GameTransition,
+  type RecordTransition,
+} from '../../domain/game/gameChange';
 import { getGameTimestamp, setClockReference } from '../../domain/game/gameClock';
+import { updateGameDate } from '../../domain/game/gameDate';
+import { clearPeriodStart, listReducedTapPeriods } from '../../domain/game/periodStart';
 import { applySegmentCap } from '../../domain/game/possession';
 import { readClock } from '../clock';
 import type { Stores } from '../stores';
 import { runWrite } from './runWrite';
 
-function loadGame({ database, gameStore }: Stores, gameId: string): Game {
+export function loadGame({ database, gameStore }: Stores, gameId: string): Game {
   const { liveGame } = gameStore.getState();
   const game = liveGame?.id === gameId ? liveGame : selectGame(database, gameId);
   if (!game) {
@@ -24,9 +33,17 @@ function refreshLatestEvent({ database }: Stores, game: Game): Game {
     : game;
 }
 
+/** Call once `change` is written. It runs no query unless `change` took a row out of a period. */
+function clearEmptiedPeriods({ database }: Stores, previousGame: Game, change: GameChange): Game {
+  return listReducedTapPeriods(previousGame, change)
+    .filter((period) => !selectHasActivity(database, change.game.id, period))
+    .reduce(clearPeriodStart, change.game);
+}
+
 /**
  * Applies and writes the 6-hour cap, then `transition`, which can therefore query the capped
- * segment. Call inside a transaction.
+ * segment. It also applies the two rules that hold after any transition: a period that a tap
+ * started has a row, and the date follows the first period. Call inside a transaction.
  */
 export function writeTransition(
   stores: Stores,
@@ -42,16 +59,20 @@ export function writeTransition(
     if (change.game === game) {
       return change;
     }
-    const timedChange = { ...change, game: setClockReference(change.game, timestamp, reading) };
+    const datedGame = updateGameDate(game, change.game, timestamp, reading);
+    const timedChange = { ...change, game: setClockReference(datedGame, timestamp, reading) };
     writeGameChange(stores.database, timedChange);
     return { ...timedChange, game: refreshLatestEvent(stores, timedChange.game) };
   }
 
   const capChange = applyAndWrite(initialGame, applySegmentCap);
-  return chainChange(capChange, (cappedGame) => applyAndWrite(cappedGame, transition));
+  const change = chainChange(capChange, (game) => applyAndWrite(game, transition));
+  return chainChange(change, (game) =>
+    applyAndWrite(game, () => ({ game: clearEmptiedPeriods(stores, initialGame, change) })),
+  );
 }
 
-function publishChange({ gameStore }: Stores, { game, idleClock }: GameChange): void {
+export function publishChange({ gameStore }: Stores, { game, idleClock }: GameChange): void {
   const { liveGame, revision, idleClockNotice } = gameStore.getState();
   if (game === liveGame) {
     return;
@@ -80,6 +101,21 @@ export function changeGame(
   transition: GameTransition,
 ): GameChange | null {
   return commitChanges(stores, () => [writeTransition(stores, gameId, transition)])?.[0] ?? null;
+}
+
+/** Commits and publishes a rule that reads all of the game's rows. Returns null on failure. */
+export function changeGameRecord(
+  stores: Stores,
+  gameId: string,
+  transition: RecordTransition,
+): GameChange | null {
+  const { database } = stores;
+  return changeGame(stores, gameId, (game, timestamp) =>
+    transition(
+      { game, events: selectEvents(database, gameId), segments: selectSegments(database, gameId) },
+      timestamp,
+    ),
+  );
 }
 
 export function changeLiveGame(stores: Stores, transition: GameTransition): GameChange | null {

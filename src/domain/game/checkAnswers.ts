@@ -1,0 +1,13 @@
+import type { CheckAnswers, Game } from './game';
+import type { GameChange } from './gameChange';
+import type { Side } from './sides';
+
+export function setCheckAnswers(game: Game, answers: Partial<CheckAnswers>): GameChange {
+  return { game: { ...game, checkAnswers: { ...game.checkAnswers, ...answers } } };
+}
+
+export function setShotsTracked(game: Game, side: Side, isTracked: boolean): GameChange {
+  return setCheckAnswers(game, {
+    areShotsTracked: { ...game.checkAnswers.areShotsTracked, [side]: isTracked },
+  });
+}
