@@ -33,7 +33,7 @@ const RouteScreen = memo(function RouteScreen({ route }: { route: Route }): Reac
     case 'editGame':
       return <EditGameScreen gameId={route.gameId} />;
     case 'team':
-      return <TeamScreen initialNameKey={route.nameKey} />;
+      return <TeamScreen initialNameKey={route.nameKey} competitionName={route.competitionName} />;
     case 'roster':
       return <RosterScreen teamName={route.teamName} />;
     case 'player':

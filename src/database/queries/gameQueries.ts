@@ -1,15 +1,24 @@
+import type { PeriodCounts } from '../../domain/game/eventCounts';
 import type { Game, GameList, GameListing, GameRecord } from '../../domain/game/game';
 import { getNameKey } from '../../domain/teams/names';
 import type { Database, SqlRow, SqlValue } from '../../services/Database';
 import { readUnlessDamaged } from '../databaseErrors';
 import { selectEvents, selectLatestEvent, selectPeriodCounts } from './eventQueries';
-import { GAMES, parseGameRow } from './gameRows';
+import { GAMES, parseGameRow, type StoredGame } from './gameRows';
 import { selectOpenSegment, selectSegments } from './segmentQueries';
 import { selectListTotals, type ListTotals } from './totalsQueries';
 
 // Each query for one game returns null when that game is missing or damaged.
 
 const NEWEST_FIRST = 'ORDER BY played_at DESC, created_at DESC, rowid DESC';
+
+/** Only a finished game has stored counts. */
+function selectStoredCounts(
+  database: Database,
+  { id, state }: StoredGame,
+): PeriodCounts | undefined {
+  return state === 'finished' ? selectListTotals(database, [id]).get(id)?.periodCounts : undefined;
+}
 
 function selectFirstGame(
   database: Database,
@@ -24,7 +33,7 @@ function selectFirstGame(
     const game = parseGameRow(row);
     return {
       ...game,
-      periodCounts: selectPeriodCounts(database, game),
+      periodCounts: selectStoredCounts(database, game) ?? selectPeriodCounts(database, game),
       latestEvent: selectLatestEvent(database, game.id),
       openSegment: selectOpenSegment(database, game.id),
     };
@@ -53,7 +62,11 @@ export function selectGameRecord(database: Database, gameId: string): GameRecord
     return null;
   }
   return readUnlessDamaged(() => ({
-    game,
+    // Stored counts would hide an event of an unknown type, which a recount reports.
+    game:
+      game.state === 'finished'
+        ? { ...game, periodCounts: selectPeriodCounts(database, game) }
+        : game,
     events: selectEvents(database, gameId),
     segments: selectSegments(database, gameId),
   }));

@@ -1,6 +1,5 @@
 import { countTypes, getEventCounts, type EventCounts } from '../game/eventCounts';
-import type { GameListing } from '../game/game';
-import { getOpponent, type BySide, type Side } from '../game/sides';
+import { getOpponent, type BySide } from '../game/sides';
 import {
   getSourceSide,
   listEventMetrics,
@@ -11,12 +10,7 @@ import {
 } from '../statistics/metrics';
 import { calculatePercentage, calculatePossessionPct } from '../statistics/totals';
 import { getTracking, isMetricTracked, type Tracking } from '../statistics/tracking';
-
-/** A game and the side on which a team played it. */
-export interface GameSide {
-  listing: GameListing;
-  side: Side;
-}
+import type { GameSide } from './teamHistory';
 
 interface TrackedGame extends GameSide {
   counts: BySide<EventCounts>;
@@ -24,7 +18,7 @@ interface TrackedGame extends GameSide {
 }
 
 /** One game's part of a figure. The denominator of a count is 1. */
-export interface Sample extends GameSide {
+interface Sample extends GameSide {
   numerator: number;
   denominator: number;
 }
@@ -74,15 +68,15 @@ export function calculateFigureValue(metric: Metric, samples: Sample[]): number 
   return denominator === 0 ? null : Math.round((numerator * 10) / denominator) / 10;
 }
 
-/**
- * Returns a figure for possession and for each event metric of `source`. An entered result, and a
- * game of another scoring system, is in none of them.
- */
+/** An entered result, and a game scored in another system, count by their score alone. */
+export function hasStatistics({ listing }: GameSide, scoringSystemId: string): boolean {
+  return listing.enteredResult === null && listing.scoringSystemId === scoringSystemId;
+}
+
+/** Returns a figure for possession and for each event metric of `source`. */
 export function calculateTeamFigures(source: MetricSource, games: GameSide[]): TeamFigure[] {
   const trackedGames = games
-    .filter(
-      ({ listing }) => !listing.enteredResult && listing.scoringSystemId === source.scoringSystemId,
-    )
+    .filter((game) => hasStatistics(game, source.scoringSystemId))
     .map(({ listing, side }) => ({
       listing,
       side,

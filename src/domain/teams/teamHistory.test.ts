@@ -1,4 +1,5 @@
-import { buildListing, buildTeams } from '../../../test/support/builders';
+import { buildEventCounts, buildListing, buildTeams } from '../../../test/support/builders';
+import { buildResult } from '../../../test/support/leagueBuilders';
 import { countResults, listTeamHistories } from './teamHistory';
 
 function listGameCounts(listings) {
@@ -24,6 +25,7 @@ test('a team is shown in its latest spelling and color', () => {
 
 test.each([
   ['an unfinished game', { state: 'paused' }, []],
+  ['an incomplete game', { isIncomplete: true }, []],
   ['a game between identical names', { teams: buildTeams('Hawks', 'hawks') }, []],
   ['a fallback name', { teams: buildTeams('Team 1', 'Owls') }, [['Owls', 1]]],
 ])('%s is left out', (_description, overrides, expected) => {
@@ -42,7 +44,38 @@ test('a record counts results and goals from either side', () => {
     won: 2,
     drawn: 1,
     lost: 1,
-    goalsFor: 9,
-    goalsAgainst: 4,
+    scored: 9,
+    conceded: 4,
   });
+});
+
+test('a shootout is a win and adds no goal', () => {
+  const [hawks, owls] = listTeamHistories([
+    buildListing({ score: { 1: 1, 2: 1 }, shootout: { 1: 4, 2: 3 } }),
+  ]);
+
+  expect(countResults(hawks.games)).toEqual({ won: 1, drawn: 0, lost: 0, scored: 1, conceded: 1 });
+  expect(countResults(owls.games)).toMatchObject({ lost: 1 });
+});
+
+test('an entered result counts in the record', () => {
+  const [hawks] = listTeamHistories([buildResult('Hawks', 3, 2, 'Owls')]);
+
+  expect(countResults(hawks.games)).toMatchObject({ won: 1, scored: 3, conceded: 2 });
+});
+
+test('25–23, 10–25, 15–13 in volleyball is won 2–1', () => {
+  const periodCounts = [
+    [25, 23],
+    [10, 25],
+    [15, 13],
+  ].map(([team1Points, team2Points]) =>
+    buildEventCounts({ point: team1Points }, { point: team2Points }),
+  );
+
+  const [hawks] = listTeamHistories([
+    buildListing({ scoringSystemId: 'volleyball', periodCounts }),
+  ]);
+
+  expect(countResults(hawks.games)).toMatchObject({ won: 1, scored: 2, conceded: 1 });
 });

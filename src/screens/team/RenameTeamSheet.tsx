@@ -1,46 +1,33 @@
 import { useState, type ReactNode } from 'react';
 import { NameForm } from '../../components/sheets/NameForm';
-import { findNameError, getNameKey, isFallbackName, sanitizeName } from '../../domain/teams/names';
-import type { TeamHistory } from '../../domain/teams/teamHistory';
+import { getNameKey } from '../../domain/teams/names';
+import { planTeamRename } from '../../domain/teams/teamRename';
 import { renameTeam } from '../../state/actions/teamActions';
+import { useListings } from '../../state/queries/useListings';
 import { useStores } from '../../state/StoresContext';
 import { SheetHeading } from '../../ui/layout/SheetHeading';
 
-function findRenameError(name: string): string | null {
-  if (name === '') {
-    return 'Enter a name.';
-  }
-  return isFallbackName(name)
-    ? `“${name}” stands for an unnamed team. Choose another name.`
-    : findNameError(name);
-}
-
 interface RenameTeamSheetProps {
-  history: TeamHistory;
-  allHistories: TeamHistory[];
+  teamName: string;
   onRenamed(nameKey: string): void;
 }
 
-export function RenameTeamSheet({
-  history,
-  allHistories,
-  onRenamed,
-}: RenameTeamSheetProps): ReactNode {
+export function RenameTeamSheet({ teamName, onRenamed }: RenameTeamSheetProps): ReactNode {
   const stores = useStores();
-  const [text, setText] = useState(history.identity.name);
-  const name = sanitizeName(text);
-  const nameKey = getNameKey(name);
-  const mergedHistory = allHistories.find(
-    (other) => other !== history && other.nameKey === nameKey,
-  );
-  const message = mergedHistory
-    ? `${mergedHistory.identity.name} already exists. The two will become one team, and games between them won’t count. This can’t be undone.`
-    : 'The new name is used in all of this team’s games.';
+  // Read once, so that the closing sheet does not call the saved name an existing team.
+  const [listings] = useState(useListings());
+  const [text, setText] = useState(teamName);
+  const nameKey = getNameKey(teamName);
+  const { name, isMerge, error } = planTeamRename(listings, nameKey, text);
+  const message =
+    isMerge && error === null
+      ? `${name} already exists. The two will become one team, with the games and players of both. This can’t be undone.`
+      : 'The new name is used in all of this team’s games.';
 
   function saveName(): boolean {
-    const isSaved = renameTeam(stores, history.nameKey, name);
+    const isSaved = renameTeam(stores, nameKey, name);
     if (isSaved) {
-      onRenamed(nameKey);
+      onRenamed(getNameKey(name));
     }
     return isSaved;
   }
@@ -53,8 +40,8 @@ export function RenameTeamSheet({
         value={text}
         onChangeText={setText}
         autoFocus
-        error={findRenameError(name)}
-        saveLabel={mergedHistory ? 'Merge' : 'Rename'}
+        error={error}
+        saveLabel={isMerge && error === null ? 'Merge' : 'Rename'}
         onSave={saveName}
       />
     </>

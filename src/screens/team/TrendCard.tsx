@@ -1,103 +1,106 @@
-import { format } from 'date-fns/format';
-import { isSameYear } from 'date-fns/isSameYear';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount, formatPercentage } from '../../domain/formatting/format';
-import { calculateTrend } from '../../domain/teams/historyStatistics';
+import { formatCount } from '../../domain/formatting/format';
+import { formatLocalDate, getLocalYear } from '../../domain/formatting/formatDate';
+import type { GameListing } from '../../domain/game/game';
+import { formatMetricValue } from '../../domain/statistics/metricValues';
 import type { TeamColor } from '../../domain/teams/team';
-import type { TeamGame } from '../../domain/teams/teamHistory';
-import { SegmentedControl } from '../../ui/controls/SegmentedControl';
+import type { TeamFigure } from '../../domain/teams/teamFigures';
+import { calculateTrend, type TeamStatistics } from '../../domain/teams/teamStatistics';
+import { ChipChoice } from '../../ui/controls/Chip';
 import { Card } from '../../ui/layout/Card';
 import { ChartFigure } from '../../ui/layout/Chart';
 import { Text } from '../../ui/theme/Text';
 import { SPACING } from '../../ui/theme/tokens';
+import { getFigureId, getFigureLabel } from './figureLabels';
 import { TrendChart } from './TrendChart';
 
-const TREND_METRICS = {
-  possessionPct: { label: 'Possession', trackedName: 'possession', isPercentage: true },
-  passPct: { label: 'Pass %', trackedName: 'passes', isPercentage: true },
-  averageShotAttempts: { label: 'Shots', trackedName: 'shots', isPercentage: false },
-};
-
-type TrendKey = keyof typeof TREND_METRICS;
-
-const TREND_OPTIONS = (Object.keys(TREND_METRICS) as TrendKey[]).map((value) => ({
-  value,
-  label: TREND_METRICS[value].label,
-}));
-
-function describeTrend(key: TrendKey, values: (number | null)[]): string {
-  const { label, isPercentage } = TREND_METRICS[key];
-  const formatValue = isPercentage ? formatPercentage : String;
-  return `${label}, oldest first: ${values.map((value) => (value === null ? 'not tracked' : formatValue(value))).join(', ')}`;
+/** Returns the dates of the oldest and the newest of `listings`, which are newest first. */
+function listAxisDates(listings: GameListing[]): string[] {
+  const dates = [...listings.slice(-1), ...listings.slice(0, 1)].map(({ playedAt }) => playedAt);
+  const pattern = new Set(dates.map(getLocalYear)).size === 1 ? 'd MMM' : 'd MMM yyyy';
+  return dates.map((date) => formatLocalDate(date, pattern));
 }
 
-/** Returns the dates of the oldest and the newest game, or one date for a single game. */
-function listAxisDates(games: TeamGame[]): string[] {
-  const timestamps = games.map((game) => game.listing.createdAt);
-  const oldest = Math.min(...timestamps);
-  const newest = Math.max(...timestamps);
-  const pattern = isSameYear(oldest, newest) ? 'd MMM' : 'd MMM yyyy';
-  return (games.length === 1 ? [newest] : [oldest, newest]).map((timestamp) =>
-    format(timestamp, pattern),
-  );
-}
-
-function getFootnote(gameCount: number, gamesPerPoint: number): string | null {
-  if (gameCount === 1) {
-    return 'Finish another game to see the trend.';
-  }
-  return gamesPerPoint > 1 ? `Each point covers ${formatCount(gamesPerPoint, 'game')}.` : null;
-}
-
-interface TrendCardProps {
-  games: TeamGame[];
+interface TrendFigureProps {
+  figure: TeamFigure;
+  listings: GameListing[];
   color: TeamColor;
 }
 
-export function TrendCard({ games, color }: TrendCardProps): ReactNode {
-  const { points, gamesPerPoint } = useMemo(() => calculateTrend(games), [games]);
-  const isTracked = (key: TrendKey): boolean => points.some((point) => point[key] !== null);
-  const [trendKey, setTrendKey] = useState(
-    () => TREND_OPTIONS.find(({ value }) => isTracked(value))?.value ?? 'possessionPct',
+function TrendFigure({ figure, listings, color }: TrendFigureProps): ReactNode {
+  const { metric, samples } = figure;
+  const label = getFigureLabel(metric);
+  if (samples.length < 2) {
+    const missingGames = samples.length === 0 ? 'two games' : 'another game';
+    return (
+      <Text isMuted align="center" style={styles.empty}>
+        {`Track this team’s ${label.toLowerCase()} in ${missingGames} to see the trend.`}
+      </Text>
+    );
+  }
+  const { values, gamesPerPoint } = calculateTrend(figure, listings);
+  const spokenValues = values.map((value) =>
+    value === null ? 'not tracked' : formatMetricValue(metric, value),
   );
-  const { trackedName, isPercentage } = TREND_METRICS[trendKey];
-  const values = points.map((point) => point[trendKey]);
-  const footnote = getFootnote(games.length, gamesPerPoint);
-
   return (
-    <Card title="Trend">
-      <SegmentedControl
-        label="Trend"
-        options={TREND_OPTIONS}
-        value={trendKey}
-        onChange={setTrendKey}
-        testIDPrefix="team.trend"
-      />
-      {isTracked(trendKey) ? (
-        <>
-          <ChartFigure description={describeTrend(trendKey, values)} testID="team.trendChart">
-            <TrendChart values={values} isPercentage={isPercentage} color={color} />
-            <View style={[styles.dates, games.length === 1 && styles.singleDate]}>
-              {listAxisDates(games).map((date, index) => (
-                <Text key={index} variant="caption" size={12} isMuted>
-                  {date}
-                </Text>
-              ))}
-            </View>
-          </ChartFigure>
-          {footnote !== null && (
-            <Text variant="caption" isMuted align="center">
-              {footnote}
+    <>
+      <ChartFigure
+        description={`${label}, oldest first: ${spokenValues.join(', ')}`}
+        testID="team.trendChart"
+      >
+        <TrendChart values={values} isPercentage={metric.unit === 'percentage'} color={color} />
+        <View style={styles.dates}>
+          {listAxisDates(listings).map((date, index) => (
+            <Text key={index} variant="footnote" isMuted>
+              {date}
             </Text>
-          )}
+          ))}
+        </View>
+      </ChartFigure>
+      {gamesPerPoint > 1 && (
+        <Text variant="caption" isMuted align="center">
+          {`Each point covers ${formatCount(gamesPerPoint, 'game')}.`}
+        </Text>
+      )}
+    </>
+  );
+}
+
+interface TrendCardProps {
+  statistics: TeamStatistics;
+  color: TeamColor;
+}
+
+export function TrendCard({ statistics: { trends, listings }, color }: TrendCardProps): ReactNode {
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const figure =
+    trends.find(({ metric }) => getFigureId(metric) === chosenId) ??
+    trends.find(({ samples }) => samples.length > 1) ??
+    trends[0];
+  return (
+    <Card title="Trend" testID="team.trend">
+      {figure && listings.length > 1 ? (
+        <>
+          <ChipChoice
+            label="Trend"
+            options={trends.map(({ metric }) => ({
+              value: getFigureId(metric),
+              label: getFigureLabel(metric),
+            }))}
+            value={getFigureId(figure.metric)}
+            onChange={setChosenId}
+            isOnSurface
+            testIDPrefix="team.trend"
+          />
+          <TrendFigure figure={figure} listings={listings} color={color} />
         </>
       ) : (
-        <Text
-          isMuted
-          align="center"
-          style={styles.empty}
-        >{`Track this team’s ${trackedName} in a game to see the trend.`}</Text>
+        <Text isMuted>
+          {listings.length === 0
+            ? 'These games count by their score alone. Track a game to see statistics and trends.'
+            : 'Finish another game to see the trend.'}
+        </Text>
       )}
     </Card>
   );
@@ -105,6 +108,5 @@ export function TrendCard({ games, color }: TrendCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   dates: { flexDirection: 'row', justifyContent: 'space-between', paddingLeft: 32 },
-  singleDate: { justifyContent: 'center' },
   empty: { paddingHorizontal: SPACING.lg, paddingVertical: 56 },
 });

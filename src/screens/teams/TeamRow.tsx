@@ -1,67 +1,57 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ResultBadge } from '../../components/team/ResultBadge';
-import { TeamBadge } from '../../components/team/TeamBadge';
+import { Crest } from '../../components/team/Crest';
+import { describeForm, FormBadges } from '../../components/team/FormBadges';
 import { formatCount, joinDetails } from '../../domain/formatting/format';
+import { DEFAULT_TEAM_FILTER, filterTeamGames } from '../../domain/teams/teamFilter';
 import {
   countResults,
   GAME_RESULTS,
+  getForm,
   RESULT_LABELS,
   type TeamHistory,
 } from '../../domain/teams/teamHistory';
 import { useNavigation } from '../../navigation/NavigationContext';
-import { useContentLayout, useHasLargeText } from '../../ui/layout/layout';
 import { Pressable } from '../../ui/controls/Pressable';
+import { useContentLayout, useHasLargeText } from '../../ui/layout/layout';
+import { FittedText } from '../../ui/text/FittedText';
 import { Text } from '../../ui/theme/Text';
 import { SPACING } from '../../ui/theme/tokens';
 
-const FORM_GAME_COUNT = 3;
-
-export const TeamRow = memo(function TeamRow({
-  history: { nameKey, identity, games },
-}: {
-  history: TeamHistory;
-}): ReactNode {
+export const TeamRow = memo(function TeamRow({ history }: { history: TeamHistory }): ReactNode {
   const navigation = useNavigation();
   const { isNarrow } = useContentLayout();
   const hasLargeText = useHasLargeText();
-  const record = countResults(games);
-  const results = GAME_RESULTS.filter((result) => record[result] > 0);
-  const recentGames = games.slice(0, FORM_GAME_COUNT).reverse();
+  const { nameKey, identity } = history;
+  const games = filterTeamGames(history.games, DEFAULT_TEAM_FILTER);
+  // A team with several sports shows its latest, and says which that is.
+  const sportLabel = games.length < history.games.length ? (games[0]?.sport.label ?? null) : null;
+  const counts = countResults(games);
+  const results = GAME_RESULTS.filter((result) => counts[result] > 0);
+  const form = getForm(games);
   const gameCount = formatCount(games.length, 'game');
-  const spokenRecord = results.map((result) => `${record[result]} ${result}`).join(', ');
-  const spokenForm = recentGames.map((game) => game.result).join(', ');
+  const spokenRecord = results.map((result) => `${counts[result]} ${result}`).join(', ');
   const recordText = results
-    .map((result) => `${record[result]}\u00A0${RESULT_LABELS[result].letter}`)
+    .map((result) => `${counts[result]}\u00A0${RESULT_LABELS[result].letter}`)
     .join(', ');
-
-  const form = (
-    <View style={styles.form}>
-      {recentGames.map(({ listing, result }) => (
-        <ResultBadge key={listing.id} result={result} />
-      ))}
-    </View>
-  );
 
   return (
     <Pressable
-      label={`${identity.name}, ${gameCount}, ${spokenRecord}. Recent form: ${spokenForm}`}
+      label={`${identity.name}, ${joinDetails(sportLabel, gameCount)}, ${spokenRecord}. ${describeForm(form)}`}
       onPress={() => navigation.pushRoute({ name: 'team', nameKey })}
       feedback="opacity"
       style={styles.row}
       testID="teams.teamRow"
     >
-      <TeamBadge identity={identity} size={isNarrow ? 32 : 44} />
+      <Crest identity={identity} size={isNarrow ? 32 : 40} />
       <View style={styles.text}>
-        <Text variant="label" numberOfLines={2}>
-          {identity.name}
-        </Text>
+        <FittedText text={identity.name} variant="label" maxLines={2} />
         <Text variant="caption" isMuted>
-          {isNarrow ? recordText : joinDetails(gameCount, recordText)}
+          {joinDetails(sportLabel ?? (isNarrow ? null : gameCount), recordText)}
         </Text>
-        {hasLargeText && form}
+        {hasLargeText && <FormBadges form={form} />}
       </View>
-      {!hasLargeText && form}
+      {!hasLargeText && <FormBadges form={form} />}
     </Pressable>
   );
 });
@@ -69,5 +59,4 @@ export const TeamRow = memo(function TeamRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
   text: { flex: 1 },
-  form: { flexDirection: 'row', gap: SPACING.xs },
 });

@@ -1,12 +1,8 @@
-import { selectGameList } from '../../database/queries/gameQueries';
+import { useMemo } from 'react';
 import { listTeamHistories, type TeamHistory } from '../../domain/teams/teamHistory';
-import { useFocusedQuery } from './useFocusedQuery';
-import type { Database } from '../../services/Database';
-
-function selectTeamHistories(database: Database): TeamHistory[] {
-  return listTeamHistories(selectGameList(database).listings);
-}
+import { useListings } from './useListings';
 
 export function useTeamHistories(): TeamHistory[] {
-  return useFocusedQuery(selectTeamHistories);
+  const listings = useListings();
+  return useMemo(() => listTeamHistories(listings), [listings]);
 }

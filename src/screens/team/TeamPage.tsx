@@ -1,0 +1,71 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useMemo, useState, type ReactNode } from 'react';
+import { CollapsingHeaderList } from '../../components/CollapsingHeaderList';
+import { CollapsedPageTitle } from '../../components/PageTitle';
+import { TeamFilterChips } from '../../components/team/TeamFilterChips';
+import { createCompetitionFilter, filterTeamGames } from '../../domain/teams/teamFilter';
+import type { TeamHistory } from '../../domain/teams/teamHistory';
+import { calculateTeamStatistics } from '../../domain/teams/teamStatistics';
+import { useNavigation } from '../../navigation/NavigationContext';
+import { IconButton } from '../../ui/controls/IconButton';
+import { Columns } from '../../ui/layout/Columns';
+import { IdleGamesCard } from './IdleGamesCard';
+import { RenameTeamSheet } from './RenameTeamSheet';
+import { StatisticTiles } from './StatisticTiles';
+import { TeamGameRow } from './TeamGameRow';
+import { TeamHeader } from './TeamHeader';
+import { TrendCard } from './TrendCard';
+
+interface TeamPageProps {
+  history: TeamHistory;
+  competitionName?: string;
+  onRenamed(nameKey: string): void;
+}
+
+export function TeamPage({ history, competitionName, onRenamed }: TeamPageProps): ReactNode {
+  const navigation = useNavigation();
+  const { identity } = history;
+  const [filter, setFilter] = useState(() =>
+    createCompetitionFilter(history.games, competitionName),
+  );
+  const games = useMemo(() => filterTeamGames(history.games, filter), [history, filter]);
+  const sport = games[0]?.sport;
+  const statistics = useMemo(
+    () => sport && calculateTeamStatistics(sport.scoringSystemId, games),
+    [sport, games],
+  );
+  if (!sport || !statistics) {
+    return null;
+  }
+  return (
+    <CollapsingHeaderList
+      topBar={{
+        gradient: { leftColor: identity.color },
+        actions: (
+          <IconButton
+            icon={Pencil}
+            label={`Rename ${identity.name}`}
+            onPress={() =>
+              navigation.openSheet(
+                <RenameTeamSheet teamName={identity.name} onRenamed={onRenamed} />,
+              )
+            }
+            testID="team.rename"
+          />
+        ),
+        collapsedTitle: <CollapsedPageTitle title={identity.name} />,
+        backTestID: 'team.back',
+      }}
+      header={<TeamHeader identity={identity} sport={sport} games={games} />}
+      sections={[{ key: 'games', title: 'Games', data: games }]}
+      getItemKey={(game) => game.listing.id}
+      renderItem={(game) => <TeamGameRow game={game} />}
+      testID="team.list"
+    >
+      <TeamFilterChips games={history.games} filter={filter} onChange={setFilter} />
+      {statistics.listings.length > 0 && <StatisticTiles figures={statistics.tiles} />}
+      <IdleGamesCard listings={statistics.idleListings} />
+      <Columns left={null} right={<TrendCard statistics={statistics} color={identity.color} />} />
+    </CollapsingHeaderList>
+  );
+}
