@@ -76,11 +76,11 @@ export function deleteCompetition(database: Database, name: string): void {
   database.executeSql('DELETE FROM competitions WHERE name = ?', [name]);
 }
 
-/** `name` is in its stored spelling. */
+/** `name` is in its stored spelling, or null for none. */
 export function updateCompetitionOfGames(
   database: Database,
   gameIds: string[],
-  name: string,
+  name: string | null,
 ): void {
   database.executeSql(
     `UPDATE games SET competition = ?, is_backed_up = 0

@@ -1,5 +1,5 @@
 import type { TablePoints } from '../sports/scoringSystem';
-import { isSameName } from '../teams/names';
+import { findNameError, isSameName, sanitizeName } from '../teams/names';
 import { getRecordSport, type SportSetup } from '../teams/recordSport';
 
 /** Bonus points, or a deduction when `points` is negative. */
@@ -62,4 +62,28 @@ export function moveAdjustment(rules: TableRules, oldName: string, newName: stri
   const otherRules = setAdjustment(rules, oldName, 0);
   const points = getAdjustment(rules, oldName) + getAdjustment(otherRules, newName);
   return setAdjustment(otherRules, newName, points);
+}
+
+/** Each is null when it is the same as for any other win or loss. */
+export function getDistinctOvertimePoints({
+  rules: { points },
+}: Competition): Pick<TablePoints, 'overtimeWin' | 'overtimeLoss'> {
+  return {
+    overtimeWin: points.overtimeWin === points.win ? null : points.overtimeWin,
+    overtimeLoss: points.overtimeLoss === points.loss ? null : points.overtimeLoss,
+  };
+}
+
+/** Returns the message to show beside a competition's new name, or null when `text` is valid. */
+export function findCompetitionNameError(
+  text: string,
+  otherCompetitions: Competition[],
+): string | null {
+  const name = sanitizeName(text);
+  if (name === '') {
+    return 'Enter a name.';
+  }
+  return otherCompetitions.some((other) => isSameName(other.name, name))
+    ? 'Another competition has that name.'
+    : findNameError(name);
 }

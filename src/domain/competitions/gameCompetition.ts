@@ -2,7 +2,7 @@ import type { GameListing, GameSetup } from '../game/game';
 import { SIDES } from '../game/sides';
 import { memoize } from '../memoize';
 import { getScoringSystem } from '../sports/scoringSystems';
-import { getNameKey, isFallbackName, isSameName, sanitizeName } from '../teams/names';
+import { getNameKey, isFallbackName, isolateName, isSameName, sanitizeName } from '../teams/names';
 import { getRecordSystemId, isSameSport, type SportSetup } from '../teams/recordSport';
 import type { Competition } from './competition';
 
@@ -34,7 +34,7 @@ export function findCompetitionError(
   const competition = competitions.find((candidate) => isSameName(candidate.name, name));
   if (competition && !hasSameScoring(competition, setup)) {
     const gameSystem = getScoringSystem({ scoringSystemId: getRecordSystemId(setup) });
-    return `${competition.name} uses ${getScoringSystem(competition).name} scoring, and this game uses ${gameSystem.name}. Choose another competition, or none.`;
+    return `${isolateName(competition.name)} uses ${getScoringSystem(competition).name} scoring, and this game uses ${gameSystem.name}. Choose another competition, or none.`;
   }
   return null;
 }

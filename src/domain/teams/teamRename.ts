@@ -2,7 +2,7 @@ import { formatLocalDate } from '../formatting/formatDate';
 import type { GameListing } from '../game/game';
 import { getOpponent, SIDES } from '../game/sides';
 import { memoize } from '../memoize';
-import { findNameError, getNameKey, isFallbackName, sanitizeName } from './names';
+import { findNameError, getNameKey, isFallbackName, isolateName, sanitizeName } from './names';
 
 export interface TeamRename {
   /** The name that the team gets. A merge keeps the existing team's spelling. */
@@ -23,7 +23,7 @@ function findTeamNameError(name: string): string | null {
 
 function describeConflict({ teams, playedAt }: GameListing): string {
   const date = formatLocalDate(playedAt, 'd MMM yyyy');
-  return `The team would play itself in ${teams[1].name} v ${teams[2].name} (${date}). Choose another name, or edit that game first.`;
+  return `The team would play itself in ${isolateName(teams[1].name)} v ${isolateName(teams[2].name)} (${date}). Choose another name, or edit that game first.`;
 }
 
 /** Returns what renaming the team `nameKey` to `text` would do. `listings` are newest first. */

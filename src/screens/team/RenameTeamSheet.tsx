@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { NameForm } from '../../components/sheets/NameForm';
-import { getNameKey } from '../../domain/teams/names';
+import { getNameKey, isolateName } from '../../domain/teams/names';
 import { planTeamRename } from '../../domain/teams/teamRename';
 import { renameTeam } from '../../state/actions/teamActions';
 import { useListings } from '../../state/queries/useListings';
@@ -21,7 +21,7 @@ export function RenameTeamSheet({ teamName, onRenamed }: RenameTeamSheetProps): 
   const { name, isMerge, error } = planTeamRename(listings, nameKey, text);
   const message =
     isMerge && error === null
-      ? `${name} already exists. The two will become one team, with the games and players of both. This can’t be undone.`
+      ? `${isolateName(name)} already exists. The two will become one team, with the games and players of both. This can’t be undone.`
       : 'The new name is used in all of this team’s games.';
 
   function saveName(): boolean {
