@@ -1,1 +1,0 @@
-export { default as SoccerBall } from 'lucide-react-native/icons/football';
