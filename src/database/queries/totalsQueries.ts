@@ -92,3 +92,12 @@ export function writeGameTotals(database: Database, game: Game): void {
   deleteGameTotals(database, game.id);
   database.executeSql(TOTALS.insertSql, TOTALS.encodeRow(totals));
 }
+
+/** Recounts only the players of a game. An unfinished game has no row, and a damaged one no players. */
+export function writePlayerCounts(database: Database, gameId: string): void {
+  const events = readUnlessDamaged(() => selectAttributedEvents(database, gameId)) ?? [];
+  database.executeSql('UPDATE game_totals SET player_counts = ? WHERE game_id = ?', [
+    JSON.stringify(countPlayerEvents(events)),
+    gameId,
+  ]);
+}

@@ -1,4 +1,4 @@
-import type { GameSetup } from '../game/game';
+import type { SportSetup } from '../teams/recordSport';
 
 /** What the user types for a player. At least one field is not null. */
 export interface PlayerDetails {
@@ -17,7 +17,7 @@ export interface Player extends PlayerDetails {
 }
 
 /** A sport in which a player has an event or an assist. */
-export interface PlayerSport extends Pick<GameSetup, 'sport' | 'scoringSystemId'> {
+export interface PlayerSport extends SportSetup {
   playerId: string;
 }
 

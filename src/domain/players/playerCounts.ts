@@ -34,3 +34,10 @@ export function countPlayerEvents(events: StatEvent[]): PlayerCounts[] {
   }
   return Array.from(entriesByKey.values());
 }
+
+/** Returns true when a non-voided event has a player or an assist. */
+export function hasPlayerEvents(events: StatEvent[]): boolean {
+  return events.some(
+    (event) => !event.isVoided && (event.playerId ?? event.assistPlayerId) !== null,
+  );
+}
