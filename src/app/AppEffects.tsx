@@ -5,7 +5,7 @@ import { hasOpenSheet, isLiveGameInStack } from '../navigation/navigation';
 import { useNavigation, useNavigationState } from '../navigation/NavigationContext';
 import { useIsForeground } from '../navigation/useIsForeground';
 import { readLiveTimestamp } from '../state/clock';
-import { clearIdleClockNotice } from '../state/actions/correctionActions';
+import { clearIdleClockNotice } from '../state/actions/checkActions';
 import { hideToast } from '../state/actions/feedback';
 import { enforceSegmentCap } from '../state/actions/liveActions';
 import { getUnfinishedGame } from '../state/stores';

@@ -4,10 +4,11 @@ import Info from 'lucide-react-native/icons/info';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
+import { useNavigation } from '../navigation/NavigationContext';
 import { hideToast, runToastAction } from '../state/actions/feedback';
 import type { Toast, ToastAction } from '../state/stores';
 import { useStores, useToast } from '../state/StoresContext';
-import { Pressable } from '../ui/controls/Pressable';
+import { Pressable, PressDispatcherContext, type Point } from '../ui/controls/Pressable';
 import { useMeasuredWidth } from '../ui/layout/layout';
 import { FittedText } from '../ui/text/FittedText';
 import { estimateTextWidth } from '../ui/text/textWidth';
@@ -80,12 +81,20 @@ function ActionContent({
   width,
 }: ContentProps & { action: ToastAction }): ReactNode {
   const stores = useStores();
+  const navigation = useNavigation();
   const actionWidth =
     estimateTextWidth(action.label, TYPOGRAPHY.captionStrong) + 2 * (BUTTON_PADDING + GAP);
+
+  // The second tap of a double tap would otherwise press the status badge beneath.
+  function dispatchPress(point: Point, handlePress: () => void): void {
+    handlePress();
+    navigation.store.setState({ guardedPoint: point });
+  }
+
   return (
-    <>
+    <PressDispatcherContext value={dispatchPress}>
       <Pressable
-        label={`${toast.message}, dismiss`}
+        label={`Dismiss: ${toast.message}`}
         onPress={() => hideToast(stores)}
         feedback="opacity"
         style={styles.messageTarget}
@@ -107,7 +116,7 @@ function ActionContent({
           </Text>
         </View>
       </Pressable>
-    </>
+    </PressDispatcherContext>
   );
 }
 

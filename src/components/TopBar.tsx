@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { hasOpenSheet } from '../navigation/navigation';
 import { useNavigationState } from '../navigation/NavigationContext';
 import { useIsFocused } from '../state/FocusContext';
-import { useHasToast } from '../state/StoresContext';
+import { useToast } from '../state/StoresContext';
 import { MaxFontScaleContext } from '../ui/theme/Text';
 import { MIN_TARGET_SIZE } from '../ui/theme/tokens';
 import { ToastOverlay } from './Toast';
@@ -15,10 +15,16 @@ const MAX_FONT_SCALE = 1.2;
 function BarCenter({ children }: PropsWithChildren): ReactNode {
   const isFocused = useIsFocused();
   const isUnderSheet = useNavigationState(hasOpenSheet);
-  const hasToast = useHasToast() && isFocused && !isUnderSheet;
+  const toast = useToast();
+  const hasToast = toast !== null && isFocused && !isUnderSheet;
   return (
     <View style={styles.center}>
-      <View collapsable={false} style={hasToast && styles.hidden}>
+      {/* VoiceOver activates a control by tapping it, which would press the toast's action. */}
+      <View
+        collapsable={false}
+        aria-hidden={hasToast && toast.action !== undefined}
+        style={hasToast && styles.hidden}
+      >
         {children}
       </View>
       {hasToast && <ToastOverlay />}

@@ -35,10 +35,6 @@ export function useToast(): Toast | null {
   return useStore(useStores().toastStore).toast;
 }
 
-export function useHasToast(): boolean {
-  return useStore(useStores().toastStore, ({ toast }) => toast !== null);
-}
-
 export function useDateStyle(): DateStyle {
   return readDateStyle(useStores());
 }

@@ -20,6 +20,8 @@ export interface GameStoreState {
   liveGame: Game | null;
   /** The team that the stat buttons log for in the One team layout. */
   selectedSide: Side;
+  /** True when the user chose `selectedSide` while the clock was stopped, so Resume keeps it. */
+  isSelectedDuringPause: boolean;
   /** Increments after every committed change to any game. Queries rerun when it changes. */
   revision: number;
   idleClockNotice: IdleClockNotice | null;
@@ -75,6 +77,7 @@ export function createStores(services: Services, database: Database): Stores {
     gameStore: createStore<GameStoreState>(() => ({
       liveGame,
       selectedSide: getInitialSelectedSide(liveGame),
+      isSelectedDuringPause: false,
       revision: 0,
       idleClockNotice: null,
     })),

@@ -7,6 +7,7 @@ import {
   pressStat,
   renderLiveGame,
   startGame,
+  UNDO,
 } from '../support/gameSteps';
 import { readBothSides, readText } from '../support/readScreen';
 import {
@@ -130,7 +131,7 @@ describe.each([
       await renderLiveGame();
       await pressControl('Owls');
       await pressStat('Owls Shot on net', 2);
-      await pressControl('Undo');
+      await pressControl(UNDO);
     });
 
     test('lowers the last count by one', () => {
@@ -138,7 +139,7 @@ describe.each([
     });
 
     test('names the team and the stat in a toast', () => {
-      expect(readText('toast')).toBe('Undid Owls Shot on net');
+      expect(readText('toast.message')).toBe('Undid Owls Shot on net');
     });
   });
 

@@ -1,5 +1,5 @@
 import { SECOND, setReadOnly } from '../support/createTestPhone';
-import { pressStat } from '../support/gameSteps';
+import { pressStat, UNDO } from '../support/gameSteps';
 import { pressControl, pressControls, relaunchApp, renderApp } from '../support/renderApp';
 import {
   holdPossession,
@@ -19,7 +19,7 @@ describe('haptics', () => {
     { controlName: /^Hawks Pass complete/, expectedPattern: 'stat' },
     { controlName: /^Hawks Goal/, expectedPattern: 'goal' },
     { controlName: 'Owls, Give possession', expectedPattern: 'possession' },
-    { controlName: 'Undo', expectedPattern: 'undo' },
+    { controlName: UNDO, expectedPattern: 'undo' },
   ])('$expectedPattern plays once, after the commit', async ({ controlName, expectedPattern }) => {
     const phone = await renderWithGames([RUNNING_GAME]);
     const executeSqlSpy = jest.spyOn(phone.database, 'executeSql');
@@ -47,7 +47,7 @@ describe('haptics', () => {
     await pressControls(['Back', 'Settings', 'Haptic feedback']);
     await relaunchApp(phone);
 
-    await pressControls([/^Hawks Pass complete/, /^Hawks Goal/, 'Owls, Give possession', 'Undo']);
+    await pressControls([/^Hawks Pass complete/, /^Hawks Goal/, 'Owls, Give possession', UNDO]);
     setReadOnly(phone, true);
     await pressStat('Owls Goal');
 

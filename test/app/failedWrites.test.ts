@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { HOUR, SECOND, setReadOnly } from '../support/createTestPhone';
 import { dumpDatabase } from '../support/databaseProbes';
-import { endGame, pressStat } from '../support/gameSteps';
+import { endGame, pressStat, UNDO } from '../support/gameSteps';
 import { listLabels, readText } from '../support/readScreen';
 import { enterText, longPressControl, pressControl, pressControls } from '../support/renderApp';
 import {
@@ -35,7 +35,7 @@ async function expectFailedPress(phone, controlName) {
 
   await pressControl(controlName);
 
-  expect(readText('toast')).toBe(FAILURE_MESSAGE);
+  expect(readText('toast.message')).toBe(FAILURE_MESSAGE);
   expect(captureState(phone)).toEqual(previousState);
 }
 
@@ -49,7 +49,7 @@ describe.each([
       'a possession tap': ['Owls, Give possession'],
       Pause: ['Pause'],
       Resume: ['Pause', 'Resume'],
-      Undo: ['Undo'],
+      Undo: [UNDO],
       'End half': ['End half', 'End 1st half'],
       'End Game': ['End Game', 'End Game'],
       'a change of layout': ['Game menu', 'Both teams'],

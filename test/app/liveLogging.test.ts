@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TEAM_COLOR_TOKENS } from '../../src/ui/theme/teamColors';
 import { SECOND } from '../support/createTestPhone';
-import { givePossession, pressStat, renderLiveGame } from '../support/gameSteps';
+import { givePossession, pressStat, renderLiveGame, UNDO } from '../support/gameSteps';
 import { listLabels, listNativeButtons, readBothSides, readText } from '../support/readScreen';
 import {
   advanceTimers,
@@ -72,6 +72,15 @@ describe('the selected team', () => {
     await givePossession('Owls');
 
     expect(getControl('Owls')).toBeChecked();
+  });
+
+  test('returns to the team in possession when that team is tapped again', async () => {
+    await renderRunningGame();
+    await pressControls(['Owls', 'Hawks, In possession']);
+
+    await pressControl(/^\w+ Goal,/);
+
+    expect(readBothSides('live.score')).toEqual(['1', '0']);
   });
 
   test('changes with the toggle while possession stays', async () => {
@@ -159,15 +168,15 @@ describe('Undo', () => {
   test('is disabled once nothing is left to undo', async () => {
     await renderUnfinishedGame({ steps: [logEvents(1, 'goal')] });
 
-    await pressControl('Undo');
+    await pressControl(UNDO);
 
-    expect(getControl('Undo')).toBeDisabled();
+    expect(getControl(UNDO)).toBeDisabled();
   });
 
   test('after a relaunch voids the latest event, whichever team is selected', async () => {
     await renderUnfinishedGame({ steps: [logEvents(1, 'goal'), logEvents(2, 'goal')] });
 
-    await pressControls(['Hawks', 'Undo']);
+    await pressControls(['Hawks', UNDO]);
 
     expect(readBothSides('live.score')).toEqual(['1', '0']);
   });
@@ -175,26 +184,26 @@ describe('Undo', () => {
   test('names the period of an event from an earlier one', async () => {
     await renderUnfinishedGame({ steps: [logEvents(1, 'goal'), END_PERIOD] });
 
-    await pressControl('Undo');
+    await pressControl(UNDO);
 
-    expect(readText('toast')).toBe('Undid Hawks Goal (1st half)');
+    expect(readText('toast.message')).toBe('Undid Hawks Goal (1st half)');
   });
 
   test('numbers the team when both names are identical', async () => {
     await renderUnfinishedGame({ names: ['Hawks', 'Hawks'], steps: [logEvents(2, 'goal')] });
 
-    await pressControl('Undo');
+    await pressControl(UNDO);
 
-    expect(readText('toast')).toBe('Undid Hawks (2) Goal');
+    expect(readText('toast.message')).toBe('Undid Hawks (2) Goal');
   });
 
-  test('shows its toast only briefly', async () => {
-    await renderUnfinishedGame({ steps: [logEvents(1, 'goal')] });
-    await pressControl('Undo');
+  test('names its event in the team’s color', async () => {
+    await renderUnfinishedGame({ steps: [logEvents(1, 'shotMiss'), logEvents(2, 'goal')] });
 
-    await advanceTimers(5 * SECOND);
-
-    expect(screen.queryByTestId('toast')).toBeNull();
+    expect(getControl('Undo Owls Goal')).toBeEnabled();
+    expect(screen.getByTestId('live.undoEvent')).toHaveStyle({
+      color: TEAM_COLOR_TOKENS.orange.light.text,
+    });
   });
 });
 

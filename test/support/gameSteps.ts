@@ -26,6 +26,9 @@ export async function pressStat(teamAndStat, tapCount = 1) {
   }
 }
 
+/** Matches the Undo button, whose label goes on to name its event. */
+export const UNDO = /^Undo\b/;
+
 export async function givePossession(teamName) {
   await pressControl(`${teamName}, Give possession`);
 }

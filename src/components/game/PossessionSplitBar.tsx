@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SIDES, type BySide } from '../../domain/game/sides';
+import { SIDES, type BySide, type Side } from '../../domain/game/sides';
 import type { TeamIdentity } from '../../domain/teams/team';
 import { TEAM_COLOR_TOKENS } from '../../ui/theme/teamColors';
 import { FIXED_COLORS } from '../../ui/theme/tokens';
@@ -8,12 +8,15 @@ import { FIXED_COLORS } from '../../ui/theme/tokens';
 interface PossessionSplitBarProps {
   teams: BySide<TeamIdentity>;
   team1Pct: number | null;
+  /** The sides from left to right. */
+  sides?: readonly Side[];
 }
 
 /** The possession split on the header gradient, which always uses the dark scheme's fills. */
 export const PossessionSplitBar = memo(function PossessionSplitBar({
   teams,
   team1Pct,
+  sides = SIDES,
 }: PossessionSplitBarProps): ReactNode {
   if (team1Pct === null) {
     return <View style={[styles.part, styles.emptyTrack]} />;
@@ -21,18 +24,20 @@ export const PossessionSplitBar = memo(function PossessionSplitBar({
   const shares = { 1: team1Pct, 2: 100 - team1Pct };
   return (
     <View style={styles.bar}>
-      {SIDES.filter((side) => shares[side] > 0).map((side) => (
-        <View
-          key={side}
-          style={[
-            styles.part,
-            {
-              flexGrow: shares[side],
-              backgroundColor: TEAM_COLOR_TOKENS[teams[side].color].dark.fill,
-            },
-          ]}
-        />
-      ))}
+      {sides
+        .filter((side) => shares[side] > 0)
+        .map((side) => (
+          <View
+            key={side}
+            style={[
+              styles.part,
+              {
+                flexGrow: shares[side],
+                backgroundColor: TEAM_COLOR_TOKENS[teams[side].color].dark.fill,
+              },
+            ]}
+          />
+        ))}
     </View>
   );
 });

@@ -66,7 +66,7 @@ function InlineScores(props: ScoreRowProps): ReactNode {
   const { teams, parts, scoreSize, leftSide } = props;
   const rightSide = getOpponent(leftSide);
   const digitCount = `${parts[1].total}${parts[2].total}`.length;
-  const size = Math.round(scoreSize * Math.min(1, 9 / (digitCount + 7)));
+  const size = Math.round(scoreSize * Math.min(1, 10 / (digitCount + 7)));
   const hasLongName = SIDES.some((side) => teams[side].name.length > MAX_SHORT_NAME_LENGTH);
   const maxLines = hasLongName ? 2 : 1;
   const nameSize = Math.min(

@@ -3,9 +3,10 @@ import type { GameFacts } from '../game/game';
 import { calculateScore, getScore, getShootout, type ScoredGame } from '../game/score';
 import { getOpponent, mapSides, type BySide, type Side } from '../game/sides';
 import type { ScoringSystem } from '../sports/scoringSystem';
-import { getScoringSystem } from '../sports/scoringSystems';
+import { getScoringSystem, isPlayedInSets } from '../sports/scoringSystems';
 import { findSport } from '../sports/sportLabels';
 import { getDistinctName } from '../teams/names';
+import type { TeamIdentity } from '../teams/team';
 
 /** One side's score. */
 export interface ScoreParts {
@@ -44,6 +45,13 @@ export function getGameScoreParts(game: ScoredGame): BySide<ScoreParts> {
       game.enteredResult?.goalCounts?.[side] ?? countGoals(system, counts[side]),
     ),
   );
+}
+
+/** Returns the points that the next score adds to: the current set's, or else the game's. */
+export function getLiveScoreParts(game: ScoredGame): BySide<ScoreParts> {
+  const system = getScoringSystem(game);
+  const counts = getEventCounts(game, isPlayedInSets(game) ? game.currentPeriod : null);
+  return mapSides((side) => calculateScoreParts(system, counts[side]));
 }
 
 /** Formats as "2" or "1-08 (11)". */
@@ -93,12 +101,16 @@ export function formatGameScore(game: GameFacts, firstSide: Side = 1): string {
   );
 }
 
+/** Formats as "Hawks 2–1 Owls". */
+export function formatNamedScore(teams: BySide<TeamIdentity>, parts: BySide<ScoreParts>): string {
+  const names = mapSides((side) => getDistinctName(teams, side));
+  return `${names[1]} ${formatScoreParts(parts[1], parts[2])} ${names[2]}`;
+}
+
 /** Formats as "Hawks 2–1 Owls" or "Hawks 1–1 Owls (4–3 pens)". */
 export function formatScoreline(game: GameFacts): string {
-  const parts = getGameScoreParts(game);
-  const names = mapSides((side) => getDistinctName(game.teams, side));
   return appendShootout(
-    `${names[1]} ${formatScoreParts(parts[1], parts[2])} ${names[2]}`,
+    formatNamedScore(game.teams, getGameScoreParts(game)),
     formatShootout(game),
   );
 }

@@ -6,21 +6,28 @@ import { GameActions } from './GameActions';
 import type { LiveLayout } from './liveLayout';
 import { PauseResumeButton } from './PauseResumeButton';
 import { PossessionButton } from './PossessionButton';
+import { useLiveSides } from './useLiveSides';
 
 export function BottomBar({ layout }: { layout: LiveLayout }): ReactNode {
   const styles = useStyles();
-  const { hasTwoPanes, padding, margin, gap, possessionButtonHeight, buttonScale } = layout;
+  const [leftSide, rightSide] = useLiveSides();
+  const { hasTwoPanes, padding, gap, possessionButtonHeight } = layout;
   const frameStyle = hasTwoPanes
     ? [styles.pane, { paddingHorizontal: gap, paddingBottom: gap / 2 }]
-    : [styles.bar, { paddingHorizontal: margin, paddingBottom: padding.bottom }];
+    : [
+        styles.bar,
+        { paddingLeft: padding.left, paddingRight: padding.right, paddingBottom: padding.bottom },
+      ];
   return (
     <View style={[frameStyle, { paddingTop: gap }]}>
-      <View style={[styles.possessionRow, { height: possessionButtonHeight, gap }]}>
-        <PossessionButton side={1} scale={buttonScale} />
-        <PauseResumeButton scale={buttonScale} />
-        <PossessionButton side={2} scale={buttonScale} />
-      </View>
-      <GameActions />
+      {layout.hasPossession && (
+        <View style={[styles.possessionRow, { height: possessionButtonHeight, gap }]}>
+          <PossessionButton side={leftSide} layout={layout} />
+          <PauseResumeButton layout={layout} />
+          <PossessionButton side={rightSide} layout={layout} />
+        </View>
+      )}
+      <GameActions width={layout.barWidth} />
     </View>
   );
 }

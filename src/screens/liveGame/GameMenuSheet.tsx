@@ -1,29 +1,50 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ButtonLayoutPicker } from '../../components/game/ButtonLayoutPicker';
-import { formatScoreline } from '../../domain/formatting/formatScore';
+import { AutomaticPossessionRow } from '../../components/setup/AutomaticPossessionRow';
+import { CountersRow } from '../../components/setup/CountersRow';
+import { LayoutPicker } from '../../components/setup/LayoutPicker';
+import type { SetupChanges } from '../../domain/game/gameSetup';
+import { supportsAutomaticPossession } from '../../domain/game/setupOptions';
 import { useNavigation } from '../../navigation/NavigationContext';
-import { changeGameSetup } from '../../state/actions/gameActions';
-import { useLiveGame, useStores } from '../../state/StoresContext';
-import { ActionRow } from '../../ui/controls/ListRow';
+import { changeLiveSetup } from '../../state/actions/liveActions';
+import { saveSettings } from '../../state/actions/settingsActions';
+import { useLiveGame, useSettings, useStores } from '../../state/StoresContext';
+import { ActionRow, SwitchRow } from '../../ui/controls/ListRow';
 import { Divider } from '../../ui/layout/Card';
 import { SheetHeading } from '../../ui/layout/SheetHeading';
 
+/** It has the same rows whichever layout is chosen, so that no control moves under the finger. */
 export function GameMenuSheet(): ReactNode {
   const stores = useStores();
   const navigation = useNavigation();
   const game = useLiveGame((liveGame) => liveGame);
+  const { mirroredGameId } = useSettings();
+  const handleChange = (changes: SetupChanges): boolean => changeLiveSetup(stores, changes);
   return (
     <>
-      <SheetHeading title={formatScoreline(game)} />
+      <SheetHeading title="Game menu" />
       <View>
-        <ButtonLayoutPicker
-          setup={game}
-          onChange={(changes) => changeGameSetup(stores, game.id, changes)}
+        <LayoutPicker setup={game} onChange={handleChange} isOnSurface />
+        <CountersRow setup={game} onChange={handleChange} testID="menu.counters" />
+        <Divider />
+        <SwitchRow
+          icon={ArrowLeftRight}
+          title="Swap sides"
+          subtitle="Match the ends the teams play from"
+          isOn={mirroredGameId === game.id}
+          onChange={(isOn) => saveSettings(stores, { mirroredGameId: isOn ? game.id : null })}
+          testID="menu.swapSides"
         />
-        {game.buttonLayout === 'bothTeams' && <Divider />}
+        <Divider />
+        {supportsAutomaticPossession(game) && (
+          <>
+            <AutomaticPossessionRow setup={game} onChange={handleChange} />
+            <Divider />
+          </>
+        )}
         <ActionRow
           icon={Pencil}
           title="Edit Game"

@@ -1,14 +1,15 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LiveClock } from '../../components/game/LiveClock';
-import { useGameStore } from '../../state/StoresContext';
 import { Screen } from '../../components/Screen';
+import { getScoringSystem } from '../../domain/sports/scoringSystems';
+import { useGameStore, useLiveGame } from '../../state/StoresContext';
 import { MaxFontScaleContext } from '../../ui/theme/Text';
 import { BottomBar } from './BottomBar';
 import { LiveHeader } from './LiveHeader';
 import { calculateLiveLayout, type LiveLayout } from './liveLayout';
-import { StatPad } from './StatPad';
+import { StatPad } from './pad/StatPad';
 
 const MAX_FONT_SCALE = 1.1;
 
@@ -48,12 +49,14 @@ function TwoPanes({ layout }: { layout: LiveLayout }): ReactNode {
   );
 }
 
-export function LiveGameScreen(): ReactNode {
-  const hasLiveGame = useGameStore((state) => state.liveGame !== null);
-  const layout = calculateLiveLayout(useSafeAreaFrame(), useSafeAreaInsets());
-  if (!hasLiveGame) {
-    return null;
-  }
+function LiveGame(): ReactNode {
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const hasPossession = useLiveGame((game) => !getScoringSystem(game).hasNoPossession);
+  const layout = useMemo(
+    () => calculateLiveLayout(frame, insets, hasPossession),
+    [frame, insets, hasPossession],
+  );
   return (
     <Screen hasDarkHeader={!layout.hasTwoPanes} testID="live">
       <MaxFontScaleContext value={MAX_FONT_SCALE}>
@@ -63,6 +66,11 @@ export function LiveGameScreen(): ReactNode {
       </MaxFontScaleContext>
     </Screen>
   );
+}
+
+export function LiveGameScreen(): ReactNode {
+  const hasLiveGame = useGameStore((state) => state.liveGame !== null);
+  return hasLiveGame && <LiveGame />;
 }
 
 const styles = StyleSheet.create({

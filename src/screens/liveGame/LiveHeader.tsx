@@ -2,9 +2,12 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BackButton } from '../../components/BackButton';
-import { Scoreboard } from '../../components/game/Scoreboard';
+import { ScoreRow } from '../../components/game/Scoreboard';
 import { HeaderGradient } from '../../components/HeaderGradient';
 import { TopBar } from '../../components/TopBar';
+import { formatNamedScore, getLiveScoreParts } from '../../domain/formatting/formatScore';
+import type { Side } from '../../domain/game/sides';
+import { isPlayedInSets } from '../../domain/sports/scoringSystems';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { useLiveGame } from '../../state/StoresContext';
 import { IconButton } from '../../ui/controls/IconButton';
@@ -12,13 +15,27 @@ import { RADIUS, SPACING } from '../../ui/theme/tokens';
 import { GameMenuSheet } from './GameMenuSheet';
 import type { LiveLayout } from './liveLayout';
 import { PossessionClocks } from './PossessionClocks';
+import { SetScores } from './SetScores';
 import { StatusBadge } from './StatusBadge';
+import { useLiveSides } from './useLiveSides';
 
-function LiveScoreboard({ layout }: { layout: LiveLayout }): ReactNode {
-  const game = useLiveGame((liveGame) => liveGame);
+/** Re-renders only when a score changes. In a game of sets, it shows the current set's points. */
+function LiveScoreboard({ layout, leftSide }: { layout: LiveLayout; leftSide: Side }): ReactNode {
+  const teams = useLiveGame((game) => game.teams);
+  const [total1, breakdown1, total2, breakdown2] = useLiveGame((game) => {
+    const parts = getLiveScoreParts(game);
+    return [parts[1].total, parts[1].breakdown, parts[2].total, parts[2].breakdown] as const;
+  });
+  const parts = {
+    1: { total: total1, breakdown: breakdown1 },
+    2: { total: total2, breakdown: breakdown2 },
+  };
   return (
-    <Scoreboard
-      game={game}
+    <ScoreRow
+      teams={teams}
+      parts={parts}
+      label={formatNamedScore(teams, parts)}
+      leftSide={leftSide}
       scoreSize={layout.scoreSize}
       nameSize={layout.nameSize}
       testIDPrefix="live"
@@ -29,6 +46,8 @@ function LiveScoreboard({ layout }: { layout: LiveLayout }): ReactNode {
 export function LiveHeader({ layout }: { layout: LiveLayout }): ReactNode {
   const navigation = useNavigation();
   const teams = useLiveGame((game) => game.teams);
+  const hasSets = useLiveGame(isPlayedInSets);
+  const [leftSide, rightSide] = useLiveSides();
   const { hasTwoPanes, padding, margin, headerHeight } = layout;
   const frameStyle = hasTwoPanes
     ? styles.pane
@@ -42,7 +61,7 @@ export function LiveHeader({ layout }: { layout: LiveLayout }): ReactNode {
         { paddingHorizontal: margin + SPACING.sm, paddingBottom: margin + SPACING.xs },
       ]}
     >
-      <HeaderGradient leftColor={teams[1].color} rightColor={teams[2].color} />
+      <HeaderGradient leftColor={teams[leftSide].color} rightColor={teams[rightSide].color} />
       <TopBar
         left={<BackButton testID="live.back" />}
         right={
@@ -57,8 +76,9 @@ export function LiveHeader({ layout }: { layout: LiveLayout }): ReactNode {
       >
         <StatusBadge />
       </TopBar>
-      <LiveScoreboard layout={layout} />
-      <PossessionClocks clockSize={layout.clockSize} />
+      <LiveScoreboard layout={layout} leftSide={leftSide} />
+      {hasSets && <SetScores size={layout.clockSize} />}
+      {layout.hasPossession && <PossessionClocks clockSize={layout.clockSize} />}
     </View>
   );
 }

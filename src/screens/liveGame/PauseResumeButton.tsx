@@ -4,15 +4,18 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { canResume } from '../../domain/game/gameStatus';
 import { pausePossession, resumePossession } from '../../state/actions/liveActions';
-import { useLiveGame, useStores } from '../../state/StoresContext';
-import { Icon } from '../../ui/theme/Icon';
+import { useLiveGame } from '../../state/StoresContext';
 import { Pressable } from '../../ui/controls/Pressable';
+import { Icon } from '../../ui/theme/Icon';
 import { Text } from '../../ui/theme/Text';
 import { useColors } from '../../ui/theme/theme';
 import { RADIUS } from '../../ui/theme/tokens';
+import type { LiveLayout } from './liveLayout';
+import { useLiveTap } from './useLiveTap';
 
-export function PauseResumeButton({ scale }: { scale: number }): ReactNode {
-  const stores = useStores();
+export function PauseResumeButton({ layout }: { layout: LiveLayout }): ReactNode {
+  const { buttonScale: scale, pauseButtonWidth: width } = layout;
+  const runLiveTap = useLiveTap();
   const colors = useColors();
   const isResume = useLiveGame(canResume);
   const isDisabled = useLiveGame((game) => game.possessionSide === null);
@@ -26,10 +29,10 @@ export function PauseResumeButton({ scale }: { scale: number }): ReactNode {
       isRapid
       hasHitSlop
       // The action is the one displayed, so a Pause after the 6-hour cap never resumes.
-      onPress={() => (isResume ? resumePossession(stores) : pausePossession(stores))}
+      onPress={() => runLiveTap(isResume ? resumePossession : pausePossession)}
       style={[
         styles.button,
-        { width: 70 * scale, backgroundColor: isResume ? colors.paused : colors.surfaceMuted },
+        { width, backgroundColor: isResume ? colors.paused : colors.surfaceMuted },
       ]}
       testID="live.pauseResume"
     >

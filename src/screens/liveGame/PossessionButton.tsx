@@ -1,23 +1,28 @@
-import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { Side } from '../../domain/game/sides';
+import { StyleSheet } from 'react-native';
+import { TeamName } from '../../components/team/TeamName';
+import { getOpponent, type Side } from '../../domain/game/sides';
 import { getDistinctName } from '../../domain/teams/names';
 import { setPossession } from '../../state/actions/liveActions';
-import { useLiveGame, useStores } from '../../state/StoresContext';
+import { useLiveGame } from '../../state/StoresContext';
 import { Pressable } from '../../ui/controls/Pressable';
-import { Icon } from '../../ui/theme/Icon';
-import { Text } from '../../ui/theme/Text';
+import { FittedText } from '../../ui/text/FittedText';
 import { useTeamPalette } from '../../ui/theme/theme';
 import { RADIUS, SPACING } from '../../ui/theme/tokens';
+import type { LiveLayout } from './liveLayout';
+import { useLiveTap } from './useLiveTap';
+
+const BORDER_WIDTH = 2;
 
 interface PossessionButtonProps {
   side: Side;
-  scale: number;
+  layout: LiveLayout;
 }
 
-export function PossessionButton({ side, scale }: PossessionButtonProps): ReactNode {
-  const stores = useStores();
+export function PossessionButton({ side, layout }: PossessionButtonProps): ReactNode {
+  const { barWidth, pauseButtonWidth, gap, buttonScale } = layout;
+  const innerWidth = (barWidth - pauseButtonWidth) / 2 - gap - 2 * BORDER_WIDTH;
+  const runLiveTap = useLiveTap();
   const teams = useLiveGame((game) => game.teams);
   const hasPossession = useLiveGame((game) => game.openSegment?.side === side);
   const palette = useTeamPalette(teams[side].color);
@@ -31,7 +36,7 @@ export function PossessionButton({ side, scale }: PossessionButtonProps): ReactN
       isSelected={hasPossession}
       isRapid
       hasHitSlop
-      onPress={() => setPossession(stores, side)}
+      onPress={() => runLiveTap((stores) => setPossession(stores, side))}
       style={[
         styles.button,
         { borderColor: palette.fill },
@@ -39,28 +44,32 @@ export function PossessionButton({ side, scale }: PossessionButtonProps): ReactN
       ]}
       testID={`live.possession.${side}`}
     >
-      <Text
+      <TeamName
+        name={teams[side].name}
+        opponentName={teams[getOpponent(side)].name}
         variant="label"
-        size={16 * scale}
+        size={16 * buttonScale}
+        minSize={13 * buttonScale}
+        width={innerWidth - SPACING.sm}
         color={color}
-        align="center"
-        numberOfLines={1}
-        style={styles.name}
-      >
-        {teams[side].name}
-      </Text>
-      <View style={styles.caption}>
-        {hasPossession && <Icon glyph={Timer} size={13 * scale} color={color} />}
-        <Text variant="caption" size={12 * scale} color={color} numberOfLines={1}>
-          {caption}
-        </Text>
-      </View>
+      />
+      <FittedText
+        text={caption}
+        variant="footnote"
+        size={12.5 * buttonScale}
+        width={innerWidth}
+        color={color}
+      />
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, justifyContent: 'center', borderWidth: 2, borderRadius: RADIUS.lg },
-  name: { paddingHorizontal: SPACING.sm },
-  caption: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 3 },
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: BORDER_WIDTH,
+    borderRadius: RADIUS.lg,
+  },
 });

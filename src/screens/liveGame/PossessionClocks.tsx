@@ -1,20 +1,21 @@
-import Timer from 'lucide-react-native/icons/timer';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLiveTimes } from '../../components/game/LiveClock';
 import { PossessionSplitBar } from '../../components/game/PossessionSplitBar';
 import { formatDuration, formatPercentage } from '../../domain/formatting/format';
-import type { Side } from '../../domain/game/sides';
+import type { BySide, Side } from '../../domain/game/sides';
 import { calculatePossessionPct } from '../../domain/statistics/totals';
 import { getDistinctName } from '../../domain/teams/names';
+import type { TeamIdentity } from '../../domain/teams/team';
 import { useLiveGame } from '../../state/StoresContext';
-import { Icon } from '../../ui/theme/Icon';
 import { Text } from '../../ui/theme/Text';
 import { FIXED_COLORS, SPACING } from '../../ui/theme/tokens';
+import { useLiveSides } from './useLiveSides';
 
 interface TeamClockProps {
   side: Side;
-  name: string;
+  isOnLeft: boolean;
+  teams: BySide<TeamIdentity>;
   time: string;
   share: string;
   size: number;
@@ -23,7 +24,8 @@ interface TeamClockProps {
 /** Memoized, because most ticks change only the clock of the team in possession. */
 const TeamClock = memo(function TeamClock({
   side,
-  name,
+  isOnLeft,
+  teams,
   time,
   share,
   size,
@@ -32,8 +34,8 @@ const TeamClock = memo(function TeamClock({
     <View
       accessible
       role="timer"
-      aria-label={`${name} possession, ${time}, ${share}`}
-      style={side === 1 ? styles.leftClock : styles.rightClock}
+      aria-label={`${getDistinctName(teams, side)} possession, ${time}, ${share}`}
+      style={isOnLeft ? styles.leftClock : styles.rightClock}
     >
       <Text
         variant="clock"
@@ -59,14 +61,17 @@ const TeamClock = memo(function TeamClock({
 
 export function PossessionClocks({ clockSize }: { clockSize: number }): ReactNode {
   const teams = useLiveGame((game) => game.teams);
+  const sides = useLiveSides();
   const { possessionMs } = useLiveTimes();
   const possessionPct = calculatePossessionPct(possessionMs);
 
   function renderClock(side: Side): ReactNode {
     return (
       <TeamClock
+        key={side}
         side={side}
-        name={getDistinctName(teams, side)}
+        isOnLeft={side === sides[0]}
+        teams={teams}
         time={formatDuration(possessionMs[side])}
         share={formatPercentage(possessionPct[side])}
         size={clockSize}
@@ -76,16 +81,8 @@ export function PossessionClocks({ clockSize }: { clockSize: number }): ReactNod
 
   return (
     <View style={styles.container}>
-      <View style={styles.row}>
-        {renderClock(1)}
-        <Icon
-          glyph={Timer}
-          size={Math.round(clockSize * 0.52)}
-          color={FIXED_COLORS.onHeaderMuted}
-        />
-        {renderClock(2)}
-      </View>
-      <PossessionSplitBar teams={teams} team1Pct={possessionPct[1]} />
+      <View style={styles.row}>{sides.map(renderClock)}</View>
+      <PossessionSplitBar teams={teams} team1Pct={possessionPct[1]} sides={sides} />
     </View>
   );
 }

@@ -1,17 +1,32 @@
 import type { ReactNode } from 'react';
+import { ShootoutSheet } from '../../components/game/ShootoutSheet';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { formatScoreline } from '../../domain/formatting/formatScore';
 import type { Game } from '../../domain/game/game';
-import { getPeriodName, isOvertimeNext } from '../../domain/game/periods';
-import { useNavigation } from '../../navigation/NavigationContext';
-import { endLiveGame, endLivePeriod } from '../../state/actions/liveActions';
+import { getPeriodName, getPeriodPhrase, isOvertimeNext } from '../../domain/game/periods';
+import { getLeader, getPoints } from '../../domain/game/score';
+import { canHaveShootout } from '../../domain/game/shootout';
+import { isPlayedInSets } from '../../domain/sports/scoringSystems';
+import { getDistinctName } from '../../domain/teams/names';
+import { useNavigation, useSubmitSheet } from '../../navigation/NavigationContext';
+import { endLivePeriod } from '../../state/actions/liveActions';
 import { useStores } from '../../state/StoresContext';
+import { Button } from '../../ui/controls/Button';
+import { SheetHeading } from '../../ui/layout/SheetHeading';
+import { endGameAndOpenSummary } from './endGameAndOpenSummary';
+
+function describeSetResult(game: Game): string {
+  const leader = getLeader(getPoints(game, game.currentPeriod));
+  return leader === null
+    ? 'It is level, so it goes to neither team.'
+    : `It goes to ${getDistinctName(game.teams, leader)}.`;
+}
 
 export function EndPeriodSheet({ game }: { game: Game }): ReactNode {
   const stores = useStores();
   const navigation = useNavigation();
-  const periodName = getPeriodName(game, game.currentPeriod);
-  const nextPeriodName = getPeriodName(game, game.currentPeriod + 1);
+  const periodName = getPeriodName(game, game.currentPeriod).toLowerCase();
+  const nextTapText = `Your next tap starts ${getPeriodPhrase(game, game.currentPeriod + 1)}.`;
 
   function handleConfirm(): boolean {
     const isSaved = endLivePeriod(stores);
@@ -24,12 +39,12 @@ export function EndPeriodSheet({ game }: { game: Game }): ReactNode {
   const text = isOvertimeNext(game)
     ? {
         title: 'Go to overtime?',
-        message: `The clock stops. ${nextPeriodName} starts at your next tap. If the game is over, use End Game instead.`,
+        message: `The clock stops. ${nextTapText} If the game is over, use End Game instead.`,
         confirmLabel: 'Go to overtime',
       }
     : {
-        title: `End the ${periodName}?`,
-        message: `The clock stops. The ${nextPeriodName} starts at your next tap.`,
+        title: `End ${getPeriodPhrase(game, game.currentPeriod)}?`,
+        message: `${isPlayedInSets(game) ? describeSetResult(game) : 'The clock stops.'} ${nextTapText}`,
         confirmLabel: `End ${periodName}`,
       };
   return <ConfirmSheet {...text} onConfirm={handleConfirm} />;
@@ -38,22 +53,46 @@ export function EndPeriodSheet({ game }: { game: Game }): ReactNode {
 export function EndGameSheet({ game }: { game: Game }): ReactNode {
   const stores = useStores();
   const navigation = useNavigation();
+  const submitSheet = useSubmitSheet();
+  // Ending the game also ends the current set, which can change the score.
+  const result: Game = { ...game, state: 'finished' };
 
-  function handleConfirm(): boolean {
-    const isSaved = endLiveGame(stores);
-    if (isSaved) {
-      navigation.replaceStack({ name: 'summary', gameId: game.id });
-    }
-    return isSaved;
+  function openShootoutSheet(): void {
+    navigation.openSheet(
+      <ShootoutSheet
+        teams={game.teams}
+        shootout={game.shootout}
+        saveLabel="End Game"
+        onSave={(shootout) => endGameAndOpenSummary(stores, navigation, shootout)}
+      />,
+    );
   }
 
-  const scoreline = formatScoreline(game);
   return (
-    <ConfirmSheet
-      title="End this game?"
-      message={`${scoreline} will be the final score. You can reopen it later.`}
-      confirmLabel="End Game"
-      onConfirm={handleConfirm}
-    />
+    <>
+      <SheetHeading
+        title="End this game?"
+        message={`${formatScoreline(result)} will be the final score. You can reopen it later.`}
+      />
+      <Button
+        label="End Game"
+        onPress={() => submitSheet(() => endGameAndOpenSummary(stores, navigation))}
+        testID="dialog.confirm"
+      />
+      {canHaveShootout(game) && (
+        <Button
+          label="Decided by a shootout"
+          variant="secondary"
+          onPress={openShootoutSheet}
+          testID="dialog.shootout"
+        />
+      )}
+      <Button
+        label="Cancel"
+        variant="secondary"
+        onPress={navigation.closeSheet}
+        testID="dialog.cancel"
+      />
+    </>
   );
 }

@@ -8,11 +8,17 @@ interface LiveSizes {
   margin: number;
   /** The space between buttons. */
   gap: number;
+  /** The space between the two teams' columns of buttons. */
+  columnGap: number;
+  /** The height of a team's name above its buttons. */
+  headingHeight: number;
+  minRowHeight: number;
   headerHeight: number;
   scoreSize: number;
   nameSize: number;
   clockSize: number;
   possessionButtonHeight: number;
+  pauseButtonWidth: number;
   /** Multiplies the text and padding of a stat button. */
   buttonScale: number;
 }
@@ -20,31 +26,43 @@ interface LiveSizes {
 const COMPACT_SIZES: LiveSizes = {
   margin: 8,
   gap: 6,
+  columnGap: 6,
+  headingHeight: 17,
+  minRowHeight: MIN_TARGET_SIZE,
   headerHeight: 134,
   scoreSize: 42,
   nameSize: 18,
   clockSize: 26,
   possessionButtonHeight: 52,
+  pauseButtonWidth: 56,
   buttonScale: 0.9,
 };
 const REGULAR_SIZES: LiveSizes = {
   margin: 12,
   gap: 8,
+  columnGap: 12,
+  headingHeight: 19,
+  minRowHeight: MIN_TARGET_SIZE,
   headerHeight: 184,
   scoreSize: 68,
   nameSize: 20,
   clockSize: 34,
   possessionButtonHeight: 60,
+  pauseButtonWidth: 70,
   buttonScale: 1,
 };
 const TABLET_SIZES: LiveSizes = {
   margin: 16,
   gap: 12,
+  columnGap: 20,
+  headingHeight: 26,
+  minRowHeight: 64,
   headerHeight: 250,
   scoreSize: 108,
   nameSize: 30,
   clockSize: 48,
   possessionButtonHeight: 84,
+  pauseButtonWidth: 96,
   buttonScale: 1.35,
 };
 
@@ -60,10 +78,13 @@ export interface Size {
 export interface LiveLayout extends LiveSizes {
   /** In landscape the header and the bottom bar are on the left and the stat pad is on the right. */
   hasTwoPanes: boolean;
+  hasPossession: boolean;
   /** The distance from each edge of the window to the content. */
   padding: EdgeInsets;
   /** The area of the stat buttons, with the team toggle or the column headings. */
   padSize: Size;
+  /** The width of the bottom bar's rows. */
+  barWidth: number;
 }
 
 function chooseSizes({ width, height }: Size, hasTwoPanes: boolean): LiveSizes {
@@ -80,7 +101,11 @@ function chooseSizes({ width, height }: Size, hasTwoPanes: boolean): LiveSizes {
   return hasTwoPanes ? { ...REGULAR_SIZES, margin: REGULAR_SIZES.gap } : REGULAR_SIZES;
 }
 
-export function calculateLiveLayout(frame: Size, insets: EdgeInsets): LiveLayout {
+export function calculateLiveLayout(
+  frame: Size,
+  insets: EdgeInsets,
+  hasPossession: boolean,
+): LiveLayout {
   const hasTwoPanes = frame.width > frame.height;
   const safeSize = {
     width: frame.width - insets.left - insets.right,
@@ -96,9 +121,11 @@ export function calculateLiveLayout(frame: Size, insets: EdgeInsets): LiveLayout
   };
   const width = frame.width - padding.left - padding.right;
   const height = frame.height - padding.top - padding.bottom;
-  const bottomBarHeight = gap + sizes.possessionButtonHeight + MIN_TARGET_SIZE;
+  const bottomBarHeight =
+    gap + (hasPossession ? sizes.possessionButtonHeight : 0) + MIN_TARGET_SIZE;
   const padSize = hasTwoPanes
     ? { width: (width - gap) / 2, height }
     : { width, height: height - sizes.headerHeight - bottomBarHeight - 2 * margin };
-  return { ...sizes, hasTwoPanes, padding, padSize };
+  const barWidth = hasTwoPanes ? padSize.width - 2 * gap : width;
+  return { ...sizes, hasTwoPanes, hasPossession, padding, padSize, barWidth };
 }

@@ -1,0 +1,36 @@
+import type { StatEvent } from '../../domain/game/events';
+import type { Game } from '../../domain/game/game';
+import { canEndPeriod } from '../../domain/game/periods';
+import { getPoints } from '../../domain/game/score';
+import { getSetStatus } from '../../domain/game/sets';
+import { getOpponent } from '../../domain/game/sides';
+import { getEventDefinition } from '../../domain/sports/eventDefinitions';
+import { getScoringSystem } from '../../domain/sports/scoringSystems';
+import { getDistinctName } from '../../domain/teams/names';
+import type { Navigation } from '../../navigation/navigation';
+import { endLivePeriod } from '../../state/actions/liveActions';
+import type { Stores, Toast } from '../../state/stores';
+import { endGameAndOpenSummary } from './endGameAndOpenSummary';
+
+/** Offers to end the set or the game when `event` is a point after which the set is won. */
+export function createSetToast(
+  stores: Stores,
+  navigation: Navigation,
+  game: Game,
+  event: StatEvent,
+): Toast | null {
+  const status = getSetStatus(game);
+  if (!status?.isWon || getEventDefinition(getScoringSystem(game), event.type).role !== 'score') {
+    return null;
+  }
+  const { side, decidesMatch } = status;
+  const points = getPoints(game, game.currentPeriod);
+  return {
+    kind: 'info',
+    message: `${points[side]}–${points[getOpponent(side)]} to ${getDistinctName(game.teams, side)}`,
+    action:
+      canEndPeriod(game) && !decidesMatch
+        ? { label: 'End set', onPress: () => endLivePeriod(stores) }
+        : { label: 'End Game', onPress: () => endGameAndOpenSummary(stores, navigation) },
+  };
+}

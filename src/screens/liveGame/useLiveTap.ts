@@ -1,0 +1,30 @@
+import type { GameChange } from '../../domain/game/gameChange';
+import { useNavigation } from '../../navigation/NavigationContext';
+import { createClockToast } from '../../state/actions/clockToast';
+import { showToast } from '../../state/actions/feedback';
+import { requireLiveGame, type Stores } from '../../state/stores';
+import { useStores } from '../../state/StoresContext';
+import { createSetToast } from './setToast';
+
+/** A stat, possession, Pause or Resume tap. It returns null if its write failed. */
+type LiveTap = (stores: Stores) => GameChange | null;
+
+/** Returns a function that saves a tap and then shows the most urgent toast that it gives. */
+export function useLiveTap(): (saveTap: LiveTap) => void {
+  const stores = useStores();
+  const navigation = useNavigation();
+
+  return (saveTap) => {
+    const previousGame = requireLiveGame(stores.gameStore.getState());
+    const change = saveTap(stores);
+    if (!change) {
+      return;
+    }
+    const event = change.events?.[0];
+    const setToast = event && createSetToast(stores, navigation, change.game, event);
+    const toast = setToast ?? createClockToast(stores, previousGame, change);
+    if (toast) {
+      showToast(stores, toast);
+    }
+  };
+}
