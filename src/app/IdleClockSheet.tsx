@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { formatDurationInWords } from '../domain/formatting/format';
+import { getIdleRange } from '../domain/game/gameChange';
 import { getDistinctName } from '../domain/teams/names';
 import { useSubmitSheet } from '../navigation/NavigationContext';
 import { keepIdleTime, removeIdleTime } from '../state/actions/checkActions';
@@ -13,7 +14,7 @@ export function IdleClockSheet({ notice }: { notice: IdleClockNotice }): ReactNo
   const stores = useStores();
   const submitSheet = useSubmitSheet();
   const { game, segment, idleMs } = notice;
-  const spells = [{ startedAt: segment.endedAt - idleMs, endedAt: segment.endedAt }];
+  const spells = [getIdleRange(notice)];
   const isPreviousGame = useGameStore((state) => state.liveGame?.id !== game.id);
   const subject = isPreviousGame ? 'In the game you just finished, it' : 'It';
   return (

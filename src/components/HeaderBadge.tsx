@@ -1,33 +1,59 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Dot } from '../ui/layout/Dot';
 import { Icon } from '../ui/theme/Icon';
-import { Text } from '../ui/theme/Text';
-import { FIXED_COLORS, RADIUS, SPACING } from '../ui/theme/tokens';
+import { Text, TYPOGRAPHY } from '../ui/theme/Text';
+import { FIXED_COLORS, MIN_FONT_SIZE, RADIUS, SPACING } from '../ui/theme/tokens';
+
+const NEUTRAL_LOOK = {
+  backgroundColor: FIXED_COLORS.headerControl,
+  color: FIXED_COLORS.onHeader,
+  icon: null,
+};
+
+const LOOKS = {
+  waiting: NEUTRAL_LOOK,
+  playing: NEUTRAL_LOOK,
+  paused: { backgroundColor: FIXED_COLORS.paused, color: FIXED_COLORS.onPaused, icon: Pause },
+  start: { backgroundColor: FIXED_COLORS.onHeader, color: FIXED_COLORS.headerBase, icon: Play },
+};
 
 interface HeaderBadgeProps {
-  label: string;
-  kind?: 'waiting' | 'playing' | 'paused';
-  testID: string;
+  /** Text, or an element that renders text and can update without re-rendering the badge. */
+  label: ReactNode;
+  kind?: keyof typeof LOOKS;
+  trailingIcon?: LucideIcon;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
 }
 
-export function HeaderBadge({ label, kind, testID }: HeaderBadgeProps): ReactNode {
-  const isPaused = kind === 'paused';
-  const color = isPaused ? FIXED_COLORS.onPaused : FIXED_COLORS.onHeader;
+export function HeaderBadge({
+  label,
+  kind = 'waiting',
+  trailingIcon,
+  style,
+  testID,
+}: HeaderBadgeProps): ReactNode {
+  const { backgroundColor, color, icon } = LOOKS[kind];
   return (
-    <View style={[styles.badge, isPaused && styles.pausedBadge]}>
+    <View style={[styles.badge, { backgroundColor }, style]}>
       {kind === 'playing' && <Dot color={FIXED_COLORS.live} />}
-      {isPaused && <Icon glyph={Pause} size={13} color={color} isFilled />}
+      {icon && <Icon glyph={icon} size={13} color={color} isFilled />}
       <Text
         variant="captionStrong"
         color={color}
         numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={MIN_FONT_SIZE / TYPOGRAPHY.captionStrong.fontSize}
         style={styles.label}
         testID={testID}
       >
         {label}
       </Text>
+      {trailingIcon && <Icon glyph={trailingIcon} size={15} color={color} />}
     </View>
   );
 }
@@ -42,8 +68,6 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.pill,
-    backgroundColor: FIXED_COLORS.headerControl,
   },
-  pausedBadge: { backgroundColor: FIXED_COLORS.paused },
   label: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

@@ -1,5 +1,5 @@
 import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
-import { getLiveStatus } from '../../domain/game/gameStatus';
+import { getShownClockStart } from '../../domain/game/gameStatus';
 import { getPossessionMs } from '../../domain/game/possession';
 import type { BySide } from '../../domain/game/sides';
 import { readLiveTimestamp } from '../../state/clock';
@@ -8,7 +8,7 @@ import { useClockTick } from './useClockTick';
 
 interface LiveTimes {
   possessionMs: BySide<number>;
-  /** Null before the period starts and during a pause. */
+  /** Null when the status badge shows no time. */
   periodElapsedMs: number | null;
 }
 
@@ -23,10 +23,10 @@ const LiveTimesContext = createContext<LiveTimes>({
  */
 export function LiveClock({ children }: PropsWithChildren): ReactNode {
   const clock = useLiveGame(({ possessionMs, openSegment }) => ({ possessionMs, openSegment }));
-  const status = useLiveGame(getLiveStatus);
   const timestamp = readLiveTimestamp(useStores());
   const possessionMs = getPossessionMs(clock, timestamp);
-  const periodElapsedMs = status.kind === 'playing' ? timestamp - status.periodStartedAt : null;
+  const clockStart = useLiveGame((game) => getShownClockStart(game, timestamp));
+  const periodElapsedMs = clockStart === null ? null : timestamp - clockStart;
   useClockTick(clock.openSegment ? possessionMs[clock.openSegment.side] : periodElapsedMs);
   return <LiveTimesContext value={{ possessionMs, periodElapsedMs }}>{children}</LiveTimesContext>;
 }

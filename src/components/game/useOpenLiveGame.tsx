@@ -1,9 +1,21 @@
 import { formatScoreline } from '../../domain/formatting/formatScore';
+import type { Game } from '../../domain/game/game';
+import { hasBeenPlayed } from '../../domain/game/lifecycle';
+import { SIDES } from '../../domain/game/sides';
+import { getDistinctName } from '../../domain/teams/names';
 import { getTopEntry } from '../../navigation/navigation';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { getUnfinishedGame } from '../../state/stores';
 import { useStores } from '../../state/StoresContext';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
+
+function describeUnfinishedGame(game: Game): string {
+  if (hasBeenPlayed(game)) {
+    return `${formatScoreline(game)} is still in progress.`;
+  }
+  const names = SIDES.map((side) => getDistinctName(game.teams, side)).join(' v ');
+  return `${names} hasn’t started, so it will be kept as not played.`;
+}
 
 /**
  * Returns a function that runs `makeGameLive` (start or reopen a game) and then opens Live Game.
@@ -33,11 +45,10 @@ export function useOpenLiveGame(): (makeGameLive: () => boolean) => void {
       openLiveGame();
       return;
     }
-    const scoreline = formatScoreline(unfinishedGame);
     navigation.openSheet(
       <ConfirmSheet
         title="Finish current game?"
-        message={`${scoreline} is still in progress. You can reopen it later from History.`}
+        message={`${describeUnfinishedGame(unfinishedGame)} You can reopen it later from History.`}
         confirmLabel="Finish it"
         onConfirm={openLiveGame}
       />,

@@ -1,10 +1,14 @@
 import type { StatEvent } from './events';
-import type { ClosedSegment, Game, GameRecord, PossessionSegment } from './game';
+import type { ClosedSegment, Game, GameRecord, PossessionSegment, TimeRange } from './game';
 
 /** A segment that ran on long after the last tap, probably because nobody stopped the clock. */
 export interface IdleClock {
   segment: ClosedSegment;
   idleMs: number;
+}
+
+export function getIdleRange({ segment, idleMs }: IdleClock): TimeRange {
+  return { startedAt: segment.endedAt - idleMs, endedAt: segment.endedAt };
 }
 
 /** The next value of a game, and the rows to write with it in one transaction. */

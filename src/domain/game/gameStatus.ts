@@ -1,10 +1,15 @@
+import { joinDetails } from '../formatting/format';
+import { isPlayedInSets } from '../sports/scoringSystems';
 import type { Game, GameFacts } from './game';
 import { hasBeenPlayed } from './lifecycle';
 import { getPeriodName, getPeriodStart, hasCurrentPeriodStarted, isHalfTimeAfter } from './periods';
+import { MAX_SEGMENT_MS } from './possession';
+import { getSetPointLabel } from './sets';
 
-type LiveStatus =
-  | { kind: 'waiting' | 'paused'; label: string }
-  | { kind: 'playing'; label: string; periodStartedAt: number };
+interface LiveStatus {
+  kind: 'waiting' | 'paused' | 'playing';
+  label: string;
+}
 
 /** Returns "Half-time" or "Break" between two periods, and null at any other time. */
 export function getBreakLabel(game: GameFacts): string | null {
@@ -21,14 +26,26 @@ export function canResume(game: Game): boolean {
 
 export function getLiveStatus(game: Game): LiveStatus {
   const periodName = getPeriodName(game, game.currentPeriod);
-  const periodStartedAt = getPeriodStart(game, game.currentPeriod);
-  if (periodStartedAt === null) {
+  if (!hasCurrentPeriodStarted(game)) {
     return { kind: 'waiting', label: getBreakLabel(game) ?? `${periodName} · Not started` };
   }
-  if (canResume(game)) {
-    return { kind: 'paused', label: `${periodName} · Paused` };
+  if (isPlayedInSets(game)) {
+    return { kind: 'playing', label: joinDetails(periodName, getSetPointLabel(game)) };
   }
-  return { kind: 'playing', label: periodName, periodStartedAt };
+  return canResume(game)
+    ? { kind: 'paused', label: `${periodName} · Paused` }
+    : { kind: 'playing', label: periodName };
+}
+
+/**
+ * Returns the start from which the status badge counts, or null when it shows no time: before the
+ * period, during a pause, in a set, and once 6 hours have passed since the last tap.
+ */
+export function getShownClockStart(game: Game, timestamp: number): number | null {
+  const isAbandoned = timestamp - game.lastTapAt >= MAX_SEGMENT_MS;
+  return isAbandoned || canResume(game) || isPlayedInSets(game)
+    ? null
+    : getPeriodStart(game, game.currentPeriod);
 }
 
 /** Returns the status that lists, Summary and shares show. */

@@ -1,21 +1,18 @@
 import { linkCompetition } from '../../database/queries/competitionQueries';
-import { selectGameList } from '../../database/queries/gameQueries';
 import {
   deleteAllGames,
   deleteGame,
   finishDamagedGame,
   insertGame,
-  updateTeamName,
 } from '../../database/queries/gameWrites';
 import { updateLastTeamNames } from '../../database/queries/settingsQueries';
+import { deleteVoidedEvents } from '../../database/queries/setupQueries';
 import { deleteGameTotals } from '../../database/queries/totalsQueries';
 import type { GameSetup } from '../../domain/game/game';
 import type { GameChange } from '../../domain/game/gameChange';
 import { changeSetup, type SetupChanges } from '../../domain/game/gameSetup';
 import { closeReplacedGame, createGame, reopenGame } from '../../domain/game/lifecycle';
-import { mapSides, SIDES } from '../../domain/game/sides';
-import { getNameKey } from '../../domain/teams/names';
-import type { TeamIdentity } from '../../domain/teams/team';
+import { mapSides } from '../../domain/game/sides';
 import { readClock } from '../clock';
 import { getInitialSelectedSide, getUnfinishedGame, type Stores } from '../stores';
 import { changeGame, commitChanges, invalidateQueries, writeTransition } from './gameChanges';
@@ -67,37 +64,14 @@ export function reopenFinishedGame(stores: Stores, gameId: string): boolean {
 }
 
 export function changeGameSetup(stores: Stores, gameId: string, changes: SetupChanges): boolean {
-  return (
-    changeGame(stores, gameId, (game) => ({
-      game: linkCompetition(stores.database, changeSetup(game, changes).game),
-    })) !== null
-  );
-}
-
-/** Gives `name` to every team whose name has `nameKey`, in finished and unfinished games. */
-export function renameTeam(stores: Stores, nameKey: string, name: string): boolean {
-  const { database, gameStore } = stores;
-  const isRenamed = (identity: TeamIdentity): boolean => getNameKey(identity.name) === nameKey;
-  const isSaved = tryWrite(stores, () => {
-    for (const { id, teams } of selectGameList(database).listings) {
-      SIDES.filter((side) => isRenamed(teams[side])).forEach((side) =>
-        updateTeamName(database, id, side, name),
-      );
+  const savedChange = changeGame(stores, gameId, (game) => {
+    const change = changeSetup(game, changes);
+    if (change.game.scoringSystemId !== game.scoringSystemId) {
+      deleteVoidedEvents(stores.database, gameId);
     }
+    return { ...change, game: linkCompetition(stores.database, change.game) };
   });
-  if (!isSaved) {
-    return false;
-  }
-  const { liveGame } = gameStore.getState();
-  if (liveGame) {
-    const teams = mapSides((side) => {
-      const identity = liveGame.teams[side];
-      return isRenamed(identity) ? { ...identity, name } : identity;
-    });
-    gameStore.setState({ liveGame: { ...liveGame, teams } });
-  }
-  invalidateQueries(stores);
-  return true;
+  return savedChange !== null;
 }
 
 export function removeGame(stores: Stores, gameId: string): boolean {

@@ -12,7 +12,9 @@ import {
   relaunchStores,
   startTestGame,
 } from '../../../test/support/storeSteps';
-import { editTimelineSegment, removeIdleTime } from './correctionActions';
+import { getIdleRange } from '../../domain/game/gameChange';
+import { removeIdleTime } from './checkActions';
+import { editTimelineSegment } from './correctionActions';
 import { startGame } from './gameActions';
 import {
   endLiveGame,
@@ -169,7 +171,7 @@ describe('a clock left running', () => {
     const gameId = getLiveGame(stores).id;
     runAction(stores);
 
-    removeIdleTime(stores, getIdleClockNotice(stores));
+    removeIdleTime(stores, gameId, [getIdleRange(getIdleClockNotice(stores))]);
 
     expect(readRecord(stores, gameId).game.possessionMs).toEqual({ 1: MINUTE, 2: 0 });
   });
