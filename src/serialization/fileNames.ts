@@ -29,3 +29,8 @@ export function getGameFileName(
 export function getHistoryFileName(content: string, savedAt: number, extension: string): string {
   return `team-stats-${content}-${format(savedAt, 'yyyy-MM-dd')}.${extension}`;
 }
+
+/** Returns a name such as "u12-spring-table.csv". */
+export function getCompetitionFileName(name: string, content: string, extension: string): string {
+  return `${createSlug(name)}-${content}.${extension}`;
+}

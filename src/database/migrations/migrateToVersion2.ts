@@ -43,8 +43,9 @@ const PERIOD_COUNTS = `(
   FROM json_each('[1,2,3,4,5,6,7,8,9,10,11,12]') AS number
   WHERE number.value <= (SELECT max(period) FROM counts))`;
 
-// True if a segment has over 600,000 ms between two of its start, its taps and its end.
-const HAS_LONG_IDLE_SPELL = `EXISTS (
+// True if both sides have time and a segment has over 600,000 ms between two of its start, its taps
+// and its end.
+const HAS_LONG_IDLE_SPELL = `team1_possession_ms > 0 AND team2_possession_ms > 0 AND EXISTS (
   SELECT 1 FROM possession_segments AS segment
   WHERE segment.game_id = games.id AND ended_at - started_at > 600000 AND EXISTS (
     SELECT 1 FROM (

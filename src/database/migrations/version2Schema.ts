@@ -93,4 +93,6 @@ export const VERSION_2_INDEXES = [
     WHERE state <> 'finished'`,
   `CREATE INDEX events_by_player ON stat_events (player_id) WHERE player_id IS NOT NULL`,
   `CREATE INDEX events_by_assist ON stat_events (assist_player_id) WHERE assist_player_id IS NOT NULL`,
+  `CREATE INDEX attributed_events ON stat_events (game_id)
+    WHERE coalesce(player_id, assist_player_id) IS NOT NULL`,
 ];
