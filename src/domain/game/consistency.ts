@@ -1,5 +1,6 @@
 import { isTimedEvent } from './events';
 import type { Game, GameRecord } from './game';
+import { isWithinPeriod } from './periods';
 import { MAX_SEGMENT_MS } from './possession';
 
 // A game that fails here is left out of backups, so each rule must hold for every game that any
@@ -17,16 +18,6 @@ export type Inconsistency =
 
 function isNonDecreasing(values: number[]): boolean {
   return values.every((value, index) => value >= (values[index - 1] ?? value));
-}
-
-function isWithinPeriod(game: Game, period: number, timestamp: number): boolean {
-  const entry = game.periods[period - 1];
-  return (
-    entry !== undefined &&
-    entry.origin !== 'skipped' &&
-    timestamp >= entry.startedAt &&
-    timestamp <= (entry.endedAt ?? game.updatedAt)
-  );
 }
 
 function isStateValid({ game, segments }: GameRecord): boolean {

@@ -40,44 +40,47 @@ export function findRunningIdleSpell(game: Game, timestamp: number): IdleSpell |
   return isIdle && hasTimeForBothSides(game, timestamp) ? spell : null;
 }
 
-/**
- * Returns the spells of at least the system's threshold that the user has not kept, oldest first.
- * A voided event was a tap too. Until both sides have time there is no share to distort.
- */
-export function listIdleSpells(
-  { game, events, segments }: GameRecord,
+/** Returns the spells of `segment` that reach the system's threshold. A voided event was a tap too. */
+export function listSegmentSpells(
+  { game, events }: GameRecord,
+  segment: PossessionSegment,
   timestamp: number,
 ): IdleSpell[] {
+  const thresholdMs = getIdleThresholdMs(game);
+  const { startedAt, endedAt } = closeSegment(segment, timestamp);
+  if (segment.isVoided || endedAt - startedAt < thresholdMs) {
+    return [];
+  }
+  const tapTimestamps = events
+    .filter(
+      (event) => !event.isCorrection && event.occurredAt > startedAt && event.occurredAt < endedAt,
+    )
+    .map((event) => event.occurredAt);
+  return [startedAt, ...tapTimestamps]
+    .map((spellStart, index) => ({
+      segment,
+      startedAt: spellStart,
+      endedAt: tapTimestamps[index] ?? endedAt,
+    }))
+    .filter((spell) => getDurationMs(spell) >= thresholdMs);
+}
+
+/**
+ * Returns the spells that the user has not kept, oldest first. There are none until both sides
+ * have time, because there is no share of possession to distort.
+ */
+export function listIdleSpells(record: GameRecord, timestamp: number): IdleSpell[] {
+  const { game, segments } = record;
   if (!hasTimeForBothSides(game, timestamp)) {
     return [];
   }
-  const thresholdMs = getIdleThresholdMs(game);
-
-  function listSegmentSpells(segment: PossessionSegment): IdleSpell[] {
-    const { startedAt, endedAt } = closeSegment(segment, timestamp);
-    if (segment.isVoided || endedAt - startedAt < thresholdMs) {
-      return [];
-    }
-    const tapTimestamps = events
-      .filter(
-        (event) =>
-          !event.isCorrection && event.occurredAt > startedAt && event.occurredAt < endedAt,
-      )
-      .map((event) => event.occurredAt);
-    return [startedAt, ...tapTimestamps]
-      .map((spellStart, index) => ({
-        segment,
-        startedAt: spellStart,
-        endedAt: tapTimestamps[index] ?? endedAt,
-      }))
-      .filter((spell) => spell.endedAt - spell.startedAt >= thresholdMs);
-  }
-
   // A kept start lies inside its spell when the last tap was Undo, which leaves no timed row.
   const isKept = ({ startedAt, endedAt }: IdleSpell): boolean =>
     game.checkAnswers.keptIdleStarts.some((start) => start >= startedAt && start < endedAt);
 
-  return segments.flatMap(listSegmentSpells).filter((spell) => !isKept(spell));
+  return segments
+    .flatMap((segment) => listSegmentSpells(record, segment, timestamp))
+    .filter((spell) => !isKept(spell));
 }
 
 /** An unanswered spell of over 10 minutes keeps a game's possession out of shares and averages. */

@@ -61,6 +61,17 @@ export function getPeriodElapsedMs(game: Game, period: number, timestamp: number
   return timestamp - (getPeriodStart(game, period) ?? timestamp);
 }
 
+/** Returns true if a timed event or a counted segment of `period` can lie at `timestamp`. */
+export function isWithinPeriod(game: Game, period: number, timestamp: number): boolean {
+  const entry = game.periods[period - 1];
+  return (
+    entry !== undefined &&
+    entry.origin !== 'skipped' &&
+    timestamp >= entry.startedAt &&
+    timestamp <= (entry.endedAt ?? game.updatedAt)
+  );
+}
+
 export function hasCurrentPeriodStarted(game: GameFacts): boolean {
   return getPeriodStart(game, game.currentPeriod) !== null;
 }

@@ -5,6 +5,7 @@ import {
   finishDamagedGame,
   insertGame,
 } from '../../database/queries/gameWrites';
+import { deleteAllRosters } from '../../database/queries/rosterWrites';
 import { updateLastTeamNames } from '../../database/queries/settingsQueries';
 import { deleteVoidedEvents } from '../../database/queries/setupQueries';
 import { deleteGameTotals } from '../../database/queries/totalsQueries';
@@ -15,9 +16,9 @@ import { closeReplacedGame, createGame, reopenGame } from '../../domain/game/lif
 import { mapSides } from '../../domain/game/sides';
 import { readClock } from '../clock';
 import { getInitialSelectedSide, getUnfinishedGame, type Stores } from '../stores';
-import { changeGame, commitChanges, invalidateQueries, writeTransition } from './gameChanges';
+import { commitChanges, writeTransition } from './gameChanges';
 import { setSelectedSide } from './liveActions';
-import { tryWrite } from './runWrite';
+import { changeGameAndRosters, tryRosterWrite } from './rosterChanges';
 
 // Each action returns false if its write failed.
 
@@ -64,7 +65,7 @@ export function reopenFinishedGame(stores: Stores, gameId: string): boolean {
 }
 
 export function changeGameSetup(stores: Stores, gameId: string, changes: SetupChanges): boolean {
-  const savedChange = changeGame(stores, gameId, (game) => {
+  const savedChange = changeGameAndRosters(stores, gameId, (game) => {
     const change = changeSetup(game, changes);
     if (change.game.scoringSystemId !== game.scoringSystemId) {
       deleteVoidedEvents(stores.database, gameId);
@@ -75,24 +76,13 @@ export function changeGameSetup(stores: Stores, gameId: string, changes: SetupCh
 }
 
 export function removeGame(stores: Stores, gameId: string): boolean {
-  const isSaved = tryWrite(stores, () => deleteGame(stores.database, gameId));
-  if (isSaved) {
-    stores.gameStore.setState(({ liveGame }) => ({
-      liveGame: liveGame?.id === gameId ? null : liveGame,
-    }));
-    invalidateQueries(stores);
-  }
-  return isSaved;
+  return tryRosterWrite(stores, () => deleteGame(stores.database, gameId));
 }
 
 export function removeAllGames(stores: Stores): boolean {
-  const isSaved = tryWrite(stores, () => {
+  return tryRosterWrite(stores, () => {
     deleteAllGames(stores.database);
+    deleteAllRosters(stores.database);
     updateLastTeamNames(stores.database, { 1: '', 2: '' });
   });
-  if (isSaved) {
-    stores.gameStore.setState({ liveGame: null });
-    invalidateQueries(stores);
-  }
-  return isSaved;
 }
