@@ -8,6 +8,7 @@ import type { Route } from '../navigation/routes';
 import { SheetHost } from '../navigation/SheetHost';
 import { StackScreen } from '../navigation/StackScreen';
 import { CompetitionScreen } from '../screens/competition/CompetitionScreen';
+import { CompetitionGamesScreen } from '../screens/competitionGames/CompetitionGamesScreen';
 import { EditGameScreen } from '../screens/editGame/EditGameScreen';
 import { HowToTrackScreen } from '../screens/howToTrack/HowToTrackScreen';
 import { LiveGameScreen } from '../screens/liveGame/LiveGameScreen';
@@ -37,9 +38,11 @@ const RouteScreen = memo(function RouteScreen({ route }: { route: Route }): Reac
     case 'roster':
       return <RosterScreen teamName={route.teamName} />;
     case 'player':
-      return <PlayerScreen playerId={route.playerId} />;
+      return <PlayerScreen playerId={route.playerId} initialFilter={route.filter} />;
     case 'competition':
       return <CompetitionScreen initialName={route.competitionName} />;
+    case 'competitionGames':
+      return <CompetitionGamesScreen competitionName={route.competitionName} />;
     case 'result':
       return <ResultScreen gameId={route.gameId} competitionName={route.competitionName} />;
     case 'howToTrack':

@@ -13,6 +13,7 @@ export type Route =
   | { name: 'roster'; teamName: string }
   | { name: 'player'; playerId: string; filter?: TeamFilter }
   | { name: 'competition'; competitionName: string }
+  | { name: 'competitionGames'; competitionName: string }
   /** Edits the entered result `gameId`, or adds one, to `competitionName` if that is set. */
   | { name: 'result'; gameId?: string; competitionName?: string }
   | { name: 'howToTrack' };

@@ -1,3 +1,4 @@
+import type { GameListing } from '../game/game';
 import type { TablePoints } from '../sports/scoringSystem';
 import { findNameError, isSameName, sanitizeName } from '../teams/names';
 import { getRecordSport, type SportSetup } from '../teams/recordSport';
@@ -86,4 +87,20 @@ export function findCompetitionNameError(
   return otherCompetitions.some((other) => isSameName(other.name, name))
     ? 'Another competition has that name.'
     : findNameError(name);
+}
+
+/** `listings` are newest first. A competition with no game comes last. */
+export function sortByLatestGame(
+  competitions: Competition[],
+  listings: GameListing[],
+): Competition[] {
+  const names = Array.from(
+    new Set([
+      ...listings.map((listing) => listing.competition),
+      ...competitions.map(({ name }) => name),
+    ]),
+  );
+  return [...competitions].sort(
+    (first, second) => names.indexOf(first.name) - names.indexOf(second.name),
+  );
 }

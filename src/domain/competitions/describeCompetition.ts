@@ -1,8 +1,10 @@
 import { formatCount, joinDetails } from '../formatting/format';
+import { formatLocalDate } from '../formatting/formatDate';
 import type { GameListing } from '../game/game';
 import { getScoringSystem, isPlayedInSets } from '../sports/scoringSystems';
 import { getNameKey, isolateName } from '../teams/names';
 import { getDistinctOvertimePoints, type Competition } from './competition';
+import { PANE_TITLES, type CompetitionPane, type CompetitionReport } from './competitionReport';
 import type { Standing } from './standings';
 
 /** Formats as "Soccer · 8 teams · 28 games". */
@@ -56,4 +58,13 @@ export function describeAdjustments(standings: Standing[]): string[] {
           : `${formatCount(-adjustment, 'point')} deducted`;
       return `${isolateName(identity.name)}: ${change}`;
     });
+}
+
+/** Formats as "Table · to 6 Mar 2027", with the date of the latest result. */
+export function describePane({ results }: CompetitionReport, pane: CompetitionPane): string {
+  const [latestResult] = results;
+  return joinDetails(
+    PANE_TITLES[pane],
+    latestResult ? `to ${formatLocalDate(latestResult.playedAt, 'd MMM yyyy')}` : null,
+  );
 }

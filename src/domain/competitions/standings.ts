@@ -15,7 +15,7 @@ import { memoize } from '../memoize';
 import { getNameKey } from '../teams/names';
 import { assignPositions, splitByRank, type Ranked } from './ranking';
 
-export interface TableRecord extends ResultCounts {
+interface TableRecord extends ResultCounts {
   played: number;
   /** The part of `won` that was decided after regulation ended level. */
   overtimeWon: number;

@@ -1,5 +1,4 @@
 import type { Counter, GameListing } from '../game/game';
-import { SIDES } from '../game/sides';
 import { getScoringSystem } from '../sports/scoringSystems';
 import type { MetricKey } from '../statistics/metrics';
 import {
@@ -54,10 +53,7 @@ export function calculateTeamStatistics(
     listings,
     tiles: pickFigures(tileKeys),
     trends: pickFigures([...tileKeys, ...headlineKeys]),
-    idleListings: listings.filter(
-      ({ hasLongIdleSpell, possessionMs }) =>
-        hasLongIdleSpell && SIDES.every((side) => possessionMs[side] > 0),
-    ),
+    idleListings: listings.filter((listing) => listing.hasLongIdleSpell),
   };
 }
 

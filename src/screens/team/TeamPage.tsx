@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo, useState, type ReactNode } from 'react';
 import { CollapsingHeaderList } from '../../components/CollapsingHeaderList';
 import { CollapsedPageTitle } from '../../components/PageTitle';
+import { PlayersCard } from '../../components/player/PlayersCard';
 import { TeamFilterChips } from '../../components/team/TeamFilterChips';
 import { createCompetitionFilter, filterTeamGames } from '../../domain/teams/teamFilter';
 import type { TeamHistory } from '../../domain/teams/teamHistory';
@@ -65,7 +66,10 @@ export function TeamPage({ history, competitionName, onRenamed }: TeamPageProps)
       <TeamFilterChips games={history.games} filter={filter} onChange={setFilter} />
       {statistics.listings.length > 0 && <StatisticTiles figures={statistics.tiles} />}
       <IdleGamesCard listings={statistics.idleListings} />
-      <Columns left={null} right={<TrendCard statistics={statistics} color={identity.color} />} />
+      <Columns
+        left={<PlayersCard identity={identity} games={games} filter={filter} />}
+        right={<TrendCard statistics={statistics} color={identity.color} />}
+      />
     </CollapsingHeaderList>
   );
 }

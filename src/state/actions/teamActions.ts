@@ -1,6 +1,7 @@
 import { selectCompetitions, updateCompetition } from '../../database/queries/competitionQueries';
 import { selectGameList } from '../../database/queries/gameQueries';
 import { updateTeamName } from '../../database/queries/gameWrites';
+import { moveRoster } from '../../database/queries/rosterWrites';
 import { getAdjustment, moveAdjustment } from '../../domain/competitions/competition';
 import { SIDES } from '../../domain/game/sides';
 import { getNameKey } from '../../domain/teams/names';
@@ -36,6 +37,7 @@ export function renameTeam(stores: Stores, nameKey: string, text: string): boole
     }
     appearances.forEach(({ id, side }) => updateTeamName(database, id, side, name));
     moveAdjustments(database, oldName, name);
+    moveRoster(database, oldName, name);
     return true;
   });
 }
