@@ -1,6 +1,6 @@
 import { isTimedEvent } from './events';
 import type { Game, GameRecord } from './game';
-import { isWithinPeriod } from './periods';
+import { isLivePeriod, isWithinPeriod } from './periods';
 import { MAX_SEGMENT_MS } from './possession';
 
 // A game that fails here is left out of backups, so each rule must hold for every game that any
@@ -31,8 +31,8 @@ function isStateValid({ game, segments }: GameRecord): boolean {
   );
 }
 
-function arePeriodsValid({ periods, currentPeriod, state, createdAt, updatedAt }: Game): boolean {
-  const isInPlay = (index: number): boolean => index + 1 === currentPeriod && state !== 'finished';
+function arePeriodsValid(game: Game): boolean {
+  const { periods, currentPeriod, createdAt, updatedAt } = game;
   // The first period can start before `createdAt`, if the user joined late and set the clock.
   const boundaries = periods.flatMap(({ startedAt, endedAt }) => [startedAt, endedAt ?? updatedAt]);
   return (
@@ -41,7 +41,7 @@ function arePeriodsValid({ periods, currentPeriod, state, createdAt, updatedAt }
     isNonDecreasing([...boundaries, updatedAt]) &&
     periods.every(
       ({ startedAt, endedAt, origin }, index) =>
-        (endedAt === null) === isInPlay(index) &&
+        (endedAt === null) === isLivePeriod(game, index + 1) &&
         (origin !== 'skipped' || (endedAt === startedAt && index + 1 < currentPeriod)),
     )
   );

@@ -1,6 +1,7 @@
 import { convertToLocalDateTime } from '../formatting/formatDate';
 import type { ClockReading, Game } from './game';
 import { getPeriodStart } from './periods';
+import { isResult } from './score';
 
 /** Calculates in UTC, so that the phone's time zone cannot affect the result. */
 function shiftLocalDateTime(localDateTime: string, deltaMs: number): string {
@@ -19,8 +20,13 @@ export function updateGameDate(
 ): Game {
   const previousStart = getPeriodStart(previousGame, 1);
   const [firstPeriod] = game.periods;
-  if (game.isDateEdited || !firstPeriod || firstPeriod.startedAt === previousStart) {
+  if (game.isDateEdited || firstPeriod?.startedAt === previousStart) {
     return game;
+  }
+  if (!firstPeriod) {
+    // A goalless game can pass without a tap. A reopened one is `paused`, and keeps its date.
+    const isEndedWithNoTap = previousGame.state === 'setup' && isResult(game);
+    return isEndedWithNoTap ? { ...game, playedAt: convertToLocalDateTime(wallClockMs) } : game;
   }
   const { startedAt, origin } = firstPeriod;
   const isRowPutBack = origin === 'tap' && startedAt < (previousStart ?? timestamp);

@@ -4,7 +4,7 @@ import { applyChange, chainChange, type GameChange } from './gameChange';
 import { stopAndRemoveIdleSpells } from './idleAnswers';
 import { listIdleSpells, type IdleSpell } from './idleSpells';
 import { findFirstActivity } from './periodClock';
-import { reassignPeriods } from './periodMerge';
+import { mergePeriodEntries, reassignPeriods } from './periodMerge';
 import { getPeriodElapsedMs, replacePeriod } from './periods';
 import { getDurationMs } from './possession';
 
@@ -50,9 +50,7 @@ function splitPeriod(record: GameRecord, spell: IdleSpell): GameChange {
   if (!entry) {
     return { game };
   }
-  // Inserting a period before the last one of regulation would turn that one into overtime.
-  const insertsPeriod =
-    game.currentPeriod < game.regulationPeriodCount && !isEndedLate(record, spell);
+  const insertsPeriod = !isEndedLate(record, spell);
   const periods = replacePeriod(game, period, { ...entry, endedAt: spell.startedAt });
   const startedAt = findFirstActivity(record, period, spell.endedAt);
   if (startedAt !== null && insertsPeriod) {
@@ -62,19 +60,20 @@ function splitPeriod(record: GameRecord, spell: IdleSpell): GameChange {
   }
   const currentPeriod = game.currentPeriod + (insertsPeriod ? 1 : 0);
   const possessionSide = currentPeriod > periods.length ? null : game.possessionSide;
+  const splitGame = { ...game, periods, currentPeriod, possessionSide };
+  // The break before the last period would otherwise become a break before overtime.
+  const entersOvertime = insertsPeriod && currentPeriod > game.regulationPeriodCount;
+  const nextGame = entersOvertime ? mergePeriodEntries(splitGame, currentPeriod) : splitGame;
 
   function getPeriod(rowPeriod: number, timestamp: number | null): number {
     const isMoved =
       rowPeriod === period
         ? timestamp !== null && timestamp >= spell.endedAt
-        : insertsPeriod && rowPeriod > period && rowPeriod <= game.currentPeriod;
+        : insertsPeriod && rowPeriod > period && rowPeriod < nextGame.currentPeriod;
     return isMoved ? rowPeriod + 1 : rowPeriod;
   }
 
-  return reassignPeriods(
-    { ...record, game: { ...game, periods, currentPeriod, possessionSide } },
-    getPeriod,
-  );
+  return reassignPeriods({ ...record, game: nextGame }, getPeriod);
 }
 
 /** Answers that `spell` was a break: removes its time and ends its period there. */

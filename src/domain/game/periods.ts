@@ -72,6 +72,11 @@ export function isWithinPeriod(game: Game, period: number, timestamp: number): b
   );
 }
 
+/** Returns true for the period to which the next live tap belongs. */
+export function isLivePeriod(game: GameFacts, period: number): boolean {
+  return period === game.currentPeriod && game.state !== 'finished';
+}
+
 export function hasCurrentPeriodStarted(game: GameFacts): boolean {
   return getPeriodStart(game, game.currentPeriod) !== null;
 }

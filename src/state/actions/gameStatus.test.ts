@@ -1,5 +1,5 @@
 import { buildGame } from '../../../test/support/builders';
-import { MINUTE, START_TIME } from '../../../test/support/createTestPhone';
+import { HOUR, MINUTE, START_TIME } from '../../../test/support/createTestPhone';
 import {
   advanceTime,
   getLiveGame,
@@ -7,7 +7,7 @@ import {
   startTestGame,
 } from '../../../test/support/storeSteps';
 import { endLivePeriod, pausePossession, setPossession } from './liveActions';
-import { getLiveStatus } from '../../domain/game/gameStatus';
+import { getLiveStatus, getProgressLabel, getShownClockStart } from '../../domain/game/gameStatus';
 
 test('a game without a tap is not started', () => {
   expect(getLiveStatus(buildGame())).toEqual({ kind: 'waiting', label: '1st half · Not started' });
@@ -50,9 +50,36 @@ test('a game without possession is not paused in its second half', () => {
 
   recordEvents(stores, 1, 'goal');
 
-  expect(getLiveStatus(getLiveGame(stores))).toEqual({
-    kind: 'playing',
-    label: '2nd half',
-    periodStartedAt: START_TIME + 10 * MINUTE,
-  });
+  expect(getLiveStatus(getLiveGame(stores))).toEqual({ kind: 'playing', label: '2nd half' });
+});
+
+test.each([
+  [6 * HOUR - 1, START_TIME],
+  [6 * HOUR, null],
+])('%i ms after the last tap, the badge counts from %p', (idleMs, expected) => {
+  const stores = startTestGame();
+  recordEvents(stores, 1, 'goal');
+
+  expect(getShownClockStart(getLiveGame(stores), START_TIME + idleMs)).toBe(expected);
+});
+
+test.each([
+  [23, 'Set 1'],
+  [24, 'Set 1 · Set point'],
+])('at %i–0 the status of a set is "%s"', (pointCount, expected) => {
+  const stores = startTestGame({ scoringSystemId: 'volleyball', regulationPeriodCount: 3 });
+
+  recordEvents(stores, 1, ...Array(pointCount).fill('point'));
+
+  expect(getLiveStatus(getLiveGame(stores)).label).toBe(expected);
+});
+
+test.each([
+  ['In progress', { state: 'setup' }],
+  ['Half-time', { state: 'paused', currentPeriod: 2, periods: [{ startedAt: START_TIME }] }],
+  ['Final', { state: 'finished' }],
+  ['Not played', { state: 'finished', isIncomplete: true }],
+  ['Not finished', { state: 'finished', isIncomplete: true, periods: [{ startedAt: START_TIME }] }],
+])('the progress label is "%s" for %j', (expected, fields) => {
+  expect(getProgressLabel(buildGame(fields))).toBe(expected);
 });

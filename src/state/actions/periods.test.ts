@@ -7,7 +7,8 @@ import {
   recordEvents,
   startTestGame,
 } from '../../../test/support/storeSteps';
-import { endLivePeriod } from './liveActions';
+import { endLiveGame, endLivePeriod } from './liveActions';
+import { startLivePeriod } from './periodActions';
 import {
   getPeriodName,
   getPeriodStart,
@@ -16,6 +17,12 @@ import {
   listShownPeriods,
   registerLiveTap,
 } from '../../domain/game/periods';
+
+function endPeriods(stores, periodCount) {
+  for (let count = 0; count < periodCount; count += 1) {
+    endLivePeriod(stores);
+  }
+}
 
 test.each([
   [1, 1, '1st period', '1st'],
@@ -46,12 +53,50 @@ test('a period starts at its first live tap', () => {
   expect(getPeriodStart(game, 1)).toBe(5_000);
 });
 
-test('a period that has not started cannot end', () => {
+test('a half with no tap can end, so that a later goal is in the second half', () => {
   const stores = startTestGame();
 
   endLivePeriod(stores);
+  recordEvents(stores, 1, 'goal');
 
-  expect(getLiveGame(stores)).toMatchObject({ state: 'setup', currentPeriod: 1 });
+  expect(getLiveGame(stores).latestEvent.period).toBe(2);
+});
+
+test('no overtime follows the last set', () => {
+  const stores = startTestGame({ scoringSystemId: 'volleyball', regulationPeriodCount: 3 });
+
+  endPeriods(stores, 3);
+
+  expect(getLiveGame(stores).currentPeriod).toBe(3);
+});
+
+describe('the end of the game', () => {
+  function startBeforeOvertime() {
+    const stores = startTestGame();
+    endLivePeriod(stores);
+    recordEvents(stores, 1, 'goal');
+    endLivePeriod(stores);
+    return stores;
+  }
+
+  test.each([0, 1])('drops an unstarted overtime and the %i that ended with no tap', (count) => {
+    const stores = startBeforeOvertime();
+    endPeriods(stores, count);
+
+    endLiveGame(stores);
+
+    expect(getLiveGame(stores).currentPeriod).toBe(2);
+    expect(listShownPeriods(getLiveGame(stores))).toEqual([1, 2]);
+  });
+
+  test('keeps an overtime that was started', () => {
+    const stores = startBeforeOvertime();
+    startLivePeriod(stores);
+
+    endLiveGame(stores);
+
+    expect(listShownPeriods(getLiveGame(stores))).toEqual([1, 2, 3]);
+  });
 });
 
 test('ending a period stops the clock and leaves no team in possession', () => {

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import type { GameRecord } from '../../../domain/game/game';
 import { getPeriodClock } from '../../../domain/game/periodClock';
-import { getPeriodName } from '../../../domain/game/periods';
+import { getPeriodName, isLivePeriod } from '../../../domain/game/periods';
 import { useNavigation, useSubmitSheet } from '../../../navigation/NavigationContext';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { setTimePlayed } from '../../../state/actions/periodActions';
@@ -34,7 +34,7 @@ function ClockForm({ record, period }: { record: GameRecord; period: number }): 
   const typedMs = typedInput && parseDuration(typedInput);
   const error = typedInput && findTimePlayedError(game, period, clock, typedMs);
   const shownError = isSubmitted ? error : null;
-  const isLive = period === game.currentPeriod && game.state !== 'finished';
+  const isLive = isLivePeriod(game, period);
 
   function handleSave(): boolean {
     setIsSubmitted(true);

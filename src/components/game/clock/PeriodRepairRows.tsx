@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { GameRecord } from '../../../domain/game/game';
 import { findFirstActivity } from '../../../domain/game/periodClock';
 import { canMergeIntoPrevious } from '../../../domain/game/periodMerge';
-import { getPeriodNoun, getPeriodPhrase } from '../../../domain/game/periods';
+import { getPeriodNoun, getPeriodPhrase, isLivePeriod } from '../../../domain/game/periods';
 import { canCancelPeriodStart } from '../../../domain/game/periodStart';
 import { useNavigation, useSubmitSheet } from '../../../navigation/NavigationContext';
 import { returnToBreak, returnToPreviousPeriod } from '../../../state/actions/periodActions';
@@ -13,66 +13,83 @@ import { useStores } from '../../../state/StoresContext';
 import { ActionRow } from '../../../ui/controls/ListRow';
 import { ConfirmSheet } from '../../sheets/ConfirmSheet';
 
-interface PeriodRepairRowsProps {
+interface PeriodProps {
   record: GameRecord;
   period: number;
 }
 
-/** The ways back from a period that was started, or reached, by mistake. */
-export function PeriodRepairRows({ record, period }: PeriodRepairRowsProps): ReactNode {
+function CancelStartRow({ record, period }: PeriodProps): ReactNode {
+  const stores = useStores();
+  const submitSheet = useSubmitSheet();
+  const hasPossession = findFirstActivity(record, period) !== null;
+  return (
+    <ActionRow
+      icon={TimerReset}
+      title="It hasn’t started yet"
+      subtitle={hasPossession ? 'Removes its possession time' : 'Resets the clock'}
+      onPress={() => submitSheet(() => returnToBreak(stores, record.game.id))}
+      testID="clock.cancelStart"
+    />
+  );
+}
+
+/** Merges `period` into the one before it. Moving rows cannot be reverted, so that asks first. */
+function MergeRow({ record, period }: PeriodProps): ReactNode {
   const stores = useStores();
   const navigation = useNavigation();
   const submitSheet = useSubmitSheet();
   const { game } = record;
-  const canCancelStart = period === game.currentPeriod && canCancelPeriodStart(record);
-  const canReturn = canMergeIntoPrevious(game, period);
-  if (!canCancelStart && !canReturn) {
-    return null;
-  }
-  const hasActivity = findFirstActivity(record, period) !== null;
-  const isLive = period === game.currentPeriod && game.state !== 'finished';
-  const previousPhrase = getPeriodPhrase(game, Math.max(1, period - 1));
-  const returnLabel = `${isLive ? 'Back to' : 'Join to'} ${previousPhrase}`;
+  const phrase = getPeriodPhrase(game, period);
+  const previousPhrase = getPeriodPhrase(game, period - 1);
+  const isLive = isLivePeriod(game, period);
+  const title = isLive ? `Back to ${previousPhrase}` : `Join ${phrase} to ${previousPhrase}`;
 
-  /** Moving plays cannot be reversed in one step, so it asks first. */
-  function handleReturn(): boolean {
-    const returnToPrevious = (): boolean => returnToPreviousPeriod(stores, game.id, period);
-    if (!hasActivity && period === game.currentPeriod) {
-      return returnToPrevious();
+  function mergePeriods(): boolean {
+    return returnToPreviousPeriod(stores, game.id, period);
+  }
+
+  function handlePress(): boolean {
+    if (period === game.currentPeriod && findFirstActivity(record, period) === null) {
+      return mergePeriods();
     }
     const renumbering =
       period < game.periods.length ? ` Each later ${getPeriodNoun(game)} moves back by one.` : '';
     navigation.openSheet(
       <ConfirmSheet
-        title={`${returnLabel}?`}
-        message={`Everything you logged in ${getPeriodPhrase(game, period)} moves to ${previousPhrase}.${renumbering}`}
-        confirmLabel={returnLabel}
-        onConfirm={returnToPrevious}
+        title={`${title}?`}
+        message={`Everything you logged in ${phrase} moves to ${previousPhrase}.${renumbering}`}
+        confirmLabel={isLive ? 'Go back' : 'Join them'}
+        onConfirm={mergePeriods}
       />,
     );
     return true;
   }
 
   return (
+    <ActionRow
+      icon={SkipBack}
+      title={title}
+      subtitle={`If you ended ${isLive ? 'it' : previousPhrase} by mistake`}
+      onPress={() => submitSheet(handlePress)}
+      testID="clock.previousPeriod"
+    />
+  );
+}
+
+/** The ways back from a period that was started or ended by mistake. */
+export function PeriodRepairRows({ record, period }: PeriodProps): ReactNode {
+  const { game } = record;
+  const hasNextPeriod = period < game.periods.length || isLivePeriod(game, period + 1);
+  const mergedPeriod = hasNextPeriod ? period + 1 : period;
+  const canCancelStart = period === game.currentPeriod && canCancelPeriodStart(record);
+  const canMerge = canMergeIntoPrevious(game, mergedPeriod);
+  if (!canCancelStart && !canMerge) {
+    return null;
+  }
+  return (
     <View>
-      {canCancelStart && (
-        <ActionRow
-          icon={TimerReset}
-          title="It hasn’t started yet"
-          subtitle={hasActivity ? 'Removes its possession time' : 'Resets the clock'}
-          onPress={() => submitSheet(() => returnToBreak(stores, game.id))}
-          testID="clock.cancelStart"
-        />
-      )}
-      {canReturn && (
-        <ActionRow
-          icon={SkipBack}
-          title={returnLabel}
-          subtitle="If you ended it by mistake"
-          onPress={() => submitSheet(handleReturn)}
-          testID="clock.previousPeriod"
-        />
-      )}
+      {canCancelStart && <CancelStartRow record={record} period={period} />}
+      {canMerge && <MergeRow record={record} period={mergedPeriod} />}
     </View>
   );
 }
