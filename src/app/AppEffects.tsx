@@ -4,13 +4,14 @@ import { MAX_SEGMENT_MS } from '../domain/game/possession';
 import { hasOpenSheet, isLiveGameInStack } from '../navigation/navigation';
 import { useNavigation, useNavigationState } from '../navigation/NavigationContext';
 import { useIsForeground } from '../navigation/useIsForeground';
-import { readLiveTimestamp } from '../state/clock';
 import { clearIdleClockNotice } from '../state/actions/checkActions';
 import { hideToast } from '../state/actions/feedback';
 import { enforceSegmentCap } from '../state/actions/liveActions';
+import { readLiveTimestamp } from '../state/clock';
 import { getUnfinishedGame } from '../state/stores';
 import { useGameStore, useStores, useToast } from '../state/StoresContext';
 import { IdleClockSheet } from './IdleClockSheet';
+import { useClockSync } from './useClockSync';
 
 const TOAST_DURATION_MS = { info: 3000, undo: 2000, success: 3000, error: 4000 };
 const ACTION_TOAST_DURATION_MS = 8000;
@@ -88,6 +89,7 @@ function useToastLifetime(): void {
 export function AppEffects(): null {
   useSystemBack();
   useKeepAwake();
+  useClockSync();
   useSegmentCap();
   useIdleClockSheet();
   useToastLifetime();

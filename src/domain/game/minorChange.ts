@@ -1,7 +1,7 @@
 import { isPass } from './events';
 import type { Game } from './game';
 
-/** `clock` is any change that leaves the events alone, such as a possession tap or Pause. */
+/** `clock` is a possession tap, Pause or any other change that leaves every count as it was. */
 export type MinorChange = 'clock' | 'pass';
 
 /** Classifies one change of a game. Returns null for any that is not a `MinorChange`. */

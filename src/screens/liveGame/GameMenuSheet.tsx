@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { RostersRow } from '../../components/player/RostersRow';
 import { AutomaticPossessionRow } from '../../components/setup/AutomaticPossessionRow';
 import { CountersRow } from '../../components/setup/CountersRow';
 import { LayoutPicker } from '../../components/setup/LayoutPicker';
@@ -33,7 +34,7 @@ export function GameMenuSheet(): ReactNode {
         <SwitchRow
           icon={ArrowLeftRight}
           title="Swap sides"
-          subtitle="Match the ends the teams play from"
+          subtitle="Mirror this screen"
           isOn={mirroredGameId === game.id}
           onChange={(isOn) => saveSettings(stores, { mirroredGameId: isOn ? game.id : null })}
           testID="menu.swapSides"
@@ -45,6 +46,8 @@ export function GameMenuSheet(): ReactNode {
             <Divider />
           </>
         )}
+        <RostersRow game={game} />
+        <Divider />
         <ActionRow
           icon={Pencil}
           title="Edit Game"

@@ -52,11 +52,8 @@ function TwoPanes({ layout }: { layout: LiveLayout }): ReactNode {
 function LiveGame(): ReactNode {
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const hasPossession = useLiveGame((game) => !getScoringSystem(game).hasNoPossession);
-  const layout = useMemo(
-    () => calculateLiveLayout(frame, insets, hasPossession),
-    [frame, insets, hasPossession],
-  );
+  const system = useLiveGame(getScoringSystem);
+  const layout = useMemo(() => calculateLiveLayout(frame, insets, system), [frame, insets, system]);
   return (
     <Screen hasDarkHeader={!layout.hasTwoPanes} testID="live">
       <MaxFontScaleContext value={MAX_FONT_SCALE}>

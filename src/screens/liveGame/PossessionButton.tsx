@@ -48,15 +48,16 @@ export function PossessionButton({ side, layout }: PossessionButtonProps): React
         name={teams[side].name}
         opponentName={teams[getOpponent(side)].name}
         variant="label"
-        size={16 * buttonScale}
-        minSize={13 * buttonScale}
+        size={Math.round(16 * buttonScale)}
+        minSize={Math.floor(13 * buttonScale)}
         width={innerWidth - SPACING.sm}
         color={color}
       />
       <FittedText
         text={caption}
         variant="footnote"
-        size={12.5 * buttonScale}
+        size={Math.round(12 * buttonScale)}
+        maxFontSizeMultiplier={1}
         width={innerWidth}
         color={color}
       />

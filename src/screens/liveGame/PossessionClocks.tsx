@@ -9,7 +9,7 @@ import { getDistinctName } from '../../domain/teams/names';
 import type { TeamIdentity } from '../../domain/teams/team';
 import { useLiveGame } from '../../state/StoresContext';
 import { Text } from '../../ui/theme/Text';
-import { FIXED_COLORS, SPACING } from '../../ui/theme/tokens';
+import { FIXED_COLORS } from '../../ui/theme/tokens';
 import { useLiveSides } from './useLiveSides';
 
 interface TeamClockProps {
@@ -48,7 +48,7 @@ const TeamClock = memo(function TeamClock({
       </Text>
       <Text
         variant="value"
-        size={Math.round(size * 0.68)}
+        size={Math.round(size * 0.64)}
         color={FIXED_COLORS.onHeaderMuted}
         maxFontSizeMultiplier={1}
         testID={`live.possessionPct.${side}`}
@@ -90,6 +90,6 @@ export function PossessionClocks({ clockSize }: { clockSize: number }): ReactNod
 const styles = StyleSheet.create({
   container: { gap: 3 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  leftClock: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
-  rightClock: { flex: 1, flexDirection: 'row-reverse', alignItems: 'baseline', gap: SPACING.sm },
+  leftClock: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  rightClock: { flex: 1, flexDirection: 'row-reverse', alignItems: 'baseline', gap: 6 },
 });

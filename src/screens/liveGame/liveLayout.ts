@@ -1,4 +1,5 @@
 import type { EdgeInsets } from 'react-native-safe-area-context';
+import type { ScoringSystem } from '../../domain/sports/scoringSystem';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens';
 
 // Live Game never scrolls, so every size is derived from the window, never from the content.
@@ -34,7 +35,7 @@ const COMPACT_SIZES: LiveSizes = {
   nameSize: 18,
   clockSize: 26,
   possessionButtonHeight: 52,
-  pauseButtonWidth: 56,
+  pauseButtonWidth: 52,
   buttonScale: 0.9,
 };
 const REGULAR_SIZES: LiveSizes = {
@@ -101,17 +102,24 @@ function chooseSizes({ width, height }: Size, hasTwoPanes: boolean): LiveSizes {
   return hasTwoPanes ? { ...REGULAR_SIZES, margin: REGULAR_SIZES.gap } : REGULAR_SIZES;
 }
 
+/** A score such as "1-08 (11)" shares its height with the name, so it takes some of the clocks'. */
+function adjustForScoreFormat(sizes: LiveSizes, { scoreFormat }: ScoringSystem): LiveSizes {
+  const transfer = scoreFormat.kind === 'goalsAndPoints' ? Math.round(sizes.clockSize * 0.2) : 0;
+  return { ...sizes, scoreSize: sizes.scoreSize + transfer, clockSize: sizes.clockSize - transfer };
+}
+
 export function calculateLiveLayout(
   frame: Size,
   insets: EdgeInsets,
-  hasPossession: boolean,
+  system: ScoringSystem,
 ): LiveLayout {
   const hasTwoPanes = frame.width > frame.height;
   const safeSize = {
     width: frame.width - insets.left - insets.right,
     height: frame.height - insets.top - insets.bottom,
   };
-  const sizes = chooseSizes(safeSize, hasTwoPanes);
+  const hasPossession = !system.hasNoPossession;
+  const sizes = adjustForScoreFormat(chooseSizes(safeSize, hasTwoPanes), system);
   const { margin, gap } = sizes;
   const padding = {
     left: Math.max(insets.left, margin),

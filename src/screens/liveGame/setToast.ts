@@ -25,12 +25,13 @@ export function createSetToast(
   }
   const { side, decidesMatch } = status;
   const points = getPoints(game, game.currentPeriod);
+  const action =
+    canEndPeriod(game) && !decidesMatch
+      ? { label: 'End set', onPress: () => endLivePeriod(stores) }
+      : { label: 'End Game', onPress: () => endGameAndOpenSummary(stores, navigation) };
   return {
     kind: 'info',
     message: `${points[side]}–${points[getOpponent(side)]} to ${getDistinctName(game.teams, side)}`,
-    action:
-      canEndPeriod(game) && !decidesMatch
-        ? { label: 'End set', onPress: () => endLivePeriod(stores) }
-        : { label: 'End Game', onPress: () => endGameAndOpenSummary(stores, navigation) },
+    action: { ...action, survives: ['clock'] },
   };
 }

@@ -1,3 +1,4 @@
+import { usePlayerPrompt } from '../../components/player/usePlayerPrompt';
 import type { GameChange } from '../../domain/game/gameChange';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { createClockToast } from '../../state/actions/clockToast';
@@ -13,6 +14,7 @@ type LiveTap = (stores: Stores) => GameChange | null;
 export function useLiveTap(): (saveTap: LiveTap) => void {
   const stores = useStores();
   const navigation = useNavigation();
+  const promptForPlayer = usePlayerPrompt();
 
   return (saveTap) => {
     const previousGame = requireLiveGame(stores.gameStore.getState());
@@ -21,8 +23,10 @@ export function useLiveTap(): (saveTap: LiveTap) => void {
       return;
     }
     const event = change.events?.[0];
+    // Called whichever toast is shown, because it can open the player sheet by itself.
+    const playerToast = event && promptForPlayer(change.game, event);
     const setToast = event && createSetToast(stores, navigation, change.game, event);
-    const toast = setToast ?? createClockToast(stores, previousGame, change);
+    const toast = setToast ?? createClockToast(stores, previousGame, change) ?? playerToast;
     if (toast) {
       showToast(stores, toast);
     }

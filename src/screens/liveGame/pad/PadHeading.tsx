@@ -27,7 +27,7 @@ export function PadHeading({ teams, sides, layout, suffix = '' }: PadHeadingProp
             name={teams[side].name + suffix}
             opponentName={teams[getOpponent(side)].name + suffix}
             variant="label"
-            size={layout.headingHeight / WORD_LINE_HEIGHT}
+            size={Math.floor(layout.headingHeight / WORD_LINE_HEIGHT)}
             width={layout.padSize.width / sides.length - SPACING.lg}
             color={palettes[side].text}
           />

@@ -7,13 +7,17 @@ import type { Size } from '../liveLayout';
 export const BORDER_WIDTH = 2;
 export const FACE_GAP = 6;
 
-// Thresholds at a scale of 1.
-const MAX_STACK_WIDTH = 125;
-const MIN_ROW_WIDTH_WITH_FULL_LABEL = 160;
-const MIN_BANNER_WIDTH = 280;
-const MAX_BANNER_HEIGHT = 104;
-const MIN_TILE_HEIGHT = 78;
-const MIN_TILE_HEIGHT_WITH_HINT = 92;
+// Sizes inside the border, at a scale of 1.
+const MAX_STACK_WIDTH = 121;
+const MIN_STACK_HEIGHT_WITH_DETAIL = 68;
+const MIN_ROW_WIDTH_WITH_FULL_LABEL = 156;
+const MIN_ROW_COUNT_WIDTH = 38;
+const MIN_BANNER_WIDTH = 276;
+const MAX_BANNER_HEIGHT = 100;
+const MIN_TILE_HEIGHT = 74;
+const MIN_TILE_HEIGHT_WITH_HINT = 88;
+/** A detail is left out if it would make the count smaller than this multiple of the label. */
+const MIN_COUNT_SCALE_BESIDE_DETAIL = 1.4;
 
 /** How a stat button arranges its content. It depends on the button's size, never on its count. */
 export interface FaceLayout {
@@ -33,14 +37,13 @@ export interface FaceLayout {
   iconSize: number | null;
   /** The font size of the hint and the detail. */
   captionSize: number;
-  /** The width available to the detail, which is left out if it needs more. */
-  detailWidth: number;
   maxCountSize: number;
-  /** The width available to the count. In a banner and a tile, the detail takes from it. */
   countWidth: number;
+  /** The width available to the detail. Except in a stack, the count beside it shares this width. */
+  detailWidth: number;
 }
 
-type FaceTexts = Pick<EventDefinition, 'label' | 'shortLabel' | 'hint' | 'detail'>;
+export type FaceTexts = Pick<EventDefinition, 'label' | 'shortLabel' | 'hint' | 'detail'>;
 
 function measureText(text: string, fontSize: number): number {
   return Math.ceil(estimateTextWidth(text, { fontFamily: FONTS.semiBold, fontSize }));
@@ -58,10 +61,10 @@ function fitHint({ hint }: FaceTexts, width: number, scale: number): string | nu
 function layOutStack(texts: FaceTexts, { width, height }: Size, scale: number): FaceLayout {
   const label = texts.shortLabel ?? texts.label;
   const needsTwoLines = measureText(label, MIN_FONT_SIZE) > width && /[ -]/.test(label);
-  const labelSize = needsTwoLines ? getCaptionSize(scale) : 13 * scale;
+  const labelSize = needsTwoLines ? getCaptionSize(scale) : Math.round(13 * scale);
   const labelLineCount = needsTwoLines ? 2 : 1;
   const captionSize = getCaptionSize(scale);
-  const hasDetail = texts.detail !== undefined && height / scale >= 68;
+  const hasDetail = texts.detail !== undefined && height / scale >= MIN_STACK_HEIGHT_WITH_DETAIL;
   const textHeight =
     (labelSize * labelLineCount + (hasDetail ? captionSize : 0)) * WORD_LINE_HEIGHT;
   return {
@@ -82,62 +85,38 @@ function layOutStack(texts: FaceTexts, { width, height }: Size, scale: number): 
   };
 }
 
+/** A banner is a row that is wide enough for an icon, and for both a hint and a detail. */
 function layOutRow(texts: FaceTexts, { width, height }: Size, scale: number): FaceLayout {
-  const paddingHorizontal = 9 * scale;
-  const innerWidth = width - 2 * paddingHorizontal - FACE_GAP;
-  const maxTextWidth = innerWidth - 38 * scale;
-  const labelSize = 14.5 * scale;
-  const canUseFullLabel =
-    width / scale >= MIN_ROW_WIDTH_WITH_FULL_LABEL &&
-    measureText(texts.label, labelSize * 0.9) <= maxTextWidth;
-  const label = canUseFullLabel ? texts.label : (texts.shortLabel ?? texts.label);
-  const hint = texts.detail === undefined ? fitHint(texts, maxTextWidth, scale) : null;
+  const isBanner = width / scale >= MIN_BANNER_WIDTH;
+  const paddingHorizontal = (isBanner ? 12 : 9) * scale;
+  const iconSize = isBanner ? 24 * scale : null;
+  const innerWidth = width - 2 * paddingHorizontal - (iconSize ? iconSize + 3 * FACE_GAP : 0);
+  const maxTextWidth = innerWidth - FACE_GAP - MIN_ROW_COUNT_WIDTH * scale;
+  const labelSize = Math.round((isBanner ? 17 : 14.5) * scale);
+  const label =
+    width / scale >= MIN_ROW_WIDTH_WITH_FULL_LABEL
+      ? texts.label
+      : (texts.shortLabel ?? texts.label);
+  const hint = isBanner || texts.detail === undefined ? fitHint(texts, maxTextWidth, scale) : null;
   const captionSize = getCaptionSize(scale);
-  const captionWidth = texts.detail ? 88 * scale : measureText(hint ?? '', captionSize);
-  const textWidth = Math.min(maxTextWidth, Math.max(measureText(label, labelSize), captionWidth));
+  const textWidth = Math.min(
+    maxTextWidth,
+    Math.max(measureText(label, labelSize), measureText(hint ?? '', captionSize)),
+  );
   return {
-    arrangement: 'row',
+    arrangement: isBanner ? 'banner' : 'row',
     paddingHorizontal,
     paddingVertical: 0,
     label,
     labelSize,
     labelWidth: textWidth,
-    labelLineCount: 1,
-    hint,
-    iconSize: null,
-    captionSize,
-    detailWidth: textWidth,
-    maxCountSize: Math.min(34 * scale, height - 12),
-    countWidth: innerWidth - textWidth,
-  };
-}
-
-function layOutBanner(texts: FaceTexts, { width, height }: Size, scale: number): FaceLayout {
-  const paddingHorizontal = 12 * scale;
-  const iconSize = 24 * scale;
-  const innerWidth = width - 2 * paddingHorizontal - iconSize - 4 * FACE_GAP;
-  const maxTextWidth = innerWidth - 60 * scale;
-  const labelSize = 17 * scale;
-  const captionSize = getCaptionSize(scale);
-  const hint = fitHint(texts, maxTextWidth, scale);
-  const textWidth = Math.min(
-    maxTextWidth,
-    Math.max(measureText(texts.label, labelSize), measureText(hint ?? '', captionSize)),
-  );
-  return {
-    arrangement: 'banner',
-    paddingHorizontal,
-    paddingVertical: 0,
-    label: texts.label,
-    labelSize,
-    labelWidth: textWidth,
-    labelLineCount: 1,
+    labelLineCount: hint === null && texts.detail === undefined ? 2 : 1,
     hint,
     iconSize,
     captionSize,
-    detailWidth: Infinity,
-    maxCountSize: Math.min(42 * scale, height - 12),
-    countWidth: innerWidth - textWidth,
+    maxCountSize: Math.min((isBanner ? 42 : 34) * scale, height - 12),
+    countWidth: innerWidth - textWidth - FACE_GAP,
+    detailWidth: isBanner ? innerWidth - textWidth : innerWidth,
   };
 }
 
@@ -145,10 +124,10 @@ function layOutTile(texts: FaceTexts, { width, height }: Size, scale: number): F
   const paddingHorizontal = 12 * scale;
   const paddingVertical = Math.min(10 * scale, height * 0.08);
   const innerWidth = width - 2 * paddingHorizontal;
-  const labelSize = 16 * scale;
+  const labelSize = Math.round(16 * scale);
   const iconSize = 20 * scale;
   const hasIcon = measureText(texts.label, labelSize) + FACE_GAP + iconSize <= innerWidth;
-  const hasHintHeight = height / scale >= MIN_TILE_HEIGHT_WITH_HINT - 2 * BORDER_WIDTH;
+  const hasHintHeight = height / scale >= MIN_TILE_HEIGHT_WITH_HINT;
   const hint = hasHintHeight ? fitHint(texts, innerWidth, scale) : null;
   const captionSize = getCaptionSize(scale);
   const textHeight = (labelSize + (hasHintHeight ? captionSize : 0)) * WORD_LINE_HEIGHT;
@@ -163,7 +142,7 @@ function layOutTile(texts: FaceTexts, { width, height }: Size, scale: number): F
     hint,
     iconSize: hasIcon ? iconSize : null,
     captionSize,
-    detailWidth: Infinity,
+    detailWidth: innerWidth,
     maxCountSize: Math.min(50 * scale, (height - 2 * paddingVertical - textHeight) * 0.88),
     countWidth: innerWidth,
   };
@@ -175,14 +154,12 @@ export function layOutFace(texts: FaceTexts, size: Size, scale: number): FaceLay
     width: size.width - 2 * BORDER_WIDTH,
     height: size.height - 2 * BORDER_WIDTH,
   };
-  const [width, height] = [size.width / scale, size.height / scale];
+  const [width, height] = [innerSize.width / scale, innerSize.height / scale];
   if (width <= MAX_STACK_WIDTH) {
     return layOutStack(texts, innerSize, scale);
   }
-  if (width >= MIN_BANNER_WIDTH && height <= MAX_BANNER_HEIGHT) {
-    return layOutBanner(texts, innerSize, scale);
-  }
-  return (height >= MIN_TILE_HEIGHT ? layOutTile : layOutRow)(texts, innerSize, scale);
+  const isTile = width >= MIN_BANNER_WIDTH ? height > MAX_BANNER_HEIGHT : height >= MIN_TILE_HEIGHT;
+  return isTile ? layOutTile(texts, innerSize, scale) : layOutRow(texts, innerSize, scale);
 }
 
 /** Sizes a count to its digits. The detail is left out if it would make the count too small. */
@@ -200,11 +177,14 @@ export function fitFigures(
     return { countSize, hasDetail: false };
   }
   const detailWidth = measureText(detail, face.captionSize);
-  if (face.arrangement === 'stack' || face.arrangement === 'row') {
+  if (face.arrangement === 'stack') {
     return { countSize, hasDetail: detailWidth <= face.detailWidth };
   }
-  const sizeBesideDetail = getCountSize(face.countWidth - detailWidth - FACE_GAP);
-  return sizeBesideDetail >= 1.5 * face.labelSize
+  const sizeBesideDetail = Math.min(
+    countSize,
+    getCountSize(face.detailWidth - detailWidth - FACE_GAP),
+  );
+  return sizeBesideDetail >= Math.min(countSize, MIN_COUNT_SCALE_BESIDE_DETAIL * face.labelSize)
     ? { countSize: sizeBesideDetail, hasDetail: true }
     : { countSize, hasDetail: false };
 }

@@ -1,3 +1,4 @@
+import { CARD_COLORS } from '../../../components/game/icons';
 import type { EventType } from '../../../domain/game/events';
 import type { GameSetup } from '../../../domain/game/game';
 import type { Side } from '../../../domain/game/sides';
@@ -7,7 +8,7 @@ import { getScoringSystem } from '../../../domain/sports/scoringSystems';
 import { getDistinctName } from '../../../domain/teams/names';
 import type { TeamColor } from '../../../domain/teams/team';
 import type { LiveLayout } from '../liveLayout';
-import { layOutFace, type FaceLayout } from './faceLayout';
+import { layOutFace, type FaceLayout, type FaceTexts } from './faceLayout';
 import type { PadSetup } from './padRows';
 import { hasLoneOpponentButton, listPadSlots, type PadSlot } from './padSlots';
 import { getButtonMetrics, type ButtonMetrics } from './statButtonValues';
@@ -37,6 +38,12 @@ function getVariant({ type, role }: EventDefinition, primaryType?: EventType): B
   return role === 'score' ? 'outlined' : 'tinted';
 }
 
+/** A referee's card is drawn beside its label, in place of the word "card". */
+function getFaceTexts(definition: EventDefinition): FaceTexts {
+  const { icon, label, shortLabel = label } = definition;
+  return CARD_COLORS[icon] ? { label: shortLabel } : definition;
+}
+
 export function listPadButtons(
   setup: PadSetup & Pick<GameSetup, 'teams'>,
   layout: LiveLayout,
@@ -54,7 +61,7 @@ export function listPadButtons(
     const teamName = getDistinctName(teams, slot.side);
     const isOpponent = !columnSides.includes(slot.side);
     const showsTeamName = isOpponent && hasLoneOpponentButton(setup);
-    const texts = showsTeamName ? { label: `${teamName} scored` } : definition;
+    const texts = showsTeamName ? { label: `${teamName} scored` } : getFaceTexts(definition);
     // Team 2's misses have no button in My team, so a percentage of its attempts would be false.
     const detail = isOpponent ? undefined : definition.detail;
     return {
