@@ -7,6 +7,8 @@ import type { Navigation } from './navigation';
 import { useNavigation, useNavigationState } from './NavigationContext';
 
 const DOUBLE_TAP_MS = 300;
+/** Around a rapid sheet: longer than a finger's bounce, and shorter than any deliberate next tap. */
+const RAPID_DOUBLE_TAP_MS = 120;
 const GUARD_SIZE = 56;
 
 /** Runs `handlePress`, and guards `point` if that opened or closed a screen or a sheet. */
@@ -40,7 +42,8 @@ export function DoubleTapGuard(): ReactNode {
     if (!point) {
       return;
     }
-    const timer = setTimeout(() => store.setState({ guardedPoint: null }), DOUBLE_TAP_MS);
+    const durationMs = store.getState().sheet?.isRapid ? RAPID_DOUBLE_TAP_MS : DOUBLE_TAP_MS;
+    const timer = setTimeout(() => store.setState({ guardedPoint: null }), durationMs);
     return () => clearTimeout(timer);
   }, [store, point]);
 

@@ -64,6 +64,7 @@ export function SheetHost({ toastOverlay }: SheetHostProps): ReactNode {
       {sheet && (
         <SheetPanel
           isShown={sheet.isOpen && !discardPrompt?.isOpen}
+          isRapid={sheet.isRapid}
           onDismiss={sheet.isDismissible ? () => navigation.requestClose(sheet.key) : undefined}
           toastOverlay={toastOverlay}
         >

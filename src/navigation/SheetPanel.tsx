@@ -26,6 +26,8 @@ export function useSheetBodyWidth(): number {
 
 interface SheetPanelProps {
   isShown: boolean;
+  /** Skips the slide, during which a tap would land on the scrim or on another control. */
+  isRapid?: boolean;
   /** Omitted for a sheet that the user cannot dismiss. */
   onDismiss?(): void;
   /** Drawn above the scrim while the panel is shown. */
@@ -38,6 +40,7 @@ interface SheetPanelProps {
  */
 export function SheetPanel({
   isShown,
+  isRapid = false,
   onDismiss,
   toastOverlay,
   children,
@@ -53,6 +56,10 @@ export function SheetPanel({
     [progress, height],
   );
 
+  const scrimMotion = { opacity: isRapid ? Number(isShown) : progress };
+  const restingTranslateY = isShown ? 0 : height;
+  const panelMotion = { transform: [{ translateY: isRapid ? restingTranslateY : translateY }] };
+
   // While the keyboard is open, a tap outside only hides it.
   function handleScrimPress(): void {
     if (Keyboard.isVisible()) {
@@ -64,7 +71,7 @@ export function SheetPanel({
 
   return (
     <Layer isActive={isShown}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity: progress }]} />
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimMotion]} />
       {/* Hidden because VoiceOver activates a control by tapping its center, which the panel can cover. */}
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Pressable
@@ -79,11 +86,7 @@ export function SheetPanel({
         <Animated.View
           role="dialog"
           onAccessibilityEscape={onDismiss}
-          style={[
-            styles.dialog,
-            !isShort && styles.dialogBelowClose,
-            { width, transform: [{ translateY }] },
-          ]}
+          style={[styles.dialog, !isShort && styles.dialogBelowClose, { width }, panelMotion]}
           testID="sheet"
         >
           <View style={[styles.panel, { paddingRight: gutterWidth }]}>{children}</View>

@@ -12,12 +12,17 @@ export interface StackEntry {
   isInitial: boolean;
 }
 
-export interface SheetEntry {
+interface SheetOptions {
+  isDismissible: boolean;
+  /** For a sheet that is answered between two stat taps. It appears and disappears with no slide. */
+  isRapid: boolean;
+}
+
+export interface SheetEntry extends SheetOptions {
   key: number;
   content: ReactNode;
   /** False while the sheet animates out. */
   isOpen: boolean;
-  isDismissible: boolean;
 }
 
 /** The question before unsaved input is lost. It is not a `SheetEntry`, so the form stays mounted. */
@@ -46,7 +51,7 @@ export interface Navigation {
   closeScreen(key: number): void;
   unmountScreen(key: number): void;
   /** Shows `content` in the bottom sheet, in place of any current content. */
-  openSheet(content: ReactNode, options?: { isDismissible: boolean }): void;
+  openSheet(content: ReactNode, options?: Partial<SheetOptions>): void;
   closeSheet(): void;
   unmountSheet(): void;
   /** Marks the screen or sheet `key` as holding unsaved input, until the result is called. */
@@ -125,11 +130,12 @@ export function createNavigation(initialRoutes: Route[]): Navigation {
     store.setState(({ stack }) => ({ stack: stack.filter((entry) => entry.key !== key) }));
   }
 
-  function openSheet(content: ReactNode, { isDismissible } = { isDismissible: true }): void {
+  function openSheet(content: ReactNode, options: Partial<SheetOptions> = {}): void {
+    const { isDismissible = true, isRapid = false } = options;
     // A sheet would open behind a keyboard that is already showing.
     Keyboard.dismiss();
     closeDiscardPrompt();
-    store.setState({ sheet: { key: createKey(), content, isOpen: true, isDismissible } });
+    store.setState({ sheet: { key: createKey(), content, isOpen: true, isDismissible, isRapid } });
   }
 
   function closeSheet(): void {

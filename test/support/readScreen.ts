@@ -2,7 +2,7 @@ import { isHiddenFromAccessibility, screen } from '@testing-library/react-native
 import { TextInput } from 'react-native';
 
 const SCREEN_ID_PATTERN =
-  /^(history|teams|settings|newGame|live|summary|edit|team|howToTrack|damagedGame)$/;
+  /^(history|teams|settings|newGame|live|summary|edit|team|roster|player|competition|result|howToTrack|damagedGame)$/;
 
 function getTextContent(element) {
   return element.children

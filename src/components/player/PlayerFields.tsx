@@ -47,10 +47,14 @@ export function usePlayerForm(initialValues: PlayerForm = EMPTY_PLAYER_FORM): Pl
   };
 }
 
+/** The field to focus. A new object focuses it again. */
+export interface FocusRequest {
+  field: keyof PlayerForm;
+}
+
 interface PlayerFieldsProps {
   form: PlayerFormState;
-  /** The field to focus. A new object focuses it again. */
-  focusRequest: { field: keyof PlayerForm } | null;
+  focusRequest: FocusRequest | null;
   /** With `next`, the name's return key submits and leaves the keyboard open. */
   returnKeyType: 'next' | 'done';
   onSubmit(): void;

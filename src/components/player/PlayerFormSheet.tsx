@@ -7,9 +7,9 @@ import { ButtonPair } from '../../ui/controls/ButtonPair';
 import { useContentLayout } from '../../ui/layout/layout';
 import { SheetHeading, type SheetHeadingProps } from '../../ui/layout/SheetHeading';
 import { SPACING } from '../../ui/theme/tokens';
-import { PlayerFields, usePlayerForm } from './PlayerFields';
+import { PlayerFields, usePlayerForm, type FocusRequest } from './PlayerFields';
 
-const NUMBER_FOCUS = { field: 'shirtNumber' } as const;
+const NUMBER_FOCUS: FocusRequest = { field: 'shirtNumber' };
 
 interface PlayerFormSheetProps extends SheetHeadingProps {
   player?: PlayerDetails;

@@ -3,14 +3,11 @@ import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../domain/formatting/format';
-import {
-  buildSeasonBoxScore,
-  describeCoverage,
-  type TeamListing,
-} from '../../domain/players/playerTotals';
+import { buildSeasonBoxScore, describeCoverage } from '../../domain/players/playerTotals';
 import { listTeamPlayers } from '../../domain/players/roster';
 import type { TeamIdentity } from '../../domain/teams/team';
 import type { TeamFilter } from '../../domain/teams/teamFilter';
+import type { GameSide } from '../../domain/teams/teamHistory';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { usePlayerCounts } from '../../state/queries/usePlayerCounts';
 import { usePlayerDirectory, usePlayers } from '../../state/queries/usePlayers';
@@ -29,7 +26,7 @@ const COLLAPSED_ROW_COUNT = 5;
 interface PlayersCardProps {
   identity: TeamIdentity;
   /** The team's games of one sport, newest first. */
-  games: TeamListing[];
+  games: GameSide[];
   /** The filter that gave `games`. A player's page opens with it. */
   filter: TeamFilter;
 }

@@ -35,6 +35,7 @@ function createPlayerPrompt(stores: Stores, navigation: Navigation): PlayerPromp
         hasAutoAskSwitch
         onSaved={(savedGame, savedEvent) => confirmChoice(savedGame, savedEvent, field)}
       />,
+      { isRapid: true },
     );
   }
 

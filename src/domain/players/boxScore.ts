@@ -46,6 +46,10 @@ export function formatFigure(figure: Figure | null): string {
   return attemptCount === null ? String(count) : `${count}/${attemptCount}`;
 }
 
+export function isZeroFigure({ count, attemptCount }: Figure): boolean {
+  return (attemptCount ?? count) === 0;
+}
+
 function sumRowCounts(addends: RowCounts[]): RowCounts {
   return {
     eventCounts: sumEventCounts(addends.map(({ eventCounts }) => eventCounts)),
@@ -62,7 +66,7 @@ export function calculateFigure(column: BoxScoreColumn, addends: RowCounts[]): F
   };
 }
 
-function calculateFigures(
+export function calculateFigures(
   columns: BoxScoreColumn[],
   listCounts: (game: SideGame) => RowCounts[],
 ): Figure[] {
@@ -109,13 +113,11 @@ export function buildBoxScore(
   const noPlayerFigures = calculateFigures(columns, (game) => [
     countEventsWithoutPlayer(game, directory),
   ]);
-  const hasNoPlayerRow = noPlayerFigures.some(
-    (figure) => (figure.attemptCount ?? figure.count) > 0,
-  );
+
   return {
     columns,
     rows,
-    noPlayerFigures: hasNoPlayerRow ? noPlayerFigures : null,
+    noPlayerFigures: noPlayerFigures.every(isZeroFigure) ? null : noPlayerFigures,
     totalFigures: calculateFigures(columns, (game) => [
       { ...sumRowCounts(game.playerCounts), eventCounts: game.teamCounts },
     ]),
@@ -130,6 +132,10 @@ export function buildGameBoxScores(
   // Idle spells affect only possession, which a box score does not show.
   const listing = { ...game, hasLongIdleSpell: false };
   return mapSides((side) =>
-    buildBoxScore(getScoringSystem(game), [createSideGame(listing, side, playerCounts)], directory),
+    buildBoxScore(
+      getScoringSystem(game),
+      [createSideGame({ listing, side }, playerCounts)],
+      directory,
+    ),
   );
 }

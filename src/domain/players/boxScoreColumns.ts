@@ -1,35 +1,32 @@
 import { countTypes, getEventCounts, type EventCounts } from '../game/eventCounts';
 import type { EventType } from '../game/events';
-import type { GameListing } from '../game/game';
 import { calculateScore } from '../game/score';
-import type { BySide, Side } from '../game/sides';
+import type { BySide } from '../game/sides';
 import { getCounterDefinition, listTypesWithRole } from '../sports/eventDefinitions';
 import type { PlayerColumn, ScoringSystem } from '../sports/scoringSystem';
 import { createCounterMetric, type EventMetric } from '../statistics/metrics';
 import { getTracking, isMetricTracked, type Tracking } from '../statistics/tracking';
+import type { GameSide } from '../teams/teamHistory';
 import type { PlayerCounts } from './playerCounts';
 
 /** From this number of the system's own columns on, "Assists" is abbreviated. */
 const CROWDED_COLUMN_COUNT = 3;
 
 /** One team's part in one game. */
-export interface SideGame {
-  listing: GameListing;
-  side: Side;
+export interface SideGame extends GameSide {
   teamCounts: EventCounts;
   playerCounts: PlayerCounts[];
   tracking: BySide<Tracking>;
 }
 
 /** `playerCounts` can hold both sides. */
-export function createSideGame(
-  listing: GameListing,
-  side: Side,
+export function createSideGame<Source extends GameSide>(
+  source: Source,
   playerCounts: PlayerCounts[],
-): SideGame {
+): Source & SideGame {
+  const { listing, side } = source;
   return {
-    listing,
-    side,
+    ...source,
     teamCounts: getEventCounts(listing)[side],
     playerCounts: playerCounts.filter((counts) => counts.side === side),
     tracking: getTracking(listing),
@@ -114,10 +111,10 @@ function createCounterColumns(games: SideGame[]): BoxScoreColumn[] {
   return Array.from(new Set(types))
     .filter((type) => games.some((game) => hasPlayerWith(game, [type])))
     .map((type) => {
-      const { pluralLabel } = getCounterDefinition(type);
+      const { pluralLabel, abbreviation = pluralLabel } = getCounterDefinition(type);
       return {
         key: type,
-        title: pluralLabel,
+        title: abbreviation,
         spokenTitle: pluralLabel,
         games: listTrackedGames(games, createCounterMetric(type), [type]),
         getCount: createTypeCounter([type]),

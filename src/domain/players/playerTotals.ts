@@ -2,6 +2,7 @@ import type { GameListing } from '../game/game';
 import { calculateScore, isResult } from '../game/score';
 import { getScoringSystem } from '../sports/scoringSystems';
 import type { TeamIdentity } from '../teams/team';
+import type { GameSide } from '../teams/teamHistory';
 import { buildBoxScore, type BoxScore } from './boxScore';
 import { createSideGame, type BoxScoreColumn, type SideGame } from './boxScoreColumns';
 import type { PlayerCounts } from './playerCounts';
@@ -10,20 +11,19 @@ import type { NamedPlayer, PlayerDirectory } from './playerNames';
 /** The stored counts of each finished game that has a player, by game id. */
 export type PlayerCountsByGame = ReadonlyMap<string, PlayerCounts[]>;
 
-export type TeamListing = Pick<SideGame, 'listing' | 'side'>;
-
 /**
  * Returns the results of `games`, which are newest first, in which the team has a player. Games of
  * another scoring system than the newest one's are left out, because their counts do not add up.
  */
-export function listGamesWithPlayers(
-  games: TeamListing[],
+export function listGamesWithPlayers<Source extends GameSide>(
+  games: Source[],
   countsByGame: PlayerCountsByGame,
-): SideGame[] {
-  const sideGames = games.flatMap(({ listing, side }) => {
+): (Source & SideGame)[] {
+  const sideGames = games.flatMap((game) => {
+    const { listing, side } = game;
     const playerCounts = countsByGame.get(listing.id) ?? [];
     return isResult(listing) && playerCounts.some((counts) => counts.side === side)
-      ? createSideGame(listing, side, playerCounts)
+      ? [createSideGame(game, playerCounts)]
       : [];
   });
   const scoringSystemId = sideGames[0]?.listing.scoringSystemId;
@@ -73,7 +73,7 @@ export function listScorers(
 
 /** Returns a team's totals over `games`, or null if it has no player in any of them. */
 export function buildSeasonBoxScore(
-  games: TeamListing[],
+  games: GameSide[],
   countsByGame: PlayerCountsByGame,
   directory: PlayerDirectory,
 ): BoxScore | null {
