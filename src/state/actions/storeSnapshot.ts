@@ -23,6 +23,11 @@ export function readStoreSnapshot({ database, gameStore }: Stores): StoreSnapsho
   };
 }
 
+/** The store's clock reference is newer than the row's if its write failed after a reboot. */
+function keepClockReference(storedGame: Game, { updatedAt, clockReference }: Game): Game {
+  return { ...storedGame, updatedAt, clockReference };
+}
+
 /** Call after the commit. It also reruns the screens' queries. */
 export function publishStoreSnapshot(
   { gameStore, settingsStore, rosterStore }: Stores,
@@ -30,5 +35,11 @@ export function publishStoreSnapshot(
 ): void {
   rosterStore.setState(rosters);
   settingsStore.setState(settings);
-  gameStore.setState(({ revision }) => ({ liveGame, revision: revision + 1 }));
+  gameStore.setState((state) => ({
+    liveGame:
+      liveGame && state.liveGame?.id === liveGame.id
+        ? keepClockReference(liveGame, state.liveGame)
+        : liveGame,
+    revision: state.revision + 1,
+  }));
 }
