@@ -1,5 +1,11 @@
 import { HOUR, MINUTE, SECOND } from '../../../test/support/createTestPhone';
-import { formatDuration, formatDurationInWords, formatPercentage } from './format';
+import {
+  formatDuration,
+  formatDurationInWords,
+  formatDurationSum,
+  formatPercentage,
+  joinWithAnd,
+} from './format';
 
 test.each([
   [0, '0:00'],
@@ -26,4 +32,16 @@ test.each([
   [null, '—'],
 ])('the percentage %p reads %s', (percentage, expected) => {
   expect(formatPercentage(percentage)).toBe(expected);
+});
+
+test('a sum of durations agrees with its formatted parts', () => {
+  expect(formatDurationSum([60_600, 30_600])).toBe('1:30');
+});
+
+test.each([
+  [['a'], 'a'],
+  [['a', 'b'], 'a and b'],
+  [['a', 'b', 'c'], 'a, b and c'],
+])('%j joins as "%s"', (items, expected) => {
+  expect(joinWithAnd(items)).toBe(expected);
 });

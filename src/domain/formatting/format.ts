@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds';
 
@@ -7,6 +8,15 @@ export const NO_VALUE = '—';
 export function formatDuration(durationMs: number): string {
   const seconds = millisecondsToSeconds(durationMs) % 60;
   return `${millisecondsToMinutes(durationMs)}:${String(seconds).padStart(2, '0')}`;
+}
+
+/** Rounds each duration down before adding, so that the sum agrees with its formatted parts. */
+export function formatDurationSum(durationsMs: number[]): string {
+  const seconds = durationsMs.reduce(
+    (sum, durationMs) => sum + millisecondsToSeconds(durationMs),
+    0,
+  );
+  return formatDuration(seconds * millisecondsInSecond);
 }
 
 /** Formats a count with a noun that has a regular plural: "1 game", "2 games". */
@@ -36,4 +46,9 @@ export function formatPercentage(percentage: number | null): string {
 /** Joins the non-null parts with a middle dot. */
 export function joinDetails(...parts: (string | null)[]): string {
   return parts.filter((part) => part !== null).join(' · ');
+}
+
+/** Formats as "a", "a and b" or "a, b and c". */
+export function joinWithAnd(items: string[]): string {
+  return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
 }

@@ -2,9 +2,10 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { isTimedEvent } from '../game/events';
 import type { GameRecord } from '../game/game';
 import { listCountedSegments } from '../game/possession';
-import type { BySide, Side } from '../game/sides';
+import { mapSides, type BySide, type Side } from '../game/sides';
 import { listTypesWithRole } from '../sports/eventDefinitions';
 import { getScoringSystem } from '../sports/scoringSystems';
+import { filterByPeriod } from './statistics';
 
 const MAX_INTERVAL_COUNT = 48;
 const MAX_GAP_MS = millisecondsInHour;
@@ -15,7 +16,8 @@ export interface FlowInterval {
   endMinute: number;
   /** Team 1's possession time minus team 2's, over the interval's length: from -1 to 1. */
   balance: number;
-  goalCounts: BySide<number>;
+  /** The scoring events whose time is known. */
+  scoreCounts: BySide<number>;
 }
 
 export interface PeriodFlow {
@@ -31,22 +33,25 @@ interface TimeRange {
 
 interface PeriodActivity {
   possessions: (TimeRange & { side: Side })[];
-  goals: (TimeRange & { side: Side })[];
+  scores: { side: Side; elapsedMs: number }[];
   /** The stretches of play, separated by gaps longer than MAX_GAP_MS. */
   activeRanges: TimeRange[];
 }
 
+/** Extends the last of `ranges` if the new range starts in it or within MAX_GAP_MS of its end. */
+function appendRange(ranges: TimeRange[], startMs: number, endMs: number): void {
+  const lastRange = ranges.at(-1);
+  if (lastRange && startMs >= lastRange.startMs && startMs - lastRange.endMs <= MAX_GAP_MS) {
+    lastRange.endMs = Math.max(lastRange.endMs, endMs);
+  } else {
+    ranges.push({ startMs, endMs });
+  }
+}
+
 function mergeRanges(ranges: TimeRange[]): TimeRange[] {
   const mergedRanges: TimeRange[] = [];
-  for (const { startMs, endMs } of [...ranges].sort(
-    (first, second) => first.startMs - second.startMs,
-  )) {
-    const previous = mergedRanges.at(-1);
-    if (previous && startMs - previous.endMs <= MAX_GAP_MS) {
-      previous.endMs = Math.max(previous.endMs, endMs);
-    } else {
-      mergedRanges.push({ startMs, endMs });
-    }
+  for (const range of [...ranges].sort((first, second) => first.startMs - second.startMs)) {
+    appendRange(mergedRanges, range.startMs, range.endMs);
   }
   return mergedRanges;
 }
@@ -58,47 +63,43 @@ function listPeriodActivities(
   const scoreTypes = listTypesWithRole(getScoringSystem(game), 'score');
   const countedSegments = listCountedSegments(segments, timestamp);
   return game.periods.map(({ startedAt: periodStart }, index) => {
-    const possessions = countedSegments
-      .filter((segment) => segment.period === index + 1)
-      .map((segment) => ({
-        side: segment.side,
-        startMs: segment.startedAt - periodStart,
-        endMs: segment.endedAt - periodStart,
-      }));
+    const possessions = filterByPeriod(countedSegments, index + 1).map((segment) => ({
+      side: segment.side,
+      startMs: segment.startedAt - periodStart,
+      endMs: segment.endedAt - periodStart,
+    }));
+    const scores: PeriodActivity['scores'] = [];
     // An instant is a range of 1 ms, so that it falls in exactly one interval.
-    const timedEvents = events
-      .filter((event) => event.period === index + 1 && isTimedEvent(event))
-      .map(({ side, type, occurredAt }) => ({
-        side,
-        type,
-        startMs: occurredAt - periodStart,
-        endMs: occurredAt - periodStart + 1,
-      }));
-    return {
-      possessions,
-      goals: timedEvents.filter((event) => scoreTypes.includes(event.type)),
-      activeRanges: mergeRanges([{ startMs: 0, endMs: 1 }, ...possessions, ...timedEvents]),
-    };
+    const eventRanges = [{ startMs: 0, endMs: 1 }];
+    for (const event of events) {
+      if (event.period === index + 1 && isTimedEvent(event)) {
+        const elapsedMs = event.occurredAt - periodStart;
+        appendRange(eventRanges, elapsedMs, elapsedMs + 1);
+        if (scoreTypes.includes(event.type)) {
+          scores.push({ side: event.side, elapsedMs });
+        }
+      }
+    }
+    return { possessions, scores, activeRanges: mergeRanges([...eventRanges, ...possessions]) };
   });
 }
 
-/** Divides a period into intervals of `intervalMs` and returns those that contain play. */
-function listActiveIntervals({ activeRanges }: PeriodActivity, intervalMs: number): TimeRange[] {
-  const indexes = new Set<number>();
-  for (const { startMs, endMs } of activeRanges) {
-    for (let index = Math.floor(startMs / intervalMs); index * intervalMs < endMs; index += 1) {
-      indexes.add(index);
-    }
-  }
-  return Array.from(indexes, (index) => ({
-    startMs: index * intervalMs,
-    endMs: (index + 1) * intervalMs,
-  }));
+/** Divides a period into intervals of `intervalMs` and returns the indexes of those with play. */
+function listActiveIndexes({ activeRanges }: PeriodActivity, intervalMs: number): number[] {
+  return [...new Set(activeRanges.flatMap((range) => listOverlappedIndexes(range, intervalMs)))];
 }
 
-function chooseIntervalMs(activities: PeriodActivity[]): number {
+function listOverlappedIndexes({ startMs, endMs }: TimeRange, intervalMs: number): number[] {
+  const indexes = [];
+  for (let index = Math.floor(startMs / intervalMs); index * intervalMs < endMs; index += 1) {
+    indexes.push(index);
+  }
+  return indexes;
+}
+
+function chooseIntervalMinutes(activities: PeriodActivity[]): number {
   const countIntervals = (minutes: number): number =>
-    activities.flatMap((activity) => listActiveIntervals(activity, minutes * millisecondsInMinute))
+    activities.flatMap((activity) => listActiveIndexes(activity, minutes * millisecondsInMinute))
       .length;
 
   let minutes = 1;
@@ -106,43 +107,40 @@ function chooseIntervalMs(activities: PeriodActivity[]): number {
     // Steps of 1 minute up to 10, then of 10%, which bounds the search for a game of any length.
     minutes += Math.ceil(minutes / 10);
   }
-  return minutes * millisecondsInMinute;
+  return minutes;
 }
 
-function getOverlapMs(first: TimeRange, second: TimeRange): number {
-  return Math.max(0, Math.min(first.endMs, second.endMs) - Math.max(first.startMs, second.startMs));
-}
-
-function measureInterval(
-  { possessions, goals }: PeriodActivity,
-  interval: TimeRange,
-): FlowInterval {
-  const possessionMs = { 1: 0, 2: 0 };
-  for (const possession of possessions) {
-    possessionMs[possession.side] += getOverlapMs(possession, interval);
-  }
-  const goalCounts = { 1: 0, 2: 0 };
-  for (const goal of goals) {
-    if (getOverlapMs(goal, interval) > 0) {
-      goalCounts[goal.side] += 1;
+function measureIntervals(activity: PeriodActivity, intervalMinutes: number): FlowInterval[] {
+  const intervalMs = intervalMinutes * millisecondsInMinute;
+  const balanceMsByIndex = new Map<number, number>();
+  for (const possession of activity.possessions) {
+    for (const index of listOverlappedIndexes(possession, intervalMs)) {
+      const overlapMs =
+        Math.min(possession.endMs, (index + 1) * intervalMs) -
+        Math.max(possession.startMs, index * intervalMs);
+      const changeMs = possession.side === 1 ? overlapMs : -overlapMs;
+      balanceMsByIndex.set(index, (balanceMsByIndex.get(index) ?? 0) + changeMs);
     }
   }
-  return {
-    startMinute: interval.startMs / millisecondsInMinute,
-    endMinute: interval.endMs / millisecondsInMinute,
-    balance: (possessionMs[1] - possessionMs[2]) / (interval.endMs - interval.startMs),
-    goalCounts,
-  };
+  return listActiveIndexes(activity, intervalMs).map((index) => {
+    const scores = activity.scores.filter(
+      ({ elapsedMs }) => Math.floor(elapsedMs / intervalMs) === index,
+    );
+    return {
+      startMinute: index * intervalMinutes,
+      endMinute: (index + 1) * intervalMinutes,
+      balance: (balanceMsByIndex.get(index) ?? 0) / intervalMs,
+      scoreCounts: mapSides((side) => scores.filter((score) => score.side === side).length),
+    };
+  });
 }
 
 /** Returns the game flow of every period that has started, as it stands at `timestamp`. */
 export function calculatePossessionByInterval(record: GameRecord, timestamp: number): PeriodFlow[] {
   const activities = listPeriodActivities(record, timestamp);
-  const intervalMs = chooseIntervalMs(activities);
+  const intervalMinutes = chooseIntervalMinutes(activities);
   return activities.map((activity, index) => ({
     period: index + 1,
-    intervals: listActiveIntervals(activity, intervalMs).map((interval) =>
-      measureInterval(activity, interval),
-    ),
+    intervals: measureIntervals(activity, intervalMinutes),
   }));
 }

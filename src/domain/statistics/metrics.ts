@@ -109,6 +109,17 @@ const POSSESSION_METRICS: Metric[] = [
 /** What decides which metrics a game has. */
 export type MetricSource = Pick<GameSetup, 'scoringSystemId' | 'counters'>;
 
+/** Returns the metric for `TeamTotals.points`, which has no row of its own. */
+export function createScoreMetric(game: MetricSource): Metric {
+  return {
+    key: 'points',
+    label: getScoringSystem(game).scoreNoun === 'goal' ? 'Goals' : 'Points',
+    group: 'unlisted',
+    unit: 'count',
+    definition: 'The sum of a team’s scores.',
+  };
+}
+
 export function createCounterMetric(type: EventType): EventMetric {
   const counter = getCounterDefinition(type);
   return {

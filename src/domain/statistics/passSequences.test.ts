@@ -36,3 +36,27 @@ test.each([
 
   expect(listPassCounts(events, [{ startedAt }])).toEqual(expected);
 });
+
+test.each([
+  [19, [1, 2]],
+  [20, [2, 1]],
+])('a segment that ends at %i divides passes at 10, 20 and 30 into %j', (endedAt, expected) => {
+  const events = [buildPass(10), buildPass(20), buildPass(30)];
+
+  expect(listPassCounts(events, [{ startedAt: 0, endedAt }])).toEqual(expected);
+});
+
+test('a pass that changes possession is the first of its sequence', () => {
+  const segments = [
+    { startedAt: 0, endedAt: 10 },
+    { startedAt: 10, endedAt: null },
+  ];
+
+  expect(listPassCounts([buildPass(10), buildPass(20)], segments)).toEqual([2]);
+});
+
+test('a removed segment divides no sequence', () => {
+  const segments = [{ startedAt: 12, endedAt: 15, isVoided: true }];
+
+  expect(listPassCounts([buildPass(10), buildPass(20)], segments)).toEqual([2]);
+});

@@ -2,37 +2,53 @@ import { isTimedEvent, type StatEvent } from '../game/events';
 import type { PossessionSegment } from '../game/game';
 import type { Side } from '../game/sides';
 
-interface PassSequence {
+export interface PassSequence {
   side: Side;
   period: number;
   passCount: number;
 }
 
 /**
- * Returns the runs of consecutive completed passes by one team. Any other event, a new segment or
- * a new period ends a run. A segment that starts at an event's timestamp precedes that event.
+ * Returns the first timestamp after each start and each stop of the clock, in ascending order.
+ * An event at a segment's first or last millisecond is inside that segment.
+ */
+function listClockBoundaries(segments: PossessionSegment[]): number[] {
+  const boundaries: number[] = [];
+  for (const { startedAt, endedAt } of segments.filter((segment) => !segment.isVoided)) {
+    // A segment that starts as the previous one ends makes one boundary.
+    if (boundaries.at(-1) === startedAt + 1) {
+      boundaries.pop();
+    }
+    boundaries.push(startedAt, (endedAt ?? Infinity) + 1);
+  }
+  return boundaries;
+}
+
+/**
+ * Returns the runs of consecutive completed passes by one team. Any other event, a start or a stop
+ * of the clock, or a new period ends a run.
  */
 export function listPassSequences(
   events: StatEvent[],
   segments: PossessionSegment[],
 ): PassSequence[] {
+  const boundaries = listClockBoundaries(segments);
   const sequences: PassSequence[] = [];
-  let isSequenceOpen = false;
-  let segmentIndex = 0;
+  let openSequence: PassSequence | null = null;
+  let boundaryIndex = 0;
 
   for (const { side, type, period, occurredAt } of events.filter(isTimedEvent)) {
-    while ((segments[segmentIndex]?.startedAt ?? Infinity) <= occurredAt) {
-      segmentIndex += 1;
-      isSequenceOpen = false;
+    while ((boundaries[boundaryIndex] ?? Infinity) <= occurredAt) {
+      boundaryIndex += 1;
+      openSequence = null;
     }
-    const sequence = sequences.at(-1);
     if (type !== 'passComplete') {
-      isSequenceOpen = false;
-    } else if (isSequenceOpen && sequence?.side === side && sequence.period === period) {
-      sequence.passCount += 1;
+      openSequence = null;
+    } else if (openSequence && openSequence.side === side && openSequence.period === period) {
+      openSequence.passCount += 1;
     } else {
-      sequences.push({ side, period, passCount: 1 });
-      isSequenceOpen = true;
+      openSequence = { side, period, passCount: 1 };
+      sequences.push(openSequence);
     }
   }
   return sequences;

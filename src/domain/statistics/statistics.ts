@@ -1,50 +1,96 @@
 import { getEventCounts } from '../game/eventCounts';
-import type { ClosedSegment, GameRecord } from '../game/game';
+import type { GameRecord } from '../game/game';
 import { listShownPeriods } from '../game/periods';
-import { getDurationMs, listCountedSegments, sumSegmentTimes } from '../game/possession';
-import { mapSides, type BySide, type Side } from '../game/sides';
-import { listPassSequences } from './passSequences';
+import { mapSides, type BySide } from '../game/sides';
+import { listPassSequences, type PassSequence } from './passSequences';
+import {
+  getPossessionStatistics,
+  tallyPossession,
+  type PossessionStatistics,
+  type PossessionTally,
+} from './possessionTally';
 import { calculateTotals, type TeamTotals } from './totals';
 
 const MIN_COUNTED_PASS_SEQUENCE = 3;
 
 /** The totals, and the statistics that depend on the order of events and segments. */
-export interface TeamStatistics extends TeamTotals {
+export interface TeamStatistics extends TeamTotals, PossessionStatistics {
   passSequenceCount: number;
   longestPassSequence: number;
-  possessionCount: number;
-  averagePossessionMs: number | null;
-  longestPossessionMs: number | null;
 }
 
-export interface PeriodStatistics {
-  period: number;
+/** The statistics of a scope: one period, or the full game. */
+export interface ScopeStatistics {
+  /** Null for the full game. */
+  period: number | null;
   statistics: BySide<TeamStatistics>;
+  /** See `getStatisticsAt`. */
+  possessionTally: PossessionTally;
 }
 
-interface Possession {
-  side: Side;
+export interface PeriodStatistics extends ScopeStatistics {
   period: number;
-  durationMs: number;
 }
 
-/** Merges consecutive segments of one team within a period, across pauses. */
-function listPossessions(segments: ClosedSegment[]): Possession[] {
-  const possessions: Possession[] = [];
-  for (const segment of segments) {
-    const { side, period } = segment;
-    const previous = possessions.at(-1);
-    if (previous?.side === side && previous.period === period) {
-      previous.durationMs += getDurationMs(segment);
-    } else {
-      possessions.push({ side, period, durationMs: getDurationMs(segment) });
-    }
-  }
-  return possessions;
+export interface GameStatistics {
+  fullGame: ScopeStatistics;
+  periods: PeriodStatistics[];
 }
 
-function findMaximum(values: number[]): number {
-  return values.reduce((maximum, value) => Math.max(maximum, value), 0);
+/** Returns the rows of `period`, or all of them when it is null. */
+export function filterByPeriod<Row extends { period: number }>(
+  rows: Row[],
+  period: number | null,
+): Row[] {
+  return period === null ? rows : rows.filter((row) => row.period === period);
+}
+
+function calculateScope<Period extends number | null>(
+  { game, segments }: GameRecord,
+  passSequences: PassSequence[],
+  period: Period,
+  timestamp: number,
+): ScopeStatistics & { period: Period } {
+  const possessionTally = tallyPossession(filterByPeriod(segments, period));
+  const possession = getPossessionStatistics(possessionTally, timestamp);
+  const totals = calculateTotals(
+    game,
+    getEventCounts(game, period),
+    mapSides((side) => possession[side].possessionMs),
+  );
+  const scopeSequences = filterByPeriod(passSequences, period);
+  const statistics = mapSides((side) => {
+    const passCounts = scopeSequences
+      .filter((sequence) => sequence.side === side)
+      .map(({ passCount }) => passCount);
+    return {
+      ...totals[side],
+      ...possession[side],
+      passSequenceCount: passCounts.filter((count) => count >= MIN_COUNTED_PASS_SEQUENCE).length,
+      longestPassSequence: passCounts.reduce((longest, count) => Math.max(longest, count), 0),
+    };
+  });
+  return { period, statistics, possessionTally };
+}
+
+/** Returns the statistics at a later `timestamp` of the same record, in constant time. */
+export function getStatisticsAt(
+  { statistics, possessionTally }: ScopeStatistics,
+  timestamp: number,
+): BySide<TeamStatistics> {
+  const possession = getPossessionStatistics(possessionTally, timestamp);
+  return mapSides((side) => ({ ...statistics[side], ...possession[side] }));
+}
+
+/** Calculates the full game and each period, as they stand at `timestamp`. */
+export function calculateGameStatistics(record: GameRecord, timestamp: number): GameStatistics {
+  const passSequences = listPassSequences(record.events, record.segments);
+  return {
+    fullGame: calculateScope(record, passSequences, null, timestamp),
+    periods: listShownPeriods(record.game).map((period) =>
+      calculateScope(record, passSequences, period, timestamp),
+    ),
+  };
 }
 
 /** Calculates one period, or the full game when `period` is null, as it stands at `timestamp`. */
@@ -53,44 +99,13 @@ export function calculateStatistics(
   period: number | null,
   timestamp: number,
 ): BySide<TeamStatistics> {
-  const isInPeriod = (row: { period: number }): boolean => period === null || row.period === period;
-  const events = record.events.filter(isInPeriod);
-  const segments = listCountedSegments(record.segments.filter(isInPeriod), timestamp);
-  const totals = calculateTotals(
-    record.game,
-    getEventCounts(record.game, period),
-    sumSegmentTimes(segments),
-  );
-  const passSequences = listPassSequences(events, segments);
-  const possessions = listPossessions(segments);
-
-  return mapSides((side) => {
-    const passCounts = passSequences
-      .filter((sequence) => sequence.side === side)
-      .map(({ passCount }) => passCount);
-    const durations = possessions
-      .filter((possession) => possession.side === side)
-      .map(({ durationMs }) => durationMs);
-    const hasPossession = durations.length > 0;
-    return {
-      ...totals[side],
-      passSequenceCount: passCounts.filter((count) => count >= MIN_COUNTED_PASS_SEQUENCE).length,
-      longestPassSequence: findMaximum(passCounts),
-      possessionCount: durations.length,
-      averagePossessionMs: hasPossession
-        ? Math.floor(totals[side].possessionMs / durations.length)
-        : null,
-      longestPossessionMs: hasPossession ? findMaximum(durations) : null,
-    };
-  });
+  const passSequences = listPassSequences(record.events, record.segments);
+  return calculateScope(record, passSequences, period, timestamp).statistics;
 }
 
 export function calculateStatisticsByPeriod(
   record: GameRecord,
   timestamp: number,
 ): PeriodStatistics[] {
-  return listShownPeriods(record.game).map((period) => ({
-    period,
-    statistics: calculateStatistics(record, period, timestamp),
-  }));
+  return calculateGameStatistics(record, timestamp).periods;
 }

@@ -1,6 +1,6 @@
 import { countTypes, getEventCounts } from '../game/eventCounts';
 import type { EventType } from '../game/events';
-import type { ButtonLayout, GameListing, GameRecord } from '../game/game';
+import type { ButtonLayout, Game, GameListing, GameRecord } from '../game/game';
 import { hasLongIdleSpell } from '../game/idleSpells';
 import { getPossessionMs } from '../game/possession';
 import { getOpponent, mapSides, SIDES, type BySide, type Side } from '../game/sides';
@@ -26,7 +26,7 @@ export function hasTwoColumns(buttonLayout: ButtonLayout): boolean {
 }
 
 /** Returns the listing of a game as it stands at `timestamp`, with the open segment's time. */
-export function createListing(record: GameRecord, timestamp: number): GameListing {
+export function createListing(record: GameRecord, timestamp: number): Game & GameListing {
   return {
     ...record.game,
     possessionMs: getPossessionMs(record.game, timestamp),
@@ -97,6 +97,10 @@ export function isMetricTracked(metric: Metric, tracking: BySide<Tracking>, side
   return metric.requires === undefined || sourceTracking[metric.requires];
 }
 
+export function isTrackedForEitherSide(metric: Metric, tracking: BySide<Tracking>): boolean {
+  return SIDES.some((side) => isMetricTracked(metric, tracking, side));
+}
+
 /** Returns the metric's values, with null for a side on which it was not tracked. */
 export function getTrackedValues(
   metric: Metric,
@@ -111,5 +115,5 @@ export function getTrackedValues(
 export function listHeadlineMetrics(game: MetricSource, tracking: BySide<Tracking>): Metric[] {
   return getScoringSystem(game)
     .headlineKeys.map((key) => getMetric(game, key))
-    .filter((metric) => SIDES.some((side) => isMetricTracked(metric, tracking, side)));
+    .filter((metric) => isTrackedForEitherSide(metric, tracking));
 }

@@ -20,7 +20,7 @@ interface ComparisonRowProps {
   team1Value: number | null;
   team2Value: number | null;
   teams: BySide<TeamIdentity>;
-  /** Multiplies every size. The shared picture is drawn at the scale of its pixels. */
+  /** Multiplies every size. */
   scale?: number;
   testIDPrefix: string;
 }

@@ -15,6 +15,22 @@ export function FinishedGameActions({ game }: { game: Game }): ReactNode {
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const openLiveGame = useOpenLiveGame();
+  const deleteButton = (
+    <Button
+      label="Delete"
+      icon={Trash2}
+      variant="dangerMuted"
+      onPress={() =>
+        navigation.openSheet(
+          <DeleteGameSheet gameId={game.id} listing={game} onDeleted={closeScreen} />,
+        )
+      }
+      testID="summary.delete"
+    />
+  );
+  if (game.enteredResult) {
+    return deleteButton;
+  }
   return (
     <ButtonPair>
       <Button
@@ -24,17 +40,7 @@ export function FinishedGameActions({ game }: { game: Game }): ReactNode {
         onPress={() => openLiveGame(() => reopenFinishedGame(stores, game.id))}
         testID="summary.reopen"
       />
-      <Button
-        label="Delete"
-        icon={Trash2}
-        variant="dangerMuted"
-        onPress={() =>
-          navigation.openSheet(
-            <DeleteGameSheet gameId={game.id} listing={game} onDeleted={closeScreen} />,
-          )
-        }
-        testID="summary.delete"
-      />
+      {deleteButton}
     </ButtonPair>
   );
 }

@@ -1,38 +1,39 @@
+import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CollapsingHeaderList } from '../../components/CollapsingHeaderList';
 import { DamagedGameScreen } from '../../components/game/DamagedGameScreen';
 import { Screen, ScreenFooter } from '../../components/Screen';
-import type { GameRecord } from '../../domain/game/game';
-import { getPeriodName } from '../../domain/game/periods';
-import { buildTimeline, type TimelineEntry, type TimelineFilter } from '../../domain/game/timeline';
+import type { Game, GameRecord } from '../../domain/game/game';
+import { getLastShownPeriod } from '../../domain/game/periods';
+import { hasPlayerEvents } from '../../domain/players/playerCounts';
 import { useGameRecord } from '../../state/queries/useGameRecord';
 import { SegmentedControl, type Option } from '../../ui/controls/SegmentedControl';
-import type { ListSection } from '../../ui/layout/CardList';
+import { EmptyState } from '../../ui/layout/EmptyState';
 import { useContentLayout } from '../../ui/layout/layout';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens';
 import { BackToGameButton } from './BackToGameButton';
+import { GameCheckCard } from './checks/GameCheckCard';
+import { FinishedGameActions } from './FinishedGameActions';
+import { SummaryHeader } from './header/SummaryHeader';
+import { buildSummaryTopBar } from './header/summaryTopBar';
+import { Notice } from './Notice';
+import { PlayersPane } from './players/PlayersPane';
 import { StatsPane } from './stats/StatsPane';
-import { buildSummaryTopBar, SummaryHeader } from './summaryHeader';
-import { TimelineControls } from './timeline/TimelineControls';
-import { TimelineRow } from './timeline/TimelineRow';
+import { useTimelinePane } from './timeline/useTimelinePane';
 
-type Pane = 'stats' | 'timeline';
+type Pane = 'stats' | 'timeline' | 'players';
 
 const PANE_OPTIONS: Option<Pane>[] = [
   { value: 'stats', label: 'Stats' },
   { value: 'timeline', label: 'Timeline' },
+  { value: 'players', label: 'Players' },
 ];
 
-function listTimelineSections(
-  record: GameRecord,
-  filter: TimelineFilter,
-): ListSection<TimelineEntry>[] {
-  return buildTimeline(record, filter).map(({ period, entries }) => ({
-    key: String(period),
-    title: getPeriodName(record.game, period),
-    data: entries,
-  }));
+/** Returns null, for the full game, unless `period` is one of several that the game has. */
+function resolvePeriod(game: Game, period: number | null): number | null {
+  const periodCount = getLastShownPeriod(game);
+  return period !== null && period <= periodCount && periodCount > 1 ? period : null;
 }
 
 interface SummaryProps {
@@ -41,56 +42,73 @@ interface SummaryProps {
 }
 
 function Summary({ record, initialPeriod }: SummaryProps): ReactNode {
-  const [pane, setPane] = useState<Pane>('stats');
-  const [period, setPeriod] = useState(initialPeriod);
-  const [filter, setFilter] = useState<TimelineFilter>('shots');
-  const sections = useMemo(
-    () => (pane === 'timeline' ? listTimelineSections(record, filter) : []),
-    [pane, record, filter],
-  );
   const { game } = record;
+  const [selectedPane, setPane] = useState<Pane>('stats');
+  const [selectedPeriod, setPeriod] = useState(initialPeriod);
+  const hasPlayers = useMemo(() => hasPlayerEvents(record.events), [record]);
+  // A correction can remove the last player or the selected period.
+  const pane = selectedPane === 'players' && !hasPlayers ? 'stats' : selectedPane;
+  const period = resolvePeriod(game, selectedPeriod);
+  const timeline = useTimelinePane(record, pane === 'timeline');
   const isFinished = game.state === 'finished';
   const { isShort } = useContentLayout();
 
+  const panes = (
+    <>
+      <View style={styles.paneRow}>
+        <View style={styles.paneControl}>
+          <SegmentedControl
+            label="View"
+            options={PANE_OPTIONS.filter(({ value }) => hasPlayers || value !== 'players')}
+            value={pane}
+            onChange={setPane}
+            testIDPrefix="summary.pane"
+          />
+        </View>
+        {!isFinished && isShort && <BackToGameButton style={styles.inlineButton} />}
+      </View>
+      {pane === 'stats' && (
+        <>
+          {game.isIncomplete && (
+            <Notice
+              text="This game isn’t a result, so it counts in no record, table or average. Reopen it and tap End Game to make it one."
+              testID="summary.incomplete"
+            />
+          )}
+          <GameCheckCard record={record} />
+          <StatsPane record={record} period={period} onChangePeriod={setPeriod} />
+        </>
+      )}
+      {pane === 'players' && <PlayersPane record={record} />}
+    </>
+  );
+
   return (
-    <Screen hasDarkHeader testID="summary">
+    <>
       <CollapsingHeaderList
-        topBar={buildSummaryTopBar(record)}
-        header={<SummaryHeader game={game} />}
-        sections={sections}
-        getItemKey={(entry) => `${entry.kind}.${entry.sequence}`}
-        renderItem={(entry) => <TimelineRow game={game} entry={entry} />}
+        {...timeline.listContent}
+        topBar={buildSummaryTopBar(record, period)}
+        header={<SummaryHeader record={record} />}
         testID={`summary.${pane}`}
       >
-        <View style={styles.paneRow}>
-          <View style={styles.paneControl}>
-            <SegmentedControl
-              label="View"
-              options={PANE_OPTIONS}
-              value={pane}
-              onChange={setPane}
-              testIDPrefix="summary.pane"
-            />
-          </View>
-          {!isFinished && isShort && <BackToGameButton style={styles.inlineButton} />}
-        </View>
-        {pane === 'stats' && (
-          <StatsPane record={record} period={period} onChangePeriod={setPeriod} />
-        )}
-        {pane === 'timeline' && (
-          <TimelineControls
-            filter={filter}
-            onChangeFilter={setFilter}
-            isEmpty={sections.length === 0}
+        {game.enteredResult ? (
+          <EmptyState
+            icon={ClipboardPen}
+            title="Result only"
+            message="This game wasn’t tracked. It counts in records and tables, but has no statistics."
           />
+        ) : (
+          panes
         )}
+        {pane === 'stats' && isFinished && <FinishedGameActions game={game} />}
+        {timeline.controls}
       </CollapsingHeaderList>
       {!isFinished && !isShort && (
         <ScreenFooter>
           <BackToGameButton />
         </ScreenFooter>
       )}
-    </Screen>
+    </>
   );
 }
 
@@ -103,7 +121,9 @@ interface SummaryScreenProps {
 export function SummaryScreen({ gameId, initialPeriod }: SummaryScreenProps): ReactNode {
   const record = useGameRecord(gameId);
   return record ? (
-    <Summary record={record} initialPeriod={initialPeriod} />
+    <Screen hasDarkHeader isWide={!record.game.enteredResult} testID="summary">
+      <Summary record={record} initialPeriod={initialPeriod} />
+    </Screen>
   ) : (
     <DamagedGameScreen gameId={gameId} />
   );

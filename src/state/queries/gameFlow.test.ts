@@ -79,9 +79,9 @@ test('each of 80 goals is marked once, in its own interval', () => {
     }
   }
 
-  const goalCounts = readIntervals(stores).map((interval) => interval.goalCounts);
+  const scoreCounts = readIntervals(stores).map((interval) => interval.scoreCounts);
 
-  expect(goalCounts).toEqual(Array(40).fill({ 1: 1, 2: 1 }));
+  expect(scoreCounts).toEqual(Array(40).fill({ 1: 1, 2: 1 }));
 });
 
 test('goals that were undone or added later are not marked', () => {
@@ -91,5 +91,5 @@ test('goals that were undone or added later are not marked', () => {
   undoLastEvent(stores);
   incrementCount(stores, getLiveGame(stores).id, { side: 2, type: 'goal' }, 1);
 
-  expect(readIntervals(stores)).toMatchObject([{ goalCounts: { 1: 0, 2: 0 } }]);
+  expect(readIntervals(stores)).toMatchObject([{ scoreCounts: { 1: 0, 2: 0 } }]);
 });

@@ -1,3 +1,4 @@
+import { readAnalysis } from '../../../test/support/analysisSteps';
 import { MINUTE, SECOND } from '../../../test/support/createTestPhone';
 import {
   advanceTime,
@@ -6,7 +7,9 @@ import {
   recordEvents,
   startTestGame,
 } from '../../../test/support/storeSteps';
+import { getStatisticsAt } from '../../domain/statistics/statistics';
 import { endLivePeriod, pausePossession } from '../actions/liveActions';
+import { readLiveTimestamp } from '../clock';
 
 test("a possession merges one team's segments across pauses", () => {
   const stores = startTestGame();
@@ -63,4 +66,28 @@ test.each([
   holdPossession(stores, 1, SECOND);
 
   expect(readStatistics(stores, period)[1]).toMatchObject(expected);
+});
+
+test('two passes, Pause and two passes are two sequences', () => {
+  const stores = startTestGame();
+  holdPossession(stores, 1, SECOND);
+  recordEvents(stores, 1, 'passComplete', 'passComplete');
+  pausePossession(stores);
+  advanceTime(stores, SECOND);
+  recordEvents(stores, 1, 'passComplete', 'passComplete');
+
+  expect(readStatistics(stores)[1].longestPassSequence).toBe(2);
+});
+
+test('statistics advanced to a later timestamp equal a new calculation', () => {
+  const stores = startTestGame();
+  holdPossession(stores, 2, 20 * SECOND);
+  holdPossession(stores, 1, 10 * SECOND);
+  pausePossession(stores);
+  holdPossession(stores, 1, SECOND);
+  const { fullGame } = readAnalysis(stores);
+
+  advanceTime(stores, MINUTE);
+
+  expect(getStatisticsAt(fullGame, readLiveTimestamp(stores))).toEqual(readStatistics(stores));
 });

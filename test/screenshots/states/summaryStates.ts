@@ -1,17 +1,31 @@
+import { SCORING_SYSTEMS } from '../../../src/domain/sports/scoringSystems';
 import { startGame } from '../../browser/support/steps';
 import { openGameRow, scrollTo, tapButton } from '../stateSteps';
 
+const SYSTEM_STATES = Object.fromEntries(
+  SCORING_SYSTEMS.map(({ id }, index) => [`summary-${id}`, ['sports', openGameRow(index)]]),
+);
+
 export const SUMMARY_STATES = {
   summary: ['season', 'history.gameRow'],
+  ...SYSTEM_STATES,
+  'summary-shootout': ['sports', openGameRow(SCORING_SYSTEMS.length)],
+  'summary-own-goal': ['sports', 'history.gameRow', scrollTo('summary.card.shooting')],
+  'summary-lead': ['sports', openGameRow(1), scrollTo('summary.longestRun.1')],
   'summary-passing': ['season', 'history.gameRow', scrollTo('summary.card.passing')],
   'summary-game-flow': ['season', 'history.gameRow', scrollTo('summary.card.gameFlow')],
   'summary-actions': ['season', 'history.gameRow', scrollTo('summary.delete')],
   'summary-period': ['live', 'live.summary', 'summary.period.1'],
   'summary-empty': ['empty', startGame, 'live.summary'],
+  'summary-goals-only': ['empty', startGame, 'live.stat.1.goal', 'live.summary'],
   'summary-shots-only': ['season', openGameRow(4)],
   'summary-definitions': ['season', 'history.gameRow', tapButton('About Shooting')],
   'summary-extremes': ['extremes', 'live.summary'],
   'summary-extremes-periods': ['extremes', 'live.summary', scrollTo('summary.card.periods')],
+  'summary-longest-score': [
+    'sport&system=australianRules&counters=4&longNames&finished',
+    'history.gameRow',
+  ],
   'summary-flow-overtime': ['extremes', 'live.summary', scrollTo('summary.card.gameFlow')],
   'summary-flow-80-goals': [
     'extremes',

@@ -20,10 +20,8 @@ function DefinitionsSheet({ title, definitions }: DefinitionsProps): ReactNode {
       <SheetHeading title={title} />
       {definitions.map(({ label, definition }) => (
         <View key={label} accessible>
-          <Text variant="label" size={15}>
-            {label}
-          </Text>
-          <Text size={14} isMuted>
+          <Text variant="labelMedium">{label}</Text>
+          <Text variant="bodySmall" isMuted>
             {definition}
           </Text>
         </View>

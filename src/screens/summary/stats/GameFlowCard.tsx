@@ -1,38 +1,35 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTeamPalettes } from '../../../components/team/useTeamPalettes';
-import type { Game } from '../../../domain/game/game';
+import type { GameFacts } from '../../../domain/game/game';
 import { getPeriodName, getShortPeriodName } from '../../../domain/game/periods';
-import { SIDES } from '../../../domain/game/sides';
+import { getScoringSystem } from '../../../domain/sports/scoringSystems';
 import type { PeriodFlow } from '../../../domain/statistics/gameFlow';
+import { hasLeadChart } from '../../../domain/statistics/lead';
+import { filterByPeriod } from '../../../domain/statistics/statistics';
 import { Card, useCardContentWidth } from '../../../ui/layout/Card';
 import { ChartFigure } from '../../../ui/layout/Chart';
-import { Dot } from '../../../ui/layout/Dot';
 import { MaxFontScaleContext, Text } from '../../../ui/theme/Text';
 import { createStylesHook } from '../../../ui/theme/theme';
 import { SPACING } from '../../../ui/theme/tokens';
+import { ChartLegend } from './ChartLegend';
 import { DefinitionsButton } from './DefinitionsButton';
 import { describeGameFlow } from './describeGameFlow';
 import { GameFlowChart } from './GameFlowChart';
+import type { ScopeProps } from './ScopeProps';
 
-const MIN_WIDTH_FOR_MINUTES = 104;
+const MIN_WIDTH_FOR_MINUTES = 124;
 const MIN_WIDTH_FOR_FULL_NAME = 70;
-const MIN_WIDTH_FOR_SHORT_NAME = 24;
+const MIN_WIDTH_FOR_SHORT_NAME = 32;
 
-const DEFINITIONS = [
-  {
-    label: 'Bars',
-    definition:
-      'Each bar covers the same number of minutes and shows which team had more of the ball. The longer the bar, the bigger the difference.',
-  },
-  {
-    label: 'Rings',
-    definition: 'A ring marks a goal. A number beside it means more than one in those minutes.',
-  },
-];
+const BARS_DEFINITION = {
+  label: 'Bars',
+  definition:
+    'Each bar covers the same number of minutes and shows which team had more possession. The longer the bar, the bigger the difference.',
+};
 
 interface AxisLabelProps {
-  game: Game;
+  game: GameFacts;
   flow: PeriodFlow;
   width: number;
 }
@@ -47,27 +44,26 @@ function AxisLabel({ game, flow: { period, intervals }, width }: AxisLabelProps)
       : getShortPeriodName(game, period);
   return (
     <View style={[styles.axisLabel, hasMinutes && styles.axisLabelWithMinutes, { width }]}>
-      {hasMinutes && (
-        <Text variant="caption" size={12} isMuted>{`${intervals[0]?.startMinute}′`}</Text>
-      )}
+      {hasMinutes && <Text variant="footnote" isMuted>{`${intervals[0]?.startMinute}′`}</Text>}
       {width >= MIN_WIDTH_FOR_SHORT_NAME && (
-        <Text variant="caption" size={12} isMuted numberOfLines={1}>
+        <Text variant="footnote" isMuted>
           {name}
         </Text>
       )}
-      {hasMinutes && (
-        <Text variant="caption" size={12} isMuted>{`${intervals.at(-1)?.endMinute}′`}</Text>
-      )}
+      {hasMinutes && <Text variant="footnote" isMuted>{`${intervals.at(-1)?.endMinute}′`}</Text>}
     </View>
   );
 }
 
-interface GameFlowCardProps {
-  game: Game;
-  flows: PeriodFlow[];
-}
-
-export function GameFlowCard({ game, flows }: GameFlowCardProps): ReactNode {
+export function GameFlowCard({ analysis, scope }: ScopeProps): ReactNode {
+  const { game } = analysis;
+  const flows = filterByPeriod(analysis.flows, scope.period);
+  const hasMarkers = !hasLeadChart(game);
+  const markerLabel = getScoringSystem(game).scoreNoun === 'goal' ? 'Goal' : 'Score';
+  const ringsDefinition = {
+    label: 'Rings',
+    definition: `A ring marks a ${markerLabel.toLowerCase()}. A number beside it means more than one in those minutes. One that was added later has no ring.`,
+  };
   const styles = useStyles();
   const palettes = useTeamPalettes(game.teams);
   const width = useCardContentWidth();
@@ -75,11 +71,19 @@ export function GameFlowCard({ game, flows }: GameFlowCardProps): ReactNode {
   return (
     <Card
       title="Game flow"
-      accessory={<DefinitionsButton title="Game flow" definitions={DEFINITIONS} />}
+      accessory={
+        <DefinitionsButton
+          title="Game flow"
+          definitions={hasMarkers ? [BARS_DEFINITION, ringsDefinition] : [BARS_DEFINITION]}
+        />
+      }
       testID="summary.card.gameFlow"
     >
-      <ChartFigure description={describeGameFlow(game, flows)} testID="summary.gameFlowChart">
-        <GameFlowChart flows={flows} palettes={palettes} width={width} />
+      <ChartFigure
+        description={describeGameFlow(analysis, scope.period)}
+        testID="summary.gameFlowChart"
+      >
+        <GameFlowChart flows={flows} palettes={palettes} width={width} hasMarkers={hasMarkers} />
         <MaxFontScaleContext value={1}>
           <View style={styles.axis}>
             {flows.map((flow) => (
@@ -92,22 +96,16 @@ export function GameFlowCard({ game, flows }: GameFlowCardProps): ReactNode {
             ))}
           </View>
         </MaxFontScaleContext>
-        <View style={styles.legend}>
-          {SIDES.map((side) => (
-            <View key={side} style={styles.legendItem}>
-              <Dot color={palettes[side].fill} />
-              <Text variant="caption" numberOfLines={1} style={styles.legendLabel}>
-                {game.teams[side].name}
+        <ChartLegend teams={game.teams}>
+          {hasMarkers && (
+            <>
+              <View style={styles.ring} />
+              <Text variant="caption" isMuted>
+                {markerLabel}
               </Text>
-            </View>
-          ))}
-          <View style={styles.legendItem}>
-            <View style={styles.goalRing} />
-            <Text variant="caption" isMuted>
-              Goal
-            </Text>
-          </View>
-        </View>
+            </>
+          )}
+        </ChartLegend>
       </ChartFigure>
     </Card>
   );
@@ -117,17 +115,7 @@ const useStyles = createStylesHook((colors) => ({
   axis: { flexDirection: 'row' },
   axisLabel: { flexDirection: 'row', justifyContent: 'center' },
   axisLabelWithMinutes: { justifyContent: 'space-between', paddingHorizontal: SPACING.xs },
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACING.lg,
-    rowGap: SPACING.xs,
-    marginTop: SPACING.md,
-  },
-  legendItem: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 5 },
-  legendLabel: { flexShrink: 1 },
-  goalRing: {
+  ring: {
     width: 11,
     height: 11,
     borderWidth: 2.5,

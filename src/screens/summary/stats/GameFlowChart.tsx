@@ -10,14 +10,13 @@ import { useColors } from '../../../ui/theme/theme';
 import { FONTS } from '../../../ui/theme/tokens';
 
 const PLOT_HEIGHT = 164;
-const MAX_BAR_LENGTH = 52;
+const MAX_BAR_LENGTH = 75;
+const MAX_BAR_LENGTH_WITH_MARKERS = 52;
 /** The longest bar fills the plot, unless that would exaggerate a game closer than this. */
 const MIN_FULL_BALANCE = 0.25;
 const MARKER_OFFSET = 62;
-const GOAL_COUNT_OFFSET = 75;
+const SCORE_COUNT_OFFSET = 75;
 const MARKER_RADIUS = 4.5;
-/** With more goal markers than this, they shrink to the width of a bar. */
-const MAX_FULL_SIZE_MARKER_COUNT = 10;
 const MAX_BAR_WIDTH = 22;
 /** The padding that chart-kit puts around the plot, which the wrapper's margins cancel. */
 const CHART_PADDING = { top: 18, right: 14, bottom: 34, left: 10 };
@@ -26,17 +25,17 @@ type FlowRow = {
   index: number;
   team1: number;
   team2: number;
-  goalCounts: BySide<number>;
+  scoreCounts: BySide<number>;
   startsLaterPeriod: boolean;
 };
 
 function listFlowRows(flows: PeriodFlow[]): FlowRow[] {
   return flows
     .flatMap(({ intervals }, periodIndex) =>
-      intervals.map(({ balance, goalCounts }, intervalIndex) => ({
+      intervals.map(({ balance, scoreCounts }, intervalIndex) => ({
         team1: Math.max(0, balance),
         team2: Math.min(0, balance),
-        goalCounts,
+        scoreCounts,
         startsLaterPeriod: periodIndex > 0 && intervalIndex === 0,
       })),
     )
@@ -47,20 +46,22 @@ interface GameFlowChartProps {
   flows: PeriodFlow[];
   palettes: BySide<TeamPalette>;
   width: number;
+  hasMarkers: boolean;
 }
 
-/** Team 1's bars and goals are above the center line, and team 2's are below it. */
-export function GameFlowChart({ flows, palettes, width }: GameFlowChartProps): ReactNode {
+/** Team 1's bars and scores are above the center line, and team 2's are below it. */
+export function GameFlowChart({
+  flows,
+  palettes,
+  width,
+  hasMarkers,
+}: GameFlowChartProps): ReactNode {
   const colors = useColors();
   const rows = listFlowRows(flows);
   const slotWidth = width / rows.length;
-  const markerCount = rows.filter(({ goalCounts }) => goalCounts[1] + goalCounts[2] > 0).length;
-  const markerRadius =
-    markerCount > MAX_FULL_SIZE_MARKER_COUNT
-      ? Math.min(MARKER_RADIUS, slotWidth * 0.34)
-      : MARKER_RADIUS;
   const fullBalance = Math.max(MIN_FULL_BALANCE, ...rows.map((row) => row.team1 - row.team2));
-  const domainLimit = (fullBalance * PLOT_HEIGHT) / 2 / MAX_BAR_LENGTH;
+  const maxBarLength = hasMarkers ? MAX_BAR_LENGTH_WITH_MARKERS : MAX_BAR_LENGTH;
+  const domainLimit = (fullBalance * PLOT_HEIGHT) / 2 / maxBarLength;
 
   function renderBar({ bar }: BarChartRenderBarProps<FlowRow>): ReactNode {
     const side = bar.seriesIndex === 0 ? 1 : 2;
@@ -68,7 +69,7 @@ export function GameFlowChart({ flows, palettes, width }: GameFlowChartProps): R
     const centerX = bar.x + bar.width / 2;
     const barWidth = Math.min(bar.width, MAX_BAR_WIDTH);
     const dividerX = centerX - slotWidth / 2;
-    const goalCount = bar.raw?.goalCounts[side] ?? 0;
+    const scoreCount = hasMarkers ? (bar.raw?.scoreCounts[side] ?? 0) : 0;
     return (
       <G>
         {bar.raw?.startsLaterPeriod && (
@@ -76,7 +77,7 @@ export function GameFlowChart({ flows, palettes, width }: GameFlowChartProps): R
             x1={dividerX}
             x2={dividerX}
             y1={bar.baselineY}
-            y2={bar.baselineY + direction * GOAL_COUNT_OFFSET}
+            y2={bar.baselineY + direction * SCORE_COUNT_OFFSET}
             stroke={colors.textMuted}
             strokeOpacity={0.45}
             strokeDasharray="3 3"
@@ -92,26 +93,26 @@ export function GameFlowChart({ flows, palettes, width }: GameFlowChartProps): R
             fill={bar.color}
           />
         )}
-        {goalCount > 0 && (
+        {scoreCount > 0 && (
           <Circle
             cx={centerX}
             cy={bar.baselineY + direction * MARKER_OFFSET}
-            r={markerRadius}
+            r={MARKER_RADIUS}
             fill={colors.surface}
             stroke={bar.color}
-            strokeWidth={markerRadius * 0.6}
+            strokeWidth={MARKER_RADIUS * 0.6}
           />
         )}
-        {goalCount > 1 && (
+        {scoreCount > 1 && (
           <SvgText
             x={centerX}
-            y={bar.baselineY + direction * GOAL_COUNT_OFFSET + 4}
+            y={bar.baselineY + direction * SCORE_COUNT_OFFSET + 4}
             fill={palettes[side].text}
             fontFamily={FONTS.numberSemiBold}
-            fontSize={slotWidth < 8 ? 10 : 13}
+            fontSize={13}
             textAnchor="middle"
           >
-            {goalCount}
+            {scoreCount}
           </SvgText>
         )}
       </G>

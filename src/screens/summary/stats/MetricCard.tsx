@@ -1,38 +1,80 @@
 import type { ReactNode } from 'react';
-import type { Game } from '../../../domain/game/game';
 import type { BySide } from '../../../domain/game/sides';
-import { listMetrics, type MetricGroup } from '../../../domain/statistics/metrics';
+import type { GameAnalysis } from '../../../domain/statistics/gameAnalysis';
+import type { Metric } from '../../../domain/statistics/metrics';
 import { getMetricValues } from '../../../domain/statistics/metricValues';
-import type { TeamStatistics } from '../../../domain/statistics/statistics';
+import { getStatisticsAt, type TeamStatistics } from '../../../domain/statistics/statistics';
+import { getTrackedValues } from '../../../domain/statistics/tracking';
 import { Card } from '../../../ui/layout/Card';
 import { ComparisonRow } from '../ComparisonRow';
+import { CardNote } from './CardNote';
 import { DefinitionsButton } from './DefinitionsButton';
+import type { ScopeProps } from './ScopeProps';
+import { listShootingNotes } from './shootingNotes';
+import { getGroupTitle, listRowMetrics, type RowGroup } from './summaryCards';
+import { useRunningTimestamp } from './useRunningTimestamp';
 
-interface MetricCardProps {
-  title: string;
-  group: MetricGroup;
-  game: Game;
+interface MetricRowsProps {
+  analysis: GameAnalysis;
+  metrics: Metric[];
   statistics: BySide<TeamStatistics>;
 }
 
-export function MetricCard({ title, group, game, statistics }: MetricCardProps): ReactNode {
-  const metrics = listMetrics(game).filter((metric) => metric.group === group);
+function MetricRows({
+  analysis: { game, tracking },
+  metrics,
+  statistics,
+}: MetricRowsProps): ReactNode {
+  return metrics.map((metric) => {
+    const values = metric.isShownUntracked
+      ? getMetricValues(metric, statistics)
+      : getTrackedValues(metric, statistics, tracking);
+    return (
+      <ComparisonRow
+        key={metric.key}
+        metric={metric}
+        team1Value={values[1]}
+        team2Value={values[2]}
+        teams={game.teams}
+        testIDPrefix="summary"
+      />
+    );
+  });
+}
+
+function RunningRows({ analysis, scope, metrics }: ScopeProps & { metrics: Metric[] }): ReactNode {
+  const timestamp = useRunningTimestamp(analysis.game, scope.possessionTally);
+  return (
+    <MetricRows
+      analysis={analysis}
+      metrics={metrics}
+      statistics={getStatisticsAt(scope, timestamp)}
+    />
+  );
+}
+
+interface MetricCardProps extends ScopeProps {
+  group: RowGroup;
+}
+
+export function MetricCard({ analysis, scope, group }: MetricCardProps): ReactNode {
+  const title = getGroupTitle(analysis.game, group);
+  const metrics = listRowMetrics(analysis, group);
+  const notes = group === 'shooting' ? listShootingNotes(analysis, scope.period) : [];
   return (
     <Card
       title={title}
       accessory={<DefinitionsButton title={title} definitions={metrics} />}
       testID={`summary.card.${group}`}
     >
-      {metrics.map((metric) => (
-        <ComparisonRow
-          key={metric.key}
-          metric={metric}
-          team1Value={getMetricValues(metric, statistics)[1]}
-          team2Value={getMetricValues(metric, statistics)[2]}
-          teams={game.teams}
-          testIDPrefix="summary"
-        />
+      {notes.map((note) => (
+        <CardNote key={note} text={note} />
       ))}
+      {group === 'control' ? (
+        <RunningRows analysis={analysis} metrics={metrics} scope={scope} />
+      ) : (
+        <MetricRows analysis={analysis} metrics={metrics} statistics={scope.statistics} />
+      )}
     </Card>
   );
 }

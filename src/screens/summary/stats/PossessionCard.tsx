@@ -1,81 +1,79 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DonutChart } from 'react-native-chart-kit/v2';
+import { TeamName } from '../../../components/team/TeamName';
 import { useTeamPalettes } from '../../../components/team/useTeamPalettes';
-import { formatDuration, formatPercentage } from '../../../domain/formatting/format';
-import { mapSides, SIDES, type BySide, type Side } from '../../../domain/game/sides';
+import {
+  formatDuration,
+  formatDurationSum,
+  formatPercentage,
+} from '../../../domain/formatting/format';
+import { getOpponent, mapSides, SIDES, type BySide, type Side } from '../../../domain/game/sides';
 import { POSSESSION_PCT, POSSESSION_TIME } from '../../../domain/statistics/metrics';
 import { describeMetricValues } from '../../../domain/statistics/metricValues';
-import type { TeamTotals } from '../../../domain/statistics/totals';
+import { getPossessionStatistics } from '../../../domain/statistics/possessionTally';
 import { getDistinctName } from '../../../domain/teams/names';
 import type { TeamIdentity } from '../../../domain/teams/team';
-import { Card } from '../../../ui/layout/Card';
+import { Card, useCardContentWidth } from '../../../ui/layout/Card';
 import { ChartFigure, useChartTheme } from '../../../ui/layout/Chart';
 import { useContentLayout } from '../../../ui/layout/layout';
+import { FittedText } from '../../../ui/text/FittedText';
 import { Text } from '../../../ui/theme/Text';
 import { useColors } from '../../../ui/theme/theme';
+import { CardNote } from './CardNote';
 import { DefinitionsButton } from './DefinitionsButton';
+import type { ScopeProps } from './ScopeProps';
+import { useRunningTimestamp } from './useRunningTimestamp';
 
 const DEFINITIONS = [POSSESSION_PCT, POSSESSION_TIME];
 
-interface PossessionProps {
+interface DonutProps {
   teams: BySide<TeamIdentity>;
-  totals: BySide<TeamTotals>;
+  /** A whole number, so that most ticks of the clock do not redraw the chart. */
+  team1Pct: number | null;
+  size: number;
 }
 
-function PossessionDonut({ teams, totals, size }: PossessionProps & { size: number }): ReactNode {
+const Donut = memo(function Donut({ teams, team1Pct, size }: DonutProps): ReactNode {
   const colors = useColors();
   const palettes = useTeamPalettes(teams);
-  const timeInPlay = formatDuration(totals[1].possessionMs + totals[2].possessionMs);
-  const shares = describeMetricValues(
-    POSSESSION_PCT,
-    mapSides((side) => totals[side].possessionPct),
-    teams,
-  );
   // Slices run clockwise from the top, so the reverse order puts each team on its own side.
-  const slices = SIDES.map((side) => ({
-    value: totals[side].possessionMs,
-    color: palettes[side].fill,
-  }))
-    .filter((slice) => slice.value > 0)
-    .reverse();
-
+  const slices =
+    team1Pct === null
+      ? [{ value: 1, color: colors.surfaceMuted }]
+      : [
+          { value: 100 - team1Pct, color: palettes[2].fill },
+          { value: team1Pct, color: palettes[1].fill },
+        ].filter((slice) => slice.value > 0);
   return (
-    <ChartFigure
-      description={`Possession: ${shares}, ${timeInPlay} in play`}
-      testID="summary.possessionChart"
-    >
-      <DonutChart
-        data={slices.length > 0 ? slices : [{ value: 1, color: colors.surfaceMuted }]}
-        valueKey="value"
-        colorKey="color"
-        width={size}
-        height={size}
-        innerRadiusRatio={0.73}
-        legend={false}
-        sliceSeparator={{ visible: slices.length === 2, color: colors.surface, width: 3 }}
-        theme={useChartTheme()}
-      />
-      <View style={[StyleSheet.absoluteFill, styles.donutLabel]}>
-        <Text variant="value" maxFontSizeMultiplier={1.2}>
-          {timeInPlay}
-        </Text>
-        <Text variant="caption" size={12} isMuted maxFontSizeMultiplier={1.2}>
-          in play
-        </Text>
-      </View>
-    </ChartFigure>
+    <DonutChart
+      data={slices}
+      valueKey="value"
+      colorKey="color"
+      width={size}
+      height={size}
+      innerRadiusRatio={0.73}
+      legend={false}
+      sliceSeparator={{ visible: slices.length === 2, color: colors.surface, width: 3 }}
+      theme={useChartTheme()}
+    />
   );
-}
+});
 
-export function PossessionCard({ teams, totals }: PossessionProps): ReactNode {
+function PossessionSplit({ analysis: { game }, scope }: ScopeProps): ReactNode {
+  const { teams } = game;
+  const timestamp = useRunningTimestamp(game, scope.possessionTally);
+  const possession = getPossessionStatistics(scope.possessionTally, timestamp);
+  const shares = mapSides((side) => possession[side].possessionPct);
+  const timeInPlay = formatDurationSum(SIDES.map((side) => possession[side].possessionMs));
   const palettes = useTeamPalettes(teams);
-  const { isNarrow } = useContentLayout();
+  const donutSize = useContentLayout().isNarrow ? 116 : 138;
+  const sideWidth = (useCardContentWidth() - donutSize) / 2;
 
-  function renderTeam(side: Side): ReactNode {
-    const align = side === 1 ? 'left' : 'right';
-    const share = formatPercentage(totals[side].possessionPct);
-    const time = formatDuration(totals[side].possessionMs);
+  function renderSide(side: Side): ReactNode {
+    const share = formatPercentage(shares[side]);
+    const time = formatDuration(possession[side].possessionMs);
+    const textProps = { width: sideWidth, align: side === 1 ? 'left' : 'right' } as const;
     return (
       <View
         accessible
@@ -83,43 +81,68 @@ export function PossessionCard({ teams, totals }: PossessionProps): ReactNode {
         aria-label={`${getDistinctName(teams, side)} possession, ${share}, ${time}`}
         style={styles.side}
       >
-        <Text variant="captionStrong" isMuted align={align} numberOfLines={1}>
-          {teams[side].name}
-        </Text>
-        <Text
+        <TeamName
+          {...textProps}
+          name={teams[side].name}
+          opponentName={teams[getOpponent(side)].name}
+          variant="captionStrong"
+          isMuted
+        />
+        <FittedText
+          {...textProps}
+          text={share}
           variant="clock"
-          size={isNarrow ? 24 : 33}
           color={palettes[side].text}
-          align={align}
-          maxFontSizeMultiplier={1}
           testID={`summary.possessionPct.${side}`}
-        >
-          {share}
-        </Text>
-        <Text
+        />
+        <FittedText
+          {...textProps}
+          text={time}
           variant="value"
-          size={isNarrow ? 19 : 22}
-          align={align}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.2}
           testID={`summary.possessionTime.${side}`}
-        >
-          {time}
-        </Text>
+        />
       </View>
     );
   }
 
+  return (
+    <View style={styles.row}>
+      {renderSide(1)}
+      <ChartFigure
+        description={`Possession: ${describeMetricValues(POSSESSION_PCT, shares, teams)}, ${timeInPlay} in play`}
+        testID="summary.possessionChart"
+      >
+        <Donut teams={teams} team1Pct={shares[1] && Math.round(shares[1])} size={donutSize} />
+        <View style={[StyleSheet.absoluteFill, styles.donutLabel]}>
+          <Text variant="value" maxFontSizeMultiplier={1.1}>
+            {timeInPlay}
+          </Text>
+          <Text variant="footnote" isMuted maxFontSizeMultiplier={1.2}>
+            in play
+          </Text>
+        </View>
+      </ChartFigure>
+      {renderSide(2)}
+    </View>
+  );
+}
+
+export function PossessionCard({ analysis, scope }: ScopeProps): ReactNode {
+  const { teams, possessionMs, openSegment } = analysis.game;
+  const [timedSide, otherTimedSide] = SIDES.filter(
+    (side) => possessionMs[side] > 0 || openSegment?.side === side,
+  );
   return (
     <Card
       title="Possession"
       accessory={<DefinitionsButton title="Possession" definitions={DEFINITIONS} />}
       testID="summary.card.possession"
     >
-      <View style={styles.row}>
-        {renderTeam(1)}
-        <PossessionDonut teams={teams} totals={totals} size={isNarrow ? 120 : 138} />
-        {renderTeam(2)}
-      </View>
+      {timedSide && !otherTimedSide && (
+        <CardNote text={`The clock ran only for ${getDistinctName(teams, timedSide)}.`} />
+      )}
+      <PossessionSplit analysis={analysis} scope={scope} />
     </Card>
   );
 }

@@ -1,26 +1,40 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { PeriodFilter } from '../../../components/game/PeriodFilter';
-import { useClockTick } from '../../../components/game/useClockTick';
-import { formatPeriodScore } from '../../../domain/formatting/formatScore';
+import { formatScore } from '../../../domain/formatting/formatScore';
 import type { GameRecord } from '../../../domain/game/game';
-import { calculatePossessionByInterval } from '../../../domain/statistics/gameFlow';
-import {
-  calculateStatistics,
-  calculateStatisticsByPeriod,
-} from '../../../domain/statistics/statistics';
+import { getPoints } from '../../../domain/game/score';
+import { analyzeGame, getScope } from '../../../domain/statistics/gameAnalysis';
+import { listKeyPoints } from '../../../domain/statistics/keyPoints/keyPoints';
 import { readGameTimestamp } from '../../../state/clock';
+import { useEarlierFigures } from '../../../state/queries/useEarlierFigures';
 import { useStores } from '../../../state/StoresContext';
-import { FinishedGameActions } from '../FinishedGameActions';
+import { Columns } from '../../../ui/layout/Columns';
+import { useContentLayout } from '../../../ui/layout/layout';
 import { GameFlowCard } from './GameFlowCard';
+import { KeyPointsCard } from './KeyPointsCard';
+import { LeadCard } from './LeadCard';
 import { MetricCard } from './MetricCard';
-import { PeriodTable } from './PeriodTable';
+import { LineScoreCard, PeriodsCard } from './periodCards';
 import { PossessionCard } from './PossessionCard';
-import { listSummaryCards, type SummaryCard } from './summaryCards';
+import type { ScopeProps } from './ScopeProps';
+import { listSummaryCards, splitIntoColumns, type SummaryCard } from './summaryCards';
 
-/** The cards below the fold render right after the first frame. */
-const FIRST_FRAME_CARD_COUNT = 2;
-
-const GROUP_TITLES = { shooting: 'Shooting', passing: 'Passing', control: 'Control' };
+function renderCard(card: SummaryCard, props: ScopeProps): ReactNode {
+  switch (card) {
+    case 'lineScore':
+      return <LineScoreCard key={card} analysis={props.analysis} />;
+    case 'periods':
+      return <PeriodsCard key={card} analysis={props.analysis} />;
+    case 'lead':
+      return <LeadCard key={card} {...props} />;
+    case 'possession':
+      return <PossessionCard key={card} {...props} />;
+    case 'gameFlow':
+      return <GameFlowCard key={card} {...props} />;
+    default:
+      return <MetricCard key={card} group={card} {...props} />;
+  }
+}
 
 interface StatsPaneProps {
   record: GameRecord;
@@ -29,60 +43,43 @@ interface StatsPaneProps {
   onChangePeriod(period: number | null): void;
 }
 
-export function StatsPane({ record, period, onChangePeriod }: StatsPaneProps): ReactNode {
+/** Analyzes each record once. A running clock re-renders only the figures that it changes. */
+export const StatsPane = memo(function StatsPane({
+  record,
+  period,
+  onChangePeriod,
+}: StatsPaneProps): ReactNode {
   const { game } = record;
-  const isFirstFrame = useDeferredValue(false, true);
-  const timestamp = readGameTimestamp(useStores(), game);
-  const statistics = calculateStatistics(record, period, timestamp);
-  const periods = calculateStatisticsByPeriod(record, timestamp);
-  const periodScores = periods.map((row) => formatPeriodScore(game, row.period));
-  const isSelected = (row: { period: number }): boolean => period === null || row.period === period;
-  useClockTick(
-    game.openSegment && isSelected(game.openSegment)
-      ? statistics[game.openSegment.side].possessionMs
-      : null,
+  const stores = useStores();
+  const analysis = useMemo(
+    () => analyzeGame(record, readGameTimestamp(stores, record.game)),
+    [stores, record],
   );
-
-  function renderCard(card: SummaryCard): ReactNode {
-    switch (card) {
-      case 'possession':
-        return <PossessionCard key={card} teams={game.teams} totals={statistics} />;
-      case 'periods':
-        return <PeriodTable key={card} game={game} periods={periods} />;
-      case 'gameFlow':
-        return (
-          <GameFlowCard
-            key={card}
-            game={game}
-            flows={calculatePossessionByInterval(record, timestamp).filter(isSelected)}
-          />
-        );
-      default:
-        return (
-          <MetricCard
-            key={card}
-            title={GROUP_TITLES[card]}
-            group={card}
-            game={game}
-            statistics={statistics}
-          />
-        );
-    }
-  }
+  const scope = getScope(analysis, period);
+  const keyPoints = listKeyPoints(analysis, scope, useEarlierFigures(game.id));
+  const cards = listSummaryCards(analysis, scope);
+  const { left, right } = useContentLayout().isTablet
+    ? splitIntoColumns(analysis, cards, keyPoints.length)
+    : { left: cards, right: [] };
 
   return (
     <>
       <PeriodFilter
         game={game}
-        period={period}
+        period={scope.period}
         onChange={onChangePeriod}
-        details={periodScores}
+        details={analysis.periods.map((row) => formatScore(getPoints(game, row.period)))}
         testIDPrefix="summary.period"
       />
-      {listSummaryCards(statistics, period === null && periods.length > 1)
-        .slice(0, isFirstFrame ? FIRST_FRAME_CARD_COUNT : undefined)
-        .map(renderCard)}
-      {!isFirstFrame && game.state === 'finished' && <FinishedGameActions game={game} />}
+      <Columns
+        left={
+          <>
+            {keyPoints.length > 0 && <KeyPointsCard teams={game.teams} keyPoints={keyPoints} />}
+            {left.map((card) => renderCard(card, { analysis, scope }))}
+          </>
+        }
+        right={right.length > 0 && right.map((card) => renderCard(card, { analysis, scope }))}
+      />
     </>
   );
-}
+});

@@ -1,24 +1,31 @@
 import { formatCount } from '../../../domain/formatting/format';
-import type { Game } from '../../../domain/game/game';
 import { getPeriodName } from '../../../domain/game/periods';
 import { SIDES, type Side } from '../../../domain/game/sides';
-import type { FlowInterval, PeriodFlow } from '../../../domain/statistics/gameFlow';
+import { getScoringSystem } from '../../../domain/sports/scoringSystems';
+import type { GameAnalysis } from '../../../domain/statistics/gameAnalysis';
+import { filterByPeriod, type PeriodStatistics } from '../../../domain/statistics/statistics';
 import { getDistinctName } from '../../../domain/teams/names';
 
-function describeTeamFlow(game: Game, side: Side, intervals: FlowInterval[]): string {
+function describeTeamFlow(
+  { game, flows }: GameAnalysis,
+  { period, statistics }: PeriodStatistics,
+  side: Side,
+): string {
+  const intervals = flows[period - 1]?.intervals ?? [];
   const leadCount = intervals.filter(({ balance }) =>
     side === 1 ? balance > 0 : balance < 0,
   ).length;
-  const goalCount = intervals.reduce((sum, { goalCounts }) => sum + goalCounts[side], 0);
-  return `${getDistinctName(game.teams, side)} had more of the ball in ${leadCount} of ${formatCount(intervals.length, 'spell')} and scored ${formatCount(goalCount, 'goal')}`;
+  // The period's total includes the scores that were added later, which the chart cannot place.
+  const score = formatCount(statistics[side].points, getScoringSystem(game).scoreNoun);
+  return `${getDistinctName(game.teams, side)} had more of the ball in ${leadCount} of ${formatCount(intervals.length, 'spell')} and scored ${score}`;
 }
 
-/** Returns the text equivalent of the game flow chart. */
-export function describeGameFlow(game: Game, flows: PeriodFlow[]): string {
-  return flows
-    .map(
-      ({ period, intervals }) =>
-        `${getPeriodName(game, period)}: ${SIDES.map((side) => describeTeamFlow(game, side, intervals)).join('; ')}.`,
-    )
+/** Returns the text equivalent of the game flow chart, for `period` or, if null, the full game. */
+export function describeGameFlow(analysis: GameAnalysis, period: number | null): string {
+  return filterByPeriod(analysis.periods, period)
+    .map((scope) => {
+      const descriptions = SIDES.map((side) => describeTeamFlow(analysis, scope, side));
+      return `${getPeriodName(analysis.game, scope.period)}: ${descriptions.join('; ')}.`;
+    })
     .join(' ');
 }

@@ -1,24 +1,78 @@
-import { buildTotals } from '../../../../test/support/builders';
-import { listPeriodMetricKeys, listSummaryCards } from './summaryCards';
+import {
+  BASKETBALL_SETUP,
+  readAnalysis,
+  recordCounts,
+  recordScores,
+  VOLLEYBALL_SETUP,
+} from '../../../../test/support/analysisSteps';
+import { MINUTE } from '../../../../test/support/createTestPhone';
+import { holdPossession, startTestGame } from '../../../../test/support/storeSteps';
+import { endLivePeriod } from '../../../state/actions/liveActions';
+import { listPeriodMetrics, listSummaryCards, splitIntoColumns } from './summaryCards';
 
-test('a shots-only game has a Summary that leads with shots', () => {
-  const cards = listSummaryCards(buildTotals({}, { shotMiss: 1 }), true);
+function readCards(stores) {
+  const analysis = readAnalysis(stores);
+  return listSummaryCards(analysis, analysis.fullGame);
+}
 
-  expect(cards).toEqual(['shooting', 'periods', 'possession', 'passing']);
-});
+function startTwoPeriodGame(counts, setup = {}) {
+  const stores = startTestGame(setup);
+  recordCounts(stores, 1, counts);
+  endLivePeriod(stores);
+  recordCounts(stores, 2, counts);
+  return stores;
+}
 
 test('a game with nothing tracked has only the three basic cards', () => {
-  expect(listSummaryCards(buildTotals(), true)).toEqual(['possession', 'shooting', 'passing']);
+  expect(readCards(startTestGame())).toEqual(['possession', 'shooting', 'passing']);
 });
 
 test('cards with data come before cards without', () => {
-  const cards = listSummaryCards(buildTotals({ passAttempt: 1 }, {}, { 1: 1, 2: 0 }), false);
-
-  expect(cards).toEqual(['possession', 'passing', 'gameFlow', 'control', 'shooting']);
+  expect(readCards(startTwoPeriodGame({ shotMiss: 1 }))).toEqual([
+    'shooting',
+    'periods',
+    'possession',
+    'passing',
+  ]);
 });
 
-test('the table by period has goals and whatever any period tracked', () => {
-  const periods = [{ statistics: buildTotals() }, { statistics: buildTotals({ passAttempt: 1 }) }];
+test.each([
+  [
+    [1, 2],
+    ['possession', 'gameFlow', 'control', 'shooting', 'passing'],
+  ],
+  [[1], ['possession', 'shooting', 'passing']],
+])('possession for the sides %j gives %j', (sides, expected) => {
+  const stores = startTestGame();
+  sides.forEach((side) => holdPossession(stores, side, MINUTE));
 
-  expect(listPeriodMetricKeys(periods)).toEqual(['goals', 'passPct']);
+  expect(readCards(stores)).toEqual(expected);
+});
+
+test('a high-scoring game with only scores has no empty card', () => {
+  const stores = startTwoPeriodGame({ twoPointer: 6 }, BASKETBALL_SETUP);
+
+  expect(readCards(stores)).toEqual(['lineScore', 'lead', 'scoring', 'periods']);
+});
+
+test("a game in sets shows the first set's points", () => {
+  const stores = startTestGame(VOLLEYBALL_SETUP);
+  recordScores(stores, '1', 'point');
+
+  expect(readCards(stores)).toEqual(['lineScore']);
+});
+
+test('the table by period offers the score and what was tracked', () => {
+  const analysis = readAnalysis(startTwoPeriodGame({ shotOnNet: 1 }));
+
+  expect(listPeriodMetrics(analysis).map(({ label }) => label)).toEqual(['Goals', 'Shots on net']);
+});
+
+test('on a tablet, the first card goes beside the key points', () => {
+  const analysis = readAnalysis(startTestGame());
+
+  expect(splitIntoColumns(analysis, ['lead', 'possession'], 3)).toEqual({
+    left: ['possession'],
+    right: ['lead'],
+  });
 });

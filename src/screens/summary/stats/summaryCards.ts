@@ -1,52 +1,113 @@
-import { SIDES, type BySide } from '../../../domain/game/sides';
-import { GOALS } from '../../../domain/sports/systems/goals';
-import { getMetric, type MetricKey } from '../../../domain/statistics/metrics';
-import type { PeriodStatistics } from '../../../domain/statistics/statistics';
-import type { TeamTotals } from '../../../domain/statistics/totals';
+import type { GameFacts } from '../../../domain/game/game';
+import { SIDES } from '../../../domain/game/sides';
+import { getScoringSystem, isPlayedInSets } from '../../../domain/sports/scoringSystems';
+import type { GameAnalysis } from '../../../domain/statistics/gameAnalysis';
+import { hasLeadChart } from '../../../domain/statistics/lead';
+import {
+  createScoreMetric,
+  listMetrics,
+  type Metric,
+  type MetricKey,
+} from '../../../domain/statistics/metrics';
+import type { ScopeStatistics } from '../../../domain/statistics/statistics';
+import { isTrackedForEitherSide, listHeadlineMetrics } from '../../../domain/statistics/tracking';
 
-const GROUP_TOTALS = {
-  possession: 'possessionMs',
-  control: 'possessionMs',
-  shooting: 'shotAttempts',
-  passing: 'passAttempts',
-};
-type CardGroup = keyof typeof GROUP_TOTALS;
+const EVENT_GROUPS = ['scoring', 'shooting', 'passing', 'counters'] as const;
 
-function hasGroupData(group: CardGroup, totals: BySide<TeamTotals>): boolean {
-  return SIDES.some((side) => totals[side][GROUP_TOTALS[group]]);
+export type RowGroup = (typeof EVENT_GROUPS)[number] | 'control';
+
+export type SummaryCard = RowGroup | 'lineScore' | 'lead' | 'possession' | 'periods' | 'gameFlow';
+
+export function getGroupTitle(game: GameFacts, group: RowGroup): string {
+  return {
+    scoring: 'Scoring',
+    shooting: getScoringSystem(game).attemptNoun === 'kick' ? 'Kicking' : 'Shooting',
+    passing: 'Passing',
+    counters: 'Counters',
+    control: 'Control',
+  }[group];
 }
 
-export type SummaryCard = CardGroup | 'periods' | 'gameFlow';
-
-const ALWAYS_SHOWN_GROUPS: CardGroup[] = ['possession', 'shooting', 'passing'];
-const PERIOD_METRIC_KEYS: MetricKey[] = ['goals', 'shotsOnNet', 'passPct', 'possessionPct'];
-
-/** Cards with data come first. A card that is not always shown is left out when it has none. */
-export function listSummaryCards(
-  totals: BySide<TeamTotals>,
-  hasSeveralPeriods: boolean,
-): SummaryCard[] {
-  const trackedGroups = ALWAYS_SHOWN_GROUPS.filter((group) => hasGroupData(group, totals));
-  const cards: SummaryCard[] = [...trackedGroups];
-  if (hasSeveralPeriods && trackedGroups.length > 0) {
-    cards.push('periods');
-  }
-  if (trackedGroups.includes('possession')) {
-    cards.push('gameFlow', 'control');
-  }
-  return [...cards, ...ALWAYS_SHOWN_GROUPS.filter((group) => !trackedGroups.includes(group))];
-}
-
-/** Returns the rows of the table by period: goals, and the others if any period has data. */
-export function listPeriodMetricKeys(periods: PeriodStatistics[]): MetricKey[] {
-  return PERIOD_METRIC_KEYS.filter(
-    (key) =>
-      key === 'goals' ||
-      periods.some(({ statistics }) =>
-        hasGroupData(
-          getMetric({ scoringSystemId: GOALS.id, counters: [] }, key).group as CardGroup,
-          statistics,
-        ),
-      ),
+/** Returns the rows of a card. One that was tracked for neither side is left out. */
+export function listRowMetrics({ game, tracking }: GameAnalysis, group: RowGroup): Metric[] {
+  return listMetrics(game).filter(
+    (metric) =>
+      metric.group === group &&
+      (metric.isShownUntracked || isTrackedForEitherSide(metric, tracking)),
   );
+}
+
+/** A game with many scores gets its period scores as a card of their own, below the header. */
+export function hasLineScore({ game, periods }: GameAnalysis): boolean {
+  const isHighScoring = getScoringSystem(game).scoreNoun === 'point' || hasLeadChart(game);
+  return isPlayedInSets(game) || (periods.length > 1 && isHighScoring);
+}
+
+/** Returns the metrics that the table by period offers. */
+export function listPeriodMetrics(analysis: GameAnalysis): Metric[] {
+  const { game, tracking } = analysis;
+  return [
+    ...(hasLineScore(analysis) ? [] : [createScoreMetric(game)]),
+    ...listHeadlineMetrics(game, tracking),
+    ...listRowMetrics(analysis, 'counters'),
+  ];
+}
+
+/** Cards with data come first, then those whose rows are all zero or "—". */
+export function listSummaryCards(analysis: GameAnalysis, scope: ScopeStatistics): SummaryCard[] {
+  const { game, tracking, periods } = analysis;
+  const hasValue = (key: MetricKey): boolean => SIDES.some((side) => scope.statistics[side][key]);
+  const hasData = (group: RowGroup): boolean =>
+    listRowMetrics(analysis, group).some(({ key }) => hasValue(key));
+  const groups = EVENT_GROUPS.filter((group) => listRowMetrics(analysis, group).length > 0);
+  const hasPossessionTime = hasValue('possessionMs');
+  const hasAnyData = game.periodCounts.length > 0 || tracking[1].possession;
+  const showsUntrackedRows = getScoringSystem(game).metrics.some((row) => row.isShownUntracked);
+
+  const cards: (SummaryCard | false)[] = [
+    hasLineScore(analysis) && 'lineScore',
+    hasLeadChart(game) && hasValue('points') && 'lead',
+    hasPossessionTime && 'possession',
+    ...groups.filter(hasData),
+    periods.length > 1 && hasAnyData && listPeriodMetrics(analysis).length > 0 && 'periods',
+    hasPossessionTime && tracking[1].possession && 'gameFlow',
+    hasPossessionTime && tracking[1].possession && 'control',
+    !hasPossessionTime && (showsUntrackedRows || game.state === 'running') && 'possession',
+    ...groups.filter((group) => !hasData(group)),
+  ];
+  return cards.filter((card) => card !== false);
+}
+
+/** Returns a card's approximate height, in comparison rows. */
+function estimateCardHeight(analysis: GameAnalysis, card: SummaryCard): number {
+  switch (card) {
+    case 'lineScore':
+      return 3;
+    case 'possession':
+      return 4;
+    case 'periods':
+      return 5;
+    case 'gameFlow':
+    case 'lead':
+      return 6;
+    default:
+      return listRowMetrics(analysis, card).length + 1;
+  }
+}
+
+/** Puts each card in the shorter of two columns. The left one starts with the key points. */
+export function splitIntoColumns(
+  analysis: GameAnalysis,
+  cards: SummaryCard[],
+  keyPointCount: number,
+): { left: SummaryCard[]; right: SummaryCard[] } {
+  const left: SummaryCard[] = [];
+  const right: SummaryCard[] = [];
+  let heightDifference = keyPointCount > 0 ? keyPointCount + 1 : 0;
+  for (const card of cards) {
+    const isLeft = heightDifference <= 0;
+    (isLeft ? left : right).push(card);
+    heightDifference += (isLeft ? 1 : -1) * estimateCardHeight(analysis, card);
+  }
+  return { left, right };
 }

@@ -1,0 +1,138 @@
+import type { GameFacts } from '../../game/game';
+import { getPeriodPhrase } from '../../game/periods';
+import { getShootout, isResult } from '../../game/score';
+import { getOpponent, SIDES, type Side } from '../../game/sides';
+import { getScoringSystem, isPlayedInSets } from '../../sports/scoringSystems';
+import { getDistinctName } from '../../teams/names';
+import type { GameAnalysis } from '../gameAnalysis';
+import {
+  countScoringEvents,
+  groupLeadSeries,
+  hasKnownOrder,
+  hasLeadChart,
+  listLeads,
+  summarizeLead,
+  type PeriodLead,
+} from '../lead';
+import { filterByPeriod, type PeriodStatistics, type ScopeStatistics } from '../statistics';
+import { getComebackEffect, getCountEffect, getRunEffect } from './effects';
+import type { KeyPoint } from './keyPoint';
+import { getPeriodSuffix, spellCount } from './phrases';
+
+/** Converts points to scores of the game's average value, which compare between sports. */
+function convertToScoreCount(
+  { game, fullGame: { statistics } }: GameAnalysis,
+  points: number,
+): number {
+  return (points * countScoringEvents(game)) / (statistics[1].points + statistics[2].points);
+}
+
+function getScoreSource(side: Side, period: number | null): string {
+  return `score.${side}.${period}`;
+}
+
+/** Reports a period that a team won by more than all the other periods together. */
+function findDecisivePeriod(
+  analysis: GameAnalysis,
+  { period, statistics }: PeriodStatistics,
+  side: Side,
+): KeyPoint | null {
+  const { game, fullGame } = analysis;
+  const points = statistics[side].points;
+  const otherPoints = statistics[getOpponent(side)].points;
+  const margin = points - otherPoints;
+  const gameMargin =
+    fullGame.statistics[side].points - fullGame.statistics[getOpponent(side)].points;
+  const hasEnded = isResult(game) || period < game.currentPeriod;
+  if (!hasEnded || margin <= Math.max(0, gameMargin - margin)) {
+    return null;
+  }
+  const figure = `${points}–${otherPoints}`;
+  return {
+    side,
+    figure,
+    sentence: `${getDistinctName(game.teams, side)} won ${getPeriodPhrase(game, period)} ${figure}.`,
+    effect: getCountEffect(
+      convertToScoreCount(analysis, points),
+      convertToScoreCount(analysis, otherPoints),
+    ),
+    sources: ['margin', getScoreSource(side, period)],
+  };
+}
+
+/** Reports each side's longest run, which the lead chart's card also shows. */
+function listRunPoints(game: GameFacts, periodLeads: PeriodLead[]): KeyPoint[] {
+  const { longestRun } = summarizeLead(game, periodLeads);
+  // Against a side that never scored, the run is the score itself.
+  const runs = longestRun[1] && longestRun[2] ? [longestRun[1], longestRun[2]] : [];
+  return runs.map(({ side, points, scoreCount, period }) => ({
+    side,
+    figure: `${points}–0`,
+    sentence: `${getDistinctName(game.teams, side)} scored ${spellCount(points)} ${getScoringSystem(game).scoreNoun}s in a row${getPeriodSuffix(game, period)}.`,
+    effect: getRunEffect(scoreCount, countScoringEvents(game)),
+    sources: ['run', getScoreSource(side, period)],
+  }));
+}
+
+/** `period` is null for a comeback over the full game. */
+function describeComebackOutcome(game: GameFacts, period: number | null, isLevel: boolean): string {
+  if (period === null && isResult(game) && !getShootout(game)) {
+    return isLevel ? 'draw' : 'win';
+  }
+  const hasSetEnded = isPlayedInSets(game) && (isResult(game) || period !== game.currentPeriod);
+  if (period !== null && hasSetEnded && !isLevel) {
+    return `win ${getPeriodPhrase(game, period)}`;
+  }
+  return `${isLevel ? 'draw level' : 'lead'}${getPeriodSuffix(game, period)}`;
+}
+
+function findComeback(
+  analysis: GameAnalysis,
+  series: PeriodLead[],
+  period: number | null,
+): KeyPoint | null {
+  const { game } = analysis;
+  const leads = listLeads(series);
+  const lastLead = leads.filter((lead) => lead !== 0).at(-1);
+  if (lastLead === undefined) {
+    return null;
+  }
+  const isLevel = leads.at(-1) === 0;
+  const lastLeader = lastLead > 0 ? 1 : 2;
+  const side = isLevel ? getOpponent(lastLeader) : lastLeader;
+  const deficit = summarizeLead(game, series).biggestLead[getOpponent(side)];
+  return {
+    side,
+    figure: `−${deficit}`,
+    sentence: `${getDistinctName(game.teams, side)} came back from ${spellCount(deficit)} ${getScoringSystem(game).scoreNoun}s down to ${describeComebackOutcome(game, period, isLevel)}.`,
+    effect: getComebackEffect(
+      getScoringSystem(game),
+      convertToScoreCount(analysis, deficit),
+      series.flatMap(({ steps }) => steps).length,
+    ),
+    sources: ['margin', getScoreSource(side, period)],
+  };
+}
+
+/** Returns every decisive period, run and comeback, however small. */
+export function listScorePoints(analysis: GameAnalysis, scope: ScopeStatistics): KeyPoint[] {
+  const { game, periods } = analysis;
+  const periodLeads = filterByPeriod(analysis.leads, scope.period);
+  const comebacks = groupLeadSeries(game, periodLeads)
+    .filter(hasKnownOrder)
+    .map((series) =>
+      findComeback(
+        analysis,
+        series,
+        isPlayedInSets(game) ? (series[0]?.period ?? null) : scope.period,
+      ),
+    );
+  const runs =
+    hasLeadChart(game) && hasKnownOrder(periodLeads) ? listRunPoints(game, periodLeads) : [];
+  // A set's score is already the result.
+  const hasDecisivePeriods = scope.period === null && periods.length > 1 && !isPlayedInSets(game);
+  const decisivePeriods = hasDecisivePeriods
+    ? periods.flatMap((period) => SIDES.map((side) => findDecisivePeriod(analysis, period, side)))
+    : [];
+  return [...comebacks, ...runs, ...decisivePeriods].filter((keyPoint) => keyPoint !== null);
+}

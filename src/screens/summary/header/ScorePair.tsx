@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ScoreParts } from '../../../domain/formatting/formatScore';
+import { mapSides, type BySide, type Side } from '../../../domain/game/sides';
+import { estimateTextWidth } from '../../../ui/text/textWidth';
+import { Text, TYPOGRAPHY } from '../../../ui/theme/Text';
+import { FIXED_COLORS } from '../../../ui/theme/tokens';
+
+// Fractions of the font size.
+const SEPARATOR_GAP = 0.15;
+const DASH_WIDTH = 0.18;
+const DASH_HEIGHT = 0.06;
+const TOTAL_SIZE = 0.62;
+/** A breakdown shares the height of a plain score with its total. */
+const BREAKDOWN_SIZE = 0.56;
+
+interface ScorePairProps {
+  parts: BySide<ScoreParts>;
+  /** The font size of a score that fits in `maxWidth`. */
+  maxSize: number;
+  maxWidth: number;
+  testIDPrefix: string;
+}
+
+/** Both scores, in white. A score such as "1-08 (11)" has its total on a second line. */
+export function ScorePair({ parts, maxSize, maxWidth, testIDPrefix }: ScorePairProps): ReactNode {
+  const hasBreakdown = parts[1].breakdown !== null;
+  const texts = mapSides((side) => parts[side].breakdown ?? String(parts[side].total));
+  const widthInEms =
+    estimateTextWidth(texts[1] + texts[2], { ...TYPOGRAPHY.score, fontSize: 1 }) +
+    DASH_WIDTH +
+    2 * SEPARATOR_GAP;
+  const size = Math.floor(
+    Math.min(maxSize * (hasBreakdown ? BREAKDOWN_SIZE : 1), maxWidth / widthInEms),
+  );
+  // A dash between "1-08" and "0-09" would read as part of a score.
+  const separatorSize = hasBreakdown
+    ? { width: 1, height: size * 1.3, marginHorizontal: (size * DASH_WIDTH) / 2 }
+    : { width: size * DASH_WIDTH, height: Math.ceil(size * DASH_HEIGHT), marginTop: size * 0.1 };
+
+  function renderScore(side: Side): ReactNode {
+    return (
+      <View style={styles.score} testID={`${testIDPrefix}.${side}`}>
+        <Text variant="score" size={size} color={FIXED_COLORS.onHeader} allowFontScaling={false}>
+          {texts[side]}
+        </Text>
+        {hasBreakdown && (
+          <Text
+            variant="clock"
+            size={size * TOTAL_SIZE}
+            color={FIXED_COLORS.onHeaderMuted}
+            allowFontScaling={false}
+          >
+            {` (${parts[side].total})`}
+          </Text>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.pair, { gap: size * SEPARATOR_GAP }]}>
+      {renderScore(1)}
+      <View style={[styles.separator, separatorSize]} />
+      {renderScore(2)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', alignItems: 'center' },
+  score: { alignItems: 'center' },
+  separator: { backgroundColor: FIXED_COLORS.headerSeparator },
+});
