@@ -1,7 +1,10 @@
+import { getScoringSystem } from '../sports/scoringSystems';
 import { isTimedEvent } from './events';
-import type { Game, GameRecord } from './game';
+import type { EnteredResult, Game, GameRecord } from './game';
 import { isLivePeriod, isWithinPeriod } from './periods';
 import { MAX_SEGMENT_MS } from './possession';
+import { calculateScore, getLeader, isResult } from './score';
+import { SIDES } from './sides';
 
 // A game that fails here is left out of backups, so each rule must hold for every game that any
 // version of the app could store. Voided rows count nowhere and can lie outside their period.
@@ -25,9 +28,36 @@ function isStateValid({ game, segments }: GameRecord): boolean {
   const hasUsedClock = game.possessionSide !== null || segments.some(({ isVoided }) => !isVoided);
   return (
     isFinished === (game.finishedAt !== null) &&
-    (game.finishedAt ?? 0) <= game.updatedAt &&
+    Math.max(game.finishedAt ?? 0, game.lastTapAt) <= game.updatedAt &&
     (isFinished || !game.isIncomplete) &&
     !(game.state === 'setup' && hasUsedClock)
+  );
+}
+
+function areGoalCountsValid(game: Game, { score, goalCounts }: EnteredResult): boolean {
+  const system = getScoringSystem(game);
+  const { scoreFormat } = system;
+  if (scoreFormat.kind !== 'goalsAndPoints') {
+    return goalCounts === null;
+  }
+  return (
+    goalCounts !== null &&
+    SIDES.every(
+      (side) => calculateScore(system, { [scoreFormat.goalType]: goalCounts[side] }) <= score[side],
+    )
+  );
+}
+
+function isResultValid({ game, events, segments }: GameRecord): boolean {
+  const { shootout, enteredResult } = game;
+  if (shootout !== null && getLeader(shootout) === null) {
+    return false;
+  }
+  return (
+    enteredResult === null ||
+    (isResult(game) &&
+      events.length + segments.length === 0 &&
+      areGoalCountsValid(game, enteredResult))
   );
 }
 
@@ -52,7 +82,7 @@ function findGameInconsistency(record: GameRecord): Inconsistency | null {
   if (game.teams[1].color === game.teams[2].color) {
     return 'sharedColor';
   }
-  if (!isStateValid(record)) {
+  if (!isStateValid(record) || !isResultValid(record)) {
     return 'stateMismatch';
   }
   return arePeriodsValid(game) ? null : 'periodOrder';
@@ -81,13 +111,13 @@ function findSegmentInconsistency({ game, segments }: GameRecord): Inconsistency
     if (isVoided) {
       continue;
     }
-    if (startedAt < previousEnd) {
+    if (startedAt < previousEnd && endedAt !== startedAt) {
       return 'segmentOverlap';
     }
     if (!isWithinPeriod(game, period, startedAt) || !isWithinPeriod(game, period, end)) {
       return 'segmentOutsidePeriod';
     }
-    previousEnd = endedAt ?? Infinity;
+    previousEnd = Math.max(previousEnd, endedAt ?? Infinity);
   }
   return null;
 }

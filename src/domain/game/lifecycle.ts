@@ -126,9 +126,13 @@ export function reopenGame(game: Game): GameChange {
   };
 }
 
-/** Periods beyond regulation become overtime, which a game of sets does not have. */
+/**
+ * Periods beyond regulation become overtime. A game of sets has none, and an event that was added
+ * to a period ahead of the current one cannot be in an overtime.
+ */
 export function getMinRegulationPeriodCount(game: GameFacts): number {
-  return isPlayedInSets(game) ? getLastShownPeriod(game) : 1;
+  const lastPeriod = getLastShownPeriod(game);
+  return isPlayedInSets(game) || lastPeriod > game.currentPeriod ? lastPeriod : 1;
 }
 
 export function changeRegulationPeriodCount(game: Game, regulationPeriodCount: number): GameChange {

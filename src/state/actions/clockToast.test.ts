@@ -72,9 +72,7 @@ describe('the idle-time toast', () => {
   });
 
   test('names the length of the spell', () => {
-    expect(getToastOfTap(startIdleGame(15 * MINUTE), tapPass).message).toBe(
-      'No tap for 15 minutes',
-    );
+    expect(getToastOfTap(startIdleGame(15 * MINUTE), tapPass).message).toBe('No tap for 15 min');
   });
 
   test('is not offered under 3 minutes', () => {

@@ -1,4 +1,4 @@
-import { formatDurationInWords } from '../../domain/formatting/format';
+import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 import type { Game } from '../../domain/game/game';
 import type { GameChange } from '../../domain/game/gameChange';
 import { getBreakLabel } from '../../domain/game/gameStatus';
@@ -37,7 +37,7 @@ function createIdleToast(stores: Stores, previousGame: Game, change: GameChange)
   }
   return {
     kind: 'info',
-    message: `No tap for ${formatDurationInWords(getDurationMs(spell))}`,
+    message: `No tap for ${millisecondsToMinutes(getDurationMs(spell))} min`,
     action: {
       label: 'Remove it',
       onPress: () =>

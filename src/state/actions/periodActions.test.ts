@@ -11,6 +11,7 @@ import {
 } from '../../../test/support/storeSteps';
 import { findInconsistency } from '../../domain/game/consistency';
 import { getPoints } from '../../domain/game/score';
+import { incrementCount } from './correctionActions';
 import { endLiveGame, endLivePeriod, resumePossession } from './liveActions';
 import {
   returnToPreviousPeriod,
@@ -207,6 +208,15 @@ describe('changing the number of periods', () => {
     setRegulationPeriodCount(stores, getLiveGame(stores).id, 3);
 
     expect(getLiveGame(stores).regulationPeriodCount).toBe(5);
+  });
+
+  test('is refused below a later period to which an event was added', () => {
+    const stores = startTestGame();
+    incrementCount(stores, getLiveGame(stores).id, { side: 1, type: 'goal' }, 2);
+
+    setRegulationPeriodCount(stores, getLiveGame(stores).id, 1);
+
+    expect(getLiveGame(stores).regulationPeriodCount).toBe(2);
   });
 
   test('leaves no set after the last one', () => {

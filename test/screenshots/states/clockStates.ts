@@ -1,5 +1,5 @@
 import { startGame } from '../../browser/support/steps';
-import { fillField } from '../stateSteps';
+import { fillField, tapButton } from '../stateSteps';
 
 const END_PERIOD = ['live.endPeriod', 'dialog.confirm', 'summary.backToGame'];
 const HALF_TIME = ['empty', startGame, 'live.possession.1', ...END_PERIOD];
@@ -7,9 +7,15 @@ const HALF_TIME = ['empty', startGame, 'live.possession.1', ...END_PERIOD];
 export const CLOCK_STATES = {
   'clock-before-start': ['empty', startGame],
   'clock-half-time': HALF_TIME,
-  'clock-break-extremes': ['sport&system=basketball&events=40&longNames', ...END_PERIOD],
+  'clock-quarter-break': [
+    'sport&system=basketball',
+    'live.status',
+    'clock.previousPeriod',
+    'dialog.confirm',
+    ...END_PERIOD,
+  ],
   'clock-not-yet': [...HALF_TIME, 'live.possession.2'],
-  'clock-set': ['sport&system=volleyball'],
+  'clock-set': ['sport&system=volleyball', tapButton(/In progress/)],
   'clock-sheet': ['live', 'live.status'],
   'clock-sheet-break': [...HALF_TIME, 'live.clockOptions'],
   'clock-sheet-early-start': [...HALF_TIME, 'live.status', 'live.status'],

@@ -58,7 +58,7 @@ function MergeRow({ record, period }: PeriodProps): ReactNode {
       <ConfirmSheet
         title={`${title}?`}
         message={`Everything you logged in ${phrase} moves to ${previousPhrase}.${renumbering}`}
-        confirmLabel={isLive ? 'Go back' : 'Join them'}
+        confirmLabel={isLive ? title : 'Join them'}
         onConfirm={mergePeriods}
       />,
     );
