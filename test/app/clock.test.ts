@@ -71,6 +71,19 @@ describe('when the phone reboots during a possession', () => {
 
     expect(readText('live.clock.1')).toBe('0:11');
   });
+
+  test.each([
+    ['stayed open for a second', () => advanceTimers(SECOND), '1st half · 1:11'],
+    ['went to the background', () => setAppState('background'), '1st half · 1:10'],
+  ])('an earlier change of its clock adds nothing if the app %s', async (_case, wait, expected) => {
+    const phone = await renderRunningGame(10 * SECOND);
+    phone.clock.shiftWallClock(2 * HOUR);
+    await wait();
+
+    await relaunchApp(phone, () => phone.clock.rebootDevice(MINUTE));
+
+    expect(readText('live.status')).toBe(expected);
+  });
 });
 
 describe.each([

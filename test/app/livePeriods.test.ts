@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '../support/createTestPhone';
+import { HOUR, MINUTE, SECOND } from '../support/createTestPhone';
 import { endFirstHalf, endGame, givePossession, pressStat } from '../support/gameSteps';
 import { listVisibleScreens, readBothSides, readText } from '../support/readScreen';
 import { advanceTimers, getControl, pressControl, pressControls } from '../support/renderApp';
@@ -18,19 +18,43 @@ function completePeriods(periodCount) {
 
 describe('the status badge', () => {
   test.each([
-    { regulationPeriodCount: 2, endedCount: 0, expectedStatus: 'Not started' },
-    { regulationPeriodCount: 2, endedCount: 1, expectedStatus: 'Half-time' },
-    { regulationPeriodCount: 2, endedCount: 2, expectedStatus: 'Break' },
-    { regulationPeriodCount: 4, endedCount: 1, expectedStatus: 'Break' },
-    { regulationPeriodCount: 4, endedCount: 2, expectedStatus: 'Half-time' },
+    { regulationPeriodCount: 2, endedCount: 0, expectedStatus: 'Start 1st half' },
+    { regulationPeriodCount: 2, endedCount: 2, expectedStatus: 'Start overtime' },
+    { regulationPeriodCount: 4, endedCount: 1, expectedStatus: 'Start 2nd quarter' },
   ])(
     'reads $expectedStatus after $endedCount of $regulationPeriodCount periods',
     async ({ regulationPeriodCount, endedCount, expectedStatus }) => {
       await renderUnfinishedGame({ regulationPeriodCount, steps: completePeriods(endedCount) });
 
-      expect(readText('live.status')).toContain(expectedStatus);
+      expect(readText('live.status')).toBe(expectedStatus);
     },
   );
+
+  test('starts the period and no possession clock', async () => {
+    await renderUnfinishedGame();
+
+    await pressControl('Start 1st half');
+    await advanceTimers(5 * SECOND);
+
+    expect(readText('live.status')).toBe('1st half · 0:05');
+    expect(readBothSides('live.clock')).toEqual(['0:00', '0:00']);
+  });
+
+  test('shows match point and no time in a set', async () => {
+    const steps = [logEvents(1, 'point', 25), END_PERIOD, logEvents(1, 'point', 24)];
+
+    await renderUnfinishedGame({ scoringSystemId: 'volleyball', regulationPeriodCount: 3, steps });
+
+    expect(readText('live.status')).toBe('Set 2 · Match point');
+  });
+
+  test('drops its time 6 hours after the last tap', async () => {
+    await renderUnfinishedGame({ steps: [logEvents(1, 'goal'), advanceClock(6 * HOUR - SECOND)] });
+
+    await advanceTimers(SECOND);
+
+    expect(readText('live.status')).toBe('1st half');
+  });
 
   test('counts from the first tap, without possession', async () => {
     await renderUnfinishedGame();
@@ -76,11 +100,11 @@ describe('the period action', () => {
     { regulationPeriodCount: 3, expectedLabel: 'End period' },
     { regulationPeriodCount: 4, expectedLabel: 'End quarter' },
   ])(
-    'is a disabled "$expectedLabel" before the first of $regulationPeriodCount periods starts',
+    'is an enabled "$expectedLabel" before the first of $regulationPeriodCount periods starts',
     async ({ regulationPeriodCount, expectedLabel }) => {
       await renderUnfinishedGame({ regulationPeriodCount });
 
-      expect(getControl(expectedLabel)).toBeDisabled();
+      expect(getControl(expectedLabel)).toBeEnabled();
     },
   );
 
@@ -116,10 +140,21 @@ describe('after a 10-minute half-time', () => {
     expect(getControl(/^(Pause|Resume)$/)).toBeDisabled();
   });
 
-  test('the 2nd half starts at 0:00', async () => {
+  test('the 2nd half counts from its first tap', async () => {
     await givePossession('Owls');
+    await advanceTimers(10 * SECOND);
 
-    expect(readText('live.status')).toBe('2nd half · 0:00');
+    expect(readText('live.status')).toBe('2nd half · 0:10');
+  });
+
+  test('"Not yet" takes back a stray possession tap', async () => {
+    await givePossession('Owls');
+    await advanceTimers(3 * SECOND);
+
+    await pressControl('Not yet');
+
+    expect(readText('live.status')).toBe('Start 2nd half');
+    expect(readBothSides('live.clock')).toEqual(['0:30', '0:00']);
   });
 });
 
@@ -131,7 +166,7 @@ describe('overtime', () => {
     await renderUnfinishedGame({ steps: [...completePeriods(endedCount), logEvents(1, 'goal')] });
 
     await pressControls(['Overtime', 'Go to overtime', 'Back to game']);
-    await pressStat('Hawks Goal');
+    await pressStat('Hawks Shot (miss)');
 
     expect(readText('live.status')).toBe(expectedStatus);
   });
