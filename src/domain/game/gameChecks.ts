@@ -3,7 +3,7 @@ import { getScoringSystem } from '../sports/scoringSystems';
 import { countTypes, getEventCounts } from './eventCounts';
 import type { Game, GameRecord } from './game';
 import { listIdleSpells, type IdleSpell } from './idleSpells';
-import { MAX_BREAK_MS } from './periodSplit';
+import { MAX_BREAK_MS } from './breakAnswer';
 import { getDurationMs } from './possession';
 import { isResult } from './score';
 import { getOpponent, mapSides, SIDES, type Side } from './sides';

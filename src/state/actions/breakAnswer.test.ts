@@ -13,7 +13,7 @@ import {
   startTestGame,
 } from '../../../test/support/storeSteps';
 import { getLiveStatus, getProgressLabel } from '../../domain/game/gameStatus';
-import { canEndPeriodAtSpell } from '../../domain/game/periodSplit';
+import { findPeriodAfterBreak } from '../../domain/game/breakAnswer';
 import { markIdleTimeAsBreak } from './checkActions';
 import { endLiveGame, endLivePeriod, pausePossession } from './liveActions';
 
@@ -39,7 +39,7 @@ function answerBreak(stores) {
 }
 
 function isBreakOffered(stores) {
-  return canEndPeriodAtSpell(readRecord(stores), readOpenCheck(stores).spells[0]);
+  return findPeriodAfterBreak(readRecord(stores), readOpenCheck(stores).spells[0]) !== null;
 }
 
 describe('in a finished game whose first half was never ended', () => {
@@ -126,6 +126,18 @@ test('three ended quarters become four, with no overtime', () => {
   expect(getLiveGame(stores).currentPeriod).toBe(4);
 });
 
+test('after a stray possession tap at half-time, the second half starts at the next tap', () => {
+  const stores = startTestGame();
+  playToGoal(stores);
+  endLivePeriod(stores);
+  leaveClockRunning(stores, 15 * MINUTE);
+  playToGoal(stores, 1);
+
+  answerBreak(stores);
+
+  expect(readEventTimes(stores)).toEqual(['1st 20:00', '2nd 2:00']);
+});
+
 describe('it is not offered', () => {
   test('in the last period', () => {
     expect(isBreakOffered(startForgottenBreak({ regulationPeriodCount: 1 }))).toBe(false);
@@ -151,8 +163,9 @@ describe('it is not offered', () => {
     expect(isBreakOffered(stores)).toBe(false);
   });
 
-  test('when no play came before the spell', () => {
+  test('when an event started both the period and the spell', () => {
     const stores = startTestGame();
+    recordEvents(stores, 1, 'passComplete');
     leaveClockRunning(stores, 15 * MINUTE);
     playToGoal(stores);
 

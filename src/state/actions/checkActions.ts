@@ -1,8 +1,7 @@
+import { convertSpellToBreak } from '../../domain/game/breakAnswer';
 import { setCheckAnswers, setShotsTracked } from '../../domain/game/checkAnswers';
 import type { TimeRange } from '../../domain/game/game';
 import { keepIdleSpells, stopAndRemoveIdleSpells } from '../../domain/game/idleAnswers';
-import type { IdleSpell } from '../../domain/game/idleSpells';
-import { endPeriodAtSpell } from '../../domain/game/periodSplit';
 import type { Side } from '../../domain/game/sides';
 import type { Stores } from '../stores';
 import { changeGame, changeGameRecord } from './gameChanges';
@@ -23,9 +22,9 @@ export function keepIdleTime(stores: Stores, gameId: string, spells: TimeRange[]
   return change !== null;
 }
 
-export function markIdleTimeAsBreak(stores: Stores, gameId: string, spell: IdleSpell): boolean {
+export function markIdleTimeAsBreak(stores: Stores, gameId: string, spell: TimeRange): boolean {
   const change = changeGameRecord(stores, gameId, (record, timestamp) =>
-    endPeriodAtSpell(record, spell, timestamp),
+    convertSpellToBreak(record, spell, timestamp),
   );
   return change !== null;
 }

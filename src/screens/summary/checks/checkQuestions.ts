@@ -7,11 +7,11 @@ import {
   formatDuration,
   formatDurationInWords,
 } from '../../../domain/formatting/format';
+import { findPeriodAfterBreak } from '../../../domain/game/breakAnswer';
 import type { Game, GameRecord } from '../../../domain/game/game';
 import type { GameCheck } from '../../../domain/game/gameChecks';
 import type { IdleSpell } from '../../../domain/game/idleSpells';
 import { getPeriodElapsedMs, getPeriodPhrase, isHalfTimeAfter } from '../../../domain/game/periods';
-import { canEndPeriodAtSpell } from '../../../domain/game/periodSplit';
 import { getDurationMs } from '../../../domain/game/possession';
 import { getOpponent, type Side } from '../../../domain/game/sides';
 import { getScoringSystem } from '../../../domain/sports/scoringSystems';
@@ -46,14 +46,22 @@ function describeSpell(game: Game, { segment, startedAt }: IdleSpell): string {
   return `for ${teamName} from ${time} in ${getPeriodPhrase(game, segment.period)}`;
 }
 
+function describeBreakBefore(game: Game, period: number): string {
+  if (period === 1) {
+    return 'before the game';
+  }
+  return isHalfTimeAfter(game, period - 1) ? 'half-time' : 'the break';
+}
+
 function listBreakAnswers(record: GameRecord, spell: IdleSpell, subject: string): CheckAnswer[] {
   const { game } = record;
-  if (!canEndPeriodAtSpell(record, spell)) {
+  const nextPeriod = findPeriodAfterBreak(record, spell);
+  if (nextPeriod === null) {
     return [];
   }
   return [
     {
-      label: `${subject} was ${isHalfTimeAfter(game, spell.segment.period) ? 'half-time' : 'the break'}`,
+      label: `${subject} was ${describeBreakBefore(game, nextPeriod)}`,
       testID: 'gameCheck.break',
       onPress: (stores) => markIdleTimeAsBreak(stores, game.id, spell),
     },

@@ -1,11 +1,13 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import type { GameRecord } from './game';
+import { isTimedEvent } from './events';
+import type { GameRecord, TimeRange } from './game';
 import { applyChange, chainChange, type GameChange } from './gameChange';
 import { stopAndRemoveIdleSpells } from './idleAnswers';
 import { listIdleSpells, type IdleSpell } from './idleSpells';
 import { findFirstActivity } from './periodClock';
 import { mergePeriodEntries, reassignPeriods } from './periodMerge';
-import { getPeriodElapsedMs, replacePeriod } from './periods';
+import { getPeriodStart, replacePeriod } from './periods';
+import { clearPeriodStart } from './periodStart';
 import { getDurationMs } from './possession';
 
 // An idle spell that was really the break between two periods.
@@ -25,8 +27,8 @@ function isEndedLate(record: GameRecord, spell: IdleSpell): boolean {
   );
 }
 
-/** Returns true if `spell` can have been a break, with a regulation period for the play after it. */
-export function canEndPeriodAtSpell(record: GameRecord, spell: IdleSpell): boolean {
+/** Returns true if `spell` is short enough for a break, and a period can take the play after it. */
+function canSplitPeriod(record: GameRecord, spell: IdleSpell): boolean {
   const { game } = record;
   const { period } = spell.segment;
   const isAfterGame =
@@ -36,10 +38,38 @@ export function canEndPeriodAtSpell(record: GameRecord, spell: IdleSpell): boole
   return (
     period < game.regulationPeriodCount &&
     getDurationMs(spell) <= MAX_BREAK_MS &&
-    getPeriodElapsedMs(game, period, spell.startedAt) > 0 &&
     !isAfterGame &&
     (game.periods.length < game.regulationPeriodCount || isEndedLate(record, spell))
   );
+}
+
+/**
+ * Returns the period that would start after `spell` if it was a break, or null if it cannot be one.
+ * That is the spell's own period when a stray possession tap started both of them.
+ */
+export function findPeriodAfterBreak(record: GameRecord, spell: IdleSpell): number | null {
+  const { period } = spell.segment;
+  if (spell.startedAt === getPeriodStart(record.game, period)) {
+    const hasEvent = record.events.some(
+      (event) =>
+        isTimedEvent(event) && event.period === period && event.occurredAt === spell.startedAt,
+    );
+    return hasEvent ? null : period;
+  }
+  return canSplitPeriod(record, spell) ? period + 1 : null;
+}
+
+/** Starts the spell's period at its first remaining event or possession. */
+function delayPeriodStart(record: GameRecord, { segment: { period } }: IdleSpell): GameChange {
+  const { game } = record;
+  const startedAt = findFirstActivity(record, period);
+  if (startedAt === null) {
+    return { game: clearPeriodStart(game, period) };
+  }
+  const endedAt = game.periods[period - 1]?.endedAt ?? null;
+  return {
+    game: { ...game, periods: replacePeriod(game, period, { startedAt, endedAt, origin: 'tap' }) },
+  };
 }
 
 /** Ends the spell's period where the spell starts, and moves the rows after it to the next period. */
@@ -76,19 +106,19 @@ function splitPeriod(record: GameRecord, spell: IdleSpell): GameChange {
   return reassignPeriods({ ...record, game: nextGame }, getPeriod);
 }
 
-/** Answers that `spell` was a break: removes its time and ends its period there. */
-export function endPeriodAtSpell(
+/** Answers that `spell` was a break: removes its time and moves the period boundary to it. */
+export function convertSpellToBreak(
   record: GameRecord,
-  spell: IdleSpell,
+  { startedAt }: TimeRange,
   timestamp: number,
 ): GameChange {
-  // Listed again, so that a second tap on the answer finds nothing to do.
-  const currentSpell = listIdleSpells(record, timestamp).find(
-    ({ startedAt }) => startedAt === spell.startedAt,
-  );
-  if (!currentSpell || !canEndPeriodAtSpell(record, currentSpell)) {
+  // Listed again, because a running spell has grown and an answered one is gone.
+  const spell = listIdleSpells(record, timestamp).find((other) => other.startedAt === startedAt);
+  const nextPeriod = spell && findPeriodAfterBreak(record, spell);
+  if (!spell || !nextPeriod) {
     return { game: record.game };
   }
-  const removal = stopAndRemoveIdleSpells(record, [currentSpell], timestamp);
-  return chainChange(removal, () => splitPeriod(applyChange(record, removal), currentSpell));
+  const moveBoundary = nextPeriod === spell.segment.period ? delayPeriodStart : splitPeriod;
+  const removal = stopAndRemoveIdleSpells(record, [spell], timestamp);
+  return chainChange(removal, () => moveBoundary(applyChange(record, removal), spell));
 }
