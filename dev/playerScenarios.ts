@@ -22,7 +22,7 @@ const STORM = '7 Maya, 10 Luca, 9 Ade, 4 Sam, 5 Jo, 23 Sam, 0 Tess, 00 Omar';
 const LIONS = '3 Zoe, 12 Priya, 8 Finn, 21 Hana, 30 Theo, 15';
 const LARGE_ROSTER = [
   '100 Maximiliana Featherstonehaugh, 88 Alexandra Papadopoulou-Jónsson, Christopher Vanderbilt',
-  '27 Alexandra Papadopoulou-Smith, Sam, Sam, 31 李明, 32 Zoë, 33 Björn, 34 Oluwaseun, 35 Fatima',
+  '27 Alexandra Papadopoulou-Smith, Sam, Sam, 31 Nguyễn, 32 Zoë, 33 Björn, 34 Oluwaseun, 35 Fatima',
   HAWKS,
   LIONS,
 ].join(', ');

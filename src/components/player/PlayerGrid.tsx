@@ -26,7 +26,7 @@ interface PlayerGridProps {
   onAdd(): void;
 }
 
-/** A player keeps their position from one event to the next, so that the thumb can learn it. */
+/** The order never depends on the event, so that the thumb can learn it: the scorer is disabled, not removed. */
 export function PlayerGrid({ game, event, field, onSelect, onAdd }: PlayerGridProps): ReactNode {
   const stores = useStores();
   // Read once, so that no tile moves while the sheet closes.

@@ -150,7 +150,7 @@ export function PlayerSheet({
       )}
       {event[field] === null ? (
         <Button
-          label="Skip"
+          label={event.type === props.event.type ? 'Skip' : 'Done'}
           variant="secondary"
           onPress={navigation.closeSheet}
           testID="player.skip"

@@ -35,7 +35,7 @@ function createPlayerPrompt(stores: Stores, navigation: Navigation): PlayerPromp
         hasAutoAskSwitch
         onSaved={(savedGame, savedEvent) => confirmChoice(savedGame, savedEvent, field)}
       />,
-      { isRapid: true },
+      { isRapid: isAutoAskTeam(stores.settingsStore.getState(), game.teams[event.side].name) },
     );
   }
 

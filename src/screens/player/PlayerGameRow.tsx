@@ -12,90 +12,86 @@ import { RESULT_LABELS } from '../../domain/teams/teamHistory';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { useDateStyle } from '../../state/StoresContext';
 import { Pressable } from '../../ui/controls/Pressable';
-import { useCardContentWidth } from '../../ui/layout/Card';
 import { FittedText } from '../../ui/text/FittedText';
 import { Text } from '../../ui/theme/Text';
 import { SPACING } from '../../ui/theme/tokens';
 
-const SCORE_WIDTH = 48;
-/** The width of the result badge, the score and the gaps beside the text. */
-const TEXT_INSET = 28 + SCORE_WIDTH + 2 * SPACING.md;
+/** Aligns the figures with the text beside the result badge. */
+const FIGURES_INDENT = 40;
 
 interface PlayerGameRowProps extends PlayerGame {
   columns: BoxScoreColumn[];
 }
 
-/** Formats the figures before the score as "FG 8/15 · Reb 5", without any that is 0 or untracked. */
-function formatFigures(columns: BoxScoreColumn[], figures: PlayerGame['figures']): string {
-  const texts = columns.slice(0, -1).map(({ title }, index) => {
-    const figure = figures[index];
-    return figure && !isZeroFigure(figure)
-      ? `${title} ${formatFigure(figure)}`.replaceAll(' ', '\u00A0')
-      : null;
-  });
-  return joinDetails(...texts);
-}
-
+/** The player's score is at the right, and their other figures, unless 0 or untracked, below. */
 export function PlayerGameRow({ game, figures, columns }: PlayerGameRowProps): ReactNode {
   const { listing, side, result } = game;
   const navigation = useNavigation();
+  const dateStyle = useDateStyle();
   const opponentName = listing.teams[getOpponent(side)].name;
   const gameText = joinDetails(
     formatGameScore(listing, side),
-    formatDate(listing.playedAt, useDateStyle()),
+    formatDate(listing.playedAt, dateStyle),
   );
-  const figuresText = formatFigures(columns, figures);
-  const spokenFigures = columns.flatMap(({ spokenTitle }, index) =>
-    figures[index] ? `${spokenTitle} ${formatFigure(figures[index])}` : [],
-  );
+  const score = formatFigure(figures.at(-1) ?? null);
+  const cells = columns.slice(0, -1).flatMap((column, index) => {
+    const figure = figures[index];
+    return figure && !isZeroFigure(figure) ? { ...column, value: formatFigure(figure) } : [];
+  });
+  const label = [
+    opponentName,
+    `${RESULT_LABELS[result].word} ${gameText}`,
+    `${columns.at(-1)?.spokenTitle} ${score}`,
+    ...cells.map(({ spokenTitle, value }) => `${spokenTitle} ${value}`),
+  ].join(', ');
   return (
     <Pressable
-      label={[opponentName, `${RESULT_LABELS[result].word} ${gameText}`, ...spokenFigures].join(
-        ', ',
-      )}
+      label={label}
       onPress={() => navigation.pushRoute({ name: 'summary', gameId: listing.id })}
       feedback="opacity"
       style={styles.row}
       testID="player.gameRow"
     >
-      <ResultBadge result={result} />
-      <View style={styles.text}>
-        <FittedText
-          text={opponentName}
-          variant="label"
-          width={useCardContentWidth() - TEXT_INSET}
-          maxLines={2}
-        />
-        <Text variant="caption" isMuted>
-          {gameText}
-        </Text>
-        {figuresText !== '' && <Text variant="caption">{figuresText}</Text>}
+      <View style={styles.game}>
+        <ResultBadge result={result} />
+        <View style={styles.text}>
+          <FittedText text={opponentName} variant="label" maxLines={2} />
+          <Text variant="caption" isMuted>
+            {gameText}
+          </Text>
+        </View>
+        <Text variant="countMedium">{score}</Text>
       </View>
-      <View style={styles.score}>
-        <FittedText
-          text={formatFigure(figures.at(-1) ?? null)}
-          variant="countMedium"
-          width={SCORE_WIDTH}
-        />
-        <FittedText
-          text={columns.at(-1)?.title ?? ''}
-          variant="footnote"
-          width={SCORE_WIDTH}
-          isMuted
-        />
+      <View style={styles.figures}>
+        {cells.map(({ key, title, value }) => (
+          <View key={key} style={styles.figure}>
+            <Text variant="footnote" isMuted style={styles.title}>
+              {title}
+            </Text>
+            <Text variant="valueSmall">{value}</Text>
+          </View>
+        ))}
       </View>
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 60,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: 10,
-  },
+  row: { paddingVertical: 11 },
+  game: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
-  score: { width: SCORE_WIDTH, alignItems: 'flex-end' },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+    paddingLeft: FIGURES_INDENT,
+  },
+  figure: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: SPACING.xs,
+    paddingTop: 2,
+  },
+  title: { flexShrink: 1 },
 });

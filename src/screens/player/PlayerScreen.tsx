@@ -87,7 +87,17 @@ function PlayerPage({ player, initialFilter }: PlayerPageProps): ReactNode {
           testID="player.title"
         />
       }
-      sections={history ? [{ key: 'games', title: 'Game by game', data: history.games }] : []}
+      sections={
+        history
+          ? [
+              {
+                key: 'games',
+                title: `${history.columns.at(-1)?.spokenTitle}, game by game`,
+                data: history.games,
+              },
+            ]
+          : []
+      }
       getItemKey={({ game }) => game.listing.id}
       renderItem={(playerGame) => (
         <PlayerGameRow {...playerGame} columns={history?.columns ?? []} />

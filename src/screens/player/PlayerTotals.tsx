@@ -1,23 +1,34 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TableNote } from '../../components/player/TableNote';
-import { formatFigure } from '../../domain/players/boxScore';
+import { formatPercentage } from '../../domain/formatting/format';
+import { formatFigure, type Figure } from '../../domain/players/boxScore';
+import type { BoxScoreColumn } from '../../domain/players/boxScoreColumns';
 import type { PlayerHistory } from '../../domain/players/playerHistory';
 import { describeCoverage } from '../../domain/players/playerTotals';
+import { calculatePercentage } from '../../domain/statistics/totals';
 import { Card, useCardContentWidth } from '../../ui/layout/Card';
 import { useHasLargeText } from '../../ui/layout/layout';
 import { FittedText } from '../../ui/text/FittedText';
 import { SPACING } from '../../ui/theme/tokens';
 
-/** The score first, then the other columns of the box score. */
+/** A fraction's label ends with its percentage: "Field goal 53.3%". */
+function formatLabel({ spokenTitle }: BoxScoreColumn, figure: Figure | null): string {
+  return figure?.attemptCount
+    ? `${spokenTitle} ${formatPercentage(calculatePercentage(figure.count, figure.attemptCount))}`
+    : spokenTitle;
+}
+
+/** The score first, then the other columns of the box score, in rows of even length. */
 export function PlayerTotals({ history }: { history: PlayerHistory }): ReactNode {
   const { columns, totalFigures } = history;
-  const cellWidth = Math.floor(useCardContentWidth() / (useHasLargeText() ? 2 : 3));
-  const cells = columns.map(({ key, spokenTitle }, index) => ({
-    key,
-    label: spokenTitle,
-    value: formatFigure(totalFigures[index] ?? null),
-  }));
+  const rowCount = Math.ceil(columns.length / (useHasLargeText() ? 2 : 4));
+  const cellWidth = Math.floor(useCardContentWidth() / Math.ceil(columns.length / rowCount));
+  const textWidth = cellWidth - SPACING.sm;
+  const cells = columns.map((column, index) => {
+    const figure = totalFigures[index] ?? null;
+    return { key: column.key, label: formatLabel(column, figure), value: formatFigure(figure) };
+  });
   return (
     <Card style={styles.card}>
       <View style={styles.grid}>
@@ -25,22 +36,16 @@ export function PlayerTotals({ history }: { history: PlayerHistory }): ReactNode
           <View
             key={key}
             accessible
-            aria-label={`${label} ${value}`}
+            aria-label={`${label}, ${value}`}
             style={[styles.cell, { width: cellWidth }]}
           >
             <FittedText
               text={value}
               variant="countMedium"
-              width={cellWidth - SPACING.sm}
+              width={textWidth}
               testID={`player.total.${key}`}
             />
-            <FittedText
-              text={label}
-              variant="caption"
-              width={cellWidth - SPACING.sm}
-              maxLines={2}
-              isMuted
-            />
+            <FittedText text={label} variant="caption" width={textWidth} maxLines={2} isMuted />
           </View>
         ))}
       </View>

@@ -83,21 +83,20 @@ export function RosterScreen({ teamName }: { teamName: string }): ReactNode {
             testID="player.save"
           />
         </Card>
-        {roster.length === 0 && (
+        {roster.length === 0 ? (
           <Text variant="caption" isMuted align="center">
             A shirt number, a name or both. Names stay on this phone unless you share them.
           </Text>
+        ) : (
+          <Card>
+            <AutoAskRow teamName={teamName} subtitle="A full box score in two taps a play" />
+          </Card>
         )}
         <RosterList
           title={formatCount(activePlayers.length, 'player')}
           players={activePlayers}
           color={color}
         />
-        {roster.length > 0 && (
-          <Card>
-            <AutoAskRow teamName={teamName} subtitle="Two taps a play give a full box score" />
-          </Card>
-        )}
         <RosterList
           title="Retired"
           players={roster.filter((player) => player.isRetired)}
