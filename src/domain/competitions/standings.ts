@@ -17,7 +17,7 @@ import { assignPositions, splitByRank, type Ranked } from './ranking';
 
 interface TableRecord extends ResultCounts {
   played: number;
-  /** The part of `won` that was decided after regulation ended level. */
+  /** The part of `won` decided after regulation. It is 0 unless such games have their own points. */
   overtimeWon: number;
   /** The same part of `lost`. */
   overtimeLost: number;
@@ -36,7 +36,10 @@ function calculateRecord(games: TeamResult[], tablePoints: TablePoints): TableRe
   const counts = countResults(games);
   const winBonus = (tablePoints.overtimeWin ?? win) - win;
   const lossBonus = (tablePoints.overtimeLoss ?? loss) - loss;
-  const overtime = countResults(games.filter(({ listing }) => isDecidedAfterRegulation(listing)));
+  const hasOvertimePoints = winBonus !== 0 || lossBonus !== 0;
+  const overtime = countResults(
+    hasOvertimePoints ? games.filter(({ listing }) => isDecidedAfterRegulation(listing)) : [],
+  );
   return {
     ...counts,
     played: games.length,

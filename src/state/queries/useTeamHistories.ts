@@ -1,8 +1,13 @@
-import { useMemo } from 'react';
+import type { GameListing } from '../../domain/game/game';
 import { listTeamHistories, type TeamHistory } from '../../domain/teams/teamHistory';
 import { useListings } from './useListings';
 
+/** A team's page reuses the grouping that the Teams tab made. */
+const historiesByListings = new WeakMap<GameListing[], TeamHistory[]>();
+
 export function useTeamHistories(): TeamHistory[] {
   const listings = useListings();
-  return useMemo(() => listTeamHistories(listings), [listings]);
+  const histories = historiesByListings.get(listings) ?? listTeamHistories(listings);
+  historiesByListings.set(listings, histories);
+  return histories;
 }
