@@ -28,7 +28,7 @@ interface League {
 /** Pads `name` to the longest that a name can be, when the URL has `longNames`. */
 function formatName({ parameters }: ScenarioContext, name: string): string {
   return parameters.has('longNames')
-    ? `${name} Wolverhampton Juniors Academy`.slice(0, 30).trim()
+    ? `${name} Academy Juniors Under 12 West`.slice(0, 30).trim()
     : name;
 }
 
@@ -49,7 +49,7 @@ function createLeagueSetup({ parameters }: ScenarioContext): GameSetup {
     ...setScoringSystem({ ...SAMPLE_SETUP, sport: sport.name }, sport.scoringSystemId),
     regulationPeriodCount: sport.regulationPeriodCount,
   });
-  const counterTypes = sport.suggestedCounters.slice(0, 3).map(({ type }) => type);
+  const counterTypes = sport.suggestedCounters.slice(2, 3).map(({ type }) => type);
   return { ...setup, counters: createCounters(counterTypes, setup) };
 }
 
@@ -75,6 +75,8 @@ function insertSeason(league: League, gameCount: number): void {
         teams: pairing,
         createdAt,
         isEntered: index % 4 === 3,
+        // The first team wins at home, so that it has a good season.
+        preferredWinner: pairing[1] === teams[0] ? 1 : undefined,
         eventCount,
       });
     });
@@ -91,6 +93,7 @@ function insertCup(league: League, teams: LeagueTeam[]): void {
       createdAt: getKickOff(league, 3 + 7 * (teams.length - 2), index),
       isEntered: pairing[1] !== league.teams[0],
       shootout: { 1: 4, 2: 3 },
+      preferredWinner: index === 0 && teams.length > 2 ? null : undefined,
       eventCount,
     }),
   );

@@ -4,10 +4,9 @@ import { insertPlayer } from '../src/database/queries/playerQueries';
 import { runInTransaction } from '../src/database/transaction';
 import { getEventCounts } from '../src/domain/game/eventCounts';
 import type { Game, GameRecord, GameSetup } from '../src/domain/game/game';
-import { pickSetup } from '../src/domain/game/gameSetup';
 import { createGame } from '../src/domain/game/lifecycle';
 import { getScore, getWinner } from '../src/domain/game/score';
-import { mapSides, type BySide } from '../src/domain/game/sides';
+import { mapSides, type BySide, type Side } from '../src/domain/game/sides';
 import { getScoringSystem } from '../src/domain/sports/scoringSystems';
 import { replaceTeam, type TeamIdentity } from '../src/domain/teams/team';
 import { createRandomUuid } from './random';
@@ -18,6 +17,7 @@ const FIRST_NAMES =
   'Maya Ade Luca Jo Sam Noor Finn Zara Kai Ivy Theo Amara Leo Suki Omar Elin Ravi Tess Mateo Yara Ben Nia Hugo Isla Arlo Mei Dara Eli Sofia'.split(
     ' ',
   );
+const MAX_ATTEMPT_COUNT = 20;
 const SHIRT_NUMBERS = ['7', '9', '10', '5', '11', '8', '4', '6', '3', '2', '1'];
 
 export interface LeagueTeam {
@@ -34,6 +34,8 @@ export interface LeagueGame {
   /** Applies if the game ends level. */
   shootout?: BySide<number>;
   eventCount?: number;
+  /** The game is simulated again, up to a limit, until this side wins. Null asks for a draw. */
+  preferredWinner?: Side | null;
 }
 
 /** Adds `playerCount` players, at most 11, to the roster of the team at `teamIndex`. */
@@ -68,12 +70,12 @@ export function listPairings(teams: LeagueTeam[], round: number): BySide<LeagueT
   });
 }
 
-function convertToEnteredResult({ game }: GameRecord): Game {
+function convertToEnteredResult(setup: GameSetup, { game }: GameRecord): Game {
   const { scoreFormat } = getScoringSystem(game);
   const counts = getEventCounts(game);
   const reading = { wallClockMs: game.createdAt, uptimeMs: 0, bootCount: null };
   return {
-    ...createGame(game.id, pickSetup(game), reading),
+    ...createGame(game.id, setup, reading),
     state: 'finished',
     finishedAt: game.createdAt,
     clockReference: null,
@@ -91,22 +93,29 @@ function convertToEnteredResult({ game }: GameRecord): Game {
 /** Returns the winner, or team 1 after a draw. */
 export function insertLeagueGame(
   { database, getRandom }: SampleContext,
-  { setup, teams, createdAt, isEntered, shootout, eventCount }: LeagueGame,
+  { setup, teams, createdAt, isEntered, shootout, eventCount, preferredWinner }: LeagueGame,
 ): LeagueTeam {
   const identities = replaceTeam(
     replaceTeam(setup.teams, 2, teams[2].identity),
     1,
     teams[1].identity,
   );
-  const simulatedRecord = simulateGame(getRandom, {
+  const options = {
     setup: { ...setup, teams: identities },
     createdAt,
     isFinished: true,
     eventCount,
     playerIds: mapSides((side) => teams[side].playerIds),
-  });
+  };
+  let simulatedRecord = simulateGame(getRandom, options);
+  for (let attempt = 1; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
+    if (preferredWinner === undefined || preferredWinner === getWinner(simulatedRecord.game)) {
+      break;
+    }
+    simulatedRecord = simulateGame(getRandom, options);
+  }
   const record = isEntered
-    ? { game: convertToEnteredResult(simulatedRecord), events: [], segments: [] }
+    ? { game: convertToEnteredResult(options.setup, simulatedRecord), events: [], segments: [] }
     : simulatedRecord;
   const isLevel = getWinner(record.game) === null;
   const game = { ...record.game, shootout: isLevel ? (shootout ?? null) : null };

@@ -61,6 +61,15 @@ export function CollapsingHeaderList<Item>({
   );
 }
 
+/** The same header over a page whose content is all in `children`. */
+export function CollapsingHeaderPage(
+  props: Pick<CollapsingHeaderListProps<never>, 'topBar' | 'header' | 'children' | 'testID'>,
+): ReactNode {
+  return (
+    <CollapsingHeaderList {...props} sections={[]} getItemKey={String} renderItem={() => <></>} />
+  );
+}
+
 const styles = StyleSheet.create({
   container: { flex: 1 },
   header: {

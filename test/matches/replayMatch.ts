@@ -1,5 +1,3 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import {
   endLiveGame,
   endLivePeriod,
@@ -10,6 +8,7 @@ import {
 } from '../../src/state/actions/liveActions';
 import { buildTeams } from '../support/builders';
 import { advanceTime, readAllRecords, startTestGame } from '../support/storeSteps';
+import { loadJsonFiles } from './loadJsonFiles';
 
 const ACTION_HANDLERS = {
   setPossession: (stores, { team }) => setPossession(stores, team),
@@ -17,7 +16,7 @@ const ACTION_HANDLERS = {
   pause: pausePossession,
   resume: resumePossession,
   endPeriod: endLivePeriod,
-  endGame: endLiveGame,
+  endGame: (stores) => endLiveGame(stores),
 };
 
 /**
@@ -26,20 +25,7 @@ const ACTION_HANDLERS = {
  * and `expected` (the totals `team1` and `team2`, and the same for each of `periods`).
  */
 export function loadMatches() {
-  const directory = process.env.MATCH_DIRECTORY;
-  if (!directory) {
-    throw new Error('MATCH_DIRECTORY is not set. Set it to a directory of match JSON files.');
-  }
-  const fileNames = existsSync(directory)
-    ? readdirSync(directory).filter((fileName) => fileName.endsWith('.json'))
-    : [];
-  if (fileNames.length === 0) {
-    throw new Error(`MATCH_DIRECTORY (${directory}) does not exist or has no .json match file.`);
-  }
-  return fileNames.map((fileName) => [
-    fileName,
-    JSON.parse(readFileSync(join(directory, fileName), 'utf8')),
-  ]);
+  return loadJsonFiles('.');
 }
 
 /** Returns the stored game. `getNextStores` runs after each action and can replace the stores. */

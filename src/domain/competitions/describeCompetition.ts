@@ -60,11 +60,13 @@ export function describeAdjustments(standings: Standing[]): string[] {
     });
 }
 
-/** Formats as "Table · to 6 Mar 2027", with the date of the latest result. */
-export function describePane({ results }: CompetitionReport, pane: CompetitionPane): string {
-  const [latestResult] = results;
-  return joinDetails(
-    PANE_TITLES[pane],
-    latestResult ? `to ${formatLocalDate(latestResult.playedAt, 'd MMM yyyy')}` : null,
-  );
+/** Formats as "Table as of 6 Mar 2027", with the date of the latest result. */
+export function describePane(
+  { results: [latestResult] }: CompetitionReport,
+  pane: CompetitionPane,
+): string {
+  const title = PANE_TITLES[pane];
+  return latestResult
+    ? `${title} as of ${formatLocalDate(latestResult.playedAt, 'd MMM yyyy')}`
+    : title;
 }

@@ -13,28 +13,31 @@ export interface StandingColumn {
   getValue(standing: Standing): number | null;
   /** Set for a column that a phone's table has no width for. */
   isDetail?: true;
+  /** Set for a count of wins, draws or losses. */
+  isResultCount?: true;
 }
 
 function createColumn(
   title: string,
   name: string,
   getValue: StandingColumn['getValue'],
-  options: Partial<Pick<StandingColumn, 'kind' | 'isDetail'>> = {},
+  options: Partial<Pick<StandingColumn, 'kind' | 'isDetail' | 'isResultCount'>> = {},
 ): StandingColumn {
   return { title, name, getValue, kind: 'count', ...options };
 }
 
+const RESULT_COUNT = { isResultCount: true } as const;
 const PLAYED = createColumn('P', 'Played', (team) => team.played);
-const WON = createColumn('W', 'Won', (team) => team.won);
-const DRAWN = createColumn('D', 'Drawn', (team) => team.drawn);
-const LOST = createColumn('L', 'Lost', (team) => team.lost);
+const WON = createColumn('W', 'Won', (team) => team.won, RESULT_COUNT);
+const DRAWN = createColumn('D', 'Drawn', (team) => team.drawn, RESULT_COUNT);
+const LOST = createColumn('L', 'Lost', (team) => team.lost, RESULT_COUNT);
 const SPLIT_WON = [
-  createColumn('W', 'Won', (team) => team.won - team.overtimeWon),
-  createColumn('OTW', 'Overtime wins', (team) => team.overtimeWon),
+  createColumn('W', 'Won', (team) => team.won - team.overtimeWon, RESULT_COUNT),
+  createColumn('OTW', 'Overtime wins', (team) => team.overtimeWon, RESULT_COUNT),
 ];
 const SPLIT_LOST = [
-  createColumn('L', 'Lost', (team) => team.lost - team.overtimeLost),
-  createColumn('OTL', 'Overtime losses', (team) => team.overtimeLost),
+  createColumn('L', 'Lost', (team) => team.lost - team.overtimeLost, RESULT_COUNT),
+  createColumn('OTL', 'Overtime losses', (team) => team.overtimeLost, RESULT_COUNT),
 ];
 const SCORED = createColumn('F', 'For', (team) => team.scored, { isDetail: true });
 const CONCEDED = createColumn('A', 'Against', (team) => team.conceded, { isDetail: true });

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState, type ReactNode } from 'react';
-import { CollapsingHeaderList } from '../../components/CollapsingHeaderList';
+import { CollapsingHeaderPage } from '../../components/CollapsingHeaderList';
 import { CollapsedPageTitle, PageTitle } from '../../components/PageTitle';
 import { Screen, ScreenFooter } from '../../components/Screen';
 import { useCloseWhenMissing } from '../../components/useCloseWhenMissing';
@@ -62,7 +62,7 @@ function CompetitionPage({ report, onRenamed }: CompetitionPageProps): ReactNode
   );
   return (
     <>
-      <CollapsingHeaderList
+      <CollapsingHeaderPage
         topBar={{
           gradient: {},
           actions,
@@ -79,13 +79,10 @@ function CompetitionPage({ report, onRenamed }: CompetitionPageProps): ReactNode
             testID="competition.name"
           />
         }
-        sections={[]}
-        getItemKey={String}
-        renderItem={() => <></>}
         testID="competition.list"
       >
         <CompetitionPanes report={report} pane={pane} onChange={setPane} />
-      </CollapsingHeaderList>
+      </CollapsingHeaderPage>
       {!isShort && (
         <ScreenFooter>
           <Button {...addResult} />

@@ -12,8 +12,8 @@ import { Text } from '../../ui/theme/Text';
 
 const GAP = 6;
 const SIZES = {
-  regular: { scoreWidth: 60, crestSize: 22, nameVariant: 'labelSmall', scoreVariant: 'countSmall' },
-  large: { scoreWidth: 76, crestSize: 28, nameVariant: 'label', scoreVariant: 'countMedium' },
+  regular: { scoreWidth: 64, crestSize: 22, nameVariant: 'labelSmall', scoreVariant: 'countSmall' },
+  large: { scoreWidth: 82, crestSize: 28, nameVariant: 'label', scoreVariant: 'countMedium' },
 } as const;
 
 interface ResultLineProps {
@@ -41,7 +41,7 @@ export function ResultLine({ listing, width, isLarge = false }: ResultLineProps)
           opponentName={teams[getOpponent(side)].name}
           variant={nameVariant}
           width={nameWidth}
-          maxLines={2}
+          maxLines={isLarge ? 2 : 3}
           align={side === 1 ? 'right' : 'left'}
           isMuted={winner === getOpponent(side)}
         />
@@ -54,7 +54,7 @@ export function ResultLine({ listing, width, isLarge = false }: ResultLineProps)
       <View style={styles.row}>
         {renderTeam(1)}
         <View style={[styles.score, { width: scoreWidth }]}>
-          <FittedText text={totals} variant={scoreVariant} width={scoreWidth - GAP} />
+          <FittedText text={totals} variant={scoreVariant} width={scoreWidth - 2 * GAP} />
         </View>
         {renderTeam(2)}
       </View>

@@ -5,28 +5,41 @@ import { describeAdjustments, describeRules } from '../../domain/competitions/de
 import {
   formatStandingValue,
   listStandingColumns,
+  type StandingColumn,
 } from '../../domain/competitions/standingColumns';
 import { isFallbackName } from '../../domain/teams/names';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { Card, useCardContentWidth } from '../../ui/layout/Card';
 import { Table } from '../../ui/layout/Table';
 import type { TableRow } from '../../ui/layout/tableCells';
-import { Text } from '../../ui/theme/Text';
+import { estimateTextWidth } from '../../ui/text/textWidth';
+import { Text, TYPOGRAPHY } from '../../ui/theme/Text';
 import { SPACING } from '../../ui/theme/tokens';
 import { POSITION_CREST_WIDTH, PositionCrest } from './PositionCrest';
 
 const MIN_DETAIL_WIDTH = 440;
+/** What a row takes apart from its name, when it has wins, draws and losses. */
+const FIGURES_WIDTH = 185;
 
-export function StandingsCard({
-  report: { competition, standings },
-}: {
-  report: CompetitionReport;
-}): ReactNode {
-  const navigation = useNavigation();
-  const hasDetails = useCardContentWidth() >= MIN_DETAIL_WIDTH;
-  const columns = listStandingColumns(competition, standings).filter(
-    ({ isDetail }) => hasDetails || !isDetail,
+/** Leaves out wins, draws and losses rather than cut a name that two lines could otherwise hold. */
+function listFittingColumns(
+  { competition, standings }: CompetitionReport,
+  width: number,
+): StandingColumn[] {
+  const nameWidths = standings.map(({ identity }) =>
+    estimateTextWidth(identity.name, TYPOGRAPHY.labelSmall),
   );
+  const hasResultCounts = Math.max(...nameWidths) / 2 <= width - FIGURES_WIDTH;
+  return listStandingColumns(competition, standings).filter(
+    ({ isDetail, isResultCount }) =>
+      (!isDetail || width >= MIN_DETAIL_WIDTH) && (!isResultCount || hasResultCounts),
+  );
+}
+
+export function StandingsCard({ report }: { report: CompetitionReport }): ReactNode {
+  const navigation = useNavigation();
+  const { competition, standings } = report;
+  const columns = listFittingColumns(report, useCardContentWidth());
   const valueTestIDs = columns.map((column) =>
     column === columns.at(-1) ? 'standings.points' : undefined,
   );

@@ -11,6 +11,7 @@ import type { GameListing } from '../../domain/game/game';
 import { searchListings } from '../../domain/game/listings';
 import { getScoringSystem } from '../../domain/sports/scoringSystems';
 import { isolateName } from '../../domain/teams/names';
+import { isSameSport } from '../../domain/teams/recordSport';
 import { useCloseScreen } from '../../navigation/NavigationContext';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { changeCompetitionGames, type GameSelection } from '../../state/actions/competitionActions';
@@ -80,8 +81,11 @@ function GameChecklist({ competition }: { competition: Competition }): ReactNode
     removed: results.filter((listing) => isMember(listing) && !selectedIds.has(listing.id)),
   };
   const hasChanges = selection.added.length + selection.removed.length > 0;
-  // Select all never takes a game from another competition.
-  const freeIds = matches.filter((listing) => listing.competition === null).map(({ id }) => id);
+  // Select all never takes a game of another competition or sport.
+  const sport = { ...competition, hasScoringOverride: true };
+  const freeIds = matches
+    .filter((listing) => listing.competition === null && isSameSport(listing, sport))
+    .map(({ id }) => id);
   useDiscardGuard(hasChanges);
 
   function saveSelection(): void {

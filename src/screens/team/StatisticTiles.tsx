@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../domain/formatting/format';
 import type { TeamFigure } from '../../domain/teams/teamFigures';
 import { Card } from '../../ui/layout/Card';
-import { useContentLayout, useHasLargeText } from '../../ui/layout/layout';
+import { useContentLayout } from '../../ui/layout/layout';
 import { FittedText } from '../../ui/text/FittedText';
+import { useFontScale } from '../../ui/theme/Text';
 import { SPACING } from '../../ui/theme/tokens';
 import { formatFigureValue, getFigureId, getFigureLabel } from './figureLabels';
 
+const MIN_TILE_WIDTH = 102;
 const GAP = SPACING.sm;
 const PADDING_LEFT = SPACING.md;
 const PADDING_RIGHT = SPACING.xs;
@@ -42,27 +44,41 @@ function Tile({ figure, width }: { figure: TeamFigure; width: number }): ReactNo
   );
 }
 
-export function StatisticTiles({ figures }: { figures: TeamFigure[] }): ReactNode {
-  const { width, isTablet } = useContentLayout();
-  const maxColumnCount = (useHasLargeText() ? 2 : 3) * (isTablet ? 2 : 1);
-  // Rows of even length: four tiles are two and two, not three and one.
+/** Returns rows of nearly equal length, so that seven tiles are 3, 2 and 2 and none is alone. */
+function splitIntoRows(figures: TeamFigure[], maxColumnCount: number): TeamFigure[][] {
+  if (figures.length <= maxColumnCount) {
+    return [figures];
+  }
   const columnCount = Math.ceil(figures.length / Math.ceil(figures.length / maxColumnCount));
-  const tileWidth = Math.floor((width - GAP * (columnCount - 1)) / columnCount);
+  return [
+    figures.slice(0, columnCount),
+    ...splitIntoRows(figures.slice(columnCount), maxColumnCount),
+  ];
+}
+
+export function StatisticTiles({ figures }: { figures: TeamFigure[] }): ReactNode {
+  const { width } = useContentLayout();
+  const minTileWidth = MIN_TILE_WIDTH * useFontScale();
+  const maxColumnCount = Math.max(2, Math.floor((width + GAP) / (minTileWidth + GAP)));
   return (
     <View style={styles.grid}>
-      {figures.map((figure) => (
-        <Tile key={figure.metric.key} figure={figure} width={tileWidth} />
+      {splitIntoRows(figures, maxColumnCount).map((row, index) => (
+        <View key={index} style={styles.row}>
+          {row.map((figure) => (
+            <Tile
+              key={figure.metric.key}
+              figure={figure}
+              width={(width + GAP) / row.length - GAP}
+            />
+          ))}
+        </View>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
-  tile: {
-    flexGrow: 1,
-    paddingLeft: PADDING_LEFT,
-    paddingRight: PADDING_RIGHT,
-    paddingVertical: 10,
-  },
+  grid: { gap: GAP },
+  row: { flexDirection: 'row', gap: GAP },
+  tile: { paddingLeft: PADDING_LEFT, paddingRight: PADDING_RIGHT, paddingVertical: 10 },
 });

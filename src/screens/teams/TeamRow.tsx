@@ -45,7 +45,7 @@ export const TeamRow = memo(function TeamRow({ history }: { history: TeamHistory
     >
       <Crest identity={identity} size={isNarrow ? 32 : 40} />
       <View style={styles.text}>
-        <FittedText text={identity.name} variant="label" maxLines={2} />
+        <FittedText text={identity.name} variant="label" maxLines={3} />
         <Text variant="caption" isMuted>
           {joinDetails(sportLabel ?? (isNarrow ? null : gameCount), recordText)}
         </Text>

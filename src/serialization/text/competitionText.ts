@@ -18,7 +18,7 @@ import { formatScoreline } from '../../domain/formatting/formatScore';
 import { getScoringSystem } from '../../domain/sports/scoringSystems';
 import { isolateName } from '../../domain/teams/names';
 
-// A chat has no columns, so each row is a sentence.
+// A chat has no columns, so each row is a sentence, without its zeros.
 
 function listTableLines({ competition, standings }: CompetitionReport): string[] {
   const columns = listStandingColumns(competition, standings)
@@ -26,9 +26,9 @@ function listTableLines({ competition, standings }: CompetitionReport): string[]
     .slice(0, -1);
   const rows = standings.map((standing) => {
     const { position, identity, points } = standing;
-    const figures = columns.map(
-      (column) => `${column.title} ${formatStandingValue(column, standing)}`,
-    );
+    const figures = columns
+      .filter(({ getValue }) => (getValue(standing) ?? 0) !== 0)
+      .map((column) => `${column.name.toLowerCase()} ${formatStandingValue(column, standing)}`);
     return `${position}. ${isolateName(identity.name)}: ${formatCount(points, 'pt')} (${figures.join(', ')})`;
   });
   return [...rows, '', ...describeAdjustments(standings), describeRules(competition)];

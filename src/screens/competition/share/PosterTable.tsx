@@ -13,7 +13,7 @@ const TITLE_HEIGHT = 22;
 const MIN_ROW_HEIGHT = 19;
 const MAX_ROW_HEIGHT = 60;
 const MAX_NAME_SIZE = 19;
-const COLUMN_GAP = 12;
+const COLUMN_GAP = 14;
 const POSITION_WIDTH = 24;
 
 export interface PosterRow {
@@ -61,9 +61,14 @@ export function PosterTable({ titles, rows: allRows, height }: PosterTableProps)
     POSTER_PANEL_CONTENT_WIDTH - POSITION_WIDTH - crestSize - SPACING.sm,
   );
   const names = rows.map((row) => row.name);
+  const longestNameWidth = Math.max(
+    ...names.map((name) => estimateTextWidth(name, { ...TYPOGRAPHY.label, fontSize: nameSize })),
+  );
 
   function renderRow({ key, position, identity, name, detail, values }: PosterRow): ReactNode {
-    const nameWidth = detail === undefined ? textWidth : textWidth / 2;
+    const nameWidth =
+      detail === undefined ? textWidth : Math.min(textWidth / 2, longestNameWidth + SPACING.sm);
+    const detailWidth = textWidth - nameWidth;
     return (
       <View key={key} style={[styles.row, { height: rowHeight }]}>
         <Text variant="value" size={figureSize} isMuted style={styles.position}>
@@ -80,8 +85,8 @@ export function PosterTable({ titles, rows: allRows, height }: PosterTableProps)
           />
         </View>
         {detail !== undefined && (
-          <View style={[styles.detail, { width: nameWidth }]}>
-            <FittedText text={detail} variant="caption" width={nameWidth - SPACING.sm} isMuted />
+          <View style={[styles.detail, { width: detailWidth }]}>
+            <FittedText text={detail} variant="caption" width={detailWidth - SPACING.sm} isMuted />
           </View>
         )}
         {values.map((value, index) => {
