@@ -5,10 +5,10 @@ import type { GameTransition } from '../src/domain/game/gameChange';
 import { createGame, endPeriod, finishGame } from '../src/domain/game/lifecycle';
 import { givePossession, pauseClock } from '../src/domain/game/possession';
 import { addLiveEvent } from '../src/domain/game/recording';
-import { getPoints, getScore } from '../src/domain/game/score';
+import { getPoints } from '../src/domain/game/score';
+import { getSetStatus } from '../src/domain/game/sets';
 import { getOpponent, SIDES, type BySide, type Side } from '../src/domain/game/sides';
 import { getEventDefinition } from '../src/domain/sports/eventDefinitions';
-import type { ScoreFormat } from '../src/domain/sports/scoringSystem';
 import { getScoringSystem } from '../src/domain/sports/scoringSystems';
 import { createRandomUuid, type RandomGenerator } from './random';
 import {
@@ -142,31 +142,17 @@ function simulatePeriods(simulation: Simulation, periodCount: number, eventCount
 }
 
 /** Plays until a side has won the match. An unfinished match stops part-way through its second set. */
-function simulateSets(
-  simulation: Simulation,
-  format: Extract<ScoreFormat, { kind: 'sets' }>,
-  isFinished: boolean,
-): void {
-  const setCount = simulation.game.regulationPeriodCount;
+function simulateSets(simulation: Simulation, setPoints: number, isFinished: boolean): void {
   const meanIntervalMs =
-    (simulation.profile.periodMinutes * millisecondsInMinute) / (2 * format.setPoints);
-  const getHigherValue = (score: BySide<number>): number => Math.max(score[1], score[2]);
+    (simulation.profile.periodMinutes * millisecondsInMinute) / (2 * setPoints);
   for (;;) {
     simulateEvent(simulation, meanIntervalMs);
-    const { game } = simulation;
-    const points = getPoints(game, game.currentPeriod);
-    const targetPoints =
-      game.currentPeriod === setCount ? format.decidingSetPoints : format.setPoints;
-    if (!isFinished && game.currentPeriod === 2 && getHigherValue(points) > targetPoints / 2) {
+    const status = getSetStatus(simulation.game);
+    const isStopped = !isFinished && getPoints(simulation.game, 2)[1] > setPoints / 2;
+    if (isStopped || (status?.isWon && status.decidesMatch)) {
       return;
     }
-    if (
-      getHigherValue(points) >= targetPoints &&
-      Math.abs(points[1] - points[2]) >= format.winningMargin
-    ) {
-      if (getHigherValue(getScore({ ...game, state: 'finished' })) > setCount / 2) {
-        return;
-      }
+    if (status?.isWon) {
       takeBreak(simulation);
     }
   }
@@ -219,7 +205,7 @@ export function simulateGame(getRandom: RandomGenerator, options: SimulationOpti
     side: 1,
   };
   if (scoreFormat.kind === 'sets' && eventCount === undefined) {
-    simulateSets(simulation, scoreFormat, isFinished);
+    simulateSets(simulation, scoreFormat.setPoints, isFinished);
   } else {
     simulatePeriods(
       simulation,

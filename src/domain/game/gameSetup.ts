@@ -12,18 +12,6 @@ import { mapSides, type BySide } from './sides';
 
 const DEFAULT_COLORS: BySide<TeamColor> = { 1: 'blue', 2: 'orange' };
 
-export const SPORT_PRESETS = [
-  { sport: 'Soccer', regulationPeriodCount: 2 },
-  { sport: 'Ice hockey', regulationPeriodCount: 3 },
-  { sport: 'Lacrosse', regulationPeriodCount: 4 },
-  { sport: 'Handball', regulationPeriodCount: 2 },
-  { sport: 'Field hockey', regulationPeriodCount: 4 },
-  { sport: 'Futsal', regulationPeriodCount: 2 },
-  { sport: 'Water polo', regulationPeriodCount: 4 },
-  { sport: 'Netball', regulationPeriodCount: 4 },
-  { sport: 'Floorball', regulationPeriodCount: 3 },
-] as const;
-
 export function createDefaultSetup(names: BySide<string>): GameSetup {
   return {
     teams: mapSides((side) => ({ name: names[side], color: DEFAULT_COLORS[side] })),
@@ -35,21 +23,6 @@ export function createDefaultSetup(names: BySide<string>): GameSetup {
     isAutomaticPossession: false,
     counters: [],
     competition: null,
-  };
-}
-
-/** Copies the setup fields of `source` and drops any others. */
-export function pickSetup(source: GameSetup): GameSetup {
-  return {
-    teams: source.teams,
-    sport: source.sport,
-    scoringSystemId: source.scoringSystemId,
-    hasScoringOverride: source.hasScoringOverride,
-    regulationPeriodCount: source.regulationPeriodCount,
-    buttonLayout: source.buttonLayout,
-    isAutomaticPossession: source.isAutomaticPossession,
-    counters: source.counters,
-    competition: source.competition,
   };
 }
 

@@ -1,38 +1,48 @@
 import { formatLocalDate } from '../formatting/formatDate';
-import { getNameKey, isFallbackName, isSameName, sanitizeName } from '../teams/names';
-import type { TeamIdentity } from '../teams/team';
+import { memoize } from '../memoize';
+import { getSearchKey, splitQuery } from '../search';
 import type { GameListing } from './game';
-import { SIDES, type BySide, type Side } from './sides';
 
 interface MonthGroup {
   title: string;
   listings: [GameListing, ...GameListing[]];
 }
 
-const MAX_SUGGESTION_COUNT = 12;
-const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
+const VERSUS_WORDS = ['V', 'VS', 'VERSUS'];
+/** A shorter word, such as the 2 of "Hawks 2", would match most dates. */
+const MIN_DATE_PREFIX_LENGTH = 3;
 
-function getSearchKey(text: string): string {
-  return getNameKey(sanitizeName(text)).replace(COMBINING_ACCENTS, '');
+function getMonthStart({ playedAt }: GameListing): string {
+  return `${playedAt.slice(0, 7)}-01`;
 }
 
-/** Returns a predicate for text that contains every word of `query`, ignoring case and accents. */
-function createQueryMatcher(query: string): (text: string) => boolean {
-  const words = getSearchKey(query).split(' ');
-  return (text) => {
-    const searchKey = getSearchKey(text);
-    return words.every((word) => searchKey.includes(word));
-  };
+function formatMonth(monthStart: string): string {
+  return formatLocalDate(monthStart, 'MMMM yyyy');
 }
 
+/** Returns the games whose teams, sport, competition, month or year match every word of `query`. */
 export function searchListings(listings: GameListing[], query: string): GameListing[] {
-  if (query === '') {
+  const words = splitQuery(query).filter(
+    (word, index) => index === 0 || !VERSUS_WORDS.includes(word),
+  );
+  if (words.length === 0) {
     return listings;
   }
-  const matchesQuery = createQueryMatcher(query);
-  return listings.filter(({ teams, sport }) =>
-    matchesQuery(`${teams[1].name} ${teams[2].name} ${sport ?? ''}`),
-  );
+  const getKey = memoize(getSearchKey);
+  const listDateWords = memoize((monthStart: string) => splitQuery(formatMonth(monthStart)));
+
+  function matchesWord(listing: GameListing, word: string): boolean {
+    const { teams, sport, competition } = listing;
+    return (
+      [teams[1].name, teams[2].name, sport, competition].some((name) =>
+        getKey(name ?? '').includes(word),
+      ) ||
+      (word.length >= MIN_DATE_PREFIX_LENGTH &&
+        listDateWords(getMonthStart(listing)).some((dateWord) => dateWord.startsWith(word)))
+    );
+  }
+
+  return listings.filter((listing) => words.every((word) => matchesWord(listing, word)));
 }
 
 /** Groups `listings`, which are newest first, by the local month of their start. */
@@ -40,42 +50,11 @@ export function groupByMonth(listings: GameListing[]): MonthGroup[] {
   const groups: MonthGroup[] = [];
   for (const listing of listings) {
     const group = groups.at(-1);
-    if (group && group.listings[0].playedAt.slice(0, 7) === listing.playedAt.slice(0, 7)) {
+    if (group && getMonthStart(group.listings[0]) === getMonthStart(listing)) {
       group.listings.push(listing);
     } else {
-      groups.push({ title: formatLocalDate(listing.playedAt, 'MMMM yyyy'), listings: [listing] });
+      groups.push({ title: formatMonth(getMonthStart(listing)), listings: [listing] });
     }
   }
   return groups;
-}
-
-/** Returns each named team in `listings`, which are newest first, in its latest spelling and color. */
-export function listRecentTeams(listings: GameListing[]): TeamIdentity[] {
-  const teamsByKey = new Map<string, TeamIdentity>();
-  for (const identity of listings.flatMap(({ teams }) => SIDES.map((side) => teams[side]))) {
-    const nameKey = getNameKey(identity.name);
-    if (!teamsByKey.has(nameKey) && !isFallbackName(identity.name)) {
-      teamsByKey.set(nameKey, identity);
-    }
-  }
-  return Array.from(teamsByKey.values());
-}
-
-/**
- * Returns the recent teams to offer for `team`, without the two already entered. A partly typed
- * name narrows them; a complete one is about to be replaced, so it does not.
- */
-export function suggestTeams(
-  recentTeams: TeamIdentity[],
-  enteredTeams: BySide<TeamIdentity>,
-  side: Side,
-): TeamIdentity[] {
-  const typedName = enteredTeams[side].name;
-  const isComplete =
-    isFallbackName(typedName) || recentTeams.some(({ name }) => isSameName(name, typedName));
-  const matchesTypedName = createQueryMatcher(typedName);
-  return recentTeams
-    .filter(({ name }) => !SIDES.some((anySide) => isSameName(name, enteredTeams[anySide].name)))
-    .filter(({ name }) => isComplete || matchesTypedName(name))
-    .slice(0, MAX_SUGGESTION_COUNT);
 }

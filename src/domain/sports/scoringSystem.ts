@@ -80,12 +80,16 @@ export interface Sport {
   /** A name that it shares with other sports, such as "football". */
   familyName?: string;
   icon: IconName;
+  /** Set when its chip comes before the others, which are in alphabetical order. */
+  isFeatured?: true;
   regulationPeriodCount: number;
   suggestedCounters: CounterDefinition[];
   /** Defaults to 2, 1 and 0. */
   tablePoints?: Partial<TablePoints>;
   /** Defaults to "shootout". */
   shootoutNoun?: string;
+  /** Defaults to "ball". */
+  ballNoun?: string;
 }
 
 export type ScoreFormat =

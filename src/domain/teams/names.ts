@@ -30,6 +30,10 @@ export function sanitizeName(text: string): string {
   return VISIBLE_CHARACTER.test(name) ? name : '';
 }
 
+export function isBlankName(text: string): boolean {
+  return sanitizeName(text) === '';
+}
+
 function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
@@ -51,12 +55,10 @@ export function findNameError(text: string): string | null {
   return findLengthError(text, MAX_NAME_LENGTH);
 }
 
-/** `text` must have passed `findNameError`. */
 export function parseTeamName(text: string, side: Side): string {
   return sanitizeName(text) || FALLBACK_NAMES[side];
 }
 
-/** `text` must have passed `findNameError`. */
 export function parseSport(text: string): string | null {
   return sanitizeName(text) || null;
 }

@@ -1,61 +1,78 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TeamBadge } from '../../components/team/TeamBadge';
 import { joinDetails } from '../../domain/formatting/format';
 import { formatDateTime } from '../../domain/formatting/formatDate';
-import { formatScoreline } from '../../domain/formatting/formatScore';
+import { formatScoreline, formatShootout } from '../../domain/formatting/formatScore';
 import type { GameListing } from '../../domain/game/game';
-import { getScore } from '../../domain/game/score';
-import { getOpponent, SIDES } from '../../domain/game/sides';
+import { getProgressLabel } from '../../domain/game/gameStatus';
+import { getShootout, isDecidedAfterRegulation, isResult } from '../../domain/game/score';
+import { isolateName } from '../../domain/teams/names';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { useDateStyle } from '../../state/StoresContext';
 import { Pressable } from '../../ui/controls/Pressable';
-import { Text } from '../../ui/theme/Text';
+import { useCardContentWidth } from '../../ui/layout/Card';
+import { FittedText } from '../../ui/text/FittedText';
+import { estimateTextWidth } from '../../ui/text/textWidth';
+import { Text, TYPOGRAPHY, useFontScale } from '../../ui/theme/Text';
 import { SPACING } from '../../ui/theme/tokens';
+import { GameRowScore } from './GameRowScore';
 import { useDeleteAction } from './useDeleteAction';
+
+/** With less room beside the date, the competition and the sport move to the next line. */
+const MIN_DETAIL_WIDTH = 96;
+
+/** Returns what the score alone does not say, or null for a result in regulation. */
+function getOutcomeNote(listing: GameListing): string | null {
+  if (!isResult(listing)) {
+    return getProgressLabel(listing);
+  }
+  return formatShootout(listing) ?? (isDecidedAfterRegulation(listing) ? 'After overtime' : null);
+}
 
 export const GameRow = memo(function GameRow({ listing }: { listing: GameListing }): ReactNode {
   const navigation = useNavigation();
-  const { id, teams, sport } = listing;
-  const score = getScore(listing);
+  const { id, sport, competition } = listing;
   const date = formatDateTime(listing.playedAt, useDateStyle());
+  const dateWidth = estimateTextWidth(date, TYPOGRAPHY.caption) * useFontScale();
+  const note = getOutcomeNote(listing);
+  // The scoreline already has the shootout.
+  const spokenNote = getShootout(listing) ? null : note;
   return (
     <Pressable
-      label={joinDetails(formatScoreline(listing), date, sport)}
+      label={joinDetails(formatScoreline(listing), spokenNote, date, competition, sport)}
       onPress={() => navigation.pushRoute({ name: 'summary', gameId: id })}
       longPressAction={useDeleteAction(listing)}
       feedback="opacity"
       style={styles.row}
       testID="history.gameRow"
     >
-      <View style={styles.line}>
+      <View style={styles.details}>
         <Text variant="caption" isMuted>
           {date}
         </Text>
-        <Text variant="caption" isMuted align="right" numberOfLines={1} style={styles.fill}>
-          {sport}
-        </Text>
+        <FittedText
+          text={joinDetails(competition && isolateName(competition), sport)}
+          width={Math.max(MIN_DETAIL_WIDTH, useCardContentWidth() - dateWidth - SPACING.md)}
+          variant="caption"
+          isMuted
+        />
       </View>
-      {SIDES.map((side) => {
-        const hasLost = score[side] < score[getOpponent(side)];
-        return (
-          <View key={side} style={styles.line}>
-            <TeamBadge identity={teams[side]} size={24} />
-            <Text variant="label" isMuted={hasLost} numberOfLines={1} style={styles.fill}>
-              {teams[side].name}
-            </Text>
-            <Text variant="count" size={24} isMuted={hasLost}>
-              {score[side]}
-            </Text>
-          </View>
-        );
-      })}
+      <GameRowScore listing={listing} />
+      {note !== null && (
+        <Text variant="captionStrong" isMuted align="right" testID="history.note">
+          {note}
+        </Text>
+      )}
     </Pressable>
   );
 });
 
 const styles = StyleSheet.create({
   row: { gap: 5, paddingVertical: SPACING.md },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  fill: { flex: 1 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

@@ -55,7 +55,7 @@ export function HistoryList({
         <EmptyState
           icon={SearchX}
           title="No games found"
-          message={`Nothing matches “${query.trim()}”. Try another team or sport.`}
+          message={`Nothing matches “${query.trim()}”. Try another team, sport, competition, month or year.`}
         />
       )}
     </View>
@@ -80,6 +80,8 @@ export function HistoryList({
   return (
     <View style={styles.container}>
       <CardList
+        // A new list for each query, so that its results start at the top.
+        key={query}
         sections={sections}
         getItemKey={(listing) => listing.id}
         renderItem={(listing) => <GameRow listing={listing} />}

@@ -1,9 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { TabTitleBar } from '../../components/TitleBar';
 import type { GameList } from '../../domain/game/game';
+import { useNavigation } from '../../navigation/NavigationContext';
 import { useGameList } from '../../state/queries/useGameList';
+import { Chip } from '../../ui/controls/Chip';
 import { IconButton } from '../../ui/controls/IconButton';
 import { EmptyHistory } from './EmptyHistory';
 import { HistoryList } from './HistoryList';
@@ -18,6 +21,7 @@ interface SearchableHistoryProps {
 }
 
 function SearchableHistory({ gameList, onRequestAllGames }: SearchableHistoryProps): ReactNode {
+  const navigation = useNavigation();
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);
 
@@ -32,13 +36,21 @@ function SearchableHistory({ gameList, onRequestAllGames }: SearchableHistoryPro
         <TabTitleBar
           title="History"
           action={
-            <IconButton
-              icon={Search}
-              variant="filled"
-              label="Search games"
-              onPress={openSearch}
-              testID="history.search"
-            />
+            <View style={styles.actions}>
+              <Chip
+                label="Add a result"
+                onPress={() => navigation.pushRoute({ name: 'result' })}
+                isOnSurface
+                testID="history.addResult"
+              />
+              <IconButton
+                icon={Search}
+                variant="filled"
+                label="Search games"
+                onPress={openSearch}
+                testID="history.search"
+              />
+            </View>
           }
         />
       ) : (
@@ -66,3 +78,7 @@ export function HistoryScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'center' },
+});

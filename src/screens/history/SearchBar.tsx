@@ -49,7 +49,7 @@ export function SearchBar({ query, onChangeQuery, onCancel }: SearchBarProps): R
     <TopBar right={cancelButton} style={useTitleBarPadding()}>
       <TextField
         label="Search"
-        placeholder="Team or sport"
+        placeholder="Team, sport or month"
         value={query}
         onChangeText={onChangeQuery}
         autoFocus

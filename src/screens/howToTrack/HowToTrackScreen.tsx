@@ -1,116 +1,98 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Pause from 'lucide-react-native/icons/pause';
-import Pencil from 'lucide-react-native/icons/pencil';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
-import Timer from 'lucide-react-native/icons/timer';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import Vibrate from 'lucide-react-native/icons/vibrate';
-import Zap from 'lucide-react-native/icons/zap';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ICONS } from '../../components/game/icons';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { DoneButton, StackTitleBar } from '../../components/TitleBar';
-import type { EventType } from '../../domain/game/events';
-import { getEventDefinition } from '../../domain/sports/eventDefinitions';
+import { getUsualPeriodCount } from '../../domain/game/setupOptions';
+import { SCORING_SYSTEMS } from '../../domain/sports/scoringSystems';
+import { findSport } from '../../domain/sports/sportLabels';
+import { suggestSports } from '../../domain/sports/sportSuggestions';
 import { GOALS } from '../../domain/sports/systems/goals';
+import { isLiveGameInStack } from '../../navigation/navigation';
+import { useNavigationState } from '../../navigation/NavigationContext';
+import { useGameList } from '../../state/queries/useGameList';
+import { useGameStore } from '../../state/StoresContext';
+import { ChipChoice } from '../../ui/controls/Chip';
 import { Card } from '../../ui/layout/Card';
 import { Icon } from '../../ui/theme/Icon';
 import { Text } from '../../ui/theme/Text';
 import { createStylesHook } from '../../ui/theme/theme';
 import { RADIUS, SPACING } from '../../ui/theme/tokens';
+import { listTopics, type GuideSetup } from './topics';
 
-interface Tip {
-  icon: LucideIcon;
-  title: string;
-  text: string;
+/** Every sport, then each system that has none of its own. */
+const SPORT_OPTIONS = [
+  ...suggestSports('', []),
+  ...SCORING_SYSTEMS.filter(({ sports }) => sports.length === 0).map(({ id, name }) => ({
+    name,
+    icon: 'point' as const,
+    scoringSystemId: id,
+  })),
+].map(({ name, icon, scoringSystemId }) => ({
+  value: name,
+  label: name,
+  icon: ICONS[icon],
+  scoringSystemId,
+}));
+
+function Topics({ setup }: { setup: GuideSetup }): ReactNode {
+  const styles = useStyles();
+  return listTopics(setup).map((topic) => (
+    <Card key={topic.title} title={topic.title}>
+      {topic.tips.map(({ icon, title, text }) => (
+        <View key={title} accessible style={styles.tip}>
+          <View style={styles.icon}>
+            <Icon glyph={icon} size={20} />
+          </View>
+          <View style={styles.text}>
+            <Text variant="label">{title}</Text>
+            <Text variant="bodySmall" isMuted>
+              {text}
+            </Text>
+          </View>
+        </View>
+      ))}
+    </Card>
+  ));
 }
 
-function createEventTip(type: EventType, text: string): Tip {
-  const { icon, label } = getEventDefinition(GOALS, type);
-  return { icon: ICONS[icon], title: label, text };
+/** Opens on the sport of the latest game. */
+function SelectableTopics(): ReactNode {
+  const [latestGame] = useGameList(1).listings;
+  const [sport, setSport] = useState(() => findSport(latestGame?.sport ?? null)?.name);
+  const option =
+    SPORT_OPTIONS.find(({ value }) => value === sport) ??
+    SPORT_OPTIONS.find(
+      ({ scoringSystemId }) => scoringSystemId === (latestGame?.scoringSystemId ?? GOALS.id),
+    );
+  const choice = {
+    sport: option?.value ?? null,
+    scoringSystemId: option?.scoringSystemId ?? GOALS.id,
+  };
+  return (
+    <>
+      <ChipChoice
+        label="Sports"
+        options={SPORT_OPTIONS}
+        value={option?.value}
+        onChange={setSport}
+        testIDPrefix="howToTrack.sport"
+      />
+      <Topics
+        setup={{ ...choice, regulationPeriodCount: getUsualPeriodCount(choice), counters: [] }}
+      />
+    </>
+  );
 }
-
-const TOPICS: { title: string; tips: Tip[] }[] = [
-  {
-    title: 'One play, one tap',
-    tips: [
-      createEventTip(
-        'goal',
-        'Counts the shot too. Every goal counts one. An own goal goes to the team that benefits. Don’t log a shootout.',
-      ),
-      createEventTip('shotOnNet', 'A shot that the keeper saved.'),
-      createEventTip('shotMiss', 'A shot that went wide, hit the post or was blocked.'),
-      createEventTip('passComplete', 'It reached a teammate. Counts the attempt too.'),
-      createEventTip('passAttempt', 'It didn’t arrive.'),
-    ],
-  },
-  {
-    title: 'Possession, if you want it',
-    tips: [
-      {
-        icon: Timer,
-        title: 'Tap the team with the ball',
-        text: 'Its clock starts, and the stat buttons switch to that team.',
-      },
-      {
-        icon: Pause,
-        title: 'Pause when play stops',
-        text: 'Tap Resume, or the team that restarts play.',
-      },
-      {
-        icon: Zap,
-        title: 'Automatic possession',
-        text: 'With the Both teams buttons, turn it on in the game menu and the clock follows the passes you log.',
-      },
-      {
-        icon: SkipForward,
-        title: 'At the break',
-        text: 'End the half to see how it went. The next one starts at your next tap.',
-      },
-    ],
-  },
-  {
-    title: 'Eyes on the field',
-    tips: [
-      {
-        icon: Vibrate,
-        title: 'Feel each tap',
-        text: 'The phone buzzes once a tap is saved. Goals and changes of possession feel different.',
-      },
-      { icon: Undo2, title: 'Wrong button?', text: 'Undo takes back the last goal, shot or pass.' },
-      {
-        icon: Pencil,
-        title: 'Fix the rest later',
-        text: 'In Summary, open Timeline and tap any play or possession to change it.',
-      },
-    ],
-  },
-];
 
 export function HowToTrackScreen(): ReactNode {
-  const styles = useStyles();
+  const isOverLiveGame = useNavigationState(isLiveGameInStack);
+  const liveGame = useGameStore((state) => (isOverLiveGame ? state.liveGame : null));
   return (
     <Screen testID="howToTrack">
       <StackTitleBar title="How to track" right={<DoneButton testID="howToTrack.done" />} />
       <ScreenScrollView>
-        {TOPICS.map((topic) => (
-          <Card key={topic.title} title={topic.title}>
-            {topic.tips.map(({ icon, title, text }) => (
-              <View key={title} accessible style={styles.tip}>
-                <View style={styles.icon}>
-                  <Icon glyph={icon} size={20} />
-                </View>
-                <View style={styles.text}>
-                  <Text variant="label">{title}</Text>
-                  <Text size={14} isMuted>
-                    {text}
-                  </Text>
-                </View>
-              </View>
-            ))}
-          </Card>
-        ))}
+        {liveGame ? <Topics setup={liveGame} /> : <SelectableTopics />}
       </ScreenScrollView>
     </Screen>
   );

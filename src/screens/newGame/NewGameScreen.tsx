@@ -1,65 +1,63 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { ButtonLayoutPicker } from '../../components/game/ButtonLayoutPicker';
 import { useOpenLiveGame } from '../../components/game/useOpenLiveGame';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen';
+import { LayoutPicker } from '../../components/setup/LayoutPicker';
+import { TeamsCard } from '../../components/setup/TeamsCard';
 import { StackTitleBar, TitleBarButton } from '../../components/TitleBar';
-import type { GameSetup } from '../../domain/game/game';
+import { findCompetitionError } from '../../domain/competitions/gameCompetition';
+import { joinDetails } from '../../domain/formatting/format';
 import { parseSetup } from '../../domain/game/gameSetup';
-import { suggestTeams } from '../../domain/game/listings';
-import { SIDES, type Side } from '../../domain/game/sides';
-import { replaceTeam } from '../../domain/teams/team';
+import { changeSportText, resolveSetup, type SetupChoices } from '../../domain/game/newGameForm';
+import { findTeamsError } from '../../domain/game/resultErrors';
 import { useCloseScreen } from '../../navigation/NavigationContext';
+import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { startGame } from '../../state/actions/gameActions';
+import { useCompetitions } from '../../state/queries/useCompetitions';
 import { useNewGameDefaults } from '../../state/queries/useNewGameDefaults';
 import { useStores } from '../../state/StoresContext';
 import { Button } from '../../ui/controls/Button';
-import { SegmentedControl } from '../../ui/controls/SegmentedControl';
 import type { TextFieldRef } from '../../ui/controls/TextField';
 import { useContentLayout } from '../../ui/layout/layout';
 import { Section } from '../../ui/layout/Section';
+import { CompetitionNote } from './CompetitionNote';
+import { OptionsCard } from './OptionsCard';
 import { SportField } from './SportField';
-import { TeamField } from './TeamField';
-
-const PERIOD_OPTIONS = [
-  { value: 1, label: '1 period' },
-  { value: 2, label: 'Halves' },
-  { value: 3, label: '3 periods' },
-  { value: 4, label: 'Quarters' },
-];
 
 export function NewGameScreen(): ReactNode {
   const stores = useStores();
   const closeScreen = useCloseScreen();
   const { isShort } = useContentLayout();
   const openLiveGame = useOpenLiveGame();
-  const defaults = useNewGameDefaults();
-  const [form, setForm] = useState(defaults.setup);
-  // The opponent changes most often, so its field offers recent teams first.
-  const [suggestedSide, setSuggestedSide] = useState<Side>(2);
-  const team2InputRef: TextFieldRef = useRef(null);
+  const competitions = useCompetitions();
+  const { initialForm, listings, recentTeams } = useNewGameDefaults();
+  const [form, setForm] = useState(initialForm);
   const sportInputRef: TextFieldRef = useRef(null);
-  const setup = parseSetup(form);
+  const setup = resolveSetup(form, listings);
+  const competitionError = findCompetitionError(setup, competitions);
+  const teamsError = findTeamsError(setup);
+  const parsedSetup = competitionError === null ? parseSetup(setup) : null;
+  useDiscardGuard(form !== initialForm);
 
-  function updateForm(changes: Partial<GameSetup>): void {
-    setForm((currentForm) => ({ ...currentForm, ...changes }));
+  function addChoices(choices: SetupChoices): void {
+    setForm((currentForm) => ({ ...currentForm, choices: { ...currentForm.choices, ...choices } }));
   }
 
   function handleStart(): void {
-    if (setup) {
-      openLiveGame(() => startGame(stores, setup));
+    if (parsedSetup) {
+      openLiveGame(() => startGame(stores, parsedSetup));
     }
   }
 
   const startProps = {
     label: 'Start',
-    isDisabled: setup === null,
+    isDisabled: parsedSetup === null,
     onPress: handleStart,
     testID: 'newGame.start',
   };
   return (
     <Screen hasTextField testID="newGame">
       <StackTitleBar
-        title="New Game"
+        title={joinDetails('New Game', isShort ? setup.competition : null)}
         left={
           <TitleBarButton
             side="left"
@@ -71,36 +69,32 @@ export function NewGameScreen(): ReactNode {
         right={isShort ? <TitleBarButton side="right" {...startProps} /> : null}
       />
       <ScreenScrollView>
-        {SIDES.map((side) => (
-          <TeamField
-            key={side}
-            side={side}
-            teams={form.teams}
-            suggestions={
-              side === suggestedSide ? suggestTeams(defaults.recentTeams, form.teams, side) : []
-            }
-            onChange={(identity) => updateForm({ teams: replaceTeam(form.teams, side, identity) })}
-            onFocus={() => setSuggestedSide(side)}
-            inputRef={side === 2 ? team2InputRef : undefined}
-            onSubmitEditing={() => (side === 1 ? team2InputRef : sportInputRef).current?.focus()}
-          />
-        ))}
-        <SportField text={form.sport ?? ''} inputRef={sportInputRef} onChange={updateForm} />
-        <Section title="Played in">
-          <SegmentedControl
-            label="Played in"
-            options={PERIOD_OPTIONS}
-            value={form.regulationPeriodCount}
-            onChange={(regulationPeriodCount) => updateForm({ regulationPeriodCount })}
-            testIDPrefix="newGame.periods"
-          />
-        </Section>
+        <TeamsCard
+          teams={form.teams}
+          onChange={(teams) => setForm((currentForm) => ({ ...currentForm, teams }))}
+          error={teamsError}
+          recentTeams={recentTeams}
+          onSubmitNames={() => sportInputRef.current?.focus()}
+          testIDPrefix="newGame"
+        />
+        <SportField
+          text={form.sportText}
+          listings={listings}
+          inputRef={sportInputRef}
+          onChangeText={(text) => setForm((currentForm) => changeSportText(currentForm, text))}
+        />
         <Section title="Buttons">
-          <ButtonLayoutPicker setup={form} onChange={updateForm} />
+          <LayoutPicker setup={setup} onChange={addChoices} />
         </Section>
+        <OptionsCard
+          setup={setup}
+          competitionError={teamsError ? null : competitionError}
+          onChange={addChoices}
+        />
       </ScreenScrollView>
       {!isShort && (
         <ScreenFooter>
+          {setup.competition !== null && <CompetitionNote competition={setup.competition} />}
           <Button {...startProps} />
         </ScreenFooter>
       )}

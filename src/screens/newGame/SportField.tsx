@@ -1,19 +1,23 @@
-import type { ReactNode } from 'react';
-import type { GameSetup } from '../../domain/game/game';
-import { SPORT_PRESETS } from '../../domain/game/gameSetup';
-import { findNameError, isSameName } from '../../domain/teams/names';
-import { Chip, ChipRow } from '../../ui/controls/Chip';
+import { useState, type ReactNode } from 'react';
+import { SportChips } from '../../components/setup/SportChips';
+import type { GameListing } from '../../domain/game/game';
+import { suggestSports } from '../../domain/sports/sportSuggestions';
+import { findNameError } from '../../domain/teams/names';
+import { ChipRow } from '../../ui/controls/Chip';
 import { InlineError } from '../../ui/controls/InlineError';
-import { Section } from '../../ui/layout/Section';
 import { TextField, type TextFieldRef } from '../../ui/controls/TextField';
+import { Section } from '../../ui/layout/Section';
 
 interface SportFieldProps {
   text: string;
+  listings: GameListing[];
   inputRef: TextFieldRef;
-  onChange(changes: Partial<GameSetup>): void;
+  onChangeText(text: string): void;
 }
 
-export function SportField({ text, inputRef, onChange }: SportFieldProps): ReactNode {
+export function SportField({ text, listings, inputRef, onChangeText }: SportFieldProps): ReactNode {
+  // The chips follow only what was typed, so that tapping one never moves it.
+  const [sports, setSports] = useState(() => suggestSports(text, listings));
   const error = findNameError(text);
   return (
     <Section title="Sport (optional)">
@@ -21,21 +25,18 @@ export function SportField({ text, inputRef, onChange }: SportFieldProps): React
         label="Sport"
         placeholder="Type one or pick below"
         value={text}
-        onChangeText={(sport) => onChange({ sport })}
+        onChangeText={(typedText) => {
+          setSports(suggestSports(typedText, listings));
+          onChangeText(typedText);
+        }}
         hasError={error !== null}
         inputRef={inputRef}
         testID="newGame.sport"
       />
       <InlineError message={error} />
-      <ChipRow label="Sports">
-        {SPORT_PRESETS.map((preset) => (
-          <Chip
-            key={preset.sport}
-            label={preset.sport}
-            isSelected={isSameName(preset.sport, text)}
-            onPress={() => onChange(preset)}
-          />
-        ))}
+      {/* A new key returns the row to its start, where the best match is. */}
+      <ChipRow key={sports[0]?.name} label="Sports">
+        <SportChips sports={sports} text={text} onSelect={onChangeText} />
       </ChipRow>
     </Section>
   );

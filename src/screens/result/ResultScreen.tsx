@@ -1,6 +1,17 @@
 import type { ReactNode } from 'react';
-import { Screen } from '../../components/Screen';
+import { AddResultScreen } from './AddResultScreen';
+import { EditResultScreen } from './EditResultScreen';
 
-export function ResultScreen({ gameId }: { gameId?: string; competitionName?: string }): ReactNode {
-  return <Screen key={gameId} testID="result" />;
+interface ResultScreenProps {
+  gameId?: string;
+  competitionName?: string;
+}
+
+/** Edits the entered result `gameId`, or adds one, to `competitionName` if that is set. */
+export function ResultScreen({ gameId, competitionName }: ResultScreenProps): ReactNode {
+  return gameId === undefined ? (
+    <AddResultScreen competitionName={competitionName} />
+  ) : (
+    <EditResultScreen gameId={gameId} />
+  );
 }

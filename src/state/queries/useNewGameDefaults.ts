@@ -1,26 +1,31 @@
 import { useState } from 'react';
-import { selectGameList, selectLatestGame } from '../../database/queries/gameQueries';
+import { selectGameList } from '../../database/queries/gameQueries';
 import { selectLastTeamNames } from '../../database/queries/settingsQueries';
-import type { GameSetup } from '../../domain/game/game';
-import { createDefaultSetup, pickSetup } from '../../domain/game/gameSetup';
-import { listRecentTeams } from '../../domain/game/listings';
+import type { GameListing } from '../../domain/game/game';
+import { createDefaultSetup } from '../../domain/game/gameSetup';
+import type { NewGameForm } from '../../domain/game/newGameForm';
+import { listTrackedGames } from '../../domain/game/sportDefaults';
+import { listRecentTeams, moveEnteredTeamsLast } from '../../domain/teams/recentTeams';
 import type { TeamIdentity } from '../../domain/teams/team';
 import type { Database } from '../../services/Database';
 import { useStores } from '../StoresContext';
 
-const RECENT_GAME_COUNT = 100;
-
 interface NewGameDefaults {
-  setup: GameSetup;
+  initialForm: NewGameForm;
+  /** Newest first. */
+  listings: GameListing[];
   recentTeams: TeamIdentity[];
 }
 
-/** Prefills every field from the last game, so that a repeat fixture starts in two taps. */
+/** Prefills the form from the last tracked game, so that a repeat fixture starts in two taps. */
 function selectNewGameDefaults(database: Database): NewGameDefaults {
-  const latestGame = selectLatestGame(database);
+  const { listings } = selectGameList(database);
+  const trackedGames = listTrackedGames(listings);
+  const { teams, sport } = trackedGames[0] ?? createDefaultSetup(selectLastTeamNames(database));
   return {
-    setup: latestGame ? pickSetup(latestGame) : createDefaultSetup(selectLastTeamNames(database)),
-    recentTeams: listRecentTeams(selectGameList(database, RECENT_GAME_COUNT).listings),
+    initialForm: { teams, sportText: sport ?? '', choices: {} },
+    listings,
+    recentTeams: moveEnteredTeamsLast(listRecentTeams([...trackedGames, ...listings]), teams),
   };
 }
 

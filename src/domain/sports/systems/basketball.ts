@@ -84,6 +84,7 @@ export const BASKETBALL: ScoringSystem = {
     {
       name: 'Basketball',
       icon: 'basketball',
+      isFeatured: true,
       regulationPeriodCount: 4,
       suggestedCounters: [REBOUND, TURNOVER, STEAL, FOUL, BLOCK],
     },

@@ -51,6 +51,7 @@ export const ULTIMATE: ScoringSystem = {
       icon: 'disc',
       regulationPeriodCount: 2,
       suggestedCounters: [BLOCK, BREAK, HUCK, FOUL],
+      ballNoun: 'disc',
     },
   ],
   scoreNoun: 'goal',

@@ -64,6 +64,7 @@ export const VOLLEYBALL: ScoringSystem = {
     {
       name: 'Volleyball',
       icon: 'volleyball',
+      isFeatured: true,
       regulationPeriodCount: 3,
       suggestedCounters: [DIG, SERVE_ERROR, ATTACK_ERROR, TIMEOUT],
     },

@@ -1,0 +1,47 @@
+import type { GameSetup } from '../game/game';
+import { getOpponent, SIDES, type BySide, type Side } from '../game/sides';
+import { memoize } from '../memoize';
+import { getNameKey, isBlankName, isFallbackName, isSameName } from './names';
+import { replaceTeam, type TeamIdentity } from './team';
+
+/** Returns each named team of `games`, which are newest first, in its latest spelling and color. */
+export function listRecentTeams(games: Pick<GameSetup, 'teams'>[]): TeamIdentity[] {
+  const getKey = memoize(getNameKey);
+  const teamsByKey = new Map<string, TeamIdentity>();
+  for (const identity of games.flatMap(({ teams }) => SIDES.map((side) => teams[side]))) {
+    if (!teamsByKey.has(getKey(identity.name))) {
+      teamsByKey.set(getKey(identity.name), identity);
+    }
+  }
+  return Array.from(teamsByKey.values()).filter(
+    ({ name }) => !isFallbackName(name) && !isBlankName(name),
+  );
+}
+
+/**
+ * Puts a recent team on `side`. If a named opponent has its color, it takes the color that the side
+ * had, so that the opponent's never changes.
+ */
+export function pickRecentTeam(
+  teams: BySide<TeamIdentity>,
+  side: Side,
+  identity: TeamIdentity,
+): BySide<TeamIdentity> {
+  const opponent = teams[getOpponent(side)];
+  const isColorTaken = opponent.color === identity.color && !isBlankName(opponent.name);
+  return replaceTeam(
+    teams,
+    side,
+    isColorTaken ? { ...identity, color: teams[side].color } : identity,
+  );
+}
+
+/** The chips of prefilled teams are needed only after they have been replaced. */
+export function moveEnteredTeamsLast(
+  recentTeams: TeamIdentity[],
+  teams: BySide<TeamIdentity>,
+): TeamIdentity[] {
+  const isEntered = ({ name }: TeamIdentity): boolean =>
+    SIDES.some((side) => isSameName(name, teams[side].name));
+  return [...recentTeams.filter((team) => !isEntered(team)), ...recentTeams.filter(isEntered)];
+}

@@ -1,0 +1,90 @@
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { convertToLocalDateTime } from '../../domain/formatting/formatDate';
+import {
+  createResultForm,
+  getCompetitionSport,
+  type ResultFields,
+  type ResultForm,
+} from '../../domain/game/resultForm';
+import { getSportDefaults } from '../../domain/game/sportDefaults';
+import { listRecentTeams } from '../../domain/teams/recentTeams';
+import { useCloseScreen } from '../../navigation/NavigationContext';
+import { addResult } from '../../state/actions/resultActions';
+import { readClock } from '../../state/clock';
+import { useCompetitions } from '../../state/queries/useCompetitions';
+import { useInitialListings } from '../../state/queries/useGameList';
+import { useStores } from '../../state/StoresContext';
+import { Button } from '../../ui/controls/Button';
+import { ResultFormFields } from './ResultFormFields';
+import { ResultLayout } from './ResultLayout';
+import { useResultForm } from './useResultForm';
+
+export function AddResultScreen({ competitionName }: { competitionName?: string }): ReactNode {
+  const stores = useStores();
+  const closeScreen = useCloseScreen();
+  const competition = useCompetitions().find(({ name }) => name === competitionName);
+  // Saved results go after the games read at first, so that the chips keep their positions.
+  const listings = useInitialListings();
+  const [savedResults, setSavedResults] = useState<ResultFields[]>([]);
+  const earlierGames = useMemo(() => [...listings, ...savedResults], [listings, savedResults]);
+  const [isTypingNames, setIsTypingNames] = useState(listings.length === 0);
+  const savedFormRef = useRef<ResultForm>(null);
+  const state = useResultForm(() =>
+    createResultForm({
+      ...(competition
+        ? getCompetitionSport(competition)
+        : getSportDefaults(listings[0]?.sport ?? '', listings)),
+      competition: competition?.name ?? null,
+      playedAt: convertToLocalDateTime(readClock(stores).wallClockMs),
+    }),
+  );
+  const isEverythingSaved = savedResults.length > 0 && !state.isEdited;
+
+  /** Returns null if nothing was saved, as on the second tap of a double tap. */
+  function saveForm(): ResultFields | null {
+    const isAlreadySaved = isEverythingSaved || savedFormRef.current === state.form;
+    const fields = isAlreadySaved ? null : state.submitForm();
+    if (!fields || !addResult(stores, fields)) {
+      return null;
+    }
+    savedFormRef.current = state.form;
+    return fields;
+  }
+
+  function saveAndClose(): void {
+    if (isEverythingSaved || saveForm()) {
+      closeScreen();
+    }
+  }
+
+  function saveAndAddAnother(): void {
+    const fields = saveForm();
+    if (fields) {
+      // After a new team, the next one probably has no chip either.
+      setIsTypingNames(
+        listRecentTeams([...earlierGames, fields]).length > listRecentTeams(earlierGames).length,
+      );
+      setSavedResults([...savedResults, fields]);
+      state.resetForm(createResultForm(state.form));
+    }
+  }
+
+  return (
+    <ResultLayout
+      title="Add a result"
+      closeLabel={isEverythingSaved ? 'Done' : undefined}
+      onSave={saveAndClose}
+      secondaryButton={
+        <Button
+          label="Save and add another"
+          variant="secondary"
+          onPress={saveAndAddAnother}
+          testID="result.saveAndAddAnother"
+        />
+      }
+      formKey={savedResults.length}
+    >
+      <ResultFormFields state={state} earlierGames={earlierGames} autoFocus={isTypingNames} />
+    </ResultLayout>
+  );
+}
