@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Basketball from 'lucide-react-native/icons/basketball';
-import BeachBall from 'lucide-react-native/icons/beach-ball';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Crosshair from 'lucide-react-native/icons/crosshair';
@@ -45,7 +44,6 @@ export const ICONS: Record<IconName, LucideIcon> = {
   stick: HockeyStick,
   disc: Disc3,
   water: Waves,
-  ball: BeachBall,
   pass: Route,
 };
 

@@ -14,7 +14,7 @@ import {
 } from '../../domain/game/gameCounters';
 import { MAX_COUNTER_COUNT } from '../../domain/sports/counters';
 import { getCounterDefinition } from '../../domain/sports/eventDefinitions';
-import { sanitizeName } from '../../domain/teams/names';
+import { isBlankName } from '../../domain/teams/names';
 import { useSubmitSheet } from '../../navigation/NavigationContext';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { Button } from '../../ui/controls/Button';
@@ -39,7 +39,7 @@ export function CountersSheet({ setup, onChange }: CountersSheetProps): ReactNod
   const offeredTypes = listOfferedCounterTypes({ ...setup, counters });
   const shownTypes = listShownCounterTypes({ counters });
   const isFull = shownTypes.length >= MAX_COUNTER_COUNT;
-  const typedType = sanitizeName(text) === '' ? null : parseCounterName(text, offeredTypes);
+  const typedType = isBlankName(text) ? null : parseCounterName(text, offeredTypes);
   const isTypedTypeNew = typedType !== null && !shownTypes.includes(typedType);
   const error =
     findCounterNameError(text, setup) ?? (isTypedTypeNew && isFull ? LIMIT_MESSAGE : null);

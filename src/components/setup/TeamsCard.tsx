@@ -14,6 +14,8 @@ import { CrestButton } from './CrestButton';
 import { RecentTeamChips } from './RecentTeamChips';
 
 const ROW_CHIP_COUNT = 14;
+/** The chips that match `query` come first. The others are hidden while it is being typed. */
+const NO_SEARCH = { query: '', hidesOthers: false };
 
 interface TeamsCardProps {
   /** Both teams, with their names as typed. */
@@ -50,7 +52,7 @@ export function TeamsCard({
 }: PropsWithChildren<TeamsCardProps>): ReactNode {
   // The opponent changes most often, so a chip fills that name unless the first is blank.
   const [chipSide, setChipSide] = useState<Side>(isBlankName(teams[1].name) ? 1 : 2);
-  const [search, setSearch] = useState({ query: '', hidesOthers: false });
+  const [search, setSearch] = useState(NO_SEARCH);
   const [recoloredSides, setRecoloredSides] = useState<Side[]>([]);
   const team2InputRef: TextFieldRef = useRef(null);
   const matches = filterByName(recentTeams, search.query);
@@ -62,7 +64,7 @@ export function TeamsCard({
     const knownTeam = recentTeams.find((identity) => isSameName(identity.name, name));
     const { color } = knownTeam && !recoloredSides.includes(side) ? knownTeam : teams[side];
     setChipSide(side);
-    setSearch({ query: name, hidesOthers: true });
+    setSearch(knownTeam ? NO_SEARCH : { query: name, hidesOthers: true });
     onChange(pickRecentTeam(teams, side, { name, color }));
   }
 
@@ -109,6 +111,7 @@ export function TeamsCard({
               returnKeyType="next"
               onSubmitEditing={side === 1 ? () => team2InputRef.current?.focus() : onSubmitNames}
               hasError={error?.sides.includes(side)}
+              hasClearButton={renderAccessory === undefined}
               isOnSurface
               testID={`${testIDPrefix}.team${side}Name`}
             />

@@ -5,7 +5,7 @@ import {
 } from '../sports/counters';
 import { getCounterDefinition, listSuggestedCounterTypes } from '../sports/eventDefinitions';
 import { getScoringSystem } from '../sports/scoringSystems';
-import { findSport } from '../sports/sportLabels';
+import { listMatchingSports } from '../sports/sportLabels';
 import { listMetrics } from '../statistics/metrics';
 import { findLengthError, isSameName, sanitizeName } from '../teams/names';
 import { countTypes, getEventCounts } from './eventCounts';
@@ -21,7 +21,7 @@ export function listShownCounterTypes({ counters }: Pick<GameSetup, 'counters'>)
 
 /** Returns the sport's suggestions, then the other counters of `setup`. */
 export function listOfferedCounterTypes(setup: CounterSetup): EventType[] {
-  const sport = findSport(setup.sport) ?? getScoringSystem(setup).sports[0];
+  const sport = listMatchingSports(setup.sport ?? '')[0] ?? getScoringSystem(setup).sports[0];
   const counters = [...(sport?.suggestedCounters ?? GENERAL_COUNTERS), ...setup.counters];
   return Array.from(new Set(counters.map(({ type }) => type)));
 }
@@ -84,7 +84,12 @@ export function findCounterNameError(text: string, setup: CounterSetup): string 
     ...getScoringSystem(setup).events,
     ...listMetrics({ ...setup, counters: [] }),
   ].map(({ label }) => label);
-  if (builtInLabels.some((label) => isSameName(label, sanitizeName(text)))) {
+  const { label, pluralLabel } = getCounterDefinition(parseCounterName(text, []));
+  if (
+    builtInLabels.some(
+      (builtInLabel) => isSameName(builtInLabel, label) || isSameName(builtInLabel, pluralLabel),
+    )
+  ) {
     return 'The game already counts that. Use another name.';
   }
   return findLengthError(text, MAX_COUNTER_NAME_LENGTH);

@@ -1,4 +1,4 @@
-import { getScoringSystem } from '../sports/scoringSystems';
+import { getScoringSystem, isPlayedInSets } from '../sports/scoringSystems';
 import { getLabelSystemId } from '../sports/sportLabels';
 import { GOALS } from '../sports/systems/goals';
 import { findNameError, parseSport, parseTeamName } from '../teams/names';
@@ -7,7 +7,7 @@ import type { Game, GameFacts, GameSetup } from './game';
 import type { GameChange } from './gameChange';
 import { createCounters, listShownCounterTypes, updateCounterSides } from './gameCounters';
 import { pauseClock } from './possession';
-import { DEFAULT_PERIOD_COUNT, normalizeSetup } from './setupOptions';
+import { DEFAULT_PERIOD_COUNT, listPeriodCounts, normalizeSetup } from './setupOptions';
 import { mapSides, type BySide } from './sides';
 
 const DEFAULT_COLORS: BySide<TeamColor> = { 1: 'blue', 2: 'orange' };
@@ -23,6 +23,21 @@ export function createDefaultSetup(names: BySide<string>): GameSetup {
     isAutomaticPossession: false,
     counters: [],
     competition: null,
+  };
+}
+
+/** Copies the setup fields of `source` and drops any others. */
+export function pickSetup(source: GameSetup): GameSetup {
+  return {
+    teams: source.teams,
+    sport: source.sport,
+    scoringSystemId: source.scoringSystemId,
+    hasScoringOverride: source.hasScoringOverride,
+    regulationPeriodCount: source.regulationPeriodCount,
+    buttonLayout: source.buttonLayout,
+    isAutomaticPossession: source.isAutomaticPossession,
+    counters: source.counters,
+    competition: source.competition,
   };
 }
 
@@ -66,27 +81,47 @@ export function setScoringSystem<Setup extends GameSetup>(
 /** The number of periods has its own rule, because it renames the periods that were played. */
 export type SetupChanges = Partial<Omit<GameSetup, 'regulationPeriodCount' | 'hasScoringOverride'>>;
 
-/** Returns the system that `changes` names or that its label implies, or null for neither. */
-function findRequestedSystemId(game: Game, changes: SetupChanges): string | null {
-  const followsLabel = !game.hasScoringOverride && game.competition === null;
-  if (changes.scoringSystemId === undefined && changes.sport !== undefined && followsLabel) {
-    return getLabelSystemId(changes.sport);
+/** Returns `game` unchanged if the system has no format with room for the periods already played. */
+function rescoreGame(game: Game, scoringSystemId: string): Game {
+  const rescoredGame = setScoringSystem(game, scoringSystemId);
+  if (!isPlayedInSets(rescoredGame)) {
+    return rescoredGame;
   }
-  return changes.scoringSystemId ?? null;
+  const minSetCount = Math.max(rescoredGame.regulationPeriodCount, game.currentPeriod);
+  const setCount = listPeriodCounts(rescoredGame).find((count) => count >= minSetCount);
+  return setCount === undefined
+    ? game
+    : { ...rescoredGame, regulationPeriodCount: setCount, shootout: null };
 }
 
 /**
- * If the scoring system changes, the caller must delete the game's voided events, whose types the
- * new system may not define.
+ * A new label brings its system while that can change. Otherwise the game keeps its own, which then
+ * counts as the user's choice unless it is only the default.
  */
+function applyLabel(game: Game): Game {
+  const labelSystemId = getLabelSystemId(game.sport);
+  if (canChangeScoringSystem(game) && !game.hasScoringOverride && game.competition === null) {
+    return rescoreGame(game, labelSystemId);
+  }
+  const isChosen = game.hasScoringOverride || game.scoringSystemId !== GOALS.id;
+  return { ...game, hasScoringOverride: isChosen && game.scoringSystemId !== labelSystemId };
+}
+
+function applyScoringChanges(game: Game, { sport, scoringSystemId }: SetupChanges): Game {
+  if (scoringSystemId !== undefined && canChangeScoringSystem(game)) {
+    return rescoreGame(game, scoringSystemId);
+  }
+  return sport === undefined ? game : applyLabel(game);
+}
+
+/** If the scoring system changes, the caller must delete the voided events that it does not define. */
 export function changeSetup(game: Game, changes: SetupChanges): GameChange {
   const counters = (changes.counters ?? game.counters).map((counter) => ({
     ...counter,
     sides: game.counters.find(({ type }) => type === counter.type)?.sides ?? [],
   }));
   const editedGame = { ...game, ...changes, counters, scoringSystemId: game.scoringSystemId };
-  const systemId = canChangeScoringSystem(game) ? findRequestedSystemId(game, changes) : null;
-  const rescoredGame = systemId === null ? editedGame : setScoringSystem(editedGame, systemId);
+  const rescoredGame = applyScoringChanges(editedGame, changes);
   const nextGame = { ...rescoredGame, counters: updateCounterSides(rescoredGame) };
   // A system without possession has no control that could stop a running clock.
   return getScoringSystem(nextGame).hasNoPossession

@@ -8,7 +8,8 @@ import { findShootoutError } from './shootout';
 import { SIDES, type BySide, type Side } from './sides';
 
 const MAX_SCORE = 999;
-const MAX_GOAL_COUNT = 99;
+/** The limit of each number in the `goalsAndPoints` format. */
+const MAX_PART_COUNT = 99;
 
 export interface FieldError {
   message: string;
@@ -41,7 +42,7 @@ function findScoreError(form: ResultForm): FieldError | null {
     case 'total':
       return findNumberError(scoreTexts, 'score', MAX_SCORE);
     case 'goalsAndPoints':
-      return findNumberError(scoreTexts, scoreFormat.pointsLabel.toLowerCase(), MAX_GOAL_COUNT);
+      return findNumberError(scoreTexts, scoreFormat.pointsLabel.toLowerCase(), MAX_PART_COUNT);
     case 'sets':
       return (
         findNumberError(scoreTexts, 'sets won', MAX_REGULATION_PERIOD_COUNT) ??
@@ -81,7 +82,7 @@ function findDecisionError(form: ResultForm, isScoreValid: boolean): FieldError 
 
 export function findResultErrors(form: ResultForm): ResultErrors {
   const hasGoalCounts = getScoringSystem(form).scoreFormat.kind === 'goalsAndPoints';
-  const goals = hasGoalCounts ? findNumberError(form.goalTexts, 'goals', MAX_GOAL_COUNT) : null;
+  const goals = hasGoalCounts ? findNumberError(form.goalTexts, 'goals', MAX_PART_COUNT) : null;
   const score = findScoreError(form);
   return {
     teams:

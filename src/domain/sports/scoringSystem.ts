@@ -27,8 +27,7 @@ export type IconName =
   | 'iceHockey'
   | 'stick'
   | 'disc'
-  | 'water'
-  | 'ball';
+  | 'water';
 
 /** What an event means to the rules that all systems share. */
 export type EventRole =

@@ -1,6 +1,16 @@
+import * as v from 'valibot';
 import { buildTeams } from '../../../test/support/builders';
+import { nonEmptyNameSchema } from '../fieldSchemas';
 import { SIDES } from '../game/sides';
-import { findNameError, getDistinctName, getInitial, isSameName, parseTeamName } from './names';
+import {
+  findNameError,
+  getDistinctName,
+  getInitial,
+  isolateName,
+  isSameName,
+  parseTeamName,
+  removeDirectionControls,
+} from './names';
 
 test.each([
   ['is trimmed', '  Hawks \u00A0', 'Hawks'],
@@ -15,6 +25,36 @@ test.each([
 
 test.each([1, 2])('a blank name for team %i falls back to its number', (side) => {
   expect(parseTeamName(' \t', side)).toBe(`Team ${side}`);
+});
+
+describe.each([
+  ['a joiner', '\u200D'],
+  ['a variation selector', '\uFE0F'],
+  ['a Hangul filler', '\u3164'],
+  ['a blank Braille cell', '\u2800'],
+  ['a soft hyphen and an accent', '\u00AD\u0301'],
+])('a name that is only %s', (_description, name) => {
+  test('is blank when typed', () => {
+    expect(parseTeamName(name, 1)).toBe('Team 1');
+  });
+
+  test('is still read when it was stored earlier', () => {
+    expect(v.parse(nonEmptyNameSchema, name)).toBe(name);
+  });
+});
+
+describe('in a sentence', () => {
+  test.each(['הפועל', 'الأهلي U12'])('the right-to-left name %s is isolated', (name) => {
+    expect(getDistinctName(buildTeams(name), 1)).toBe(`\u200E\u2068${name}\u2069\u200E`);
+  });
+
+  test('a left-to-right name gains no control character', () => {
+    expect(isolateName('Łódź')).toBe('Łódź');
+  });
+
+  test('the isolation can be removed for a file', () => {
+    expect(removeDirectionControls(`${isolateName('הפועל')} 2–1`)).toBe('הפועל 2–1');
+  });
 });
 
 describe.each(['a', '🦉'])('a name made of "%s"', (character) => {
@@ -33,6 +73,9 @@ test.each([
   ['Ünïon'.normalize('NFC'), 'ünïon'.normalize('NFD'), true],
   ['St Mary’s', "St Mary's", true],
   ['Hawks “A”', 'Hawks "A"', true],
+  ['Beşiktaş', 'BEŞİKTAŞ', true],
+  ['Kasımpaşa', 'KASIMPAŞA', true],
+  ['Hawks \u26BD', 'Hawks \u26BD\uFE0F', true],
   ['Ünïon', 'Union', false],
   ['Hawks', 'Hawks 2', false],
 ])('"%s" and "%s" are one team: %p', (first, second, expected) => {

@@ -36,12 +36,13 @@ export function pickRecentTeam(
   );
 }
 
-/** The chips of prefilled teams are needed only after they have been replaced. */
+/** The chips of prefilled teams are needed only after another chip has replaced one. */
 export function moveEnteredTeamsLast(
   recentTeams: TeamIdentity[],
   teams: BySide<TeamIdentity>,
 ): TeamIdentity[] {
   const isEntered = ({ name }: TeamIdentity): boolean =>
     SIDES.some((side) => isSameName(name, teams[side].name));
-  return [...recentTeams.filter((team) => !isEntered(team)), ...recentTeams.filter(isEntered)];
+  const otherTeams = recentTeams.filter((team) => !isEntered(team));
+  return otherTeams.length === 0 ? [] : [...otherTeams, ...recentTeams.filter(isEntered)];
 }

@@ -6,7 +6,6 @@ import { formatScoreline, formatShootout } from '../../domain/formatting/formatS
 import type { GameListing } from '../../domain/game/game';
 import { getProgressLabel } from '../../domain/game/gameStatus';
 import { getShootout, isDecidedAfterRegulation, isResult } from '../../domain/game/score';
-import { isolateName } from '../../domain/teams/names';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { useDateStyle } from '../../state/StoresContext';
 import { Pressable } from '../../ui/controls/Pressable';
@@ -51,7 +50,7 @@ export const GameRow = memo(function GameRow({ listing }: { listing: GameListing
           {date}
         </Text>
         <FittedText
-          text={joinDetails(competition && isolateName(competition), sport)}
+          text={competition ?? sport ?? ''}
           width={Math.max(MIN_DETAIL_WIDTH, useCardContentWidth() - dateWidth - SPACING.md)}
           variant="caption"
           isMuted

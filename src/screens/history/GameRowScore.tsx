@@ -49,6 +49,7 @@ export function GameRowScore({ listing }: { listing: GameListing }): ReactNode {
           opponentName={teams[getOpponent(side)].name}
           width={nameWidth}
           variant="label"
+          maxLines={2}
           minSize={TYPOGRAPHY.caption.fontSize}
           isMuted={hasLost}
         />

@@ -8,9 +8,10 @@ import { HeaderBadge } from '../../components/HeaderBadge';
 import { HeaderGradient } from '../../components/HeaderGradient';
 import { joinDetails } from '../../domain/formatting/format';
 import { formatDateTime } from '../../domain/formatting/formatDate';
-import { formatScoreline } from '../../domain/formatting/formatScore';
-import type { GameListing } from '../../domain/game/game';
+import { formatPeriodScore, formatScoreline } from '../../domain/formatting/formatScore';
+import type { Game, GameListing } from '../../domain/game/game';
 import { getLiveStatus } from '../../domain/game/gameStatus';
+import { getScoringSystem, isPlayedInSets } from '../../domain/sports/scoringSystems';
 import { calculatePossessionPct } from '../../domain/statistics/totals';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { useDateStyle, useLiveGame } from '../../state/StoresContext';
@@ -26,9 +27,16 @@ function LivePossessionBar({ teams }: Pick<GameListing, 'teams'>): ReactNode {
   return <PossessionSplitBar teams={teams} team1Pct={possessionPct[1]} />;
 }
 
+/** The score of a game in sets is the sets won, so the status adds the current set's points. */
+function describeStatus(game: Game): string {
+  const { kind, label } = getLiveStatus(game);
+  const hasSetPoints = isPlayedInSets(game) && kind !== 'waiting';
+  return joinDetails(label, hasSetPoints ? formatPeriodScore(game, game.currentPeriod) : null);
+}
+
 export function UnfinishedGameCard({ listing }: { listing: GameListing }): ReactNode {
   const navigation = useNavigation();
-  const statusLabel = useLiveGame((game) => getLiveStatus(game).label);
+  const statusLabel = useLiveGame(describeStatus);
   const { isNarrow } = useContentLayout();
   const { teams } = listing;
   const date = formatDateTime(listing.playedAt, useDateStyle());
@@ -53,9 +61,11 @@ export function UnfinishedGameCard({ listing }: { listing: GameListing }): React
           nameSize={isNarrow ? 17 : 20}
           testIDPrefix="history"
         />
-        <LiveClock>
-          <LivePossessionBar teams={teams} />
-        </LiveClock>
+        {!getScoringSystem(listing).hasNoPossession && (
+          <LiveClock>
+            <LivePossessionBar teams={teams} />
+          </LiveClock>
+        )}
         <View style={styles.line}>
           <Text variant="caption" color={FIXED_COLORS.onHeaderMuted}>
             {statusLabel}

@@ -71,7 +71,9 @@ function listEventTips(setup: GuideSetup): Tip[] {
     {
       icon: User,
       title: 'Who scored?',
-      text: 'The play is saved first. Tap “Who?” at the top to add the player, or carry on.',
+      text: system.isHighScoring
+        ? 'Add players on their team’s page. Each play then offers “Who?” at the top, after it is saved.'
+        : 'The play is saved first. Tap “Who?” at the top to add the player, or carry on.',
     },
   ];
 }

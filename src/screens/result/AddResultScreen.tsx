@@ -1,9 +1,9 @@
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { convertToLocalDateTime } from '../../domain/formatting/formatDate';
+import type { Game } from '../../domain/game/game';
 import {
   createResultForm,
   getCompetitionSport,
-  type ResultFields,
   type ResultForm,
 } from '../../domain/game/resultForm';
 import { getSportDefaults } from '../../domain/game/sportDefaults';
@@ -17,6 +17,7 @@ import { useStores } from '../../state/StoresContext';
 import { Button } from '../../ui/controls/Button';
 import { ResultFormFields } from './ResultFormFields';
 import { ResultLayout } from './ResultLayout';
+import { SavedResultsCard } from './SavedResultsCard';
 import { useResultForm } from './useResultForm';
 
 export function AddResultScreen({ competitionName }: { competitionName?: string }): ReactNode {
@@ -25,9 +26,9 @@ export function AddResultScreen({ competitionName }: { competitionName?: string 
   const competition = useCompetitions().find(({ name }) => name === competitionName);
   // Saved results go after the games read at first, so that the chips keep their positions.
   const listings = useInitialListings();
-  const [savedResults, setSavedResults] = useState<ResultFields[]>([]);
+  const [savedResults, setSavedResults] = useState<Game[]>([]);
   const earlierGames = useMemo(() => [...listings, ...savedResults], [listings, savedResults]);
-  const [isTypingNames, setIsTypingNames] = useState(listings.length === 0);
+  const [isTypingNames, setIsTypingNames] = useState(false);
   const savedFormRef = useRef<ResultForm>(null);
   const state = useResultForm(() =>
     createResultForm({
@@ -41,14 +42,14 @@ export function AddResultScreen({ competitionName }: { competitionName?: string 
   const isEverythingSaved = savedResults.length > 0 && !state.isEdited;
 
   /** Returns null if nothing was saved, as on the second tap of a double tap. */
-  function saveForm(): ResultFields | null {
+  function saveForm(): Game | null {
     const isAlreadySaved = isEverythingSaved || savedFormRef.current === state.form;
     const fields = isAlreadySaved ? null : state.submitForm();
-    if (!fields || !addResult(stores, fields)) {
-      return null;
+    const game = fields && addResult(stores, fields);
+    if (game) {
+      savedFormRef.current = state.form;
     }
-    savedFormRef.current = state.form;
-    return fields;
+    return game;
   }
 
   function saveAndClose(): void {
@@ -58,13 +59,13 @@ export function AddResultScreen({ competitionName }: { competitionName?: string 
   }
 
   function saveAndAddAnother(): void {
-    const fields = saveForm();
-    if (fields) {
+    const game = saveForm();
+    if (game) {
       // After a new team, the next one probably has no chip either.
       setIsTypingNames(
-        listRecentTeams([...earlierGames, fields]).length > listRecentTeams(earlierGames).length,
+        listRecentTeams([...earlierGames, game]).length > listRecentTeams(earlierGames).length,
       );
-      setSavedResults([...savedResults, fields]);
+      setSavedResults([...savedResults, game]);
       state.resetForm(createResultForm(state.form));
     }
   }
@@ -85,6 +86,7 @@ export function AddResultScreen({ competitionName }: { competitionName?: string 
       formKey={savedResults.length}
     >
       <ResultFormFields state={state} earlierGames={earlierGames} autoFocus={isTypingNames} />
+      {savedResults.length > 0 && <SavedResultsCard games={savedResults} />}
     </ResultLayout>
   );
 }

@@ -1,4 +1,5 @@
 import { useRef, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { TeamsCard } from '../../components/setup/TeamsCard';
 import type { ResultErrors } from '../../domain/game/resultErrors';
 import type { ResultForm } from '../../domain/game/resultForm';
@@ -8,7 +9,8 @@ import type { TeamIdentity } from '../../domain/teams/team';
 import { InlineError } from '../../ui/controls/InlineError';
 import { NumberField } from '../../ui/controls/NumberField';
 import type { TextFieldRef } from '../../ui/controls/TextField';
-import { SectionTitle } from '../../ui/layout/Section';
+import { Text } from '../../ui/theme/Text';
+import { SPACING } from '../../ui/theme/tokens';
 import { DecisionFields } from './DecisionFields';
 import { GoalsAndPointsCard } from './GoalsAndPointsCard';
 
@@ -51,7 +53,11 @@ export function ScoreFields({ form, errors, onChange, ...cardProps }: ScoreField
 
   return (
     <>
-      {scoreFormat.kind === 'sets' && <SectionTitle title="Sets won" />}
+      {scoreFormat.kind === 'sets' && (
+        <Text variant="captionStrong" isMuted align="right" style={styles.scoreHeading}>
+          Sets won
+        </Text>
+      )}
       <TeamsCard
         {...cardProps}
         teams={form.teams}
@@ -79,3 +85,7 @@ export function ScoreFields({ form, errors, onChange, ...cardProps }: ScoreField
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  scoreHeading: { marginBottom: -SPACING.xs, paddingRight: 20 },
+});

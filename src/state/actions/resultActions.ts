@@ -1,6 +1,5 @@
 import { linkCompetition } from '../../database/queries/competitionQueries';
 import { insertGame } from '../../database/queries/gameWrites';
-import { formatScoreline } from '../../domain/formatting/formatScore';
 import type { Game } from '../../domain/game/game';
 import { createGame } from '../../domain/game/lifecycle';
 import type { ResultFields } from '../../domain/game/resultForm';
@@ -10,10 +9,11 @@ import { showToast } from './feedback';
 import { changeGame, invalidateQueries } from './gameChanges';
 import { tryWrite } from './runWrite';
 
-// Each action returns false if its write failed.
-
-/** Stores a finished game that has no events. It leaves the live game and the last names alone. */
-export function addResult(stores: Stores, fields: ResultFields): boolean {
+/**
+ * Stores a finished game that has no events, and leaves the live game and the last names alone.
+ * Returns null if the write failed.
+ */
+export function addResult(stores: Stores, fields: ResultFields): Game | null {
   const { database, services } = stores;
   const reading = readClock(stores);
   const game: Game = {
@@ -24,14 +24,15 @@ export function addResult(stores: Stores, fields: ResultFields): boolean {
     finishedAt: reading.wallClockMs,
     clockReference: null,
   };
-  const isSaved = tryWrite(stores, () => insertGame(database, linkCompetition(database, game)));
-  if (isSaved) {
-    invalidateQueries(stores);
-    showToast(stores, { kind: 'success', message: `Saved ${formatScoreline(game)}` });
+  if (!tryWrite(stores, () => insertGame(database, linkCompetition(database, game)))) {
+    return null;
   }
-  return isSaved;
+  invalidateQueries(stores);
+  showToast(stores, { kind: 'success', message: 'Result saved' });
+  return game;
 }
 
+/** Returns false if the write failed. */
 export function updateResult(stores: Stores, gameId: string, fields: ResultFields): boolean {
   const change = changeGame(stores, gameId, (game) => ({
     game: linkCompetition(stores.database, { ...game, ...fields }),

@@ -9,15 +9,14 @@ import {
 } from 'react';
 import { View, type LayoutChangeEvent, type ScrollView as NativeScrollView } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import { Dot } from '../layout/Dot';
 import { useContentLayout } from '../layout/layout';
-import { ControlGroup, type ControlGroupProps } from './ControlGroup';
-import { Pressable, type PressableProps } from './Pressable';
-import type { ChoiceProps } from './SegmentedControl';
 import { Icon } from '../theme/Icon';
 import { Text } from '../theme/Text';
 import { createStylesHook, useColors } from '../theme/theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../theme/tokens';
+import { ControlGroup, type ControlGroupProps } from './ControlGroup';
+import { Pressable, type PressableProps } from './Pressable';
+import type { ChoiceProps } from './SegmentedControl';
 
 interface ChipProps extends Pick<
   PressableProps,
@@ -29,7 +28,6 @@ interface ChipProps extends Pick<
   icon?: LucideIcon;
   /** Drawn before the label, such as a crest. */
   leading?: ReactNode;
-  dotColor?: string;
   /** True inside a card or a sheet, where the default background would not show. */
   isOnSurface?: boolean;
 }
@@ -39,7 +37,6 @@ export function Chip({
   spokenLabel,
   icon,
   leading,
-  dotColor,
   isOnSurface = false,
   ...props
 }: ChipProps): ReactNode {
@@ -63,7 +60,6 @@ export function Chip({
       >
         {icon && <Icon glyph={icon} size={18} color={color} />}
         {leading}
-        {dotColor !== undefined && <Dot color={dotColor} />}
         <Text variant="labelSmall" color={color} style={styles.label}>
           {label}
         </Text>

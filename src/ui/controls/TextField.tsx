@@ -18,6 +18,7 @@ export interface TextFieldProps extends Pick<
   onChangeText(text: string): void;
   onFocus?(): void;
   hasError?: boolean;
+  hasClearButton?: boolean;
   /** True inside a card or a sheet, where the default background would not show. */
   isOnSurface?: boolean;
   inputRef?: TextFieldRef;
@@ -28,6 +29,7 @@ export function TextField({
   autoFocus = false,
   onFocus,
   hasError = false,
+  hasClearButton = true,
   isOnSurface = false,
   inputRef,
   ...props
@@ -77,7 +79,7 @@ export function TextField({
         onBlur={handleBlur}
         style={styles.input}
       />
-      {props.value !== '' && (
+      {hasClearButton && props.value !== '' && (
         <IconButton icon={CircleX} variant="plain" label={`Clear ${label}`} onPress={clearText} />
       )}
     </View>

@@ -48,7 +48,10 @@ export const HISTORY_STATES = {
   'history-sports': ['sports'],
   'history-score-formats': [
     'sports',
-    (page) => page.getByTestId('history.list').evaluate((list) => list.scrollTo(0, 760)),
+    (page) =>
+      page.getByTestId('history.list').evaluate((list) => {
+        list.scrollTop = 760;
+      }),
   ],
   'history-one-result': [...LONGEST_RESULT, 'result.save'],
   'history-outcomes': [

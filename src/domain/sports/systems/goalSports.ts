@@ -91,7 +91,7 @@ export const GOAL_SPORTS: Sport[] = [
   },
   {
     name: 'Handball',
-    icon: 'ball',
+    icon: 'soccerBall',
     regulationPeriodCount: 2,
     suggestedCounters: [TURNOVER, SEVEN_METER_THROW, SUSPENSION, BLOCK, YELLOW_CARD],
   },

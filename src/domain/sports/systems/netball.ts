@@ -15,7 +15,7 @@ const GOAL: EventDefinition = {
   role: 'score',
   points: 1,
   label: 'Goal',
-  icon: 'ball',
+  icon: 'goal',
   hint: 'Counts the shot too',
   description: 'A shot that went in. Counts the shot too.',
   metricKey: 'goals',
@@ -41,7 +41,7 @@ export const NETBALL: ScoringSystem = {
   sports: [
     {
       name: 'Netball',
-      icon: 'ball',
+      icon: 'volleyball',
       regulationPeriodCount: 4,
       suggestedCounters: [INTERCEPTION, REBOUND, TURNOVER, PENALTY],
     },

@@ -1,7 +1,7 @@
 import { formatCount } from '../../formatting/format';
 import { createCounter, RED_CARD, TACKLE, YELLOW_CARD } from '../counters';
 import { createAccuracyMetric, createCountMetric, createSumMetric } from '../eventMetrics';
-import type { EventDefinition, IconName, ScoringSystem } from '../scoringSystem';
+import type { EventDefinition, IconName, ScoreVariant, ScoringSystem } from '../scoringSystem';
 
 interface RugbyPoints {
   tryScored: number;
@@ -21,6 +21,18 @@ const KICK_MISS: EventDefinition = {
   description: 'A conversion, penalty or drop goal that missed.',
   metricKey: 'kickMiss',
   detail: '{kicksScored} of {kickAttempts} kicked',
+};
+
+const PENALTY_TRY: ScoreVariant = {
+  type: 'penaltyTry',
+  baseType: 'tryScored',
+  role: 'score',
+  points: 7,
+  label: 'Penalty try',
+  icon: 'rugbyBall',
+  description: 'A try that the referee awards. It is worth 7 points and has no conversion.',
+  metricKey: 'tryScored',
+  hasNoPlayer: true,
 };
 
 const PENALTY_CONCEDED = createCounter('penaltyConceded', 'Penalty conceded', {
@@ -51,7 +63,10 @@ const HANDLING_ERROR = createCounter('handlingError', 'Handling error', {
 });
 
 /** Returns what union and league share. They differ in their points. */
-function createRugbySystem(points: RugbyPoints): Omit<ScoringSystem, 'id' | 'name' | 'sports'> {
+function createRugbySystem(
+  points: RugbyPoints,
+  tryVariants: ScoreVariant[],
+): Omit<ScoringSystem, 'id' | 'name' | 'sports'> {
   function createScore(
     type: keyof RugbyPoints,
     label: string,
@@ -72,19 +87,29 @@ function createRugbySystem(points: RugbyPoints): Omit<ScoringSystem, 'id' | 'nam
   }
 
   const tryScored = createScore('tryScored', 'Try', 'rugbyBall', 'The ball grounded over the line');
-  const conversion = createScore('conversion', 'Conversion', 'target', 'The kick after a try');
+  const conversion = {
+    ...createScore('conversion', 'Conversion', 'target', 'The kick after a try'),
+    shortLabel: 'Convert',
+  };
   const penaltyGoal = createScore('penaltyGoal', 'Penalty', 'flag', 'A penalty kicked over');
-  const dropGoal = createScore('dropGoal', 'Drop goal', 'bolt', 'A drop kick over in open play');
+  const dropGoal = {
+    ...createScore('dropGoal', 'Drop goal', 'bolt', 'A drop kick over in open play'),
+    shortLabel: 'Drop',
+  };
   const kicks = [conversion, penaltyGoal, dropGoal];
   return {
     scoreNoun: 'point',
     attemptNoun: 'kick',
     scoreFormat: { kind: 'total' },
     events: [tryScored, ...kicks, KICK_MISS],
+    scoreVariants: tryVariants,
     buttonRows: [['dropGoal', 'kickMiss'], ['penaltyGoal', 'conversion'], ['tryScored']],
     primaryType: 'tryScored',
     metrics: [
-      { ...createCountMetric(tryScored, 'Tries'), types: ['tryScored', 'penaltyTry'] },
+      {
+        ...createCountMetric(tryScored, 'Tries'),
+        types: [tryScored, ...tryVariants].map(({ type }) => type),
+      },
       createCountMetric(conversion, 'Conversions'),
       createCountMetric(penaltyGoal, 'Penalty goals'),
       createCountMetric(dropGoal, 'Drop goals'),
@@ -121,7 +146,7 @@ function createRugbySystem(points: RugbyPoints): Omit<ScoringSystem, 'id' | 'nam
 }
 
 export const RUGBY_UNION: ScoringSystem = {
-  ...createRugbySystem({ tryScored: 5, conversion: 2, penaltyGoal: 3, dropGoal: 3 }),
+  ...createRugbySystem({ tryScored: 5, conversion: 2, penaltyGoal: 3, dropGoal: 3 }, [PENALTY_TRY]),
   id: 'rugbyUnion',
   name: 'Rugby union',
   sports: [
@@ -135,23 +160,10 @@ export const RUGBY_UNION: ScoringSystem = {
       tablePoints: { win: 4, draw: 2 },
     },
   ],
-  scoreVariants: [
-    {
-      type: 'penaltyTry',
-      baseType: 'tryScored',
-      role: 'score',
-      points: 7,
-      label: 'Penalty try',
-      icon: 'rugbyBall',
-      description: 'A try that the referee awards. It is worth 7 points and has no conversion.',
-      metricKey: 'tryScored',
-      hasNoPlayer: true,
-    },
-  ],
 };
 
 export const RUGBY_LEAGUE: ScoringSystem = {
-  ...createRugbySystem({ tryScored: 4, conversion: 2, penaltyGoal: 2, dropGoal: 1 }),
+  ...createRugbySystem({ tryScored: 4, conversion: 2, penaltyGoal: 2, dropGoal: 1 }, []),
   id: 'rugbyLeague',
   name: 'Rugby league',
   sports: [

@@ -9,7 +9,7 @@ const POINT: EventDefinition = {
   label: 'Point',
   icon: 'volleyball',
   hint: 'Any other rally won',
-  description: 'A rally won in any other way, such as the other team’s error.',
+  description: 'A rally won by the other team’s error, or any point when you only keep score.',
   metricKey: 'otherPoints',
 };
 
