@@ -165,7 +165,7 @@ describe('search', () => {
   test('with no results says what to try', async () => {
     await enterText('Search', 'Zebras');
 
-    expect(screen.getByText(/“Zebras”. Try another team or sport/)).toBeOnTheScreen();
+    expect(screen.getByText(/“Zebras”. Try another team, sport/)).toBeOnTheScreen();
   });
 
   test('lists every game again when cancelled', async () => {

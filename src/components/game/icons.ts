@@ -44,6 +44,7 @@ export const ICONS: Record<IconName, LucideIcon> = {
   stick: HockeyStick,
   disc: Disc3,
   water: Waves,
+  ball: Volleyball,
   pass: Route,
 };
 

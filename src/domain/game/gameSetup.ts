@@ -1,14 +1,16 @@
+import { findCompetitionError, type CompetitionSetup } from '../competitions/gameCompetition';
 import { getScoringSystem, isPlayedInSets } from '../sports/scoringSystems';
 import { getLabelSystemId } from '../sports/sportLabels';
 import { GOALS } from '../sports/systems/goals';
 import { findNameError, parseSport, parseTeamName } from '../teams/names';
 import type { TeamColor } from '../teams/team';
+import type { FieldError } from './fieldErrors';
 import type { Game, GameFacts, GameSetup } from './game';
 import type { GameChange } from './gameChange';
 import { createCounters, listShownCounterTypes, updateCounterSides } from './gameCounters';
 import { pauseClock } from './possession';
 import { DEFAULT_PERIOD_COUNT, listPeriodCounts, normalizeSetup } from './setupOptions';
-import { mapSides, type BySide } from './sides';
+import { mapSides, SIDES, type BySide } from './sides';
 
 const DEFAULT_COLORS: BySide<TeamColor> = { 1: 'blue', 2: 'orange' };
 
@@ -39,6 +41,19 @@ export function pickSetup(source: GameSetup): GameSetup {
     counters: source.counters,
     competition: source.competition,
   };
+}
+
+/** Finds a name that is too long, or a team that plays itself in a competition. */
+export function findTeamsError(setup: CompetitionSetup): FieldError | null {
+  for (const side of SIDES) {
+    const message = findNameError(setup.teams[side].name);
+    if (message !== null) {
+      return { message, sides: [side] };
+    }
+  }
+  // Without the stored competitions, only the teams can cause an error.
+  const message = findCompetitionError(setup, []);
+  return message === null ? null : { message, sides: SIDES };
 }
 
 /** Sanitizes the names and the sport of a setup as typed. Returns null if one is too long. */

@@ -1,32 +1,18 @@
-import { findCompetitionError, type CompetitionSetup } from '../competitions/gameCompetition';
 import { getScoringSystem } from '../sports/scoringSystems';
-import { findNameError, isBlankName } from '../teams/names';
+import { isBlankName } from '../teams/names';
+import { createFieldError, isWholeNumber, type FieldError } from './fieldErrors';
+import { findTeamsError } from './gameSetup';
 import { MAX_REGULATION_PERIOD_COUNT } from './periods';
 import { getDecision, parseEnteredResult, type ResultForm } from './resultForm';
 import { getLeader } from './score';
 import { findShootoutError } from './shootout';
-import { SIDES, type BySide, type Side } from './sides';
+import type { BySide } from './sides';
 
 const MAX_SCORE = 999;
 /** The limit of each number in the `goalsAndPoints` format. */
 const MAX_PART_COUNT = 99;
 
-export interface FieldError {
-  message: string;
-  /** The sides whose fields are wrong. */
-  sides: readonly Side[];
-}
-
 export type ResultErrors = Record<'teams' | 'goals' | 'score' | 'shootout', FieldError | null>;
-
-function createFieldError(message: string, isInvalid: (side: Side) => boolean): FieldError | null {
-  const sides = SIDES.filter(isInvalid);
-  return sides.length > 0 ? { message, sides } : null;
-}
-
-function isWholeNumber(text: string, maximum: number): boolean {
-  return /^\d+$/.test(text.trim()) && Number(text) <= maximum;
-}
 
 function findNumberError(texts: BySide<string>, noun: string, maximum: number): FieldError | null {
   return createFieldError(
@@ -52,19 +38,6 @@ function findScoreError(form: ResultForm): FieldError | null {
         )
       );
   }
-}
-
-/** Finds a name that is too long, or a team that plays itself in a competition. */
-export function findTeamsError(setup: CompetitionSetup): FieldError | null {
-  for (const side of SIDES) {
-    const message = findNameError(setup.teams[side].name);
-    if (message !== null) {
-      return { message, sides: [side] };
-    }
-  }
-  // Without the stored competitions, only the teams can cause an error.
-  const message = findCompetitionError(setup, []);
-  return message === null ? null : { message, sides: SIDES };
 }
 
 function findDecisionError(form: ResultForm, isScoreValid: boolean): FieldError | null {

@@ -27,7 +27,8 @@ export type IconName =
   | 'iceHockey'
   | 'stick'
   | 'disc'
-  | 'water';
+  | 'water'
+  | 'ball';
 
 /** What an event means to the rules that all systems share. */
 export type EventRole =

@@ -1,6 +1,6 @@
 import { Fragment, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { FieldError } from '../../domain/game/resultErrors';
+import type { FieldError } from '../../domain/game/fieldErrors';
 import type { Decision, ResultForm } from '../../domain/game/resultForm';
 import { SIDES, type BySide } from '../../domain/game/sides';
 import { InlineError } from '../../ui/controls/InlineError';

@@ -140,7 +140,7 @@ export const GAELIC_FOOTBALL: ScoringSystem = {
       name: 'Gaelic football',
       aliases: ['Gaelic'],
       familyName: 'Football',
-      icon: 'volleyball',
+      icon: 'ball',
       regulationPeriodCount: 2,
       suggestedCounters: [KICK_OUT_WON, FREE_CONCEDED, TURNOVER, YELLOW_CARD, BLACK_CARD, RED_CARD],
     },

@@ -41,7 +41,7 @@ export const NETBALL: ScoringSystem = {
   sports: [
     {
       name: 'Netball',
-      icon: 'volleyball',
+      icon: 'ball',
       regulationPeriodCount: 4,
       suggestedCounters: [INTERCEPTION, REBOUND, TURNOVER, PENALTY],
     },
