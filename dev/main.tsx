@@ -6,14 +6,14 @@ import { browserClock, createBrowserServices } from './createBrowserServices';
 import { measureTransactions } from './measureTransactions';
 import './preview.css';
 import { loadScenario } from './scenarios';
-import { wrapWasmDatabase } from './wasmDatabase';
+import { wrapLocalStorageDatabase, wrapWasmDatabase } from './wasmDatabase';
 
 const sqlite = await initializeSqlite();
 const parameters = new URLSearchParams(location.search);
 
 function createDatabase(): Database {
   if (!parameters.has('scenario')) {
-    return wrapWasmDatabase(new sqlite.oo1.JsStorageDb('local'));
+    return wrapLocalStorageDatabase(new sqlite.oo1.JsStorageDb('local'));
   }
   return loadScenario(wrapWasmDatabase(new sqlite.oo1.DB(':memory:')), browserClock, parameters);
 }

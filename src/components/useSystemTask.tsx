@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { useNavigation } from '../navigation/NavigationContext';
+import { TaskAbortedError } from '../serialization/task';
 import { NoticeSheet } from './sheets/NoticeSheet';
 
 export function describeSystemError(error: unknown): string {
@@ -10,6 +11,7 @@ export function describeSystemError(error: unknown): string {
 /**
  * Returns a function that runs a task which opens a system dialog (share, save or pick).
  * It runs one task at a time, so a double tap opens one dialog, and it explains a failure.
+ * A task that the user cancels ends silently.
  */
 export function useSystemTask(
   describeError: (error: unknown) => string = describeSystemError,
@@ -25,7 +27,9 @@ export function useSystemTask(
     try {
       await task();
     } catch (error) {
-      navigation.openSheet(<NoticeSheet title={failureTitle} message={describeError(error)} />);
+      if (!(error instanceof TaskAbortedError)) {
+        navigation.openSheet(<NoticeSheet title={failureTitle} message={describeError(error)} />);
+      }
     } finally {
       isRunningRef.current = false;
     }

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { SECOND } from '../support/createTestPhone';
-import { dumpDatabase } from '../support/databaseProbes';
+import { dumpDatabase, setFreePageCount } from '../support/databaseProbes';
 import { listHeadings, listVisibleScreens } from '../support/readScreen';
 import { createAppPhone, getControl, pressControl, renderApp } from '../support/renderApp';
+import { createVersion1Phone } from '../support/version1Fixtures';
 import {
   createPhoneWithGames,
   holdPossession,
@@ -53,6 +54,34 @@ describe('a database that does not open', () => {
     await pressControl('Try again');
 
     expect(getControl(/^Hawks 0–0 Owls/)).toBeOnTheScreen();
+  });
+});
+
+describe('an upgrade from version 1 on a full disk', () => {
+  let phone;
+  let version1Rows;
+
+  beforeEach(async () => {
+    phone = createVersion1Phone('history');
+    version1Rows = dumpDatabase(phone.database);
+    setFreePageCount(phone.database, 0);
+    await renderApp(phone);
+  });
+
+  test('says why it failed', () => {
+    expect(screen.getByText(/^Nothing has been deleted.*out of storage/)).toBeOnTheScreen();
+  });
+
+  test('leaves version 1 untouched', () => {
+    expect(dumpDatabase(phone.database)).toEqual(version1Rows);
+  });
+
+  test('opens the running game on Try again, once there is space', async () => {
+    setFreePageCount(phone.database, 100);
+
+    await pressControl('Try again');
+
+    expect(listVisibleScreens()).toEqual(['live']);
   });
 });
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { COLORS } from '../../src/ui/theme/theme';
-import { SECOND } from '../support/createTestPhone';
+import { SECOND, setReadOnly } from '../support/createTestPhone';
 import { dumpDatabase } from '../support/databaseProbes';
-import { listVisibleScreens } from '../support/readScreen';
+import { listHeadings, listVisibleScreens } from '../support/readScreen';
 import {
   getControl,
   pressControl,
@@ -98,14 +98,24 @@ describe('Delete all games, with a clock running', () => {
     await pressControls(['Back', 'Teams', 'Settings', 'Delete all games']);
   });
 
-  test('asks first and says how many games', () => {
-    expect(screen.getByText(/^2 games will be removed/)).toBeOnTheScreen();
+  test('asks first and says what it deletes', () => {
+    expect(
+      screen.getByText(/^2 games will be removed.*Rosters and competitions/),
+    ).toBeOnTheScreen();
   });
 
   test('deletes nothing on Cancel', async () => {
     await pressControl('Cancel');
 
     expect(countGames(phone.database)).toBe(2);
+  });
+
+  test('says so when it cannot write', async () => {
+    setReadOnly(phone, true);
+
+    await pressControl('Delete all games');
+
+    expect(listHeadings()).toEqual(['Couldn’t finish deleting']);
   });
 
   test('leaves the database as on a fresh install', async () => {

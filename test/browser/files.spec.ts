@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { downloadFile, openScenario, pickBackup, tapControls } from './support/steps';
 
@@ -22,6 +23,25 @@ test('backup, Delete all games and restore gives the same games', async ({ page 
   await tapControls(page, 'dialog.confirm');
 
   expect(readGames(await downloadFile(page, 'settings.saveBackup'))).toEqual(readGames(backupPath));
+});
+
+test('Delete all games empties a preview whose storage is full', async ({ page }) => {
+  await openScenario(page, 'season&games=1');
+  await tapControls(page, 'tab.settings');
+  const backup = JSON.parse(readFileSync(await downloadFile(page, 'settings.saveBackup'), 'utf8'));
+  const games = Array.from({ length: 40 }, () => ({ ...backup.games[0], id: randomUUID() }));
+  const buffer = Buffer.from(JSON.stringify({ ...backup, games }));
+  await page.goto('/');
+  await tapControls(page, 'tab.settings');
+  await pickBackup(page, { name: 'backup.json', mimeType: 'application/json', buffer });
+  await tapControls(page, 'dialog.confirm');
+  await page.getByText(/out of storage/).waitFor();
+
+  await tapControls(page, 'dialog.confirm', 'settings.deleteAll', 'dialog.confirm');
+  await page.getByText('All games deleted').first().waitFor();
+  await page.reload();
+
+  await expect(page.getByText(/^No games yet/)).toBeVisible();
 });
 
 test('the shared picture is 1080 pixels wide', async ({ page }) => {

@@ -1,17 +1,17 @@
 import { SIDES } from '../../src/domain/game/sides';
 import { startGame } from '../../src/state/actions/gameActions';
-import { restoreGames } from '../../src/state/actions/restoreActions';
+import { restoreSelection } from '../../src/state/actions/restoreActions';
 import { buildSetup } from '../support/builders';
 import { SECOND } from '../support/createTestPhone';
 import { failStatement, recordStatements, setFreePageCount } from '../support/databaseProbes';
 import {
   advanceTime,
   AUTOMATIC_POSSESSION,
+  createTestTask,
   exportBackupText,
-  ignoreProgress,
   launchTestStores,
-  planRestoreOfText,
   readAllRecords,
+  readBackupOfText,
   recordEvents,
   relaunchStores,
   restoreBackupText,
@@ -40,11 +40,12 @@ beforeEach(async () => {
 /** Returns a restore for each of its statements, interrupted at that statement. */
 async function interruptAtEachStatement() {
   const reference = launchTestStores();
-  const { newRecords } = await planRestoreOfText(reference, backupText);
-  const runRestore = (stores) => restoreGames(stores, newRecords, ignoreProgress);
+  const backup = await readBackupOfText(backupText);
+  const runRestore = (stores) => restoreSelection(stores, backup, createTestTask());
   const statements = await recordStatements(reference.database, () => runRestore(reference));
   const restores = [];
-  for (const index of statements.keys()) {
+  const lastCommitIndex = statements.findLastIndex(({ sql }) => sql === 'COMMIT');
+  for (let index = 0; index <= lastCommitIndex; index += 1) {
     const stores = launchTestStores();
     const result = await failStatement(stores.database, index, () => runRestore(stores));
     restores.push({ stores, result });
@@ -63,10 +64,10 @@ async function interruptWithFullDisk() {
 describe.each([
   ['a failed statement', interruptAtEachStatement, 'unknown'],
   ['a full disk', interruptWithFullDisk, 'storageFull'],
-])('a restore that is interrupted by %s', (_description, interruptRestores, failureCause) => {
+])('a restore that is interrupted by %s', (_description, interruptRestores, stopCause) => {
   test('keeps whole games and reports how many', async () => {
     for (const { stores, result } of await interruptRestores()) {
-      expect(result.failureCause).toBe(failureCause);
+      expect(result.stopCause).toBe(stopCause);
       expect(readAllRecords(stores)).toEqual(expectedRecords.slice(0, result.restoredCount));
     }
   });

@@ -1,12 +1,19 @@
 import { selectGameIds, selectGameRecord } from '../../src/database/queries/gameQueries';
 import { getPossessionMs } from '../../src/domain/game/possession';
 import { calculateStatistics } from '../../src/domain/statistics/statistics';
+import { readBackup } from '../../src/serialization/backup/backupReader';
+import { deleteAllData } from '../../src/state/actions/deleteAllActions';
 import { readLiveTimestamp } from '../../src/state/clock';
 import { exportBackup } from '../../src/state/actions/exportActions';
 import { startGame } from '../../src/state/actions/gameActions';
 import { launchStores } from '../../src/state/launch';
 import { recordEvent, setPossession } from '../../src/state/actions/liveActions';
-import { planRestore, restoreGames } from '../../src/state/actions/restoreActions';
+import { restoreSelection } from '../../src/state/actions/restoreActions';
+import {
+  createRestoreSelection,
+  listDefaultReplacedIds,
+  planRestore,
+} from '../../src/state/actions/restorePlan';
 import { buildSetup } from './builders';
 import { createPickedFile, createTestPhone } from './createTestPhone';
 
@@ -14,8 +21,6 @@ import { createPickedFile, createTestPhone } from './createTestPhone';
 
 export const AUTOMATIC_POSSESSION = { buttonLayout: 'bothTeams', isAutomaticPossession: true };
 export const SAVE_ERROR_TOAST = { kind: 'error', message: "Couldn't save — try again" };
-
-export function ignoreProgress() {}
 
 export function launchTestStores() {
   return launchStores(createTestPhone());
@@ -75,16 +80,36 @@ export function readStatistics(stores, period = null) {
   return calculateStatistics(readRecord(stores), period, readLiveTimestamp(stores));
 }
 
+export function createTestTask(overrides = {}) {
+  return {
+    clock: { getUptimeMs: () => 0 },
+    signal: new AbortController().signal,
+    onProgress() {},
+    ...overrides,
+  };
+}
+
 export async function exportBackupText(stores) {
-  const { file } = await exportBackup(stores, ignoreProgress);
+  const { file } = await exportBackup(stores, createTestTask());
   return file.text;
 }
 
-export function planRestoreOfText(stores, text) {
-  return planRestore(stores, createPickedFile(text), ignoreProgress);
+export function readBackupOfText(text) {
+  return readBackup(createPickedFile(text), createTestTask());
 }
 
-export async function restoreBackupText(stores, text) {
-  const { newRecords } = await planRestoreOfText(stores, text);
-  return restoreGames(stores, newRecords, ignoreProgress);
+export async function planRestoreOfText(stores, text) {
+  return planRestore(stores, await readBackupOfText(text), createTestTask());
+}
+
+/** `replacedIds` defaults to what the restore sheet preselects. */
+export async function restoreBackupText(stores, text, replacedIds) {
+  const plan = await planRestoreOfText(stores, text);
+  const selection = createRestoreSelection(plan, replacedIds ?? listDefaultReplacedIds(plan));
+  return restoreSelection(stores, selection, createTestTask());
+}
+
+/** Runs Delete all games. */
+export function deleteEverything(stores) {
+  return deleteAllData(stores, createTestTask());
 }

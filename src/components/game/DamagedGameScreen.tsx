@@ -20,7 +20,7 @@ export function DamagedGameScreen({ gameId }: { gameId: string }): ReactNode {
           icon={TriangleAlert}
           isWarning
           title="Couldn’t read this game"
-          message="Its saved data is damaged. Nothing has been deleted, and your other games are not affected."
+          message="Its saved data is damaged. Nothing has been deleted, and your other games are not affected. If a backup has this game, restore it in Settings."
         >
           <Button
             label="Delete"

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { Database, SqlValue } from '../../services/Database';
+import { getColumnName } from './columns';
 import type { Table, TableRow } from './table';
 
 // A child table is keyed by `(game_id, sequence)`, and its `Table` lists every column but
@@ -42,10 +43,52 @@ export function insertChildRows<Field extends string>(
   gameId: string,
   rows: TableRow<Field>[],
 ): void {
-  const values = columnNames.map((_, index) => `value ->> ${index}`);
+  const values = columnNames.map((_, index) => `row ->> ${index}`);
+  // Materialized as JSONB, a row is parsed once rather than once for each column.
   database.executeSql(
-    `INSERT INTO ${name} (game_id, ${columnNames.join(', ')}) SELECT ?, ${values.join(', ')} FROM json_each(?)`,
-    [gameId, JSON.stringify(rows.map(encodeRow))],
+    `INSERT INTO ${name} (game_id, ${columnNames.join(', ')})
+     WITH parsed AS MATERIALIZED (SELECT jsonb(value) AS row FROM json_each(?))
+     SELECT ?, ${values.join(', ')} FROM parsed`,
+    [JSON.stringify(rows.map(encodeRow)), gameId],
+  );
+}
+
+/**
+ * As `insertChildRows`, and twice as fast for many rows that are alike. Rows with the same
+ * `getGroupKey` must differ only in `sequence` and `varyingField`.
+ */
+export function insertGroupedChildRows<
+  Field extends string,
+  Row extends TableRow<Field> & { sequence: number },
+>(
+  database: Database,
+  { name, columnNames, encodeRow }: Table<Field>,
+  gameId: string,
+  rows: Row[],
+  { varyingField, getGroupKey }: { varyingField: Field; getGroupKey(row: Row): string },
+): void {
+  const groups = new Map<string, { shared: SqlValue[]; bySequence: Record<number, unknown> }>();
+  for (const row of rows) {
+    const key = getGroupKey(row);
+    const group = groups.get(key) ?? { shared: encodeRow(row), bySequence: {} };
+    group.bySequence[row.sequence] = row[varyingField];
+    groups.set(key, group);
+  }
+  const sharedColumns = columnNames.map(
+    (column, index) => `value ->> '$.shared[${index}]' AS ${column}`,
+  );
+  const varyingValues: Record<string, string> = {
+    sequence: 'CAST(key AS INTEGER)',
+    [getColumnName(varyingField)]: 'value',
+  };
+  const values = columnNames.map((column) => varyingValues[column] ?? `row_groups.${column}`);
+  database.executeSql(
+    `INSERT INTO ${name} (game_id, ${columnNames.join(', ')})
+     WITH row_groups AS MATERIALIZED (
+       SELECT ${sharedColumns.join(', ')}, value ->> 'bySequence' AS by_sequence FROM json_each(?))
+     SELECT ?, ${values.join(', ')} FROM row_groups, json_each(by_sequence)
+     ORDER BY ${varyingValues.sequence}`,
+    [JSON.stringify(Array.from(groups.values())), gameId],
   );
 }
 

@@ -43,11 +43,11 @@ export function updateTeamName(database: Database, gameId: string, side: Side, n
   ]);
 }
 
-/** Finishes an unfinished game that cannot be parsed, which would otherwise block every new game. */
+/** Closes, as incomplete, an unfinished game that cannot be parsed and would block every new game. */
 export function finishDamagedGame(database: Database): void {
   database.executeSql(
     `UPDATE games
-     SET state = 'finished', finished_at = updated_at, clock_reference = NULL
+     SET state = 'finished', is_incomplete = 1, finished_at = updated_at, clock_reference = NULL
      WHERE state <> 'finished'`,
   );
 }

@@ -3,46 +3,26 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useSystemTask } from '../../components/useSystemTask';
-import { formatCount } from '../../domain/formatting/format';
 import { useNavigation } from '../../navigation/NavigationContext';
-import { showToast } from '../../state/actions/feedback';
-import { removeAllGames } from '../../state/actions/gameActions';
-import { useGameCount } from '../../state/queries/useGameCount';
-import { useStores } from '../../state/StoresContext';
+import { useDataCounts } from '../../state/queries/useDataCounts';
+import { useDateStyle, useSettings, useStores } from '../../state/StoresContext';
 import { ActionRow } from '../../ui/controls/ListRow';
 import { Card, Divider } from '../../ui/layout/Card';
 import { Section } from '../../ui/layout/Section';
-import { describeTransferError } from './backupMessages';
+import { describeLastBackup, formatContents } from './backupMessages';
+import { DeleteAllSheet } from './DeleteAllSheet';
+import { describeTransferError } from './errorMessages';
 import { restoreBackup, saveBackup, shareAllTotals } from './importExport';
 
 export function GamesSection(): ReactNode {
-  const stores = useStores();
-  const navigation = useNavigation();
-  const gameCount = useGameCount();
+  const context = { stores: useStores(), navigation: useNavigation() };
+  const counts = useDataCounts();
+  const { lastBackupAt } = useSettings();
+  const dateStyle = useDateStyle();
   const runTask = useSystemTask(describeTransferError);
-  const hasNoGames = gameCount === 0;
-
-  function handleDeleteAll(): boolean {
-    const isDeleted = removeAllGames(stores);
-    if (isDeleted) {
-      showToast(stores, { kind: 'success', message: 'All games deleted' });
-    }
-    return isDeleted;
-  }
-
-  function confirmDeleteAll(): void {
-    navigation.openSheet(
-      <ConfirmSheet
-        title="Delete all games?"
-        message={`${formatCount(gameCount, 'game')} will be removed from this phone. This can’t be undone, so save a backup first if you might want them.`}
-        confirmLabel="Delete all games"
-        isDestructive
-        onConfirm={handleDeleteAll}
-      />,
-    );
-  }
+  const contents = formatContents(counts);
+  const isEmpty = contents === '';
 
   return (
     <Section title="Your games">
@@ -50,27 +30,26 @@ export function GamesSection(): ReactNode {
         <ActionRow
           icon={Download}
           title="Save a backup"
-          isDisabled={hasNoGames}
-          onPress={() => runTask('Couldn’t save the backup', () => saveBackup(stores, navigation))}
+          subtitle={
+            isEmpty ? undefined : describeLastBackup(lastBackupAt, counts.newerGameCount, dateStyle)
+          }
+          isDisabled={isEmpty}
+          onPress={() => runTask('Couldn’t save the backup', () => saveBackup(context))}
           testID="settings.saveBackup"
         />
         <Divider />
         <ActionRow
           icon={Upload}
           title="Restore from a backup"
-          onPress={() =>
-            runTask('Couldn’t restore this file', () => restoreBackup(stores, navigation))
-          }
+          onPress={() => runTask('Couldn’t restore this file', () => restoreBackup(context))}
           testID="settings.restoreBackup"
         />
         <Divider />
         <ActionRow
           icon={FileSpreadsheet}
           title="Export all games"
-          isDisabled={hasNoGames}
-          onPress={() =>
-            runTask('Couldn’t export your games', () => shareAllTotals(stores, navigation))
-          }
+          isDisabled={counts.gameCount === 0}
+          onPress={() => runTask('Couldn’t export your games', () => shareAllTotals(context))}
           testID="settings.exportAll"
         />
         <Divider />
@@ -78,8 +57,8 @@ export function GamesSection(): ReactNode {
           icon={Trash2}
           title="Delete all games"
           isDestructive
-          isDisabled={hasNoGames}
-          onPress={confirmDeleteAll}
+          isDisabled={isEmpty}
+          onPress={() => context.navigation.openSheet(<DeleteAllSheet contents={contents} />)}
           testID="settings.deleteAll"
         />
       </Card>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 import { formatCount } from '../../domain/formatting/format';
+import { Button } from '../../ui/controls/Button';
 import { SheetHeading } from '../../ui/layout/SheetHeading';
 import { createStylesHook } from '../../ui/theme/theme';
 import { RADIUS, SPACING } from '../../ui/theme/tokens';
@@ -15,9 +16,11 @@ export interface Progress {
 interface ProgressSheetProps {
   title: string;
   progressStore: StoreApi<Progress>;
+  /** Absent for work that cannot be cancelled. */
+  onCancel?: () => void;
 }
 
-export function ProgressSheet({ title, progressStore }: ProgressSheetProps): ReactNode {
+export function ProgressSheet({ title, progressStore, onCancel }: ProgressSheetProps): ReactNode {
   const styles = useStyles();
   const { completedCount, totalCount } = useStore(progressStore);
   const percentage = totalCount === 0 ? 0 : Math.round((completedCount * 100) / totalCount);
@@ -42,13 +45,16 @@ export function ProgressSheet({ title, progressStore }: ProgressSheetProps): Rea
       >
         <View style={[styles.fill, { width: `${percentage}%` }]} />
       </View>
+      {onCancel && (
+        <Button label="Cancel" variant="secondary" onPress={onCancel} testID="progress.cancel" />
+      )}
     </>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   track: {
-    marginBottom: SPACING.xl,
+    marginBottom: SPACING.md,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surfaceMuted,
   },

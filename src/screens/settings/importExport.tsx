@@ -1,39 +1,22 @@
-import { createStore } from 'zustand/vanilla';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { NoticeSheet } from '../../components/sheets/NoticeSheet';
 import { formatCount } from '../../domain/formatting/format';
-import type { GameRecord } from '../../domain/game/game';
-import type { Navigation } from '../../navigation/navigation';
-import type { ProgressListener } from '../../serialization/batches';
-import { exportAllTotals, exportBackup } from '../../state/actions/exportActions';
+import type { Backup } from '../../serialization/backup/backupFormat';
+import { readBackup } from '../../serialization/backup/backupReader';
+import {
+  exportAllTotals,
+  exportBackup,
+  recordSavedBackup,
+} from '../../state/actions/exportActions';
 import { showToast } from '../../state/actions/feedback';
-import { planRestore, restoreGames } from '../../state/actions/restoreActions';
-import { readDateStyle } from '../../state/clock';
-import type { Stores } from '../../state/stores';
-import { describeInterruptedRestore, describeRestorePlan } from './backupMessages';
-import { ProgressSheet, type Progress } from './ProgressSheet';
+import { restoreSelection } from '../../state/actions/restoreActions';
+import { planRestore } from '../../state/actions/restorePlan';
+import { describeStoppedRestore, formatSelectionBriefly } from './backupMessages';
+import { RestoreSheet } from './RestoreSheet';
+import { runWithProgress, type AppContext } from './runWithProgress';
 
 // The steps, as the user sees them, of moving games into or out of the app.
 
-async function runWithProgress<Result>(
-  navigation: Navigation,
-  title: string,
-  work: (onProgress: ProgressListener) => Promise<Result>,
-): Promise<Result> {
-  const progressStore = createStore<Progress>(() => ({ completedCount: 0, totalCount: 0 }));
-  navigation.openSheet(<ProgressSheet title={title} progressStore={progressStore} />, {
-    isDismissible: false,
-  });
-  try {
-    return await work((completedCount, totalCount) =>
-      progressStore.setState({ completedCount, totalCount }),
-    );
-  } finally {
-    navigation.closeSheet();
-  }
-}
-
-function reportDamagedGames(navigation: Navigation, damagedCount: number): void {
+function reportDamagedGames({ navigation }: AppContext, damagedCount: number): void {
   if (damagedCount > 0) {
     navigation.openSheet(
       <NoticeSheet
@@ -44,76 +27,58 @@ function reportDamagedGames(navigation: Navigation, damagedCount: number): void 
   }
 }
 
-export async function saveBackup(stores: Stores, navigation: Navigation): Promise<void> {
-  const { file, damagedCount } = await runWithProgress(
-    navigation,
-    'Preparing your backup',
-    (onProgress) => exportBackup(stores, onProgress),
+export async function saveBackup(context: AppContext): Promise<void> {
+  const { stores } = context;
+  const backup = await runWithProgress(context, 'Preparing your backup', (task) =>
+    exportBackup(stores, task),
   );
-  if (await stores.services.fileService.saveFile(file)) {
+  if (await stores.services.fileService.saveFile(backup.file)) {
+    recordSavedBackup(stores, backup);
     showToast(stores, { kind: 'success', message: 'Backup saved' });
-    reportDamagedGames(navigation, damagedCount);
+    reportDamagedGames(context, backup.damagedCount);
   }
 }
 
-export async function shareAllTotals(stores: Stores, navigation: Navigation): Promise<void> {
+export async function shareAllTotals(context: AppContext): Promise<void> {
   const { file, damagedCount } = await runWithProgress(
-    navigation,
+    context,
     'Preparing your spreadsheet',
-    (onProgress) => exportAllTotals(stores, onProgress),
+    (task) => exportAllTotals(context.stores, task),
   );
-  await stores.services.shareService.shareFile(file);
-  reportDamagedGames(navigation, damagedCount);
+  await context.stores.services.shareService.shareFile(file);
+  reportDamagedGames(context, damagedCount);
 }
 
-async function writeRestoredGames(
-  stores: Stores,
-  navigation: Navigation,
-  records: GameRecord[],
-): Promise<void> {
-  const result = await runWithProgress(navigation, 'Restoring your games', (onProgress) =>
-    restoreGames(stores, records, onProgress),
+async function writeSelection(context: AppContext, selection: Backup): Promise<void> {
+  const { stores, navigation } = context;
+  const result = await runWithProgress(context, 'Restoring your games', (task) =>
+    restoreSelection(stores, selection, task),
   );
-  if (result.failureCause === null) {
+  if (result.stopCause === null) {
     showToast(stores, {
       kind: 'success',
-      message: `Restored ${formatCount(records.length, 'game')}`,
+      message: `Restored ${formatSelectionBriefly(selection)}`,
     });
-  } else {
-    navigation.openSheet(
-      <NoticeSheet
-        title="Couldn’t finish restoring"
-        message={describeInterruptedRestore(result, records.length)}
-      />,
-    );
+    return;
   }
+  navigation.openSheet(
+    <NoticeSheet
+      title={result.stopCause === 'cancelled' ? 'Restore cancelled' : 'Couldn’t finish restoring'}
+      message={describeStoppedRestore(result, selection.games.length)}
+    />,
+  );
 }
 
-export async function restoreBackup(stores: Stores, navigation: Navigation): Promise<void> {
+export async function restoreBackup(context: AppContext): Promise<void> {
+  const { stores, navigation } = context;
   const file = await stores.services.fileService.pickFile();
   if (!file) {
     return;
   }
-  const plan = await runWithProgress(navigation, 'Checking the backup', (onProgress) =>
-    planRestore(stores, file, onProgress),
+  const plan = await runWithProgress(context, 'Checking the backup', async (task) =>
+    planRestore(stores, await readBackup(file, task), task),
   );
-  const message = describeRestorePlan(plan, readDateStyle(stores));
-  if (plan.newRecords.length === 0) {
-    navigation.openSheet(<NoticeSheet title="Nothing to restore" message={message} />);
-    return;
-  }
-
-  function handleConfirm(): boolean {
-    void writeRestoredGames(stores, navigation, plan.newRecords);
-    return true;
-  }
-
   navigation.openSheet(
-    <ConfirmSheet
-      title={`Restore ${formatCount(plan.newRecords.length, 'game')}?`}
-      message={message}
-      confirmLabel="Restore"
-      onConfirm={handleConfirm}
-    />,
+    <RestoreSheet plan={plan} onRestore={(selection) => void writeSelection(context, selection)} />,
   );
 }

@@ -1,7 +1,7 @@
 import type { Inconsistency } from '../../domain/game/consistency';
 
 export type BackupProblem =
-  | { kind: 'empty' | 'notJson' | 'truncated' | 'otherJson' | 'newerFormat' }
+  | { kind: 'empty' | 'notJson' | 'notUtf8' | 'truncated' | 'otherJson' | 'newerFormat' }
   | { kind: 'fileTooLarge' | 'historyTooLarge'; sizeBytes: number }
   | { kind: 'invalidHeader'; path: string }
   | { kind: 'invalidField'; gameNumber: number; path: string }

@@ -1,7 +1,8 @@
 import { buildEventCounts } from '../../../test/support/builders';
 import { createPickedFile, DAY, HOUR } from '../../../test/support/createTestPhone';
-import { ignoreProgress } from '../../../test/support/storeSteps';
+import { createTestTask, readBackupOfText } from '../../../test/support/storeSteps';
 import { readBackup } from './backupReader';
+import { decodeGame } from './gameEncoding';
 
 const GOAL = { team: 1, type: 'goal', period: 1, occurredAt: 3_000 };
 const SEGMENT = { team: 1, period: 1, startedAt: 2_000, endedAt: 5_000 };
@@ -39,10 +40,6 @@ function buildTwoGameText(overrides) {
   return buildBackupText({ games: [VERSION_1_GAME, { ...VERSION_1_GAME, id, ...overrides }] });
 }
 
-function readText(text) {
-  return readBackup(createPickedFile(text), ignoreProgress);
-}
-
 function reverseKeys(_key, value) {
   const isObject = typeof value === 'object' && value !== null && !Array.isArray(value);
   return isObject ? Object.fromEntries(Object.entries(value).reverse()) : value;
@@ -52,9 +49,9 @@ const VALID_TEXT = buildBackupText();
 const INDENTED_TEXT = JSON.stringify(JSON.parse(VALID_TEXT), null, '\t');
 
 test('totals come from the events and segments of a version 1 file', async () => {
-  const { records } = await readText(VALID_TEXT);
+  const { games } = await readBackupOfText(VALID_TEXT);
 
-  expect(records[0].game).toMatchObject({
+  expect(decodeGame(games[0]).game).toMatchObject({
     periodCounts: [buildEventCounts({ goal: 1 }, { goal: 1 })],
     possessionMs: { 1: 3_000, 2: 0 },
   });
@@ -66,27 +63,42 @@ test.each([
   ['keys in another order', JSON.stringify(JSON.parse(VALID_TEXT), reverseKeys)],
   ['escaped characters', VALID_TEXT.replace('Ü', '\\u00dc')],
 ])('a file with %s gives the same result', async (_description, text) => {
-  expect(await readText(text)).toEqual(await readText(VALID_TEXT));
+  expect(await readBackupOfText(text)).toEqual(await readBackupOfText(VALID_TEXT));
 });
 
 test.each([
   ['an empty file', 'empty', ''],
   ['a file of white space', 'empty', '\uFEFF\r\n'],
   ['a picture', 'notJson', '\uFFFDPNG\r\n\u001A\n\0\0\0\rIHDR'],
+  ['an RTF file', 'notJson', '{\\rtf1\\ansi Hawks 2, Owls 1}'],
+  ['a backup saved as RTF', 'notJson', `{\\rtf1\\ansi ${VALID_TEXT}}`],
+  ['a backup saved as UTF-16', 'notUtf8', Buffer.from(`\uFEFF${VALID_TEXT}`, 'utf16le').toString()],
+  ['a file cut inside a string', 'truncated', VALID_TEXT.slice(0, VALID_TEXT.indexOf('Owls'))],
+  ['a game that is not JSON', 'truncated', VALID_TEXT.replace('"sport":', '"sport"')],
+  ['two backups in one file', 'truncated', VALID_TEXT + VALID_TEXT],
+  ['a backup inside another document', 'otherJson', `{"data":${VALID_TEXT}}`],
   ['a truncated file', 'truncated', VALID_TEXT.slice(0, -20)],
   ["another app's JSON", 'otherJson', '{"formatVersion":2,"games":[]}'],
   ['JSON null', 'otherJson', 'null'],
-  ['a newer format', 'newerFormat', buildBackupText({ formatVersion: 2, games: undefined })],
+  ['a newer format', 'newerFormat', buildBackupText({ formatVersion: 3, games: undefined })],
   ['a file without games', 'invalidHeader', buildBackupText({ games: undefined })],
   ['a repeated id', 'duplicateId', buildTwoGameText({ id: VERSION_1_GAME.id.toUpperCase() })],
 ])('%s is rejected as %s', async (_description, kind, text) => {
-  await expect(readText(text)).rejects.toMatchObject({ problem: { kind } });
+  await expect(readBackupOfText(text)).rejects.toMatchObject({ problem: { kind } });
+});
+
+test('brackets, quotes and backslashes in a name do not end a game', async () => {
+  const team1Name = ']}"[{\\';
+
+  const { games } = await readBackupOfText(buildTwoGameText({ team1Name }));
+
+  expect(games[1].teams[1].name).toBe(team1Name);
 });
 
 test('a file saved as Latin-1 is rejected instead of restoring a garbled name', async () => {
   const text = Buffer.from(VALID_TEXT, 'latin1').toString('utf8');
 
-  await expect(readText(text)).rejects.toMatchObject({
+  await expect(readBackupOfText(text)).rejects.toMatchObject({
     problem: { kind: 'invalidField', gameNumber: 1, path: 'team1Name' },
   });
 });
@@ -95,12 +107,14 @@ test.each([
   ['id', { id: '7' }],
   ['team1Name', { team1Name: ' ' }],
   ['sport', { sport: 'a'.repeat(31) }],
+  ['regulationPeriodCount', { regulationPeriodCount: 5 }],
+  ['buttonLayout', { buttonLayout: 'myTeam' }],
   ['state', { state: 'running' }],
   ['createdAt', { createdAt: 1_000.5 }],
   ['events.0.type', { events: [{ ...GOAL, type: 'foul' }] }],
   ['segments.0.endedAt', { segments: [{ ...SEGMENT, endedAt: null }] }],
 ])('an invalid %s is rejected with its game and path', async (path, overrides) => {
-  await expect(readText(buildTwoGameText(overrides))).rejects.toMatchObject({
+  await expect(readBackupOfText(buildTwoGameText(overrides))).rejects.toMatchObject({
     problem: { kind: 'invalidField', gameNumber: 2, path },
   });
 });
@@ -114,13 +128,13 @@ test.each([
   ['periodOrder', { periods: [{ startedAt: 999 }] }],
   ['eventOrder', { events: [GOAL, { ...GOAL, occurredAt: 2_999 }] }],
   ['eventOutsidePeriod', { events: [{ ...GOAL, occurredAt: 1_999 }] }],
-  ['eventOutsidePeriod', { events: [{ ...GOAL, period: 3, isCorrection: true }] }],
+  ['eventOutsidePeriod', { events: [{ ...GOAL, period: 2, isCorrection: true }] }],
   ['segmentDuration', { segments: [{ ...SEGMENT, endedAt: 1_999 }] }],
   ['segmentDuration', { segments: [{ ...SEGMENT, endedAt: 2_001 + 6 * HOUR }] }],
   ['segmentOverlap', { segments: [SEGMENT, { ...SEGMENT, startedAt: 4_999 }] }],
   ['segmentOutsidePeriod', { segments: [{ ...SEGMENT, period: 2 }] }],
 ])('a game is rejected for %s with %j', async (inconsistency, overrides) => {
-  await expect(readText(buildTwoGameText(overrides))).rejects.toMatchObject({
+  await expect(readBackupOfText(buildTwoGameText(overrides))).rejects.toMatchObject({
     problem: { kind: 'inconsistentGame', gameNumber: 2, inconsistency },
   });
 });
@@ -128,8 +142,40 @@ test.each([
 test('a file over 100 MB is rejected before it is read', async () => {
   const file = { ...createPickedFile(VALID_TEXT), sizeBytes: 100_000_001 };
 
-  await expect(readBackup(file, ignoreProgress)).rejects.toMatchObject({
+  await expect(readBackup(file, createTestTask())).rejects.toMatchObject({
     problem: { kind: 'fileTooLarge' },
   });
   expect(file.readText).not.toHaveBeenCalled();
+});
+
+describe('a large file that is not a backup', () => {
+  const SIGNED_PREFIX = '{"format":"team-stats-backup","formatVersion":1,"savedAt":0,"games":[';
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('is rejected without being read when it is 98 MB of [', async () => {
+    const file = { ...createPickedFile('['.repeat(10_000)), sizeBytes: 98_000_000 };
+
+    await expect(readBackup(file, createTestTask())).rejects.toThrow('otherJson');
+    expect(file.readText).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['[ behind a signature', SIGNED_PREFIX, '[', 'truncated'],
+    ['nested objects behind a signature', SIGNED_PREFIX, '{"a":', 'truncated'],
+    ['empty objects behind a signature', SIGNED_PREFIX, '{},', 'truncated'],
+    ['numbers behind a signature', SIGNED_PREFIX, '0,', 'truncated'],
+    ['objects with no signature', '{"games":[', '{}', 'otherJson'],
+  ])(
+    'is rejected without being parsed when it is 98 MB of %s',
+    async (_description, prefix, unit, kind) => {
+      const text = prefix + unit.repeat(98_000_000 / unit.length);
+      const file = { ...createPickedFile(prefix), readText: async () => text };
+      const parseSpy = jest.spyOn(JSON, 'parse');
+
+      const error = await readBackup(file, createTestTask()).catch((reason) => reason);
+
+      expect([error.problem, parseSpy.mock.calls.length]).toEqual([{ kind }, 0]);
+    },
+  );
 });

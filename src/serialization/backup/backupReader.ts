@@ -1,94 +1,81 @@
 import * as v from 'valibot';
-import { findInconsistency } from '../../domain/game/consistency';
-import { timestampSchema } from '../../domain/fieldSchemas';
-import type { GameRecord } from '../../domain/game/game';
 import type { PickedFile } from '../../services/files';
+import { mapInBatches, type Task } from '../task';
 import { BackupError } from './BackupError';
 import {
   BACKUP_FORMAT,
   BACKUP_FORMAT_VERSION,
-  backupGameSchema,
-  convertToGameRecord,
-  MAX_BACKUP_BYTES,
+  type Backup,
+  type BackupHeader,
 } from './backupFormat';
-import { mapInBatches, type ProgressListener } from '../batches';
+import { readBackupText } from './backupText';
+import { parseVersion1Game, parseVersion2Game } from './gameParsing';
+import { splitDocument, type SplitDocument } from './jsonSplitter';
+import { version1HeaderSchema } from './version1Schema';
+import { version2HeaderSchema } from './version2Schema';
 
-export interface Backup {
-  savedAt: number;
-  records: GameRecord[];
-}
+const signatureSchema = v.looseObject({ format: v.literal(BACKUP_FORMAT) });
+const gameListSchema = v.object({ games: v.array(v.unknown()) });
 
-const signatureSchema = v.object({ format: v.literal(BACKUP_FORMAT) });
-const newerVersionSchema = v.object({
-  formatVersion: v.pipe(v.number(), v.gtValue(BACKUP_FORMAT_VERSION)),
-});
-const headerSchema = v.object({
-  formatVersion: v.literal(BACKUP_FORMAT_VERSION),
-  savedAt: timestampSchema,
-  games: v.array(v.unknown()),
-});
+type Outline = Record<string, unknown>;
 
-function parseJson(fileText: string): unknown {
-  // trim() also removes a byte-order mark.
-  const text = fileText.trim();
-  if (text === '') {
-    throw new BackupError({ kind: 'empty' });
-  }
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw new BackupError({ kind: text.startsWith('{') ? 'truncated' : 'notJson' });
-  }
-}
-
-function parseHeader(json: unknown): v.InferOutput<typeof headerSchema> {
-  if (!v.is(signatureSchema, json)) {
-    throw new BackupError({ kind: 'otherJson' });
-  }
-  if (v.is(newerVersionSchema, json)) {
-    throw new BackupError({ kind: 'newerFormat' });
-  }
-  const result = v.safeParse(headerSchema, json);
+/** Throws a BackupError that names the first invalid field. */
+export function parseHeaderFields<Fields>(
+  schema: v.GenericSchema<unknown, Fields>,
+  json: unknown,
+): Fields {
+  const result = v.safeParse(schema, json, { abortEarly: true });
   if (!result.success) {
-    throw new BackupError({
-      kind: 'invalidHeader',
-      path: v.getDotPath(result.issues[0]) ?? 'games',
-    });
+    throw new BackupError({ kind: 'invalidHeader', path: v.getDotPath(result.issues[0]) ?? '' });
   }
   return result.output;
 }
 
-function parseGame(json: unknown, gameNumber: number): GameRecord {
-  const result = v.safeParse(backupGameSchema, json, { abortEarly: true });
-  if (!result.success) {
-    throw new BackupError({
-      kind: 'invalidField',
-      gameNumber,
-      path: v.getDotPath(result.issues[0]) ?? 'id',
-    });
+function parseHeader(outline: Outline, parseItem: SplitDocument['parseItem']): BackupHeader {
+  if (outline.formatVersion === 1) {
+    const { savedAt } = parseHeaderFields(version1HeaderSchema, outline);
+    return { savedAt, autoAskTeamNames: [], competitions: [], players: [] };
   }
-  const record = convertToGameRecord(result.output);
-  const inconsistency = findInconsistency(record);
-  if (inconsistency) {
-    throw new BackupError({ kind: 'inconsistentGame', gameNumber, inconsistency });
-  }
-  return record;
+  const parseItems = (items: unknown): unknown =>
+    Array.isArray(items) ? items.map(parseItem) : items;
+  const { savedAt, autoAskTeamNames, competitions, players } = parseHeaderFields(
+    version2HeaderSchema,
+    {
+      ...outline,
+      competitions: parseItems(outline.competitions),
+      players: parseItems(outline.players),
+    },
+  );
+  return { savedAt, autoAskTeamNames, competitions, players };
 }
 
-/** Validates the whole file, checking its size before reading it. Rejects with a BackupError. */
-export async function readBackup(file: PickedFile, onProgress: ProgressListener): Promise<Backup> {
-  if (file.sizeBytes > MAX_BACKUP_BYTES) {
-    throw new BackupError({ kind: 'fileTooLarge', sizeBytes: file.sizeBytes });
+/** Validates the whole file, one game at a time. Rejects with a BackupError. */
+export async function readBackup(file: PickedFile, task: Task): Promise<Backup> {
+  const { outline, parseItem } = await splitDocument(await readBackupText(file, task), task);
+  if (!v.is(signatureSchema, outline)) {
+    throw new BackupError({ kind: 'otherJson' });
   }
-  const { savedAt, games } = parseHeader(parseJson(await file.readText()));
+  const { formatVersion } = outline;
+  if (typeof formatVersion === 'number' && formatVersion > BACKUP_FORMAT_VERSION) {
+    throw new BackupError({ kind: 'newerFormat' });
+  }
+  const header = parseHeader(outline, parseItem);
+  const parseGame = formatVersion === 1 ? parseVersion1Game : parseVersion2Game;
+  const items = parseHeaderFields(gameListSchema, outline).games;
+  const playerIds = new Set(header.players.map(({ id }) => id));
   const gameIds = new Set<string>();
-  const records = await mapInBatches(games, onProgress, (json, index) => {
-    const record = parseGame(json, index + 1);
-    if (gameIds.has(record.game.id)) {
-      throw new BackupError({ kind: 'duplicateId', gameNumber: index + 1 });
+
+  const games = await mapInBatches(items, task, (item, index) => {
+    const gameNumber = index + 1;
+    const game = parseGame(parseItem(item), gameNumber);
+    if (!game.attributions.every(({ playerId }) => playerIds.has(playerId))) {
+      throw new BackupError({ kind: 'invalidField', gameNumber, path: 'attributions' });
     }
-    gameIds.add(record.game.id);
-    return record;
+    if (gameIds.has(game.id)) {
+      throw new BackupError({ kind: 'duplicateId', gameNumber });
+    }
+    gameIds.add(game.id);
+    return game;
   });
-  return { savedAt, records };
+  return { ...header, games };
 }

@@ -1,19 +1,31 @@
-import { createPickedFile, START_TIME } from '../../../test/support/createTestPhone';
-import { ignoreProgress } from '../../../test/support/storeSteps';
-import { readBackup } from './backupReader';
+import { launchScenarioStores } from '../../../test/support/clubFixture';
+import { START_TIME } from '../../../test/support/createTestPhone';
+import {
+  exportBackupText,
+  readAllRecords,
+  readBackupOfText,
+} from '../../../test/support/storeSteps';
 import { createBackupFile } from './backupWriter';
 
-test('a backup of no games can be read', async () => {
-  const { text } = createBackupFile([], START_TIME);
+const HEADER = { savedAt: START_TIME, autoAskTeamNames: [], competitions: [], players: [] };
 
-  expect(await readBackup(createPickedFile(text), ignoreProgress)).toEqual({
-    savedAt: START_TIME,
-    records: [],
-  });
+test('a backup of no games can be read', async () => {
+  const { text } = createBackupFile(HEADER, []);
+
+  expect(await readBackupOfText(text)).toEqual({ ...HEADER, games: [] });
 });
 
 test('a backup over 100 MB in UTF-8 is not written', () => {
   const serializedGame = JSON.stringify('語'.repeat(33_400_000));
 
-  expect(() => createBackupFile([serializedGame], START_TIME)).toThrow('historyTooLarge');
+  expect(() => createBackupFile(HEADER, [serializedGame])).toThrow('historyTooLarge');
+});
+
+test('a backup takes under 15 bytes for each event, with its game and possession', async () => {
+  const stores = launchScenarioStores('season&games=3&plays=1000');
+  const eventCount = readAllRecords(stores).flatMap(({ events }) => events).length;
+
+  const text = await exportBackupText(stores);
+
+  expect(Buffer.byteLength(text) / eventCount).toBeLessThan(15);
 });

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { downloadFile, pickBackup, tapControls } from '../../browser/support/steps';
 
 async function pickOwnBackupAfterDeleteAll(page) {
@@ -8,11 +9,35 @@ async function pickOwnBackupAfterDeleteAll(page) {
   await page.getByRole('button', { name: 'Restore', exact: true }).waitFor();
 }
 
-const TRUNCATED_FILE = {
-  name: 'backup.json',
-  mimeType: 'application/json',
-  buffer: Buffer.from('{"format":'),
-};
+function pickText(page, text) {
+  return pickBackup(page, {
+    name: 'backup.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(text),
+  });
+}
+
+/** Returns a step that saves a backup, passes each game through `editGame`, and picks the result. */
+function pickEditedBackup(editGame) {
+  return async (page) => {
+    const backup = JSON.parse(readFileSync(await downloadFile(page, 'settings.saveBackup')));
+    await page.getByTestId('toast').waitFor({ state: 'hidden' });
+    await pickText(page, JSON.stringify({ ...backup, games: backup.games.map(editGame) }));
+    await page.getByTestId('dialog.confirm').waitFor();
+  };
+}
+
+function keepFirstEvents(game) {
+  return { ...game, events: game.events.slice(0, 100), isIncomplete: game.state === 'finished' };
+}
+
+function stopTimers(page) {
+  return page.evaluate(() => {
+    window.setTimeout = () => 0;
+  });
+}
+
+const NEW_GAME_ID = '00000000-0000-4000-8000-000000000001';
 
 export const SETTINGS_STATES = {
   settings: ['season', 'tab.settings'],
@@ -22,22 +47,29 @@ export const SETTINGS_STATES = {
     'tab.settings',
     (page) => downloadFile(page, 'settings.saveBackup'),
   ],
-  'settings-progress': [
-    'season',
-    'tab.settings',
-    (page) =>
-      page.evaluate(() => {
-        window.setTimeout = () => 0;
-      }),
-    'settings.saveBackup',
-  ],
+  'settings-progress': ['season', 'tab.settings', stopTimers, 'settings.saveBackup'],
   'settings-delete-all': ['season', 'tab.settings', 'settings.deleteAll'],
   'settings-restore': ['season&games=12', 'tab.settings', pickOwnBackupAfterDeleteAll],
-  'settings-restore-rejected': [
-    'empty',
+  'settings-restore-nothing': ['season&games=3', 'tab.settings', pickEditedBackup((game) => game)],
+  'settings-restore-one-differs': [
+    'season&games=1',
     'tab.settings',
-    (page) => pickBackup(page, TRUNCATED_FILE),
+    pickEditedBackup(keepFirstEvents),
+    'restore.replace',
   ],
+  'settings-restore-many-differ': [
+    'sports',
+    'tab.settings',
+    pickEditedBackup((game, index) =>
+      index === 0 ? { ...game, id: NEW_GAME_ID } : { ...game, sport: 'Other' },
+    ),
+  ],
+  'settings-restore-extremes': [
+    'sport&system=gaelicFootball&longNames&finished',
+    'tab.settings',
+    pickEditedBackup(keepFirstEvents),
+  ],
+  'settings-restore-rejected': ['empty', 'tab.settings', (page) => pickText(page, '{"format":')],
   'error-storage-full': ['fullDatabase'],
   'error-damaged': ['damagedDatabase'],
   'error-newer-version': ['newerDatabase'],

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { NoticeSheet } from '../../components/sheets/NoticeSheet';
+import { useNavigation } from '../../navigation/NavigationContext';
+import { deleteAllData } from '../../state/actions/deleteAllActions';
+import { showToast } from '../../state/actions/feedback';
+import { useStores } from '../../state/StoresContext';
+import { runWithProgress, type AppContext } from './runWithProgress';
+
+async function deleteWithProgress(context: AppContext): Promise<void> {
+  const { stores, navigation } = context;
+  const isDeleted = await runWithProgress(
+    context,
+    'Deleting your games',
+    (task) => deleteAllData(stores, task),
+    { isCancellable: false },
+  );
+  if (isDeleted) {
+    showToast(stores, { kind: 'success', message: 'All games deleted' });
+  } else {
+    navigation.openSheet(
+      <NoticeSheet
+        title="Couldn’t finish deleting"
+        message="Not everything was deleted. Check that the phone has some free space, then try again."
+      />,
+    );
+  }
+}
+
+/** `contents` names what the phone holds, such as "12 games and 30 players". */
+export function DeleteAllSheet({ contents }: { contents: string }): ReactNode {
+  const context = { stores: useStores(), navigation: useNavigation() };
+
+  function handleConfirm(): boolean {
+    void deleteWithProgress(context);
+    return true;
+  }
+
+  return (
+    <ConfirmSheet
+      title="Delete all games?"
+      message={`${contents} will be removed from this phone. Rosters and competitions go too. This can’t be undone, so save a backup first if you might want them.`}
+      confirmLabel="Delete all games"
+      isDestructive
+      onConfirm={handleConfirm}
+    />
+  );
+}
