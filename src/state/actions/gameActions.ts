@@ -7,7 +7,7 @@ import {
 } from '../../database/queries/gameWrites';
 import { deleteAllRosters } from '../../database/queries/rosterWrites';
 import { updateLastTeamNames } from '../../database/queries/settingsQueries';
-import { deleteVoidedEvents } from '../../database/queries/setupQueries';
+import { deleteUndefinedEvents } from '../../database/queries/setupQueries';
 import { deleteGameTotals } from '../../database/queries/totalsQueries';
 import type { GameSetup } from '../../domain/game/game';
 import type { GameChange } from '../../domain/game/gameChange';
@@ -68,7 +68,7 @@ export function changeGameSetup(stores: Stores, gameId: string, changes: SetupCh
   const savedChange = changeGameAndRosters(stores, gameId, (game) => {
     const change = changeSetup(game, changes);
     if (change.game.scoringSystemId !== game.scoringSystemId) {
-      deleteVoidedEvents(stores.database, gameId);
+      deleteUndefinedEvents(stores.database, change.game);
     }
     return { ...change, game: linkCompetition(stores.database, change.game) };
   });
