@@ -24,8 +24,10 @@ export function canResume(game: Game): boolean {
   return game.state === 'paused' && game.possessionSide !== null;
 }
 
-export function getLiveStatus(game: Game): LiveStatus {
-  const periodName = getPeriodName(game, game.currentPeriod);
+export function getLiveStatus(
+  game: Game,
+  periodName: string = getPeriodName(game, game.currentPeriod),
+): LiveStatus {
   if (!hasCurrentPeriodStarted(game)) {
     return { kind: 'waiting', label: getBreakLabel(game) ?? `${periodName} · Not started` };
   }

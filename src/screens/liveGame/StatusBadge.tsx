@@ -8,15 +8,23 @@ import { HeaderBadge } from '../../components/HeaderBadge';
 import { SingleTapZone } from '../../components/SingleTapZone';
 import { formatCount, formatDuration, joinDetails } from '../../domain/formatting/format';
 import { getLiveStatus } from '../../domain/game/gameStatus';
-import { getPeriodName, hasCurrentPeriodStarted } from '../../domain/game/periods';
+import {
+  getPeriodName,
+  getShortPeriodName,
+  hasCurrentPeriodStarted,
+} from '../../domain/game/periods';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { startLivePeriod } from '../../state/actions/periodActions';
 import { useLiveGame, useStores } from '../../state/StoresContext';
 import { Pressable } from '../../ui/controls/Pressable';
+import { useMeasuredWidth } from '../../ui/layout/layout';
 import { Icon } from '../../ui/theme/Icon';
+import { useFontScale } from '../../ui/theme/Text';
 import { FIXED_COLORS, MIN_TARGET_SIZE, RADIUS } from '../../ui/theme/tokens';
 
 const BADGE_HEIGHT = 34;
+/** In less width, at a font scale of 1, the badge is compact: it shows the period's short name. */
+const MIN_FULL_WIDTH = 195;
 
 function useOpenClockSheet(): () => void {
   const navigation = useNavigation();
@@ -25,13 +33,14 @@ function useOpenClockSheet(): () => void {
 }
 
 /** The second button opens the clock sheet, which is the way back from a period ended by mistake. */
-function StartButtons(): ReactNode {
+function StartButtons({ isCompact }: { isCompact: boolean }): ReactNode {
   const stores = useStores();
   const openClockSheet = useOpenClockSheet();
-  const label = useLiveGame(
-    (game) => `Start ${getPeriodName(game, game.currentPeriod).toLowerCase()}`,
-  );
-  const isBreak = useLiveGame((game) => game.currentPeriod > 1);
+  const { label, shortLabel, isBreak } = useLiveGame((game) => ({
+    label: `Start ${getPeriodName(game, game.currentPeriod).toLowerCase()}`,
+    shortLabel: `Start ${getShortPeriodName(game, game.currentPeriod)}`,
+    isBreak: game.currentPeriod > 1,
+  }));
   return (
     <>
       <SingleTapZone>
@@ -41,7 +50,7 @@ function StartButtons(): ReactNode {
           style={styles.target}
           testID="live.status"
         >
-          <HeaderBadge label={label} kind="start" style={styles.badge} />
+          <HeaderBadge label={isCompact ? shortLabel : label} kind="start" style={styles.badge} />
         </Pressable>
       </SingleTapZone>
       {isBreak && (
@@ -65,14 +74,20 @@ function ClockText({ label }: { label: string }): ReactNode {
   return joinDetails(label, periodElapsedMs === null ? null : formatDuration(periodElapsedMs));
 }
 
+interface ClockButtonProps {
+  minuteCount: number | null;
+  isCompact: boolean;
+}
+
 /** Memoized, so that a clock tick re-renders only `ClockText`. */
 const ClockButton = memo(function ClockButton({
   minuteCount,
-}: {
-  minuteCount: number | null;
-}): ReactNode {
+  isCompact,
+}: ClockButtonProps): ReactNode {
   const openClockSheet = useOpenClockSheet();
-  const { label, kind } = useLiveGame(getLiveStatus);
+  const { label, kind } = useLiveGame((game) =>
+    getLiveStatus(game, isCompact ? getShortPeriodName(game, game.currentPeriod) : undefined),
+  );
   const spokenTime = minuteCount === null ? '' : `, ${formatCount(minuteCount, 'minute')} played`;
   return (
     <Pressable
@@ -84,7 +99,7 @@ const ClockButton = memo(function ClockButton({
       <HeaderBadge
         label={<ClockText label={label} />}
         kind={kind}
-        trailingIcon={ChevronDown}
+        trailingIcon={isCompact ? undefined : ChevronDown}
         style={styles.badge}
       />
     </Pressable>
@@ -95,9 +110,15 @@ export function StatusBadge(): ReactNode {
   const hasStarted = useLiveGame(hasCurrentPeriodStarted);
   const { periodElapsedMs } = useLiveTimes();
   const minuteCount = periodElapsedMs === null ? null : millisecondsToMinutes(periodElapsedMs);
+  const [width = Infinity, handleLayout] = useMeasuredWidth();
+  const isCompact = width < MIN_FULL_WIDTH * useFontScale();
   return (
-    <View style={styles.row}>
-      {hasStarted ? <ClockButton minuteCount={minuteCount} /> : <StartButtons />}
+    <View onLayout={handleLayout} style={styles.row}>
+      {hasStarted ? (
+        <ClockButton minuteCount={minuteCount} isCompact={isCompact} />
+      ) : (
+        <StartButtons isCompact={isCompact} />
+      )}
     </View>
   );
 }

@@ -72,7 +72,7 @@ describe('the idle-time toast', () => {
   });
 
   test('names the length of the spell', () => {
-    expect(getToastOfTap(startIdleGame(15 * MINUTE), tapPass).message).toBe('No tap for 15 min');
+    expect(getToastOfTap(startIdleGame(15 * MINUTE), tapPass).message).toBe('15 min with no tap');
   });
 
   test('is not offered under 3 minutes', () => {

@@ -37,7 +37,7 @@ function createIdleToast(stores: Stores, previousGame: Game, change: GameChange)
   }
   return {
     kind: 'info',
-    message: `No tap for ${millisecondsToMinutes(getDurationMs(spell))} min`,
+    message: `${millisecondsToMinutes(getDurationMs(spell))} min with no tap`,
     action: {
       label: 'Remove it',
       onPress: () =>

@@ -16,7 +16,7 @@ export function findTimePlayedError(
   }
   // The fields have no milliseconds, and `setPeriodClock` clamps the remainder.
   if (minPlayedMs - playedMs >= 1000) {
-    return `Enter ${formatDuration(minPlayedMs)} or more: your first tap in ${getPeriodPhrase(game, period)} has to fit. If it was a mistake, remove it in Timeline.`;
+    return `Enter ${formatDuration(minPlayedMs)} or more: ${getPeriodPhrase(game, period)} can’t start after your first tap in it. If that tap was a mistake, remove it in Timeline.`;
   }
   if (playedMs > maxPlayedMs) {
     return `Enter ${formatDuration(maxPlayedMs)} or less. Before that, ${getPeriodPhrase(game, period - 1)} was still being played.`;
