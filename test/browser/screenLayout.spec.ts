@@ -9,6 +9,8 @@ const PATHS = {
   History: [],
   'New Game': ['history.newGame'],
   'the color sheet': ['history.newGame', 'newGame.team1Color'],
+  'the counters sheet': ['history.newGame', 'newGame.counters'],
+  'Add a result': ['history.addResult', 'result.decision.shootout'],
   Summary: ['history.gameRow'],
   'a timeline correction': ['history.gameRow', 'summary.pane.timeline', 'timeline.row'],
   'Edit Game': ['history.gameRow', 'summary.edit'],
@@ -35,13 +37,13 @@ for (const [screenName, testIDs] of Object.entries(PATHS)) {
   });
 }
 
-test('content is at most 640 wide on a tablet', async ({ page }) => {
+test('a form is at most 640 wide on a tablet', async ({ page }) => {
   await emulateDevice(page, DEVICES.tablet);
   await openScenario(page, 'season&games=1');
 
-  await tapControls(page, 'history.gameRow');
+  await tapControls(page, 'history.newGame');
 
-  await expect(page.getByTestId('summary.card.shooting')).toHaveCSS('width', '640px');
+  await expect(page.getByTestId('newGame.start')).toHaveCSS('width', '640px');
 });
 
 test('a desktop window shows the app at phone size', async ({ browser }) => {
@@ -61,7 +63,7 @@ test.describe('at the end of a history of 500 games', () => {
     await page.clock.setFixedTime(new Date(2027, 0, 9, 12));
     await openScenario(page, 'season&games=500&plays=20');
     const list = page.getByTestId('history.list');
-    const oldestGame = page.getByRole('button', { name: /Sun 27 Mar, 09:15/ });
+    const oldestGame = page.getByRole('button', { name: /Sun 27 Mar 2022/ });
     await expect(async () => {
       const distanceFromEnd = await list.evaluate((element) => {
         const distance = element.scrollHeight - element.clientHeight - element.scrollTop;

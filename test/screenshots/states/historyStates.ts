@@ -1,5 +1,5 @@
 import { getActive } from '../../browser/support/steps';
-import { fillField } from '../stateSteps';
+import { fillField, tapButton } from '../stateSteps';
 
 function enterResult(team1Name, team1Score, team2Score, team2Name) {
   return [
@@ -105,6 +105,8 @@ export const HISTORY_STATES = {
     'sport.Volleyball',
     ...enterResult('Storm', '3', '1', 'Northgate'),
   ],
+  'result-competition': ['league', 'tab.teams', 'teams.competitionRow', tapButton('Add a result')],
+  'result-edit': [...SHOOTOUT_RESULT, 'result.save', 'history.gameRow', 'summary.edit'],
   'result-sport': [...ADD_RESULT, 'result.sport'],
   'result-date': [...ADD_RESULT, 'result.date'],
   'how-to-track-volleyball': ['empty', 'history.howToTrack', 'howToTrack.sport.Volleyball'],
