@@ -46,7 +46,7 @@ describe('a restore', () => {
     await pickBackup(phone, await saveBackup(phone));
 
     expect(listHeadings()).toEqual(['Nothing to restore']);
-    expect(screen.getByText(/2 games in it are already on this phone/)).toBeOnTheScreen();
+    expect(screen.getByText(/already has 2 games from it/)).toBeOnTheScreen();
   });
 
   test.each(['readPrefix', 'readText'])(

@@ -43,11 +43,11 @@ export function insertChildRows<Field extends string>(
   gameId: string,
   rows: TableRow<Field>[],
 ): void {
-  const values = columnNames.map((_, index) => `row ->> ${index}`);
+  const values = columnNames.map((_, index) => `fields ->> ${index}`);
   // Materialized as JSONB, a row is parsed once rather than once for each column.
   database.executeSql(
     `INSERT INTO ${name} (game_id, ${columnNames.join(', ')})
-     WITH parsed AS MATERIALIZED (SELECT jsonb(value) AS row FROM json_each(?))
+     WITH parsed AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(?))
      SELECT ?, ${values.join(', ')} FROM parsed`,
     [JSON.stringify(rows.map(encodeRow)), gameId],
   );

@@ -1,19 +1,14 @@
 import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { joinDetails } from '../../domain/formatting/format';
-import { formatDateTime } from '../../domain/formatting/formatDate';
-import { formatScoreline } from '../../domain/formatting/formatScore';
-import type { Game } from '../../domain/game/game';
-import { getProgressLabel } from '../../domain/game/gameStatus';
 import type { GameConflict } from '../../state/actions/restorePlan';
-import { useDateStyle } from '../../state/StoresContext';
 import { ActionRow, SwitchRow } from '../../ui/controls/ListRow';
 import { Divider } from '../../ui/layout/Card';
 import { Text } from '../../ui/theme/Text';
 import { SPACING } from '../../ui/theme/tokens';
 import { formatConflictCount } from './backupMessages';
+import { ConflictRow } from './ConflictRow';
 
-const INITIAL_ROW_COUNT = 3;
+const INITIAL_ROW_COUNT = 2;
 const ADDED_ROW_COUNT = 20;
 
 interface ConflictListProps {
@@ -24,31 +19,19 @@ interface ConflictListProps {
   onChange(replacedIds: string[]): void;
 }
 
-function describeGame(game: Game): string {
-  return joinDetails(formatScoreline(game), getProgressLabel(game));
-}
-
-function describeConflict({ storedGame, backupGame }: GameConflict): string {
-  const storedText = storedGame ? describeGame(storedGame) : 'damaged';
-  const backupText = describeGame(backupGame);
-  const lines = `Phone: ${storedText}\nBackup: ${backupText}`;
-  return storedText === backupText ? `${lines}\nSame score, but other details differ` : lines;
-}
-
-/** The games that differ between the phone and a backup, each with a switch that replaces it. */
+/** The games that differ between the phone and a backup. */
 export function ConflictList({
   conflicts,
   hasTitle,
   replacedIds,
   onChange,
 }: ConflictListProps): ReactNode {
-  const dateStyle = useDateStyle();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const hiddenCount = conflicts.length - rowCount;
 
-  function handleToggle(gameId: string, isOn: boolean): void {
+  function handleChoice(gameId: string, isReplaced: boolean): void {
     const otherIds = replacedIds.filter((id) => id !== gameId);
-    onChange(isOn ? [...otherIds, gameId] : otherIds);
+    onChange(isReplaced ? [...otherIds, gameId] : otherIds);
   }
 
   return (
@@ -58,12 +41,12 @@ export function ConflictList({
           {formatConflictCount(conflicts.length)}
         </Text>
       )}
-      <Text variant="bodySmall" isMuted style={styles.note}>
-        The phone’s copy stays unless you replace it with the backup’s. That can’t be undone.
+      <Text isMuted style={styles.note}>
+        Choose which copy to keep. Replacing this phone’s copy can’t be undone.
       </Text>
       {conflicts.length > 1 && (
         <SwitchRow
-          title={`Replace all ${conflicts.length}`}
+          title={`Use the backup for all ${conflicts.length}`}
           isOn={replacedIds.length === conflicts.length}
           onChange={(isOn) =>
             onChange(isOn ? conflicts.map(({ backupGame }) => backupGame.id) : [])
@@ -72,16 +55,14 @@ export function ConflictList({
         />
       )}
       {conflicts.slice(0, rowCount).map((conflict) => {
-        const { id, playedAt } = conflict.storedGame ?? conflict.backupGame;
+        const { id } = conflict.backupGame;
         return (
           <Fragment key={id}>
             <Divider />
-            <SwitchRow
-              title={`Replace ${formatDateTime(playedAt, dateStyle)}`}
-              subtitle={describeConflict(conflict)}
-              isOn={replacedIds.includes(id)}
-              onChange={(isOn) => handleToggle(id, isOn)}
-              testID="restore.replace"
+            <ConflictRow
+              conflict={conflict}
+              isReplaced={replacedIds.includes(id)}
+              onChange={(isReplaced) => handleChoice(id, isReplaced)}
             />
           </Fragment>
         );
@@ -101,5 +82,5 @@ export function ConflictList({
 }
 
 const styles = StyleSheet.create({
-  note: { marginTop: SPACING.xs, marginBottom: SPACING.sm },
+  note: { marginBottom: SPACING.md, lineHeight: 21 },
 });

@@ -75,10 +75,7 @@ export function describeRestorePlan(plan: RestorePlan, dateStyle: DateStyle): st
     sentences.push(`It adds ${addedText}.`);
   }
   if (identicalCount > 0) {
-    const subject = formatCount(identicalCount, additions.games.length > 0 ? 'more game' : 'game');
-    sentences.push(
-      `${subject} in it ${identicalCount === 1 ? 'is' : 'are'} already on this phone.`,
-    );
+    sentences.push(`This phone already has ${formatCount(identicalCount, 'game')} from it.`);
   }
   for (const { name } of additions.competitions) {
     if (alternativeNames.includes(name)) {

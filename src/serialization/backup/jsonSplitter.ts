@@ -8,7 +8,9 @@ import { BackupError } from './BackupError';
 /** The document is at depth 1, its arrays are at depth 2, and their items are at depth 3. */
 const ITEM_DEPTH = 3;
 export const MAX_ITEM_LENGTH = 20_000_000;
-/** A backup averages over 30 characters for each object or array. */
+/** 100 MB of the smallest possible games is about 300,000. */
+const MAX_ITEM_COUNT = 500_000;
+/** A backup averages several times as many characters for each object or array. */
 const MIN_CHARACTERS_PER_CONTAINER = 8;
 const UNLIMITED_CONTAINER_COUNT = 1000;
 const CHARACTERS_PER_BATCH = 500_000;
@@ -78,7 +80,11 @@ export async function splitDocument(text: string, task: Task): Promise<SplitDocu
       depth -= 1;
     }
     const maxContainerCount = UNLIMITED_CONTAINER_COUNT + index / MIN_CHARACTERS_PER_CONTAINER;
-    if (depth < 0 || containerCount > maxContainerCount) {
+    const isOverLimit =
+      containerCount > maxContainerCount ||
+      itemRanges.length > MAX_ITEM_COUNT ||
+      (depth >= ITEM_DEPTH && index - itemStart > MAX_ITEM_LENGTH);
+    if (depth < 0 || isOverLimit) {
       throw new BackupError({ kind: 'truncated' });
     }
     if (index >= batchEnd) {

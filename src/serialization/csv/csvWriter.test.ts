@@ -34,13 +34,14 @@ test.each([
   ...['=1+1', '+1', '-1', '@home', 'TRUE', 'Wahr'],
   ...['00', '1860', '1e5', '50%', '$5', '(5)'],
   ...['1-08', '8/15', '12.18', '12:30', '5 pm', 'June 2027', 'Mar-27', '6. März'],
+  ...['Sunday, May 3, 2026', 'Sonntag, 3. Mai 2026'],
 ])('the text %s gets an apostrophe', (text) => {
   expect(formatLine([text])).toBe(`"'${text}"`);
 });
 
 test.each([
   ...['Ünïon', 'Owls 🦉', 'May', 'Team 1', 'Juniors 2', 'U12', '5A', '1. FC Köln', '1860 München'],
-  ...['1st half', '#00', '2–1', '1-08 (11) – 0-09 (9)'],
+  ...['Matchday 3', '1st half', '#00', '2–1', '1-08 (11) – 0-09 (9)'],
 ])('the text %s is unchanged', (text) => {
   expect(formatLine([text])).toBe(text);
 });

@@ -5,6 +5,8 @@ const BOOLEAN = /^(true|false|wahr|falsch|waar|onwaar|vrai|faux|verdadei?ro|vero
 const NUMERIC_TEXT = /^\(?[\d\s.,:/%'’+\-$£€¥]+\)?$/;
 /** An exponent, the T of an ISO time, or a 12-hour suffix. */
 const NUMERIC_LETTERS = /\d[et][+-]?\d|\d\s*[ap]m$|\d\s+[ap]$/gi;
+/** Matches only before another word, which can be a month, so that "Matchday 3" is not a date. */
+const LEADING_WEEKDAY = /^(\p{L}+(day|tag|dag|di)|mittwoch)[\s,](?=.*\p{L})/iu;
 const MIN_MONTH_ABBREVIATION_LENGTH = 3;
 
 const MONTH_NAMES = [
@@ -31,6 +33,7 @@ function isNumberOrDate(text: string): boolean {
     return false;
   }
   const remainder = text
+    .replace(LEADING_WEEKDAY, '')
     .replace(NUMERIC_LETTERS, '0')
     .replace(/\p{L}+/gu, (word) => (isMonthName(word) ? '' : word));
   return NUMERIC_TEXT.test(remainder);

@@ -83,7 +83,11 @@ function restoreGame(stores: Stores, backupGame: BackupGame): void {
   });
 
   if (isLive) {
-    gameStore.setState({ liveGame: game, selectedSide: getInitialSelectedSide(game) });
+    gameStore.setState({
+      liveGame: game,
+      selectedSide: getInitialSelectedSide(game),
+      isSelectedDuringPause: false,
+    });
   } else if (gameStore.getState().liveGame?.id === game.id) {
     gameStore.setState({ liveGame: null });
   }

@@ -31,9 +31,11 @@ function keepFirstEvents(game) {
   return { ...game, events: game.events.slice(0, 100), isIncomplete: game.state === 'finished' };
 }
 
-function stopTimers(page) {
+/** Stops long work at the end of its first batch. */
+function stallBatches(page) {
   return page.evaluate(() => {
-    window.setTimeout = () => 0;
+    const { setTimeout } = window;
+    window.setTimeout = (callback, delayMs) => (delayMs === 0 ? 0 : setTimeout(callback, delayMs));
   });
 }
 
@@ -47,7 +49,7 @@ export const SETTINGS_STATES = {
     'tab.settings',
     (page) => downloadFile(page, 'settings.saveBackup'),
   ],
-  'settings-progress': ['season', 'tab.settings', stopTimers, 'settings.saveBackup'],
+  'settings-progress': ['season', 'tab.settings', stallBatches, 'settings.saveBackup'],
   'settings-delete-all': ['season', 'tab.settings', 'settings.deleteAll'],
   'settings-restore': ['season&games=12', 'tab.settings', pickOwnBackupAfterDeleteAll],
   'settings-restore-nothing': ['season&games=3', 'tab.settings', pickEditedBackup((game) => game)],
@@ -68,6 +70,14 @@ export const SETTINGS_STATES = {
     'sport&system=gaelicFootball&longNames&finished',
     'tab.settings',
     pickEditedBackup(keepFirstEvents),
+  ],
+  'settings-restore-cancelled': [
+    'season&plays=20',
+    'tab.settings',
+    pickOwnBackupAfterDeleteAll,
+    stallBatches,
+    'dialog.confirm',
+    'progress.cancel',
   ],
   'settings-restore-rejected': ['empty', 'tab.settings', (page) => pickText(page, '{"format":')],
   'error-storage-full': ['fullDatabase'],
