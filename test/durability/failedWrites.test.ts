@@ -1,22 +1,7 @@
-import { getNameKey } from '../../src/domain/teams/names';
+import { toggleCounter } from '../../src/domain/game/gameCounters';
+import { removeGame, reopenFinishedGame, startGame } from '../../src/state/actions/gameActions';
 import {
-  decrementCount,
-  editTimelineEvent,
-  editTimelineSegment,
-  incrementCount,
-  removeIdleTime,
-  removeTimelineEvent,
-  removeTimelineSegment,
-} from '../../src/state/actions/correctionActions';
-import {
-  changeGameSetup,
-  removeAllGames,
-  removeGame,
-  renameTeam,
-  reopenFinishedGame,
-  startGame,
-} from '../../src/state/actions/gameActions';
-import {
+  changeLiveSetup,
   endLiveGame,
   endLivePeriod,
   enforceSegmentCap,
@@ -28,9 +13,9 @@ import {
 import { setHapticsEnabled, setTheme } from '../../src/state/actions/settingsActions';
 import { undoLastEvent } from '../../src/state/actions/undoActions';
 import { buildSetup, buildTeams } from '../support/builders';
-import { HOUR, SECOND } from '../support/createTestPhone';
+import { HOUR } from '../support/createTestPhone';
 import { createTwoGameFixture, describeFailedWrites } from '../support/failedWrites';
-import { advanceTime, getIdleClockNotice, getLiveGame, recordEvents } from '../support/storeSteps';
+import { advanceTime, getLiveGame, recordEvents } from '../support/storeSteps';
 
 const GOAL = { side: 1, type: 'goal' };
 
@@ -44,21 +29,13 @@ describeFailedWrites({
   'End Game': ({ stores }) => endLiveGame(stores),
   Start: ({ stores }) => startGame(stores, buildSetup({ teams: buildTeams('Foxes') })),
   Reopen: ({ stores, gameId }) => reopenFinishedGame(stores, gameId),
-  'changing the sport': ({ stores, gameId }) => changeGameSetup(stores, gameId, { sport: 'Polo' }),
-  'renaming a team': ({ stores }) => renameTeam(stores, getNameKey('Hawks'), 'Eagles'),
-  'a + stepper': ({ stores, gameId }) => incrementCount(stores, gameId, GOAL, null),
-  'a − stepper': ({ stores, gameId }) => decrementCount(stores, gameId, GOAL, null),
-  'editing an event': ({ stores, gameId, event }) =>
-    editTimelineEvent(stores, gameId, event.sequence, { ...GOAL, side: 2 }),
-  'removing an event': ({ stores, gameId, event }) =>
-    removeTimelineEvent(stores, gameId, event.sequence),
-  'editing a segment': ({ stores, gameId, segment }) =>
-    editTimelineSegment(stores, gameId, segment.sequence, { side: 2, durationMs: SECOND }),
-  'removing a segment': ({ stores, gameId, segment }) =>
-    removeTimelineSegment(stores, gameId, segment.sequence),
-  'removing idle time': ({ stores }) => removeIdleTime(stores, getIdleClockNotice(stores)),
+  'End Game with a shootout': ({ stores }) => endLiveGame(stores, { 1: 4, 2: 3 }),
+  'Start in a new competition': ({ stores }) =>
+    startGame(stores, buildSetup({ competition: 'Cup' })),
+  'changing the layout': ({ stores }) => changeLiveSetup(stores, { buttonLayout: 'oneTeam' }),
+  'adding a counter': ({ stores }) =>
+    changeLiveSetup(stores, { counters: toggleCounter([], 'foul') }),
   'deleting a game': ({ stores }) => removeGame(stores, getLiveGame(stores).id),
-  'deleting all games': ({ stores }) => removeAllGames(stores),
   'setting the theme': ({ stores }) => setTheme(stores, 'dark'),
   'switching haptics off': ({ stores }) => setHapticsEnabled(stores, false),
 });

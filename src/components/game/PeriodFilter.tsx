@@ -6,6 +6,8 @@ import { ChipChoice } from '../../ui/controls/Chip';
 
 interface PeriodFilterProps {
   game: Game;
+  /** Defaults to the periods that have started or have an event. */
+  periods?: number[];
   /** Null for the full game. */
   period: number | null;
   onChange(period: number | null): void;
@@ -17,12 +19,13 @@ interface PeriodFilterProps {
 /** Renders nothing until the game has a second period. */
 export function PeriodFilter({
   game,
+  periods = listShownPeriods(game),
   period,
   onChange,
   details = [],
   testIDPrefix,
 }: PeriodFilterProps): ReactNode {
-  const periodOptions = listShownPeriods(game).map((value) => ({
+  const periodOptions = periods.map((value) => ({
     value,
     label: joinDetails(getPeriodName(game, value), details[value - 1] ?? null),
   }));

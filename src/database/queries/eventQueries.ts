@@ -8,12 +8,12 @@ import {
   sideSchema,
 } from '../../domain/fieldSchemas';
 import { addToPeriodCounts, type PeriodCounts } from '../../domain/game/eventCounts';
-import type { EventInput, EventType, StatEvent } from '../../domain/game/events';
+import type { EventType, StatEvent } from '../../domain/game/events';
 import type { Game } from '../../domain/game/game';
 import { SIDES, type Side } from '../../domain/game/sides';
 import { getScoringSystem } from '../../domain/sports/scoringSystems';
 import type { Database, SqlValue } from '../../services/Database';
-import { insertChildRows, selectChildRows, upsertChildRow } from './childRows';
+import { insertGroupedChildRows, selectChildRows, upsertChildRow } from './childRows';
 import { defineTable } from './table';
 
 const EVENTS = defineTable('stat_events', [
@@ -78,10 +78,13 @@ export function selectEvents(database: Database, gameId: string): StatEvent[] {
 
 /** Returns the events that have a player or an assist. */
 export function selectAttributedEvents(database: Database, gameId: string): StatEvent[] {
+  // Without INDEXED BY, SQLite prefers the primary key and visits every event of the game.
   return selectEventsWhere(
     database,
-    'game_id = ? AND coalesce(player_id, assist_player_id) IS NOT NULL',
-    [gameId],
+    `game_id = ? AND sequence IN (
+       SELECT sequence FROM stat_events INDEXED BY attributed_events
+       WHERE game_id = ? AND coalesce(player_id, assist_player_id) IS NOT NULL)`,
+    [gameId, gameId],
   );
 }
 
@@ -91,18 +94,17 @@ export function selectLatestEvent(database: Database, gameId: string): StatEvent
   return selectEventsWhere(database, clauses, [gameId])[0] ?? null;
 }
 
-/** Returns the latest non-voided event of a side and type. A null `period` matches every period. */
+/** Returns a side's latest non-voided event of any of `types`. A null `period` matches every period. */
 export function selectLatestMatchingEvent(
   database: Database,
   gameId: string,
-  { side, type }: EventInput,
-  period: number | null,
+  { side, types, period }: { side: Side; types: EventType[]; period: number | null },
 ): StatEvent | null {
   const [event] = selectEventsWhere(
     database,
-    `game_id = ? AND side = ? AND type = ? AND period = coalesce(?, period) AND NOT is_voided
-     ORDER BY sequence DESC LIMIT 1`,
-    [gameId, side, type, period],
+    `game_id = ? AND side = ? AND type IN (${types.map(() => '?').join(', ')})
+     AND period = coalesce(?, period) AND NOT is_voided ORDER BY sequence DESC LIMIT 1`,
+    [gameId, side, ...types, period],
   );
   return event ?? null;
 }
@@ -113,11 +115,18 @@ export function selectEvent(
   gameId: string,
   sequence: number,
 ): StatEvent | null {
-  const [event] = selectEventsWhere(database, 'game_id = ? AND sequence = ? AND NOT is_voided', [
-    gameId,
-    sequence,
-  ]);
-  return event ?? null;
+  const clauses = 'game_id = ? AND sequence = ? AND NOT is_voided';
+  return selectEventsWhere(database, clauses, [gameId, sequence])[0] ?? null;
+}
+
+/** Returns null if the event does not exist or is not voided. */
+export function selectVoidedEvent(
+  database: Database,
+  gameId: string,
+  sequence: number,
+): StatEvent | null {
+  const clauses = 'game_id = ? AND sequence = ? AND is_voided';
+  return selectEventsWhere(database, clauses, [gameId, sequence])[0] ?? null;
 }
 
 /** Counts a game's events. Throws a ValiError if one has a type that its system lacks. */
@@ -148,5 +157,9 @@ export function upsertEvent(database: Database, gameId: string, event: StatEvent
 }
 
 export function insertEvents(database: Database, gameId: string, events: StatEvent[]): void {
-  insertChildRows(database, EVENTS, gameId, events);
+  insertGroupedChildRows(database, EVENTS, gameId, events, {
+    varyingField: 'occurredAt',
+    getGroupKey: ({ side, type, period, isVoided, isCorrection, playerId, assistPlayerId }) =>
+      `${side} ${period} ${isVoided} ${isCorrection} ${playerId} ${assistPlayerId} ${type}`,
+  });
 }

@@ -1,6 +1,5 @@
 import { isPeriodNumber, isTimestamp } from '../../domain/fieldSchemas';
-import type { ClosedSegment, GameState, PossessionSegment } from '../../domain/game/game';
-import { isClosedSegment } from '../../domain/game/possession';
+import type { GameState, PossessionSegment } from '../../domain/game/game';
 import { SIDES, type Side } from '../../domain/game/sides';
 import type { Database, SqlValue } from '../../services/Database';
 import { insertChildRows, selectChildRows, upsertChildRow } from './childRows';
@@ -91,26 +90,14 @@ export function selectOpenSegment(database: Database, gameId: string): Possessio
   return selectSegmentsWhere(database, 'game_id = ? AND ended_at IS NULL', [gameId])[0] ?? null;
 }
 
-/** Returns null if the segment does not exist, is voided or is open. */
-export function selectClosedSegment(
+/** Returns the last `count` non-voided segments, oldest first. */
+export function selectLatestSegments(
   database: Database,
   gameId: string,
-  sequence: number,
-): ClosedSegment | null {
-  const segments = selectSegmentsWhere(database, 'game_id = ? AND sequence = ? AND NOT is_voided', [
-    gameId,
-    sequence,
-  ]);
-  return segments.find(isClosedSegment) ?? null;
-}
-
-export function selectLatestClosedSegment(
-  database: Database,
-  gameId: string,
-): ClosedSegment | null {
-  const clauses =
-    'game_id = ? AND ended_at IS NOT NULL AND NOT is_voided ORDER BY started_at DESC, sequence DESC LIMIT 1';
-  return selectSegmentsWhere(database, clauses, [gameId]).find(isClosedSegment) ?? null;
+  count: number,
+): PossessionSegment[] {
+  const clauses = 'game_id = ? AND NOT is_voided ORDER BY started_at DESC, sequence DESC LIMIT ?';
+  return selectSegmentsWhere(database, clauses, [gameId, count]);
 }
 
 export function upsertSegment(

@@ -1,17 +1,41 @@
-import type { EventInput, StatEvent } from './events';
-import type { ClosedSegment, Game } from './game';
+import { getKeptPlayers } from '../players/attribution';
+import { getScoringSystem } from '../sports/scoringSystems';
+import { getEventCounts } from './eventCounts';
+import type { EventInput, EventType, StatEvent } from './events';
+import type { Game, GameFacts } from './game';
 import type { GameChange } from './gameChange';
 import { getLastShownPeriod } from './periods';
-import { addSegmentTime, getDurationMs, subtractSegmentTime } from './possession';
 import { addEvent, updateEvent } from './recording';
-import type { Side } from './sides';
+import { SIDES } from './sides';
 
-export interface SegmentCorrection {
-  side: Side;
-  durationMs: number;
+export type EventCorrection = Partial<Pick<StatEvent, 'side' | 'type' | 'period'>>;
+
+/** Returns the last period in which an event can be put: any of regulation, or an overtime played. */
+export function getLastEditablePeriod(game: GameFacts): number {
+  return Math.max(game.regulationPeriodCount, getLastShownPeriod(game));
 }
 
-/** Adds an event from a stepper. A null `period` stands for the full game. */
+export function listEditablePeriods(game: GameFacts): number[] {
+  return Array.from({ length: getLastEditablePeriod(game) }, (_, index) => index + 1);
+}
+
+/** Returns the counters that have a button or an event that counts. */
+export function listEditableCounterTypes(game: GameFacts): EventType[] {
+  const counts = getEventCounts(game);
+  return game.counters
+    .filter(({ type, isHidden }) => !isHidden || SIDES.some((side) => type in counts[side]))
+    .map(({ type }) => type);
+}
+
+/** Returns the period of a stepper's new event. A null `period` stands for the full game. */
+export function getCorrectionPeriod(game: GameFacts, period: number | null): number {
+  const lastPeriod = getLastShownPeriod(game);
+  return (
+    period ?? (game.state === 'finished' ? lastPeriod : Math.min(lastPeriod, game.currentPeriod))
+  );
+}
+
+/** Adds an event from a stepper. */
 export function addCorrection(
   game: Game,
   { side, type }: EventInput,
@@ -21,39 +45,32 @@ export function addCorrection(
   return addEvent(game, {
     side,
     type,
-    period: period ?? getLastShownPeriod(game),
+    period: getCorrectionPeriod(game, period),
     occurredAt: timestamp,
     isCorrection: true,
   });
 }
 
-export function correctEvent(game: Game, event: StatEvent, { side, type }: EventInput): GameChange {
-  return updateEvent(game, event, { side, type });
+/** An event that moves to another period becomes a correction, because its time is not in that one. */
+export function applyCorrection(
+  game: GameFacts,
+  event: StatEvent,
+  { side = event.side, type = event.type, period = event.period }: EventCorrection,
+): StatEvent {
+  const players = getKeptPlayers(getScoringSystem(game), event, { side, type });
+  const isCorrection = event.isCorrection || period !== event.period;
+  return { ...event, ...players, side, type, period, isCorrection };
 }
 
-export function removeSegment(game: Game, segment: ClosedSegment): GameChange {
-  const possessionMs = subtractSegmentTime(game.possessionMs, segment);
-  return { game: { ...game, possessionMs }, deletedSegments: [segment] };
-}
-
-/** Reassigns a segment or shortens it from its end. Shortening it to 0 ms removes it. */
-export function correctSegment(
+export function correctEvent(
   game: Game,
-  segment: ClosedSegment,
-  { side, durationMs }: SegmentCorrection,
-  isLatestClosedSegment: boolean,
+  event: StatEvent,
+  correction: EventCorrection,
 ): GameChange {
-  if (durationMs === 0 && getDurationMs(segment) > 0) {
-    return removeSegment(game, segment);
-  }
-  const endedAt = Math.min(segment.endedAt, segment.startedAt + durationMs);
-  const correctedSegment = { ...segment, side, endedAt };
-  const possessionMs = addSegmentTime(
-    subtractSegmentTime(game.possessionMs, segment),
-    correctedSegment,
-  );
-  const isLastBeforePause =
-    isLatestClosedSegment && game.openSegment === null && segment.period === game.currentPeriod;
-  const possessionSide = isLastBeforePause ? side : game.possessionSide;
-  return { game: { ...game, possessionMs, possessionSide }, segments: [correctedSegment] };
+  const nextEvent = applyCorrection(game, event, correction);
+  const isUnchanged =
+    nextEvent.side === event.side &&
+    nextEvent.type === event.type &&
+    nextEvent.period === event.period;
+  return isUnchanged ? { game } : updateEvent(game, event, nextEvent);
 }

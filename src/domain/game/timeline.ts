@@ -1,79 +1,80 @@
-import { formatDuration } from '../formatting/format';
-import { getEventDefinition } from '../sports/eventDefinitions';
-import { getScoringSystem } from '../sports/scoringSystems';
-import { isPass, type StatEvent } from './events';
-import type { GameRecord, PossessionSegment } from './game';
-import { getPeriodElapsedMs, listShownPeriods } from './periods';
-import type { BySide } from './sides';
+import { formatDuration, NO_VALUE } from '../formatting/format';
+import { calculateScoreParts, type ScoreParts } from '../formatting/formatScore';
+import { listTypesWithRole } from '../sports/eventDefinitions';
+import { getScoringSystem, isPlayedInSets } from '../sports/scoringSystems';
+import type { EventCounts } from './eventCounts';
+import type { StatEvent } from './events';
+import type { Game, GameRecord } from './game';
+import { getPeriodElapsedMs, isWithinPeriod, listShownPeriods } from './periods';
+import { mapSides, type BySide } from './sides';
 
-export type TimelineFilter = 'shots' | 'passes' | 'possession';
+export const ADDED_LATER = 'Added later';
+
+/** The score at one moment: the game's, or the set's when the game is played in sets. */
+export type RunningScore = BySide<ScoreParts>;
 
 export interface EventEntry extends StatEvent {
-  kind: 'event';
   /** The time since the period started, or null for a correction. */
   elapsedMs: number | null;
-  /** The score after this event. */
+  /** The totals of the running score after this event. */
   score: BySide<number>;
 }
 
-export interface SegmentEntry extends PossessionSegment {
-  kind: 'segment';
-  elapsedMs: number;
-}
-
-export type TimelineEntry = EventEntry | SegmentEntry;
-
-interface TimelineSection {
-  period: number;
-  entries: TimelineEntry[];
-}
-
-/** Returns the non-voided events, oldest first. A correction is listed within its own period. */
-export function listEventEntries({ game, events }: GameRecord): EventEntry[] {
-  const orderedEvents = events
-    .filter((event) => !event.isVoided)
-    .sort((first, second) => first.period - second.period || first.sequence - second.sequence);
-
+/**
+ * Calls `visitEvent` with each non-voided event and the score after it, oldest first. A correction
+ * is visited within its own period.
+ */
+export function forEachCountedEvent(
+  { game, events }: GameRecord,
+  visitEvent: (event: StatEvent, score: RunningScore) => void,
+): void {
   const system = getScoringSystem(game);
-  let score: BySide<number> = { 1: 0, 2: 0 };
-  return orderedEvents.map((event) => {
-    const { points } = getEventDefinition(system, event.type);
-    if (points > 0) {
-      score = { ...score, [event.side]: score[event.side] + points };
-    }
-    const elapsedMs = event.isCorrection
-      ? null
-      : getPeriodElapsedMs(game, event.period, event.occurredAt);
-    return { ...event, kind: 'event', elapsedMs, score };
-  });
-}
+  const scoreTypes = new Set(listTypesWithRole(system, 'score'));
+  const initialScore = mapSides(() => calculateScoreParts(system, {}));
+  let counts: BySide<EventCounts> = { 1: {}, 2: {} };
+  let score = initialScore;
 
-function listEntries(record: GameRecord, filter: TimelineFilter): TimelineEntry[] {
-  switch (filter) {
-    case 'shots':
-      return listEventEntries(record).filter((entry) => !isPass(entry.type));
-    case 'passes':
-      return listEventEntries(record).filter((entry) => isPass(entry.type));
-    case 'possession':
-      return record.segments
-        .filter((segment) => !segment.isVoided)
-        .map((segment) => ({
-          ...segment,
-          kind: 'segment',
-          elapsedMs: getPeriodElapsedMs(record.game, segment.period, segment.startedAt),
-        }));
+  for (const period of listShownPeriods(game)) {
+    if (isPlayedInSets(game)) {
+      counts = { 1: {}, 2: {} };
+      score = initialScore;
+    }
+    for (const event of events) {
+      if (event.period !== period || event.isVoided) {
+        continue;
+      }
+      const { side, type } = event;
+      if (scoreTypes.has(type)) {
+        counts[side][type] = (counts[side][type] ?? 0) + 1;
+        score = { ...score, [side]: calculateScoreParts(system, counts[side]) };
+      }
+      visitEvent(event, score);
+    }
   }
 }
 
-/** Returns the periods that have entries, with periods and entries newest first. */
-export function buildTimeline(record: GameRecord, filter: TimelineFilter): TimelineSection[] {
-  const entries = listEntries(record, filter).reverse();
-  return listShownPeriods(record.game)
-    .reverse()
-    .map((period) => ({ period, entries: entries.filter((entry) => entry.period === period) }))
-    .filter((section) => section.entries.length > 0);
+/** Returns the non-voided events in the order of `forEachCountedEvent`. */
+export function listEventEntries(record: GameRecord): EventEntry[] {
+  const entries: EventEntry[] = [];
+  forEachCountedEvent(record, (event, score) => {
+    entries.push({
+      ...event,
+      elapsedMs: event.isCorrection
+        ? null
+        : getPeriodElapsedMs(record.game, event.period, event.occurredAt),
+      score: mapSides((side) => score[side].total),
+    });
+  });
+  return entries;
 }
 
-export function formatEntryTime({ elapsedMs }: TimelineEntry): string {
-  return elapsedMs === null ? 'Added later' : formatDuration(elapsedMs);
+/** Formats the time since `period` started. A voided row can lie outside it, and then has none. */
+export function formatPeriodTime(game: Game, period: number, timestamp: number): string {
+  return isWithinPeriod(game, period, timestamp)
+    ? formatDuration(getPeriodElapsedMs(game, period, timestamp))
+    : NO_VALUE;
+}
+
+export function formatEventTime(game: Game, event: StatEvent): string {
+  return event.isCorrection ? ADDED_LATER : formatPeriodTime(game, event.period, event.occurredAt);
 }

@@ -1,76 +1,74 @@
-import { getEventDefinition } from '../sports/eventDefinitions';
-import { getScoringSystem } from '../sports/scoringSystems';
-import { getDistinctName } from '../teams/names';
 import type { StatEvent } from './events';
-import type { ClosedSegment, Game } from './game';
+import type { Game, PossessionSegment } from './game';
 import { chainChange, type GameChange } from './gameChange';
-import { getPeriodName, getPeriodStart } from './periods';
-import { subtractSegmentTime } from './possession';
+import { closeSegment, MAX_SEGMENT_MS } from './possession';
 import { voidEvent } from './recording';
+import { getPossessionSide, replaceSegment } from './segmentCorrections';
 
-/** The stored rows that decide what Undo does. */
-export interface UndoTarget {
-  /** The latest non-voided event. */
-  event: StatEvent;
-  isOnlyEventInPeriod: boolean;
-  latestClosedSegment: ClosedSegment | null;
+/** Returns false when the running clock shows that Undo has no change of possession to revert. */
+export function canRevertPossession({ openSegment, latestEvent }: Game): boolean {
+  return latestEvent !== null && (openSegment === null || isOpenedBy(openSegment, latestEvent));
 }
 
-/** Removes the open segment if the undone event opened it, and restores the clock before it. */
-function revertAutomaticPossession(game: Game, target: UndoTarget): GameChange {
-  const removedSegment = game.openSegment;
-  if (removedSegment?.openedBy?.eventSequence !== target.event.sequence) {
-    return { game };
-  }
-  const { previousState } = removedSegment.openedBy;
-  const previousSegment =
-    target.latestClosedSegment?.period === game.currentPeriod ? target.latestClosedSegment : null;
-  const possessionSide = previousSegment?.side ?? null;
-
-  // A previous segment that was shortened or removed in the timeline is not reopened.
-  if (previousState === 'running' && previousSegment?.endedAt === removedSegment.startedAt) {
-    const openSegment = { ...previousSegment, endedAt: null };
-    const possessionMs = subtractSegmentTime(game.possessionMs, previousSegment);
-    return {
-      game: { ...game, possessionSide, openSegment, possessionMs },
-      deletedSegments: [removedSegment],
-      segments: [openSegment],
-    };
-  }
-  const state = previousState === 'setup' ? 'setup' : 'paused';
-  return {
-    game: { ...game, state, possessionSide, openSegment: null },
-    deletedSegments: [removedSegment],
-  };
+export function isOpenedBy(segment: PossessionSegment, event: StatEvent): boolean {
+  return segment.openedBy?.eventSequence === event.sequence;
 }
 
-/** Stops the period clock if the undone event started it and the period is now empty. */
-function revertPeriodStart(game: Game, target: UndoTarget): GameChange {
-  const { event, isOnlyEventInPeriod, latestClosedSegment } = target;
-  const hasStartedPeriod =
-    event.period === game.currentPeriod && event.occurredAt === getPeriodStart(game, event.period);
-  const hasSegment = game.openSegment !== null || latestClosedSegment?.period === event.period;
-  if (!hasStartedPeriod || !isOnlyEventInPeriod || hasSegment) {
-    return { game };
-  }
-  const periods = game.periods.slice(0, -1);
-  return { game: { ...game, periods, possessionSide: null } };
+/**
+ * Voids `segment` and returns its time to the segment that it interrupted, if any. It keeps
+ * `openedBy`, so that it is put back with its event.
+ */
+function revertSegment(
+  game: Game,
+  segment: PossessionSegment,
+  previousSegment: PossessionSegment | undefined,
+  timestamp: number,
+): GameChange {
+  const previousState = segment.openedBy?.previousState;
+  const voidChange = replaceSegment(game, segment, {
+    ...closeSegment(segment, timestamp),
+    isVoided: true,
+  });
+  // A previous segment that was shortened or removed in the timeline is not extended.
+  const wasInterrupted =
+    previousState === 'running' &&
+    previousSegment?.period === segment.period &&
+    previousSegment.endedAt === segment.startedAt;
+
+  return chainChange(voidChange, (nextGame) => {
+    const possessionSide = getPossessionSide(game, previousSegment);
+    if (wasInterrupted) {
+      const capTimestamp = previousSegment.startedAt + MAX_SEGMENT_MS;
+      const endedAt = segment.endedAt === null ? null : Math.min(segment.endedAt, capTimestamp);
+      return replaceSegment({ ...nextGame, possessionSide }, previousSegment, {
+        ...previousSegment,
+        endedAt,
+      });
+    }
+    const isUnstarted = previousState === 'setup' && !previousSegment && game.currentPeriod === 1;
+    return { game: { ...nextGame, possessionSide, state: isUnstarted ? 'setup' : 'paused' } };
+  });
 }
 
-export function undoEvent(game: Game, target: UndoTarget, timestamp: number): GameChange {
-  if (game.state === 'finished') {
+/**
+ * Voids the latest event, and reverts its automatic change of possession while that segment is the
+ * latest. `latestSegments` are the last two non-voided ones, oldest first.
+ */
+export function undoEvent(
+  game: Game,
+  latestSegments: PossessionSegment[],
+  timestamp: number,
+): GameChange {
+  const event = game.latestEvent;
+  if (!event || game.state === 'finished') {
     return { game };
   }
-  const voidChange = voidEvent({ ...game, lastTapAt: timestamp }, target.event);
-  const possessionChange = chainChange(voidChange, (nextGame) =>
-    revertAutomaticPossession(nextGame, target),
+  const change = voidEvent({ ...game, lastTapAt: timestamp }, event);
+  const segment = latestSegments.at(-1);
+  if (!segment || !isOpenedBy(segment, event)) {
+    return change;
+  }
+  return chainChange(change, (nextGame) =>
+    revertSegment(nextGame, segment, latestSegments.at(-2), timestamp),
   );
-  return chainChange(possessionChange, (nextGame) => revertPeriodStart(nextGame, target));
-}
-
-export function formatUndoMessage(game: Game, event: StatEvent): string {
-  const message = `Undid ${getDistinctName(game.teams, event.side)} ${getEventDefinition(getScoringSystem(game), event.type).label}`;
-  return event.period < game.currentPeriod
-    ? `${message} (${getPeriodName(game, event.period)})`
-    : message;
 }

@@ -3,14 +3,13 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Side } from '../../domain/game/sides';
+import type { EventInput } from '../../domain/game/events';
 import type { TeamColor } from '../../domain/teams/team';
 import { Pressable, type PressableProps } from '../../ui/controls/Pressable';
 import { Icon } from '../../ui/theme/Icon';
 import { Text } from '../../ui/theme/Text';
 import { useTeamPalette, useTintOnSurface } from '../../ui/theme/theme';
 import { FONT_SIZE_PER_DIGIT_WIDTH, MIN_TARGET_SIZE, RADIUS } from '../../ui/theme/tokens';
-import type { Stepper } from './steppers';
 
 const MAX_COUNT_SIZE = 28;
 
@@ -30,15 +29,14 @@ function StepButton({
   );
 }
 
-interface CountStepperProps {
+interface CountStepperProps extends EventInput {
   /** The team and the total, as a screen reader says them. */
   label: string;
   count: number;
   color: TeamColor;
   width: number;
-  stepper: Stepper;
-  side: Side;
-  onStep(stepper: Stepper, side: Side, delta: 1 | -1): void;
+  onStep(input: EventInput, delta: 1 | -1): void;
+  testID: string;
 }
 
 export const CountStepper = memo(function CountStepper({
@@ -46,11 +44,11 @@ export const CountStepper = memo(function CountStepper({
   count,
   color,
   width,
-  stepper,
   side,
+  type,
   onStep,
+  testID,
 }: CountStepperProps): ReactNode {
-  const testID = `edit.${stepper.total}.${side}`;
   const widthPerDigit = (width - 2 * MIN_TARGET_SIZE) / String(count).length;
   const countSize = Math.min(MAX_COUNT_SIZE, Math.floor(widthPerDigit * FONT_SIZE_PER_DIGIT_WIDTH));
   return (
@@ -60,7 +58,7 @@ export const CountStepper = memo(function CountStepper({
         color={color}
         label={`Decrease ${label}, ${count}`}
         isDisabled={count === 0}
-        onPress={() => onStep(stepper, side, -1)}
+        onPress={() => onStep({ side, type }, -1)}
         testID={`${testID}.decrement`}
       />
       <Text variant="value" size={countSize} maxFontSizeMultiplier={1} testID={testID}>
@@ -70,7 +68,7 @@ export const CountStepper = memo(function CountStepper({
         icon={Plus}
         color={color}
         label={`Increase ${label}, ${count}`}
-        onPress={() => onStep(stepper, side, 1)}
+        onPress={() => onStep({ side, type }, 1)}
         testID={`${testID}.increment`}
       />
     </View>

@@ -1,23 +1,25 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getEventCounts } from '../../domain/game/eventCounts';
+import { listEditableCounterTypes } from '../../domain/game/corrections';
+import { countTypes, getEventCounts } from '../../domain/game/eventCounts';
+import type { EventInput } from '../../domain/game/events';
 import type { Game } from '../../domain/game/game';
-import { SIDES, type Side } from '../../domain/game/sides';
+import { SIDES } from '../../domain/game/sides';
+import { getScoringSystem } from '../../domain/sports/scoringSystems';
 import { getDistinctName } from '../../domain/teams/names';
-import { decrementCount, incrementCount } from '../../state/actions/correctionActions';
+import {
+  decrementCount,
+  incrementCount,
+  type Decrement,
+} from '../../state/actions/correctionActions';
 import { useStores } from '../../state/StoresContext';
 import { InlineError } from '../../ui/controls/InlineError';
 import { Card, Divider, useCardContentWidth } from '../../ui/layout/Card';
 import { Text } from '../../ui/theme/Text';
 import { SPACING } from '../../ui/theme/tokens';
 import { CountStepper } from './CountStepper';
-import {
-  findDecrementError,
-  getStepperCount,
-  getStepperMetric,
-  STEPPERS,
-  type Stepper,
-} from './steppers';
+import { ScoreHeading } from './ScoreHeading';
+import { findDecrementError, listSteppers } from './steppers';
 
 const MAX_STEPPER_WIDTH = 200;
 const STEPPER_SHARE_OF_WIDTH = 0.46;
@@ -31,56 +33,61 @@ interface SteppersCardProps {
 
 export function SteppersCard({ game, period }: SteppersCardProps): ReactNode {
   const stores = useStores();
+  const contentWidth = useCardContentWidth();
+  const [rejection, setRejection] = useState<(EventInput & { period: number | null }) | null>(null);
+  // Kept while the screen is open, so that each + reverts the latest − of the same stepper.
+  const [decrementsByStepper] = useState(() => new Map<string, Decrement[]>());
+  const steppers = listSteppers(getScoringSystem(game), listEditableCounterTypes(game));
   const counts = getEventCounts(game, period);
-  const [rejection, setRejection] = useState<{
-    stepper: Stepper;
-    period: number | null;
-    side: Side;
-  } | null>(null);
   const stepperWidth = Math.min(
     MAX_STEPPER_WIDTH,
-    Math.max(MIN_STEPPER_WIDTH, useCardContentWidth() * STEPPER_SHARE_OF_WIDTH),
+    Math.max(MIN_STEPPER_WIDTH, contentWidth * STEPPER_SHARE_OF_WIDTH),
   );
 
   // Stable across taps, so that a tap re-renders only the steppers whose count changed.
   const handleStep = useCallback(
-    (stepper: Stepper, side: Side, delta: 1 | -1) => {
-      const input = { side, type: stepper.type };
+    (input: EventInput, delta: 1 | -1) => {
+      const key = `${period}.${input.side}.${input.type}`;
+      const decrements = decrementsByStepper.get(key) ?? [];
+      decrementsByStepper.set(key, decrements);
       setRejection(null);
       if (delta === 1) {
-        incrementCount(stores, game.id, input, period);
-      } else if (decrementCount(stores, game.id, input, period) === 'noSuchEvent') {
-        setRejection({ stepper, side, period });
+        incrementCount(stores, game.id, input, period, decrements);
+      } else if (decrementCount(stores, game.id, input, period, decrements) === 'noSuchEvent') {
+        setRejection({ ...input, period });
       }
     },
-    [stores, game.id, period],
+    [stores, game.id, period, decrementsByStepper],
   );
 
   return (
     <Card>
-      {STEPPERS.map((stepper, index) => (
-        <View key={stepper.total} style={styles.group}>
-          {index > 0 && <Divider />}
+      <ScoreHeading game={game} period={period} />
+      {steppers.map((stepper) => (
+        <View key={stepper.key} style={styles.group}>
+          <Divider />
           <Text variant="captionStrong" align="center" style={styles.title}>
-            {getStepperMetric(stepper.total).label}
+            {stepper.label}
           </Text>
           <View style={styles.row}>
             {SIDES.map((side) => (
               <CountStepper
                 key={side}
-                label={`${getDistinctName(game.teams, side)} ${getStepperMetric(stepper.total).label}`}
-                count={getStepperCount(stepper, counts[side])}
+                label={`${getDistinctName(game.teams, side)} ${stepper.label}`}
+                count={countTypes(counts[side], stepper.countedTypes)}
                 color={game.teams[side].color}
                 width={stepperWidth}
-                stepper={stepper}
                 side={side}
+                type={stepper.type}
                 onStep={handleStep}
+                testID={`edit.${stepper.key}.${side}`}
               />
             ))}
           </View>
-          {rejection?.stepper === stepper && rejection.period === period && (
+          {rejection?.type === stepper.type && rejection.period === period && (
             <InlineError
               message={findDecrementError(
+                steppers,
                 stepper,
                 counts[rejection.side],
                 getDistinctName(game.teams, rejection.side),

@@ -1,34 +1,40 @@
 import { useState, type ReactNode } from 'react';
+import { SportChips } from '../../components/setup/SportChips';
 import { NameForm } from '../../components/sheets/NameForm';
 import { ColorGrid } from '../../components/team/ColorGrid';
+import { findCompetitionError } from '../../domain/competitions/gameCompetition';
 import type { Game } from '../../domain/game/game';
 import { getOpponent, type Side } from '../../domain/game/sides';
-import { FALLBACK_NAMES, findNameError, parseSport, parseTeamName } from '../../domain/teams/names';
+import { SPORTS } from '../../domain/sports/sportLabels';
+import { findNameError, parseSport, sanitizeName } from '../../domain/teams/names';
 import { replaceTeam } from '../../domain/teams/team';
 import { changeGameSetup } from '../../state/actions/gameActions';
+import { useCompetitions } from '../../state/queries/useCompetitions';
 import { useStores } from '../../state/StoresContext';
+import { ChipRow } from '../../ui/controls/Chip';
 import { SheetHeading } from '../../ui/layout/SheetHeading';
 
 export function EditTeamSheet({ game, side }: { game: Game; side: Side }): ReactNode {
   const stores = useStores();
   const [name, setName] = useState(game.teams[side].name);
   const [color, setColor] = useState(game.teams[side].color);
-
-  function saveTeam(): boolean {
-    const teams = replaceTeam(game.teams, side, { name: parseTeamName(name, side), color });
-    return changeGameSetup(stores, game.id, { teams });
-  }
+  const competitions = useCompetitions();
+  const teams = replaceTeam(game.teams, side, { name: sanitizeName(name), color });
+  const error =
+    teams[side].name === ''
+      ? 'Enter a name.'
+      : (findNameError(name) ?? findCompetitionError({ ...game, teams }, competitions));
 
   return (
     <>
       <SheetHeading title="Name and colour" />
       <NameForm
         label="Team name"
-        placeholder={FALLBACK_NAMES[side]}
+        placeholder="Team name"
         value={name}
         onChangeText={setName}
-        error={findNameError(name)}
-        onSave={saveTeam}
+        error={error}
+        onSave={() => changeGameSetup(stores, game.id, { teams })}
       >
         <ColorGrid
           selectedColor={color}
@@ -43,6 +49,10 @@ export function EditTeamSheet({ game, side }: { game: Game; side: Side }): React
 export function EditSportSheet({ game }: { game: Game }): ReactNode {
   const stores = useStores();
   const [sport, setSport] = useState(game.sport ?? '');
+  const competitions = useCompetitions();
+  const error =
+    findNameError(sport) ??
+    findCompetitionError({ ...game, sport: parseSport(sport) }, competitions);
   return (
     <>
       <SheetHeading title="Sport" />
@@ -52,9 +62,13 @@ export function EditSportSheet({ game }: { game: Game }): ReactNode {
         value={sport}
         onChangeText={setSport}
         autoFocus
-        error={findNameError(sport)}
+        error={error}
         onSave={() => changeGameSetup(stores, game.id, { sport: parseSport(sport) })}
-      />
+      >
+        <ChipRow label="Sports">
+          <SportChips sports={SPORTS} text={sport} onSelect={setSport} isOnSurface />
+        </ChipRow>
+      </NameForm>
     </>
   );
 }

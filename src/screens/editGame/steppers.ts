@@ -1,53 +1,57 @@
 import type { EventCounts } from '../../domain/game/eventCounts';
 import type { EventType } from '../../domain/game/events';
-import { GOALS } from '../../domain/sports/systems/goals';
-import { getMetric, type Metric, type MetricKey } from '../../domain/statistics/metrics';
-import { calculateTotals } from '../../domain/statistics/totals';
+import type { ScoringSystem } from '../../domain/sports/scoringSystem';
+import {
+  createCounterMetric,
+  type EventMetric,
+  type MetricKey,
+} from '../../domain/statistics/metrics';
 
 export interface Stepper {
-  total: MetricKey;
+  /** The key of the total that it shows. */
+  key: MetricKey;
+  label: string;
   /** The event that + adds and − voids. */
   type: EventType;
+  /** The types that its total counts. */
+  countedTypes: EventType[];
 }
 
-export const STEPPERS: Stepper[] = [
-  { total: 'goals', type: 'goal' },
-  { total: 'shotsOnNet', type: 'shotOnNet' },
-  { total: 'shotAttempts', type: 'shotMiss' },
-  { total: 'passesCompleted', type: 'passComplete' },
-  { total: 'passAttempts', type: 'passAttempt' },
-];
+function createStepper(type: EventType, { key, label, types }: EventMetric): Stepper {
+  return { key, label, type, countedTypes: types };
+}
 
-function getBlockingTotal({ total }: Stepper, counts: EventCounts): MetricKey {
-  if (total === 'passAttempts') {
-    return 'passesCompleted';
-  }
-  return counts.shotOnNet ? 'shotsOnNet' : 'goals';
+/** Returns a stepper for each of the system's buttons, then one for each of `counterTypes`. */
+export function listSteppers(system: ScoringSystem, counterTypes: EventType[]): Stepper[] {
+  const systemSteppers = system.events.flatMap(
+    ({ type, metricKey, stepperMetricKey = metricKey }) =>
+      system.metrics
+        .filter(({ key }) => key === stepperMetricKey)
+        .map((metric) => createStepper(type, metric)),
+  );
+  return [
+    ...systemSteppers,
+    ...counterTypes.map((type) => createStepper(type, createCounterMetric(type))),
+  ];
 }
 
 /**
  * Returns the message for a total above 0 that cannot be lowered, because all of its events belong
- * to another stepper. Otherwise returns null.
+ * to another of `steppers`. Otherwise returns null.
  */
 export function findDecrementError(
+  steppers: Stepper[],
   stepper: Stepper,
   counts: EventCounts,
   teamName: string,
 ): string | null {
-  if (counts[stepper.type] || getStepperCount(stepper, counts) === 0) {
+  const presentTypes = stepper.countedTypes.filter((type) => type in counts);
+  const blockingStepper = steppers
+    .filter(({ type }) => type !== stepper.type && stepper.countedTypes.includes(type))
+    .find(({ countedTypes }) => presentTypes.every((type) => countedTypes.includes(type)));
+  if (presentTypes.length === 0 || !blockingStepper) {
     return null;
   }
-  const label = getStepperMetric(stepper.total).label.toLowerCase();
-  const blockingLabel = getStepperMetric(getBlockingTotal(stepper, counts)).label;
-  return `${teamName} can’t have fewer ${label} than ${blockingLabel.toLowerCase()}. Lower ${blockingLabel} first.`;
-}
-
-const METRIC_SOURCE = { scoringSystemId: GOALS.id, counters: [] };
-
-export function getStepperMetric(key: MetricKey): Metric {
-  return getMetric(METRIC_SOURCE, key);
-}
-
-export function getStepperCount({ total }: Stepper, counts: EventCounts): number {
-  return calculateTotals(METRIC_SOURCE, { 1: counts, 2: {} }, { 1: 0, 2: 0 })[1][total] ?? 0;
+  const { label } = blockingStepper;
+  return `${teamName} can’t have fewer ${stepper.label.toLowerCase()} than ${label.toLowerCase()}. Lower ${label} first.`;
 }

@@ -1,89 +1,130 @@
-import { selectEvent, selectLatestMatchingEvent } from '../../database/queries/eventQueries';
 import {
-  selectClosedSegment,
-  selectLatestClosedSegment,
-} from '../../database/queries/segmentQueries';
-import {
-  addCorrection,
-  correctEvent,
-  correctSegment,
-  removeSegment,
-  type SegmentCorrection,
-} from '../../domain/game/corrections';
-import type { EventInput } from '../../domain/game/events';
+  selectEvent,
+  selectLatestMatchingEvent,
+  selectVoidedEvent,
+} from '../../database/queries/eventQueries';
+import { formatEventName } from '../../domain/formatting/formatEvent';
+import { addCorrection, correctEvent, type EventCorrection } from '../../domain/game/corrections';
+import type { EventInput, StatEvent } from '../../domain/game/events';
 import type { Game } from '../../domain/game/game';
-import type { GameChange } from '../../domain/game/gameChange';
 import { voidEvent } from '../../domain/game/recording';
-import { getDurationMs } from '../../domain/game/possession';
+import { restoreEvent } from '../../domain/game/restoration';
+import {
+  correctSegment,
+  findClosedSegment,
+  voidSegment,
+  type SegmentCorrection,
+} from '../../domain/game/segmentCorrections';
+import { listScoreKinds } from '../../domain/players/attribution';
+import { getScoringSystem } from '../../domain/sports/scoringSystems';
+import type { Stores } from '../stores';
 import { playHaptic } from './feedback';
-import { changeGame } from './gameChanges';
-import type { IdleClockNotice, Stores } from '../stores';
+import { changeGame, changeGameRecord } from './gameChanges';
+import { offerPutBack, putBackEvent, putBackSegment, type SegmentRemoval } from './putBackActions';
 
-// A null `period` stands for the full game. A boolean result is false if the write failed.
+// A null `period` stands for the full game. A boolean result is false if the write failed. An
+// action on a row that is missing or already voided has no effect.
 
-/** Reads a row inside the transaction and changes it. Does nothing if the row no longer exists. */
-function changeRow<Row>(
-  stores: Stores,
-  gameId: string,
-  selectRow: () => Row | null,
-  getChange: (game: Game, row: Row) => GameChange,
-): boolean {
-  const change = changeGame(stores, gameId, (game) => {
-    const row = selectRow();
-    return row ? getChange(game, row) : { game };
-  });
-  return change !== null;
+interface VoidResult {
+  /** Null when `selectRow` found none. */
+  event: StatEvent | null;
+  earlierGame: Game;
 }
 
+/** Voids the event that `selectRow` reads inside the transaction. Returns null on failure. */
+function voidStoredEvent(
+  stores: Stores,
+  gameId: string,
+  selectRow: (game: Game) => StatEvent | null,
+): VoidResult | null {
+  let result: VoidResult | null = null;
+  const change = changeGame(stores, gameId, (game) => {
+    const event = selectRow(game);
+    result = { event, earlierGame: game };
+    return event ? voidEvent(game, event) : { game };
+  });
+  return change && result;
+}
+
+/** An event that a stepper voided, and its game as it was just before. */
+export interface Decrement {
+  sequence: number;
+  earlierGame: Game;
+}
+
+/** Restores the event of the last of `decrements` and pops it. Without one, adds a new event. */
 export function incrementCount(
   stores: Stores,
   gameId: string,
   input: EventInput,
   period: number | null,
+  decrements: Decrement[] = [],
 ): void {
-  const change = changeGame(stores, gameId, (game, timestamp) =>
-    addCorrection(game, input, period, timestamp),
-  );
+  const decrement = decrements.at(-1);
+  const change = changeGame(stores, gameId, (game, timestamp) => {
+    const event = decrement && selectVoidedEvent(stores.database, gameId, decrement.sequence);
+    return event
+      ? restoreEvent(game, event, decrement.earlierGame)
+      : addCorrection(game, input, period, timestamp);
+  });
   if (change) {
+    decrements.pop();
     playHaptic(stores, 'stat');
   }
 }
 
-/** Voids the latest event of `play`. The result is `noSuchEvent` when the period has none. */
+/**
+ * Voids the latest event of `type` or of one of its kinds of score, and pushes it onto
+ * `decrements`. The result is `noSuchEvent` when the period has none.
+ */
 export function decrementCount(
   stores: Stores,
   gameId: string,
-  input: EventInput,
+  { side, type }: EventInput,
   period: number | null,
+  decrements: Decrement[] = [],
 ): 'saved' | 'failed' | 'noSuchEvent' {
-  const change = changeGame(stores, gameId, (game) => {
-    const event = selectLatestMatchingEvent(stores.database, gameId, input, period);
-    return event ? voidEvent(game, event) : { game };
+  const result = voidStoredEvent(stores, gameId, (game) => {
+    const kinds = listScoreKinds(getScoringSystem(game), type);
+    const types = [type, ...kinds.map((kind) => kind.type)];
+    return selectLatestMatchingEvent(stores.database, gameId, { side, types, period });
   });
-  if (!change) {
+  if (!result) {
     return 'failed';
   }
-  const isVoided = Boolean(change.events?.length);
-  playHaptic(stores, isVoided ? 'undo' : 'error');
-  return isVoided ? 'saved' : 'noSuchEvent';
+  if (!result.event) {
+    playHaptic(stores, 'error');
+    return 'noSuchEvent';
+  }
+  decrements.push({ sequence: result.event.sequence, earlierGame: result.earlierGame });
+  playHaptic(stores, 'undo');
+  return 'saved';
 }
 
 export function editTimelineEvent(
   stores: Stores,
   gameId: string,
   sequence: number,
-  input: EventInput,
+  correction: EventCorrection,
 ): boolean {
-  return changeRow(
-    stores,
-    gameId,
-    () => selectEvent(stores.database, gameId, sequence),
-    (game, event) => correctEvent(game, event, input),
-  );
+  const change = changeGame(stores, gameId, (game) => {
+    const event = selectEvent(stores.database, gameId, sequence);
+    return event ? correctEvent(game, event, correction) : { game };
+  });
+  return change !== null;
 }
 
 export function removeTimelineEvent(stores: Stores, gameId: string, sequence: number): boolean {
-  return changeRow(stores, gameId, () => selectEvent(stores.database, gameId, sequence), voidEvent);
+  const result = voidStoredEvent(stores, gameId, () =>
+    selectEvent(stores.database, gameId, sequence),
+  );
+  if (result?.event) {
+    const { event, earlierGame } = result;
+    offerPutBack(stores, `Removed ${formatEventName(earlierGame, event)}`, () =>
+      putBackEvent(stores, gameId, sequence, earlierGame),
+    );
+  }
+  return result !== null;
 }
 
 export function editTimelineSegment(
@@ -92,36 +133,29 @@ export function editTimelineSegment(
   sequence: number,
   correction: SegmentCorrection,
 ): boolean {
-  const { database } = stores;
-  return changeRow(
-    stores,
-    gameId,
-    () => selectClosedSegment(database, gameId, sequence),
-    (game, segment) => {
-      const isLatest = selectLatestClosedSegment(database, gameId)?.sequence === sequence;
-      return correctSegment(game, segment, correction, isLatest);
-    },
-  );
+  const change = changeGameRecord(stores, gameId, (record, timestamp) => {
+    const segment = findClosedSegment(record, sequence);
+    return segment && !segment.isVoided
+      ? correctSegment(record, segment, correction, timestamp)
+      : { game: record.game };
+  });
+  return change !== null;
 }
 
 export function removeTimelineSegment(stores: Stores, gameId: string, sequence: number): boolean {
-  return changeRow(
-    stores,
-    gameId,
-    () => selectClosedSegment(stores.database, gameId, sequence),
-    removeSegment,
-  );
-}
-
-/** Shortens the segment so that it ends at the last tap. */
-export function removeIdleTime(
-  stores: Stores,
-  { game, segment, idleMs }: IdleClockNotice,
-): boolean {
-  const correction = { side: segment.side, durationMs: getDurationMs(segment) - idleMs };
-  return editTimelineSegment(stores, game.id, segment.sequence, correction);
-}
-
-export function clearIdleClockNotice({ gameStore }: Stores): void {
-  gameStore.setState({ idleClockNotice: null });
+  let removal: SegmentRemoval | null = null;
+  const change = changeGameRecord(stores, gameId, (record) => {
+    const segment = findClosedSegment(record, sequence);
+    if (!segment || segment.isVoided) {
+      return { game: record.game };
+    }
+    removal = { segment, earlierGame: record.game };
+    return voidSegment(record, segment);
+  });
+  if (change && removal) {
+    offerPutBack(stores, 'Removed possession', () =>
+      putBackSegment(stores, gameId, sequence, removal),
+    );
+  }
+  return change !== null;
 }

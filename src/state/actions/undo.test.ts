@@ -1,10 +1,12 @@
 import { buildEventCounts, buildTeams } from '../../../test/support/builders';
 import { SECOND, START_TIME } from '../../../test/support/createTestPhone';
+import { recordPasses } from '../../../test/support/repairSteps';
 import {
   advanceTime,
   AUTOMATIC_POSSESSION,
   getLiveGame,
   getToast,
+  holdPossession,
   readPossessionMs,
   readRecord,
   recordEvents,
@@ -14,7 +16,7 @@ import {
 import { getEventCounts } from '../../domain/game/eventCounts';
 import { getLiveStatus } from '../../domain/game/gameStatus';
 import { editTimelineSegment } from './correctionActions';
-import { endLivePeriod, pausePossession } from './liveActions';
+import { endLivePeriod, pausePossession, resumePossession } from './liveActions';
 import { undoLastEvent } from './undoActions';
 
 test('Undo voids the latest event that counts, whichever team it belongs to', () => {
@@ -54,7 +56,7 @@ test.each([
 
   undoLastEvent(stores);
 
-  expect(getToast(stores)).toEqual({ kind: 'undo', message });
+  expect(getToast(stores)).toMatchObject({ kind: 'undo', message, action: { label: 'Put back' } });
 });
 
 test('the toast names an earlier period', () => {
@@ -82,15 +84,6 @@ test.each([
 });
 
 describe('with automatic possession', () => {
-  function recordPasses(...teams) {
-    const stores = startTestGame(AUTOMATIC_POSSESSION);
-    for (const side of teams) {
-      recordEvents(stores, side, 'passComplete');
-      advanceTime(stores, 10 * SECOND);
-    }
-    return stores;
-  }
-
   test('undoing a pass that took possession returns its time to the other team', () => {
     const stores = recordPasses(1, 2);
 
@@ -98,7 +91,7 @@ describe('with automatic possession', () => {
 
     expect(readRecord(stores)).toMatchObject({
       game: { state: 'running', possessionSide: 1, possessionMs: { 1: 0, 2: 0 } },
-      segments: [{ side: 1, startedAt: START_TIME, endedAt: null }],
+      segments: [{ side: 1, startedAt: START_TIME, endedAt: null }, { isVoided: true }],
     });
   });
 
@@ -110,13 +103,49 @@ describe('with automatic possession', () => {
     expect(readPossessionMs(stores)).toEqual({ 1: 10 * SECOND, 2: 20 * SECOND });
   });
 
-  test('undoing a pass whose segment has closed leaves the clock alone', () => {
+  function undoMistakenPassAfter(stopClock) {
+    const stores = startTestGame(AUTOMATIC_POSSESSION);
+    recordEvents(stores, 1, 'passComplete');
+    advanceTime(stores, 60 * SECOND);
+    recordEvents(stores, 2, 'passComplete');
+    advanceTime(stores, 20 * SECOND);
+    stopClock(stores);
+    advanceTime(stores, 5 * SECOND);
+    undoLastEvent(stores);
+    return stores;
+  }
+
+  test.each([
+    ['Pause', pausePossession],
+    ['the end of the period', endLivePeriod],
+  ])('undoing a mistaken pass after %s returns its time', (_description, stopClock) => {
+    const stores = undoMistakenPassAfter(stopClock);
+
+    expect(readPossessionMs(stores)).toEqual({ 1: 80 * SECOND, 2: 0 });
+  });
+
+  test('the team that had the ball resumes after Pause and Undo of a mistaken pass', () => {
+    const stores = undoMistakenPassAfter(pausePossession);
+
+    resumePossession(stores);
+
+    expect(getLiveGame(stores)).toMatchObject({ state: 'running', possessionSide: 1 });
+  });
+
+  test('undoing a mistaken pass at half-time gives nobody the ball', () => {
+    const stores = undoMistakenPassAfter(endLivePeriod);
+
+    expect(getLiveGame(stores)).toMatchObject({ state: 'paused', possessionSide: null });
+  });
+
+  test('undoing a pass whose segment is no longer the latest leaves the clock alone', () => {
     const stores = recordPasses(1, 2);
+    holdPossession(stores, 1, SECOND);
     pausePossession(stores);
 
     undoLastEvent(stores);
 
-    expect(readPossessionMs(stores)).toEqual({ 1: 10 * SECOND, 2: 10 * SECOND });
+    expect(readPossessionMs(stores)).toEqual({ 1: 11 * SECOND, 2: 10 * SECOND });
   });
 
   test('undoing a pass that ended a pause returns to that pause', () => {
@@ -137,7 +166,7 @@ describe('with automatic possession', () => {
 
     expect(readRecord(stores)).toMatchObject({
       game: { state: 'setup', possessionSide: null, periods: [] },
-      segments: [],
+      segments: [{ isVoided: true }, { isVoided: true }],
     });
   });
 

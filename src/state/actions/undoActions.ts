@@ -1,33 +1,32 @@
-import { selectLatestClosedSegment } from '../../database/queries/segmentQueries';
-import { getEventCounts, hasAnyEvent } from '../../domain/game/eventCounts';
+import { selectLatestSegments } from '../../database/queries/segmentQueries';
+import { formatEventName } from '../../domain/formatting/formatEvent';
+import type { StatEvent } from '../../domain/game/events';
 import type { Game } from '../../domain/game/game';
-import { voidEvent } from '../../domain/game/recording';
-import { formatUndoMessage, undoEvent, type UndoTarget } from '../../domain/game/undo';
-import type { Database } from '../../services/Database';
+import { getPeriodName } from '../../domain/game/periods';
+import { canRevertPossession, undoEvent } from '../../domain/game/undo';
 import type { Stores } from '../stores';
-import { playHaptic, showToast } from './feedback';
 import { changeLiveGame } from './gameChanges';
+import { offerPutBack, putBackEvent } from './putBackActions';
 
-function selectUndoTarget(database: Database, game: Game): UndoTarget | null {
-  const event = game.latestEvent;
-  if (!event) {
-    return null;
-  }
-  return {
-    event,
-    isOnlyEventInPeriod: !hasAnyEvent(getEventCounts(voidEvent(game, event).game, event.period)),
-    latestClosedSegment: selectLatestClosedSegment(database, game.id),
-  };
+function formatUndoMessage(game: Game, event: StatEvent): string {
+  const message = `Undid ${formatEventName(game, event)}`;
+  return event.period === game.currentPeriod
+    ? message
+    : `${message} (${getPeriodName(game, event.period)})`;
 }
 
 export function undoLastEvent(stores: Stores): void {
+  const earlierGame = stores.gameStore.getState().liveGame;
   const change = changeLiveGame(stores, (game, timestamp) => {
-    const target = selectUndoTarget(stores.database, game);
-    return target ? undoEvent(game, target, timestamp) : { game };
+    const segments = canRevertPossession(game)
+      ? selectLatestSegments(stores.database, game.id, 2)
+      : [];
+    return undoEvent(game, segments, timestamp);
   });
   const event = change?.events?.[0];
   if (change && event) {
-    showToast(stores, { kind: 'undo', message: formatUndoMessage(change.game, event) });
-    playHaptic(stores, 'undo');
+    offerPutBack(stores, formatUndoMessage(change.game, event), () =>
+      putBackEvent(stores, change.game.id, event.sequence, earlierGame),
+    );
   }
 }

@@ -17,6 +17,8 @@ export interface CardListContent<Item> {
   sections: ListSection<Item>[];
   getItemKey(item: Item): string;
   renderItem(item: Item): ReactElement;
+  /** False draws no line between two items. Defaults to true. */
+  hasDividers?: boolean;
   testID: string;
 }
 
@@ -37,6 +39,7 @@ function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps>
 export function CardList<Item>({
   getItemKey,
   renderItem,
+  hasDividers = true,
   header,
   footer,
   paddingBottom,
@@ -68,7 +71,7 @@ export function CardList<Item>({
             { marginHorizontal },
           ]}
         >
-          {index > 0 && <Divider />}
+          {hasDividers && index > 0 && <Divider />}
           {renderItem(item)}
         </View>
       )}

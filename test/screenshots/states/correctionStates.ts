@@ -1,49 +1,73 @@
 import { startGame } from '../../browser/support/steps';
-import { fillField, tapButton } from '../stateSteps';
+import { fillField, openGameRow, scrollTo, tapButton } from '../stateSteps';
 
 const TIMELINE = ['history.gameRow', 'summary.pane.timeline'];
+const LIVE_TIMELINE = ['live.summary', 'summary.pane.timeline'];
+const POSSESSION_SHEET = ['timeline.filter.possession', 'timeline.row'];
+const EDIT = ['history.gameRow', 'summary.edit'];
+const LIVE_EDIT = ['live.menu', 'menu.editGame'];
+
+function getFinishedGame(system, counterCount = 0) {
+  return `sport&system=${system}&counters=${counterCount}&finished`;
+}
 
 export const CORRECTION_STATES = {
-  timeline: ['season', ...TIMELINE],
-  'timeline-possession': [
-    'live',
-    'live.summary',
+  timeline: ['sports', ...TIMELINE],
+  'timeline-players': [
+    'players&live=none',
+    openGameRow(2),
     'summary.pane.timeline',
-    'timeline.filter.possession',
+    scrollTo('timeline.divider.1'),
   ],
-  'timeline-empty': ['empty', startGame, 'live.summary', 'summary.pane.timeline'],
+  'timeline-basketball': ['players&live=none', ...TIMELINE],
+  'timeline-gaelic': [getFinishedGame('gaelicFootball'), ...TIMELINE],
+  'timeline-volleyball': [getFinishedGame('volleyball'), ...TIMELINE],
+  'timeline-possession': ['live', ...LIVE_TIMELINE, 'timeline.filter.possession'],
+  'timeline-empty': ['empty', startGame, ...LIVE_TIMELINE],
+  'timeline-one-play': ['empty', startGame, 'live.stat.1.shotMiss', ...LIVE_TIMELINE],
   'timeline-extremes': [
-    'extremes',
-    'live.summary',
-    'summary.edit',
-    'edit.goals.1.increment',
+    'players&live=extremes',
+    ...LIVE_EDIT,
+    'edit.threePointer.1.increment',
     'edit.done',
-    'summary.pane.timeline',
+    ...LIVE_TIMELINE,
   ],
-  'timeline-correct-event': ['season', ...TIMELINE, tapButton(/^Goal,/)],
-  'timeline-correct-possession': [
+  'timeline-removed': [
     'season',
     ...TIMELINE,
-    'timeline.filter.possession',
-    'timeline.row',
+    tapButton(/^Goal,/),
+    'timeline.remove',
+    ...POSSESSION_SHEET,
+    'timeline.remove',
+    'timeline.filter.removed',
   ],
+  'timeline-removed-empty': ['empty', startGame, ...LIVE_TIMELINE, 'timeline.filter.removed'],
+  'timeline-correct-event': ['players', ...LIVE_TIMELINE, tapButton(/^Goal, Hawks/)],
+  'timeline-correct-extremes': ['players&live=extremes', ...LIVE_TIMELINE, 'timeline.row'],
+  'timeline-correct-possession': ['season', ...TIMELINE, ...POSSESSION_SHEET],
+  'timeline-running-possession': ['live', ...LIVE_TIMELINE, ...POSSESSION_SHEET],
   'timeline-invalid-length': [
     'season',
     ...TIMELINE,
-    'timeline.filter.possession',
-    'timeline.row',
+    ...POSSESSION_SHEET,
     fillField('timeline.minutes', '9'),
   ],
-  edit: ['season', 'history.gameRow', 'summary.edit'],
+  'timeline-ended-period': ['live', ...LIVE_TIMELINE, 'timeline.divider.1'],
+  edit: ['season', ...EDIT],
+  'edit-rugby': [getFinishedGame('rugbyUnion', 2), ...EDIT],
+  'edit-volleyball': [getFinishedGame('volleyball'), ...EDIT, 'edit.period.1'],
+  'edit-details': ['sports', openGameRow(12), 'summary.edit', scrollTo('edit.shootout')],
   'edit-rejected': [
     'empty',
     startGame,
     'live.stat.1.passComplete',
-    'live.menu',
-    'menu.editGame',
+    ...LIVE_EDIT,
     'edit.passAttempts.1.decrement',
   ],
-  'edit-extremes': ['extremes', 'live.menu', 'menu.editGame'],
-  'edit-team': ['season', 'history.gameRow', 'summary.edit', 'edit.team.2'],
-  'edit-sport': ['season', 'history.gameRow', 'summary.edit', 'edit.sport'],
+  'edit-extremes': ['extremes', ...LIVE_EDIT],
+  'edit-details-extremes': ['extremes', ...LIVE_EDIT, scrollTo('edit.competition')],
+  'edit-team': ['season', ...EDIT, 'edit.team.2'],
+  'edit-team-blank': ['season', ...EDIT, 'edit.team.2', fillField('dialog.name', '')],
+  'edit-sport': ['season', ...EDIT, 'edit.sport'],
+  'edit-scoring-fixed': ['season', ...EDIT, 'edit.scoring'],
 };

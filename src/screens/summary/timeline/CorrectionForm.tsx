@@ -4,8 +4,6 @@ import { TeamToggle } from '../../../components/team/TeamToggle';
 import type { Game } from '../../../domain/game/game';
 import { getPeriodName } from '../../../domain/game/periods';
 import type { Side } from '../../../domain/game/sides';
-import { formatEntryTime, type TimelineEntry } from '../../../domain/game/timeline';
-import { getDistinctName } from '../../../domain/teams/names';
 import { useSubmitSheet } from '../../../navigation/NavigationContext';
 import { Button } from '../../../ui/controls/Button';
 import { ButtonPair } from '../../../ui/controls/ButtonPair';
@@ -14,7 +12,8 @@ import { SheetHeading } from '../../../ui/layout/SheetHeading';
 interface CorrectionFormProps {
   title: string;
   game: Game;
-  entry: TimelineEntry;
+  period: number;
+  time: string;
   selectedSide: Side;
   onSelectSide(side: Side): void;
   onRemove(): boolean;
@@ -26,7 +25,8 @@ interface CorrectionFormProps {
 export function CorrectionForm({
   title,
   game,
-  entry,
+  period,
+  time,
   selectedSide,
   onSelectSide,
   onRemove,
@@ -34,13 +34,9 @@ export function CorrectionForm({
   children,
 }: PropsWithChildren<CorrectionFormProps>): ReactNode {
   const submitSheet = useSubmitSheet();
-  const time = `${entry.kind === 'segment' ? 'from ' : ''}${formatEntryTime(entry).toLowerCase()}`;
   return (
     <>
-      <SheetHeading
-        title={title}
-        message={`${getDistinctName(game.teams, entry.side)} · ${getPeriodName(game, entry.period)}, ${time}`}
-      />
+      <SheetHeading title={title} detail={`${getPeriodName(game, period)}, ${time}`} />
       <TeamToggle
         teams={game.teams}
         selectedSide={selectedSide}

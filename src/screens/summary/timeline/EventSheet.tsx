@@ -1,56 +1,58 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PlayerSheet } from '../../../components/player/PlayerSheet';
+import { applyCorrection, type EventCorrection } from '../../../domain/game/corrections';
+import type { StatEvent } from '../../../domain/game/events';
 import type { Game } from '../../../domain/game/game';
-import type { EventEntry } from '../../../domain/game/timeline';
+import { formatEventTime } from '../../../domain/game/timeline';
+import type { PlayerField } from '../../../domain/players/attribution';
 import { getEventDefinition } from '../../../domain/sports/eventDefinitions';
 import { getScoringSystem } from '../../../domain/sports/scoringSystems';
+import { useNavigation } from '../../../navigation/NavigationContext';
 import { editTimelineEvent, removeTimelineEvent } from '../../../state/actions/correctionActions';
 import { useStores } from '../../../state/StoresContext';
-import { Chip } from '../../../ui/controls/Chip';
-import { SPACING } from '../../../ui/theme/tokens';
 import { CorrectionForm } from './CorrectionForm';
+import { PeriodField, PlayerRows, TypeField } from './eventFields';
 
 interface EventSheetProps {
   game: Game;
-  entry: EventEntry;
+  event: StatEvent;
 }
 
-export function EventSheet({ game, entry }: EventSheetProps): ReactNode {
+export function EventSheet({ game, event }: EventSheetProps): ReactNode {
   const stores = useStores();
-  const [side, setSide] = useState(entry.side);
-  const [type, setType] = useState(entry.type);
+  const navigation = useNavigation();
+  const [correction, setCorrection] = useState<EventCorrection>({});
+  const draft = applyCorrection(game, event, correction);
+
+  function changeDraft(changes: EventCorrection): void {
+    setCorrection((current) => ({ ...current, ...changes }));
+  }
+
+  function saveDraft(): boolean {
+    return editTimelineEvent(stores, game.id, event.sequence, correction);
+  }
+
+  /** The player sheet replaces this one, so the draft is saved first. */
+  function openPlayerSheet(field: PlayerField): void {
+    if (saveDraft()) {
+      navigation.openSheet(<PlayerSheet game={game} event={draft} field={field} />);
+    }
+  }
+
   return (
     <CorrectionForm
-      title={getEventDefinition(getScoringSystem(game), entry.type).label}
+      title={getEventDefinition(getScoringSystem(game), event.type).label}
       game={game}
-      entry={entry}
-      selectedSide={side}
-      onSelectSide={setSide}
-      onRemove={() => removeTimelineEvent(stores, game.id, entry.sequence)}
-      onSave={() => editTimelineEvent(stores, game.id, entry.sequence, { side, type })}
+      period={event.period}
+      time={formatEventTime(game, event).toLowerCase()}
+      selectedSide={draft.side}
+      onSelectSide={(side) => changeDraft({ side })}
+      onRemove={() => removeTimelineEvent(stores, game.id, event.sequence)}
+      onSave={saveDraft}
     >
-      <View role="radiogroup" aria-label="Play" style={styles.types}>
-        {getScoringSystem(game).events.map(({ type: option, label }) => (
-          <Chip
-            key={option}
-            label={label}
-            isSelected={option === type}
-            isOnSurface
-            onPress={() => setType(option)}
-            testID={`timeline.type.${option}`}
-          />
-        ))}
-      </View>
+      <TypeField game={game} event={draft} onSelect={(type) => changeDraft({ type })} />
+      <PeriodField game={game} event={draft} onSelect={(period) => changeDraft({ period })} />
+      <PlayerRows game={game} event={draft} onSelect={openPlayerSheet} />
     </CorrectionForm>
   );
 }
-
-const styles = StyleSheet.create({
-  types: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACING.sm,
-    marginTop: -SPACING.xs,
-    marginBottom: SPACING.sm,
-  },
-});

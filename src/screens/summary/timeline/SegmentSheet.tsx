@@ -1,85 +1,62 @@
-import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { DurationFields } from '../../../components/game/clock/DurationFields';
+import { formatDurationInput } from '../../../components/game/clock/durationInput';
 import { formatDuration } from '../../../domain/formatting/format';
-import type { Game } from '../../../domain/game/game';
-import { createDurationInput, parseDurationInput } from './segmentDuration';
-import type { SegmentEntry } from '../../../domain/game/timeline';
+import type { ClosedSegment, GameRecord } from '../../../domain/game/game';
+import { formatPeriodTime } from '../../../domain/game/timeline';
+import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import {
   editTimelineSegment,
   removeTimelineSegment,
 } from '../../../state/actions/correctionActions';
+import { readGameTimestamp } from '../../../state/clock';
 import { useStores } from '../../../state/StoresContext';
 import { InlineError } from '../../../ui/controls/InlineError';
-import { useHasLargeText } from '../../../ui/layout/layout';
-import { Text } from '../../../ui/theme/Text';
-import type { TextFieldRef } from '../../../ui/controls/TextField';
-import { SPACING } from '../../../ui/theme/tokens';
 import { CorrectionForm } from './CorrectionForm';
-import { NumberField } from '../../../ui/controls/NumberField';
+import { getDurationLimits, parseSegmentDuration } from './segmentDuration';
 
 interface SegmentSheetProps {
-  game: Game;
-  entry: SegmentEntry;
-  recordedMs: number;
+  record: GameRecord;
+  segment: ClosedSegment;
 }
 
-export function SegmentSheet({ game, entry, recordedMs }: SegmentSheetProps): ReactNode {
+export function SegmentSheet({ record, segment }: SegmentSheetProps): ReactNode {
   const stores = useStores();
-  const [side, setSide] = useState(entry.side);
-  const [length, setLength] = useState(() => createDurationInput(recordedMs));
-  const secondsInputRef: TextFieldRef = useRef(null);
-  const { durationMs, error } = parseDurationInput(length, recordedMs);
+  const { game } = record;
+  const [limits] = useState(() =>
+    getDurationLimits(record, segment, readGameTimestamp(stores, game)),
+  );
+  const [side, setSide] = useState(segment.side);
+  const [input, setInput] = useState(() => formatDurationInput(limits.recordedMs));
+  const { durationMs, error } = parseSegmentDuration(input, limits);
+  useDiscardGuard(durationMs !== limits.recordedMs);
+
+  function saveSegment(validDurationMs: number): boolean {
+    const isUnchanged = side === segment.side && validDurationMs === limits.recordedMs;
+    const correction = { side, durationMs: validDurationMs };
+    return isUnchanged || editTimelineSegment(stores, game.id, segment.sequence, correction);
+  }
+
   return (
     <CorrectionForm
       title="Possession"
       game={game}
-      entry={entry}
+      period={segment.period}
+      time={`from ${formatPeriodTime(game, segment.period, segment.startedAt)}`}
       selectedSide={side}
       onSelectSide={setSide}
-      onRemove={() => removeTimelineSegment(stores, game.id, entry.sequence)}
-      onSave={
-        durationMs === null
-          ? null
-          : () => editTimelineSegment(stores, game.id, entry.sequence, { side, durationMs })
-      }
+      onRemove={() => removeTimelineSegment(stores, game.id, segment.sequence)}
+      onSave={durationMs === null ? null : () => saveSegment(durationMs)}
     >
-      <View style={styles.row}>
-        <View style={useHasLargeText() ? styles.fullWidthLabel : styles.label}>
-          <Text variant="label">Length</Text>
-          <Text variant="caption" isMuted>{`Recorded as ${formatDuration(recordedMs)}`}</Text>
-        </View>
-        <NumberField
-          label="Minutes"
-          unit="min"
-          returnKeyType="next"
-          value={length.minutes}
-          onChangeText={(minutes) => setLength({ ...length, minutes })}
-          onSubmitEditing={() => secondsInputRef.current?.focus()}
-          testID="timeline.minutes"
-        />
-        <NumberField
-          label="Seconds"
-          unit="sec"
-          returnKeyType="done"
-          value={length.seconds}
-          onChangeText={(seconds) => setLength({ ...length, seconds })}
-          inputRef={secondsInputRef}
-          testID="timeline.seconds"
-        />
-      </View>
+      <DurationFields
+        label="Length"
+        caption={`Up to ${formatDuration(limits.maxMs)}`}
+        value={input}
+        hasError={error !== null}
+        onChange={setInput}
+        testIDPrefix="timeline"
+      />
       <InlineError message={error} />
     </CorrectionForm>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: 6,
-    marginBottom: SPACING.xs,
-  },
-  label: { flex: 1 },
-  fullWidthLabel: { width: '100%' },
-});

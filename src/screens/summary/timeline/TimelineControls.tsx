@@ -1,49 +1,46 @@
 import List from 'lucide-react-native/icons/list';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import type { TimelineFilter } from '../../../domain/game/timeline';
+import { StyleSheet, View } from 'react-native';
+import type { TimelineFilter, TimelineFilterOption } from '../../../domain/game/timelineFilters';
 import { ChipChoice } from '../../../ui/controls/Chip';
 import { EmptyState } from '../../../ui/layout/EmptyState';
-import type { Option } from '../../../ui/controls/SegmentedControl';
-
-const FILTER_OPTIONS: Option<TimelineFilter>[] = [
-  { value: 'shots', label: 'Goals and shots' },
-  { value: 'passes', label: 'Passes' },
-  { value: 'possession', label: 'Possession' },
-];
-
-const EMPTY_TITLES: Record<TimelineFilter, string> = {
-  shots: 'No goals or shots',
-  passes: 'No passes',
-  possession: 'No possession',
-};
+import { SPACING } from '../../../ui/theme/tokens';
 
 interface TimelineControlsProps {
-  filter: TimelineFilter;
+  options: TimelineFilterOption[];
+  selectedOption: TimelineFilterOption;
   onChangeFilter(filter: TimelineFilter): void;
-  isEmpty: boolean;
+  hasRows: boolean;
 }
 
 export function TimelineControls({
-  filter,
+  options,
+  selectedOption: { value, emptyTitle },
   onChangeFilter,
-  isEmpty,
+  hasRows,
 }: TimelineControlsProps): ReactNode {
+  const emptyState =
+    value === 'removed'
+      ? { icon: Undo2, message: 'Whatever you undo or remove waits here, so you can put it back.' }
+      : {
+          icon: List,
+          message: 'What you track appears here, newest first. Tap any line to correct it.',
+        };
   return (
-    <>
+    <View style={styles.controls}>
       <ChipChoice
         label="Show"
-        options={FILTER_OPTIONS}
-        value={filter}
+        options={options}
+        value={value}
         onChange={onChangeFilter}
         testIDPrefix="timeline.filter"
       />
-      {isEmpty && (
-        <EmptyState
-          icon={List}
-          title={EMPTY_TITLES[filter]}
-          message="What you track appears here, newest first. Tap any line to correct it."
-        />
-      )}
-    </>
+      {!hasRows && <EmptyState {...emptyState} title={emptyTitle} />}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: SPACING.md, marginBottom: SPACING.sm },
+});

@@ -1,32 +1,71 @@
-import { formatDuration } from '../../../domain/formatting/format';
+import {
+  INVALID_DURATION_MESSAGE,
+  parseDuration,
+  type DurationInput,
+} from '../../../components/game/clock/durationInput';
+import { formatDuration, formatDurationInWords } from '../../../domain/formatting/format';
+import type { ClosedSegment, GameRecord } from '../../../domain/game/game';
+import { getPeriodNoun } from '../../../domain/game/periods';
+import { getDurationMs, MAX_SEGMENT_MS } from '../../../domain/game/possession';
+import {
+  findNeighbors,
+  getMaxDurationMs,
+  MIN_SEGMENT_MS,
+} from '../../../domain/game/segmentCorrections';
 
-/** The length of a possession as typed in the timeline's two fields. */
-interface DurationInput {
-  minutes: string;
-  seconds: string;
+export interface DurationLimits {
+  recordedMs: number;
+  maxMs: number;
+  /** Says what sets `maxMs`. */
+  reason: string;
 }
 
 type ParsedDuration = { durationMs: number; error: null } | { durationMs: null; error: string };
 
-export function createDurationInput(durationMs: number): DurationInput {
-  const totalSeconds = Math.floor(durationMs / 1000);
-  return { minutes: String(Math.floor(totalSeconds / 60)), seconds: String(totalSeconds % 60) };
+function describeLimit(record: GameRecord, segment: ClosedSegment, maxMs: number): string {
+  if (maxMs === MAX_SEGMENT_MS) {
+    return `A possession can last ${formatDurationInWords(maxMs)} at most.`;
+  }
+  if (findNeighbors(record, segment).next?.period === segment.period) {
+    return 'The next possession starts then.';
+  }
+  return record.game.periods[segment.period - 1]?.endedAt === null
+    ? 'It began only that long ago.'
+    : `The ${getPeriodNoun(record.game)} ends then.`;
 }
 
-/** An empty field is 0. An unchanged length keeps the milliseconds that the fields do not show. */
-export function parseDurationInput(
-  { minutes, seconds }: DurationInput,
-  recordedMs: number,
+export function getDurationLimits(
+  record: GameRecord,
+  segment: ClosedSegment,
+  timestamp: number,
+): DurationLimits {
+  const maxMs = getMaxDurationMs(record, segment, timestamp);
+  return {
+    recordedMs: getDurationMs(segment),
+    maxMs,
+    reason: describeLimit(record, segment, maxMs),
+  };
+}
+
+/** The recorded length and the limit keep the milliseconds that the fields do not show. */
+export function parseSegmentDuration(
+  input: DurationInput,
+  { recordedMs, maxMs, reason }: DurationLimits,
 ): ParsedDuration {
-  if (![minutes, seconds].every((text) => /^\d*$/.test(text.trim()))) {
-    return { durationMs: null, error: 'Enter whole minutes and seconds, using the digits 0 to 9.' };
+  const typedMs = parseDuration(input);
+  if (typedMs === null) {
+    return { durationMs: null, error: INVALID_DURATION_MESSAGE };
   }
-  const enteredMs = (Number(minutes) * 60 + Number(seconds)) * 1000;
-  if (enteredMs > recordedMs) {
-    return {
-      durationMs: null,
-      error: `A possession can only be shortened. Enter ${formatDuration(recordedMs)} or less.`,
-    };
+  const isTyped = (durationMs: number): boolean =>
+    formatDuration(durationMs) === formatDuration(typedMs);
+  if (isTyped(recordedMs)) {
+    return { durationMs: recordedMs, error: null };
   }
-  return { durationMs: recordedMs - enteredMs < 1000 ? recordedMs : enteredMs, error: null };
+  if (typedMs < MIN_SEGMENT_MS) {
+    return { durationMs: null, error: 'Enter at least 1 second, or tap Remove.' };
+  }
+  if (typedMs > maxMs) {
+    return { durationMs: null, error: `Enter ${formatDuration(maxMs)} or less. ${reason}` };
+  }
+  return { durationMs: isTyped(maxMs) ? maxMs : typedMs, error: null };
 }

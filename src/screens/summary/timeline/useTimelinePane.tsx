@@ -1,46 +1,60 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import type { GameRecord } from '../../../domain/game/game';
-import { getPeriodName } from '../../../domain/game/periods';
+import { listTimelineFilters, type TimelineFilter } from '../../../domain/game/timelineFilters';
 import {
   buildTimeline,
-  type TimelineEntry,
-  type TimelineFilter,
-} from '../../../domain/game/timeline';
+  getTimelineItemKey,
+  type TimelineItem,
+} from '../../../domain/game/timelineItems';
 import type { CardListContent } from '../../../ui/layout/CardList';
+import { EventRow } from './EventRow';
+import { PeriodDivider } from './PeriodDivider';
+import { SegmentRow } from './SegmentRow';
 import { TimelineControls } from './TimelineControls';
-import { TimelineRow } from './TimelineRow';
 
 export interface TimelinePane {
   /** Drawn above the list. */
   controls: ReactNode;
   /** The props of the screen's virtualized list. */
-  listContent: Pick<CardListContent<TimelineEntry>, 'sections' | 'getItemKey' | 'renderItem'>;
+  listContent: Omit<CardListContent<TimelineItem>, 'testID'>;
+}
+
+function renderTimelineItem(record: GameRecord, item: TimelineItem): ReactElement {
+  switch (item.kind) {
+    case 'event':
+      return <EventRow game={record.game} event={item.event} score={item.score} />;
+    case 'segment':
+      return <SegmentRow record={record} segment={item.segment} />;
+    case 'divider':
+      return <PeriodDivider game={record.game} item={item} />;
+  }
 }
 
 /** While `isShown` is false, nothing is calculated, `controls` is null and the list is empty. */
 export function useTimelinePane(record: GameRecord, isShown: boolean): TimelinePane {
-  const [filter, setFilter] = useState<TimelineFilter>('shots');
-  const sections = useMemo(
-    () =>
-      (isShown ? buildTimeline(record, filter) : []).map(({ period, entries }) => ({
-        key: String(period),
-        title: getPeriodName(record.game, period),
-        data: entries,
-      })),
+  const [chosenFilter, setChosenFilter] = useState<TimelineFilter | null>(null);
+  const options = listTimelineFilters(record.game);
+  // A change of scoring system can take the chosen filter away.
+  const option = options.find(({ value }) => value === chosenFilter) ?? options[0];
+  const filter = option.value;
+  const items = useMemo(
+    () => (isShown ? buildTimeline(record, filter) : []),
     [isShown, record, filter],
   );
   return {
     controls: isShown ? (
       <TimelineControls
-        filter={filter}
-        onChangeFilter={setFilter}
-        isEmpty={sections.length === 0}
+        options={options}
+        selectedOption={option}
+        onChangeFilter={setChosenFilter}
+        hasRows={items.some(({ kind }) => kind !== 'divider')}
       />
     ) : null,
     listContent: {
-      sections,
-      getItemKey: (entry) => `${entry.kind}.${entry.sequence}`,
-      renderItem: (entry) => <TimelineRow game={record.game} entry={entry} />,
+      sections: items.length === 0 ? [] : [{ key: filter, data: items }],
+      getItemKey: getTimelineItemKey,
+      renderItem: (item) => renderTimelineItem(record, item),
+      hasDividers: false,
     },
   };
 }
