@@ -3,11 +3,6 @@ import { findEventDefinition } from '../../domain/sports/eventDefinitions';
 import { getScoringSystem } from '../../domain/sports/scoringSystems';
 import type { Database } from '../../services/Database';
 
-/** For a change of scoring system, after which the types of these events may not be defined. */
-export function deleteVoidedEvents(database: Database, gameId: string): void {
-  database.executeSql('DELETE FROM stat_events WHERE game_id = ? AND is_voided = 1', [gameId]);
-}
-
 /** Deletes the voided events whose types the game's new scoring system does not define. */
 export function deleteUndefinedEvents(database: Database, game: Game): void {
   const system = getScoringSystem(game);

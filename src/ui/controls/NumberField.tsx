@@ -33,7 +33,9 @@ export function NumberField({
 }: NumberFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const { isFocused, frameRef, handleFocus, handleBlur } = useFieldFocus();
+  const { isFocused, selectTextOnFocus, frameRef, handleFocus, handleBlur } = useFieldFocus(
+    props.value,
+  );
   return (
     <View ref={frameRef} style={styles.field}>
       <TextInput
@@ -44,7 +46,7 @@ export function NumberField({
         maxLength={isScore ? undefined : 3}
         placeholderTextColor={colors.textMuted}
         disableFullscreenUI
-        selectTextOnFocus
+        selectTextOnFocus={selectTextOnFocus}
         submitBehavior={props.returnKeyType === 'next' ? 'submit' : 'blurAndSubmit'}
         maxFontSizeMultiplier={1.3}
         onFocus={handleFocus}

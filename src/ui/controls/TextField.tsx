@@ -36,7 +36,10 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const { isFocused, frameRef, handleFocus, handleBlur } = useFieldFocus(onFocus);
+  const { isFocused, selectTextOnFocus, frameRef, handleFocus, handleBlur } = useFieldFocus(
+    props.value,
+    onFocus,
+  );
   const ownRef: TextFieldRef = useRef(null);
   const ref = inputRef ?? ownRef;
 
@@ -71,7 +74,7 @@ export function TextField({
         autoComplete="off"
         autoCorrect={false}
         disableFullscreenUI
-        selectTextOnFocus
+        selectTextOnFocus={selectTextOnFocus}
         submitBehavior={props.returnKeyType === 'next' ? 'submit' : 'blurAndSubmit'}
         maxFontSizeMultiplier={use(MaxFontScaleContext)}
         placeholderTextColor={colors.textMuted}
