@@ -4,11 +4,10 @@ import Info from 'lucide-react-native/icons/info';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { useNavigation } from '../navigation/NavigationContext';
 import { hideToast, runToastAction } from '../state/actions/feedback';
 import type { Toast, ToastAction } from '../state/stores';
 import { useStores, useToast } from '../state/StoresContext';
-import { Pressable, PressDispatcherContext, type Point } from '../ui/controls/Pressable';
+import { Pressable } from '../ui/controls/Pressable';
 import { useMeasuredWidth } from '../ui/layout/layout';
 import { FittedText } from '../ui/text/FittedText';
 import { estimateTextWidth } from '../ui/text/textWidth';
@@ -23,6 +22,7 @@ import {
   RADIUS,
   SPACING,
 } from '../ui/theme/tokens';
+import { SingleTapZone } from './SingleTapZone';
 
 const ICON_SIZE = 17;
 const GAP = 6;
@@ -81,18 +81,10 @@ function ActionContent({
   width,
 }: ContentProps & { action: ToastAction }): ReactNode {
   const stores = useStores();
-  const navigation = useNavigation();
   const actionWidth =
     estimateTextWidth(action.label, TYPOGRAPHY.captionStrong) + 2 * (BUTTON_PADDING + GAP);
-
-  // The second tap of a double tap would otherwise press the status badge beneath.
-  function dispatchPress(point: Point, handlePress: () => void): void {
-    handlePress();
-    navigation.store.setState({ guardedPoint: point });
-  }
-
   return (
-    <PressDispatcherContext value={dispatchPress}>
+    <SingleTapZone>
       <Pressable
         label={`Dismiss: ${toast.message}`}
         onPress={() => hideToast(stores)}
@@ -116,7 +108,7 @@ function ActionContent({
           </Text>
         </View>
       </Pressable>
-    </PressDispatcherContext>
+    </SingleTapZone>
   );
 }
 

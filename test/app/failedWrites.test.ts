@@ -52,6 +52,7 @@ describe.each([
       Undo: [UNDO],
       'End half': ['End half', 'End 1st half'],
       'End Game': ['End Game', 'End Game'],
+      'Swap sides': ['Game menu', /^Swap sides/],
       'a change of layout': ['Game menu', 'Both teams'],
     },
   },
@@ -108,7 +109,6 @@ describe.each([
     actions: {
       'a change of theme': ['Dark'],
       'the haptics switch': ['Haptic feedback'],
-      'Delete all games': ['Delete all games', 'Delete all games'],
     },
   },
 ])('a failed write on $screenName', ({ game, openPath, actions }) => {

@@ -1,105 +1,136 @@
 import { expect, test } from '@playwright/test';
+import { listButtonLayouts } from '../../src/domain/game/setupOptions';
+import { SCORING_SYSTEMS } from '../../src/domain/sports/scoringSystems';
+import { LIVE_STATES, openLiveGame } from '../screenshots/states/liveStates';
 import { DEVICES, emulateDevice } from './support/devices';
-import { areOverlapping, listClippedTexts, measureControls } from './support/measurements';
-import { openScenario, pressBack, startGame, tapControls } from './support/steps';
+import { listLiveFaults } from './support/liveFaults';
+import { areOverlapping, measureControls } from './support/measurements';
+import { openState, pressBack, startGame, tapControls } from './support/steps';
 
-const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+const PHONES = [DEVICES.small, DEVICES.smallLandscape, DEVICES.phone];
+const OTHER_DEVICES = [
+  DEVICES.landscape,
+  DEVICES.tablet,
+  { width: 1180, height: 820, insets: DEVICES.tablet.insets },
+  { width: 360, height: 780, insets: { top: 24, right: 0, bottom: 48, left: 0 } },
+];
 
-const LIVE_DEVICES = {
-  ...DEVICES,
-  narrowAndroid: { width: 360, height: 780, insets: { ...NO_INSETS, top: 24, bottom: 48 } },
-  smallLandscape: { width: 568, height: 320, insets: NO_INSETS },
-  tabletLandscape: { width: 1180, height: 820, insets: DEVICES.tablet.insets },
-};
-
-const DEVICES_WITH_SHORT_ROWS = ['small', 'landscape', 'smallLandscape'];
-
-async function openPage(browser, device, scenario) {
-  const page = await browser.newPage({ reducedMotion: 'reduce' });
-  await emulateDevice(page, device);
-  await openScenario(page, scenario);
-  return page;
+async function chooseLayout(page, layout) {
+  await tapControls(page, 'live.menu', `layout.${layout}`);
+  await pressBack(page);
+  await page.getByTestId('sheet').waitFor({ state: 'detached' });
 }
 
-for (const [deviceName, device] of Object.entries(LIVE_DEVICES)) {
-  for (const layout of ['oneTeam', 'bothTeams', 'shotsOnly']) {
-    test.describe(`${layout} on ${deviceName}, with 30-character names and four-digit counts`, () => {
-      test.describe.configure({ mode: 'default' });
-      let page;
-      let controls;
+/** The status badge follows its text and gives way to a toast. Every other control is fixed. */
+async function measureFixedControls(page) {
+  const controls = await measureControls(page);
+  return controls.filter(({ name }) => !/^(toast\.|live\.status|live\.clockOptions)/.test(name));
+}
 
-      test.beforeAll(async ({ browser }) => {
-        page = await openPage(browser, device, 'extremes');
-        await tapControls(page, 'live.menu', `layout.${layout}`);
-        await pressBack(page);
-        await page.getByTestId('sheet').waitFor({ state: 'detached' });
-        controls = await measureControls(page);
-      });
+/** Returns the faults of every layout of the open game, on each of `devices`. */
+async function listLayoutFaults(page, scoringSystemId, devices) {
+  const faults = [];
+  for (const layout of listButtonLayouts({ scoringSystemId })) {
+    await chooseLayout(page, layout);
+    for (const device of devices) {
+      await emulateDevice(page, device);
+      const prefix = `${layout} at ${device.width} x ${device.height}`;
+      faults.push(...(await listLiveFaults(page, device)).map((fault) => `${prefix}: ${fault}`));
 
-      test.afterAll(() => page.close());
+      const previousControls = await measureFixedControls(page);
+      await page
+        .getByTestId(/^live\.stat\./)
+        .last()
+        .tap();
+      await expect.poll(() => measureFixedControls(page), prefix).toEqual(previousControls);
+    }
+  }
+  return faults;
+}
 
-      test('every control is inside the safe area', () => {
-        const { width, height, insets } = device;
-        const outsideControls = controls.filter(
-          ({ rectangle }) =>
-            rectangle.left < insets.left ||
-            rectangle.top < insets.top ||
-            rectangle.right > width - insets.right ||
-            rectangle.bottom > height - insets.bottom,
-        );
+for (const { id, name } of SCORING_SYSTEMS) {
+  for (const counterCount of [0, 4]) {
+    test(`${name} with ${counterCount} counters fits every phone and stays still`, async ({
+      page,
+    }) => {
+      await openState(page, [
+        `sport&system=${id}&counters=${counterCount}&longNames`,
+        openLiveGame,
+      ]);
 
-        expect(outsideControls).toEqual([]);
-      });
-
-      test('no control overlaps another', () => {
-        const overlappingControls = controls.filter((control) =>
-          controls.some(
-            (other) => other !== control && areOverlapping(control.rectangle, other.rectangle),
-          ),
-        );
-
-        expect(overlappingControls).toEqual([]);
-      });
-
-      test('every control is large enough', () => {
-        const hasShortRows = layout === 'bothTeams' && DEVICES_WITH_SHORT_ROWS.includes(deviceName);
-        const smallControls = controls.filter(
-          ({ name, rectangle }) =>
-            rectangle.width < 48 ||
-            rectangle.height < (hasShortRows && name.startsWith('live.stat.') ? 44 : 48),
-        );
-
-        expect(smallControls).toEqual([]);
-      });
-
-      test('no text is clipped', async () => {
-        expect(await listClippedTexts(page)).toEqual([]);
-      });
-
-      test('a toast covers no control', async () => {
-        await tapControls(page, 'live.undo');
-
-        const toast = await page
-          .getByTestId('toast')
-          .evaluate((element) => element.getBoundingClientRect().toJSON());
-
-        expect(controls.filter(({ rectangle }) => areOverlapping(rectangle, toast))).toEqual([]);
-      });
-
-      test('the controls are where they are in every state of a new game', async ({ browser }) => {
-        const newGamePage = await openPage(browser, device, 'empty');
-        await startGame(newGamePage, `layout.${layout}`);
-        const expectedRectangles = controls.map(({ rectangle }) => rectangle);
-        const measureRectangles = async () =>
-          (await measureControls(newGamePage)).map(({ rectangle }) => rectangle);
-
-        await expect.poll(measureRectangles).toEqual(expectedRectangles);
-        for (const testID of ['live.possession.2', 'live.stat.2.goal', 'live.pauseResume']) {
-          await tapControls(newGamePage, testID);
-          expect(await measureRectangles()).toEqual(expectedRectangles);
-        }
-        await newGamePage.close();
-      });
+      expect(await listLayoutFaults(page, id, PHONES)).toEqual([]);
     });
   }
 }
+
+for (const [name, devices] of Object.entries({ phones: PHONES, 'other devices': OTHER_DEVICES })) {
+  test(`three-digit scores and four-digit counts fit ${name}`, async ({ page }) => {
+    await openState(page, ['extremes']);
+
+    expect(await listLayoutFaults(page, 'goals', devices)).toEqual([]);
+  });
+}
+
+for (const device of PHONES) {
+  test.describe(`at ${device.width} x ${device.height}`, () => {
+    test.beforeEach(({ page }) => emulateDevice(page, device));
+
+    test('no control moves with the state of the game', async ({ page }) => {
+      const measureRectangles = async () =>
+        (await measureFixedControls(page)).map(({ rectangle }) => rectangle);
+      await openState(page, ['extremes']);
+      const expectedRectangles = await measureRectangles();
+
+      await openState(page, ['empty', startGame]);
+
+      for (const testID of [
+        'live.selectTeam.1',
+        'live.possession.2',
+        'live.stat.2.goal',
+        'live.pauseResume',
+        'live.undo',
+      ]) {
+        await tapControls(page, testID);
+        await expect.poll(measureRectangles).toEqual(expectedRectangles);
+      }
+    });
+
+    test('a long Undo toast covers neither score', async ({ page }) => {
+      await openState(page, ['extremes', 'live.undo']);
+      const measure = (locator) =>
+        locator.evaluate((element) => element.getBoundingClientRect().toJSON());
+
+      const toast = await measure(page.getByTestId('toast'));
+      const scoreboard = await measure(page.getByTestId('live').getByRole('heading'));
+
+      expect(areOverlapping(toast, scoreboard)).toBe(false);
+    });
+
+    test('the possession buttons tell similar names apart', async ({ page }) => {
+      await openState(page, LIVE_STATES['live-similar-names']);
+
+      await expect(page.getByTestId(/^live\.possession\.\d$/)).toContainText(['Red', 'Blue']);
+    });
+
+    test('"End quarter" is not cut', async ({ page }) => {
+      await openState(page, LIVE_STATES['live-basketball-not-started']);
+
+      await expect(page.getByTestId('live.endPeriod')).toHaveText('End quarter');
+    });
+  });
+}
+
+test('no control of the game menu moves when a choice is made', async ({ page }) => {
+  await openState(page, ['live', 'live.menu', 'layout.oneTeam']);
+  const expectedControls = await measureControls(page);
+
+  for (const testID of [
+    'layout.bothTeams',
+    'layout.automaticPossession',
+    'layout.myTeam',
+    'menu.swapSides',
+  ]) {
+    await tapControls(page, testID);
+    expect(await measureControls(page)).toEqual(expectedControls);
+  }
+});

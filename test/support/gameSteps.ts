@@ -1,10 +1,26 @@
-import { enterText, pressControl, pressControls, renderApp } from './renderApp';
+import { fireEvent } from '@testing-library/react-native';
+import {
+  enterText,
+  getControl,
+  pressControl,
+  pressControls,
+  renderApp,
+  runAction,
+} from './renderApp';
 
 /** From History, starts a game and leaves Live Game open. `choices` are chips or options to press. */
-export async function startGame({ team1Name = 'Hawks', team2Name = 'Owls', choices = [] } = {}) {
+export async function startGame({
+  team1Name = 'Hawks',
+  team2Name = 'Owls',
+  sport,
+  choices = [],
+} = {}) {
   await pressControl('New Game');
   await enterText('Team 1 name', team1Name);
   await enterText('Team 2 name', team2Name);
+  if (sport) {
+    await enterText('Sport', sport);
+  }
   await pressControls([...choices, 'Start']);
 }
 
@@ -21,8 +37,9 @@ export function matchPrefix(prefix) {
 
 /** Presses a stat button by its team and name, such as "Hawks Shot (miss)". */
 export async function pressStat(teamAndStat, tapCount = 1) {
+  const button = getControl(matchPrefix(`${teamAndStat},`));
   for (let tapIndex = 0; tapIndex < tapCount; tapIndex += 1) {
-    await pressControl(matchPrefix(`${teamAndStat},`));
+    await runAction(() => fireEvent.press(button));
   }
 }
 

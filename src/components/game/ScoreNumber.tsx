@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Animated } from 'react-native';
 import type { ScoreParts } from '../../domain/formatting/formatScore';
 import { useIsFocused } from '../../state/FocusContext';
@@ -11,13 +11,14 @@ const PULSE_PHASE_MS = 120;
 /** The size of the total in "1-08 (11)", relative to the breakdown's. */
 const TOTAL_SCALE = 0.7;
 
-interface ScoreNumberProps extends ScoreParts {
+interface ScoreTextProps extends ScoreParts {
   size: number;
   testID: string;
 }
 
-/** One side's score. It pulses when `total` increases on the focused screen. */
-export function ScoreNumber({ total, breakdown, size, testID }: ScoreNumberProps): ReactNode {
+/** Pulses when `total` increases on the focused screen. */
+function PulsingScore(props: ScoreTextProps): ReactNode {
+  const { total } = props;
   const [scale] = useState(() => new Animated.Value(1));
   const previousTotal = useRef(total);
   const isMotionReduced = useIsMotionReduced();
@@ -35,27 +36,41 @@ export function ScoreNumber({ total, breakdown, size, testID }: ScoreNumberProps
 
   return (
     <Animated.View style={{ transform: [{ scale }] }}>
-      <Text
-        variant="score"
-        size={size}
-        color={FIXED_COLORS.onHeader}
-        maxFontSizeMultiplier={1}
-        style={{ marginVertical: -0.1 * size }}
-        testID={testID}
-      >
-        {breakdown ?? total}
-        {breakdown !== null && (
-          <Text
-            variant="clock"
-            color={FIXED_COLORS.onHeaderMuted}
-            maxFontSizeMultiplier={1}
-            // A nested line height would replace the outer one on a phone.
-            style={{ fontSize: Math.round(size * TOTAL_SCALE), lineHeight: undefined }}
-          >
-            {` (${total})`}
-          </Text>
-        )}
-      </Text>
+      <ScoreText {...props} />
     </Animated.View>
   );
 }
+
+function ScoreText({ total, breakdown, size, testID }: ScoreTextProps): ReactNode {
+  return (
+    <Text
+      variant="score"
+      size={size}
+      color={FIXED_COLORS.onHeader}
+      maxFontSizeMultiplier={1}
+      style={{ marginVertical: -0.1 * size }}
+      testID={testID}
+    >
+      {breakdown ?? total}
+      {breakdown !== null && (
+        <Text
+          variant="clock"
+          color={FIXED_COLORS.onHeaderMuted}
+          maxFontSizeMultiplier={1}
+          // A nested line height would replace the outer one on a phone.
+          style={{ fontSize: Math.round(size * TOTAL_SCALE), lineHeight: undefined }}
+        >
+          {` (${total})`}
+        </Text>
+      )}
+    </Text>
+  );
+}
+
+/** One side's score. Memoized, because a tap changes only one side's. */
+export const ScoreNumber = memo(function ScoreNumber({
+  hasPulse,
+  ...props
+}: ScoreTextProps & { hasPulse: boolean }): ReactNode {
+  return hasPulse ? <PulsingScore {...props} /> : <ScoreText {...props} />;
+});

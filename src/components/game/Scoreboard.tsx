@@ -32,11 +32,23 @@ interface ScoreRowProps extends ScoreboardStyle {
   /** What a screen reader says. */
   label: string;
   leftSide: Side;
+  /** True when a score pulses as it increases. */
+  hasPulse: boolean;
 }
 
-function renderScore({ parts, testIDPrefix }: ScoreRowProps, side: Side, size: number): ReactNode {
+function renderScore(
+  { parts, hasPulse, testIDPrefix }: ScoreRowProps,
+  side: Side,
+  size: number,
+): ReactNode {
   return (
-    <ScoreNumber key={side} {...parts[side]} size={size} testID={`${testIDPrefix}.score.${side}`} />
+    <ScoreNumber
+      key={side}
+      {...parts[side]}
+      size={size}
+      hasPulse={hasPulse}
+      testID={`${testIDPrefix}.score.${side}`}
+    />
   );
 }
 
@@ -119,6 +131,7 @@ export function Scoreboard({ game, ...style }: ScoreboardStyle & { game: GameFac
       parts={getGameScoreParts(game)}
       label={formatScoreline(game)}
       leftSide={1}
+      hasPulse={false}
     />
   );
 }

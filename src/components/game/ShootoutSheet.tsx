@@ -49,7 +49,7 @@ export function ShootoutSheet({
 
   return (
     <>
-      <SheetHeading title="Shootout" message="It decides the winner and changes no other figure." />
+      <SheetHeading title="Shootout" message="How many did each team score?" />
       {SIDES.map((side) => (
         <View key={side} style={styles.row}>
           <Crest identity={teams[side]} size={32} />

@@ -1,33 +1,22 @@
 import { isPlayedInSets } from '../sports/scoringSystems';
+import { createFieldError, isWholeNumber, type FieldError } from './fieldErrors';
 import { getLeader, getScore, type ScoredGame } from './score';
-import { mapSides, SIDES, type BySide, type Side } from './sides';
+import { mapSides, type BySide } from './sides';
 
 const MAX_SHOOTOUT_SCORE = 99;
-
-export interface ShootoutError {
-  message: string;
-  /** The sides whose fields are wrong. */
-  sides: readonly Side[];
-}
 
 export function canHaveShootout(game: ScoredGame): boolean {
   return !isPlayedInSets(game) && getLeader(getScore(game)) === null;
 }
 
-function isShootoutScore(text: string): boolean {
-  return /^\d+$/.test(text.trim()) && Number(text) <= MAX_SHOOTOUT_SCORE;
-}
-
-export function findShootoutError(texts: BySide<string>): ShootoutError | null {
-  const sides = SIDES.filter((side) => !isShootoutScore(texts[side]));
-  if (sides.length > 0) {
-    const message = `Enter a whole number from 0 to ${MAX_SHOOTOUT_SCORE} for each team.`;
-    return { message, sides };
-  }
-  if (Number(texts[1]) === Number(texts[2])) {
-    return { message: 'A shootout needs a winner. Enter two different numbers.', sides: SIDES };
-  }
-  return null;
+export function findShootoutError(texts: BySide<string>): FieldError | null {
+  const isLevel = Number(texts[1]) === Number(texts[2]);
+  return (
+    createFieldError(
+      `Enter a whole number from 0 to ${MAX_SHOOTOUT_SCORE} for each team.`,
+      (side) => !isWholeNumber(texts[side], MAX_SHOOTOUT_SCORE),
+    ) ?? createFieldError('A shootout needs a winner. Enter two different numbers.', () => isLevel)
+  );
 }
 
 /** Returns null if `findShootoutError` finds an error. */

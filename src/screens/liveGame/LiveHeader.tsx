@@ -7,7 +7,7 @@ import { HeaderGradient } from '../../components/HeaderGradient';
 import { TopBar } from '../../components/TopBar';
 import { formatNamedScore, getLiveScoreParts } from '../../domain/formatting/formatScore';
 import type { Side } from '../../domain/game/sides';
-import { isPlayedInSets } from '../../domain/sports/scoringSystems';
+import { getScoringSystem, isPlayedInSets } from '../../domain/sports/scoringSystems';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { useLiveGame } from '../../state/StoresContext';
 import { IconButton } from '../../ui/controls/IconButton';
@@ -22,6 +22,7 @@ import { useLiveSides } from './useLiveSides';
 /** Re-renders only when a score changes. In a game of sets, it shows the current set's points. */
 function LiveScoreboard({ layout, leftSide }: { layout: LiveLayout; leftSide: Side }): ReactNode {
   const teams = useLiveGame((game) => game.teams);
+  const { isHighScoring } = useLiveGame(getScoringSystem);
   const [total1, breakdown1, total2, breakdown2] = useLiveGame((game) => {
     const parts = getLiveScoreParts(game);
     return [parts[1].total, parts[1].breakdown, parts[2].total, parts[2].breakdown] as const;
@@ -36,6 +37,8 @@ function LiveScoreboard({ layout, leftSide }: { layout: LiveLayout; leftSide: Si
       parts={parts}
       label={formatNamedScore(teams, parts)}
       leftSide={leftSide}
+      // A pulse marks a rare moment. Where most taps score, the header would never be still.
+      hasPulse={!isHighScoring}
       scoreSize={layout.scoreSize}
       nameSize={layout.nameSize}
       testIDPrefix="live"

@@ -80,7 +80,12 @@ export function StatButtonFace({
     </Figure>
   );
   const detailText = hasDetail && (
-    <Figure variant="footnoteStrong" size={face.captionSize} color={colors.caption}>
+    <Figure
+      variant="footnoteStrong"
+      size={face.captionSize}
+      color={colors.caption}
+      style={face.arrangement === 'banner' && styles.bannerDetail}
+    >
       {detail}
     </Figure>
   );
@@ -131,5 +136,7 @@ const styles = StyleSheet.create({
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   card: { borderRadius: 2 },
   bannerFigures: { flexDirection: 'row-reverse', alignItems: 'center', gap: 2 * FACE_GAP },
+  // Keeps a lone dash away from the count, where it would read as a minus sign.
+  bannerDetail: { minWidth: 40 },
   tileFigures: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
 });
