@@ -3,9 +3,10 @@ import type { Game, GameList, GameListing, GameRecord } from '../../domain/game/
 import { getNameKey } from '../../domain/teams/names';
 import type { Database, SqlRow, SqlValue } from '../../services/Database';
 import { readUnlessDamaged } from '../databaseErrors';
-import { selectEvents, selectLatestEvent, selectPeriodCounts } from './eventQueries';
+import { selectLatestEvent, selectPeriodCounts } from './eventQueries';
 import { GAMES, parseGameRow, type StoredGame } from './gameRows';
-import { selectOpenSegment, selectSegments } from './segmentQueries';
+import { selectRecordOfGame } from './recordQueries';
+import { selectOpenSegment } from './segmentQueries';
 import { selectListTotals, type ListTotals } from './totalsQueries';
 
 // Each query for one game returns null when that game is missing or damaged.
@@ -48,28 +49,9 @@ export function selectUnfinishedGame(database: Database): Game | null {
   return selectFirstGame(database, `WHERE state <> 'finished'`);
 }
 
-/** Returns the tracked game that was set up last. */
-export function selectLatestGame(database: Database): Game | null {
-  return selectFirstGame(
-    database,
-    'WHERE entered_result IS NULL ORDER BY created_at DESC, rowid DESC',
-  );
-}
-
 export function selectGameRecord(database: Database, gameId: string): GameRecord | null {
-  const game = selectGame(database, gameId);
-  if (!game) {
-    return null;
-  }
-  return readUnlessDamaged(() => ({
-    // Stored counts would hide an event of an unknown type, which a recount reports.
-    game:
-      game.state === 'finished'
-        ? { ...game, periodCounts: selectPeriodCounts(database, game) }
-        : game,
-    events: selectEvents(database, gameId),
-    segments: selectSegments(database, gameId),
-  }));
+  const [row] = database.executeSql(`${GAMES.selectSql} WHERE id = ?`, [gameId]);
+  return row ? readUnlessDamaged(() => selectRecordOfGame(database, parseGameRow(row))) : null;
 }
 
 /** Returns the id of every game, oldest first. */

@@ -1,3 +1,4 @@
+import { isWholeNumber } from '../game/fieldErrors';
 import type { TablePoints } from '../sports/scoringSystem';
 
 export type TablePointsField = keyof TablePoints;
@@ -5,6 +6,7 @@ export type TablePointsField = keyof TablePoints;
 /** The points as typed. A blank overtime field means the same as any other win or loss. */
 export type TablePointsForm = Record<TablePointsField, string>;
 
+const MAX_POINTS = 99;
 const OPTIONAL_FIELDS: TablePointsField[] = ['overtimeWin', 'overtimeLoss'];
 const FIELDS: TablePointsField[] = ['win', 'draw', 'loss', ...OPTIONAL_FIELDS];
 
@@ -24,8 +26,9 @@ export function findTablePointsError(
   field: TablePointsField,
 ): string | null {
   const text = form[field].trim();
-  const isValid = /^\d{1,2}$/.test(text) || (text === '' && OPTIONAL_FIELDS.includes(field));
-  return isValid ? null : 'Enter a whole number from 0 to 99.';
+  const isValid =
+    isWholeNumber(text, MAX_POINTS) || (text === '' && OPTIONAL_FIELDS.includes(field));
+  return isValid ? null : `Enter a whole number from 0 to ${MAX_POINTS}.`;
 }
 
 function parseOptionalPoints(text: string): number | null {

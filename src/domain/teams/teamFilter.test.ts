@@ -1,7 +1,6 @@
 import { buildListing } from '../../../test/support/builders';
 import { buildTrackedListing, listHawksGames } from '../../../test/support/leagueBuilders';
 import {
-  createCompetitionFilter,
   DEFAULT_TEAM_FILTER,
   filterTeamGames,
   listFilterOptions,
@@ -107,13 +106,21 @@ describe('a competition and a year', () => {
   );
 
   test('combine', () => {
-    const filter = narrowFilter(games, createCompetitionFilter(games, 'League'), { year: 2026 });
+    const filter = narrowFilter(
+      games,
+      { ...DEFAULT_TEAM_FILTER, competition: 'League' },
+      { year: 2026 },
+    );
 
     expect(filterTeamGames(games, filter)).toEqual([games[1]]);
   });
 
   test('that share no game keep the newer choice', () => {
-    const filter = narrowFilter(games, createCompetitionFilter(games, 'Cup'), { year: 2027 });
+    const filter = narrowFilter(
+      games,
+      { ...DEFAULT_TEAM_FILTER, competition: 'Cup' },
+      { year: 2027 },
+    );
 
     expect(filter).toMatchObject({ competition: null, year: 2027 });
   });
@@ -128,5 +135,7 @@ describe('a competition and a year', () => {
 test('a competition’s filter selects its sport', () => {
   const games = buildGames(NETBALL, { sport: 'Soccer', competition: 'League' });
 
-  expect(filterTeamGames(games, createCompetitionFilter(games, 'League'))).toEqual([games[1]]);
+  expect(filterTeamGames(games, { ...DEFAULT_TEAM_FILTER, competition: 'League' })).toEqual([
+    games[1],
+  ]);
 });

@@ -3,7 +3,7 @@ import type { RecordSport } from './recordSport';
 import type { TeamGame } from './teamHistory';
 
 export interface TeamFilter {
-  /** Null means the team's latest sport, because figures never add up two. */
+  /** Null means the sport of `competition`, or else the team's latest. Figures never add up two. */
   sportKey: string | null;
   /** Null means any. */
   competition: string | null;
@@ -22,9 +22,12 @@ export interface FilterOptions {
 
 // Each function takes all of a team's games, newest first.
 
-function listSportGames(games: TeamGame[], sportKey: string | null): TeamGame[] {
-  const key = games.some(({ sport }) => sport.key === sportKey) ? sportKey : games[0]?.sport.key;
-  return games.filter(({ sport }) => sport.key === key);
+function listSportGames(games: TeamGame[], { sportKey, competition }: TeamFilter): TeamGame[] {
+  const firstGame =
+    games.find(({ sport }) => sport.key === sportKey) ??
+    games.find(({ listing }) => competition === null || listing.competition === competition) ??
+    games[0];
+  return games.filter(({ sport }) => sport.key === firstGame?.sport.key);
 }
 
 function matchesFilter({ listing }: TeamGame, { competition, year }: TeamFilter): boolean {
@@ -36,7 +39,7 @@ function matchesFilter({ listing }: TeamGame, { competition, year }: TeamFilter)
 
 /** Names the sport, and drops a competition and year that an edit has left without a game. */
 export function resolveFilter(games: TeamGame[], filter: TeamFilter): TeamFilter {
-  const sportGames = listSportGames(games, filter.sportKey);
+  const sportGames = listSportGames(games, filter);
   const hasGames = sportGames.some((game) => matchesFilter(game, filter));
   return {
     ...(hasGames ? filter : DEFAULT_TEAM_FILTER),
@@ -47,9 +50,7 @@ export function resolveFilter(games: TeamGame[], filter: TeamFilter): TeamFilter
 /** The result is of one sport, and is empty only when `games` is. */
 export function filterTeamGames(games: TeamGame[], filter: TeamFilter): TeamGame[] {
   const resolvedFilter = resolveFilter(games, filter);
-  return listSportGames(games, filter.sportKey).filter((game) =>
-    matchesFilter(game, resolvedFilter),
-  );
+  return listSportGames(games, filter).filter((game) => matchesFilter(game, resolvedFilter));
 }
 
 /** Sets the competition or the year. The other is cleared if no game has both. */
@@ -64,7 +65,9 @@ export function narrowFilter(
 export function listFilterOptions(games: TeamGame[], sportKey: string | null): FilterOptions {
   const sportsByKey = new Map<string, RecordSport>();
   games.forEach(({ sport }) => sportsByKey.set(sport.key, sportsByKey.get(sport.key) ?? sport));
-  const listings = listSportGames(games, sportKey).map((game) => game.listing);
+  const listings = listSportGames(games, { ...DEFAULT_TEAM_FILTER, sportKey }).map(
+    (game) => game.listing,
+  );
   const competitions = new Set(listings.map((listing) => listing.competition));
   const years = new Set(listings.map((listing) => getLocalYear(listing.playedAt)));
   return {
@@ -73,12 +76,4 @@ export function listFilterOptions(games: TeamGame[], sportKey: string | null): F
       competitions.size > 1 ? Array.from(competitions).filter((name) => name !== null) : [],
     years: years.size > 1 ? Array.from(years) : [],
   };
-}
-
-/** Returns the filter that shows the team's games in `competition`, or the default one. */
-export function createCompetitionFilter(games: TeamGame[], competition?: string): TeamFilter {
-  const game = games.find(({ listing }) => listing.competition === competition);
-  return game
-    ? { sportKey: game.sport.key, competition: game.listing.competition, year: null }
-    : DEFAULT_TEAM_FILTER;
 }

@@ -6,8 +6,7 @@ import {
   type ScorerColumn,
 } from '../../domain/competitions/competitionReport';
 import type { Scorer } from '../../domain/players/playerTotals';
-import { getRecordSport } from '../../domain/teams/recordSport';
-import type { TeamFilter } from '../../domain/teams/teamFilter';
+import { DEFAULT_TEAM_FILTER, type TeamFilter } from '../../domain/teams/teamFilter';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { Pressable } from '../../ui/controls/Pressable';
 import { Card, Divider, useCardContentWidth } from '../../ui/layout/Card';
@@ -65,11 +64,9 @@ function ScorerRow({ scorer, columns, filter }: ScorerRowProps): ReactNode {
 }
 
 export function ScorersPane({ report }: { report: CompetitionReport }): ReactNode {
-  const { competition, results } = report;
   const [scorers, moreButton] = usePagedItems(report.scorers);
   const columns = listScorerColumns(report);
-  const sportKey = results[0] ? getRecordSport(results[0]).key : null;
-  const filter = { sportKey, competition: competition.name, year: null };
+  const filter = { ...DEFAULT_TEAM_FILTER, competition: report.competition.name };
   return (
     <>
       <MaxFontScaleContext value={MAX_FONT_SCALE}>

@@ -4,7 +4,7 @@ import { CollapsingHeaderList } from '../../components/CollapsingHeaderList';
 import { CollapsedPageTitle } from '../../components/PageTitle';
 import { PlayersCard } from '../../components/player/PlayersCard';
 import { TeamFilterChips } from '../../components/team/TeamFilterChips';
-import { createCompetitionFilter, filterTeamGames } from '../../domain/teams/teamFilter';
+import { DEFAULT_TEAM_FILTER, filterTeamGames } from '../../domain/teams/teamFilter';
 import type { TeamHistory } from '../../domain/teams/teamHistory';
 import { calculateTeamStatistics } from '../../domain/teams/teamStatistics';
 import { useNavigation } from '../../navigation/NavigationContext';
@@ -26,9 +26,10 @@ interface TeamPageProps {
 export function TeamPage({ history, competitionName, onRenamed }: TeamPageProps): ReactNode {
   const navigation = useNavigation();
   const { identity } = history;
-  const [filter, setFilter] = useState(() =>
-    createCompetitionFilter(history.games, competitionName),
-  );
+  const [filter, setFilter] = useState({
+    ...DEFAULT_TEAM_FILTER,
+    competition: competitionName ?? null,
+  });
   const games = useMemo(() => filterTeamGames(history.games, filter), [history, filter]);
   const sport = games[0]?.sport;
   const statistics = useMemo(
