@@ -73,7 +73,9 @@ test('each total equals the number of its non-voided events', () => {
       const countRows = (metric) =>
         record.events.filter(
           (event) =>
-            event.side === getSourceSide(metric, side) && !event.isVoided && metric.types.includes(event.type),
+            event.side === getSourceSide(metric, side) &&
+            !event.isVoided &&
+            metric.types.includes(event.type),
         ).length;
 
       expect(metrics.map(({ key }) => statistics[side][key])).toEqual(metrics.map(countRows));
@@ -146,7 +148,9 @@ function readPortableGames(stores) {
   return readAllRecords(stores).map(({ game, events, segments }) => ({
     game: { ...game, latestEvent: null, lastSequence: null, clockReference: null },
     events: events.map((event) => ({ ...event, sequence: null })),
-    segments: segments.filter(({ isVoided, openedBy }) => !isVoided || openedBy === null).map((segment) => ({ ...segment, sequence: null, openedBy: null })),
+    segments: segments
+      .filter(({ isVoided, openedBy }) => !isVoided || openedBy === null)
+      .map((segment) => ({ ...segment, sequence: null, openedBy: null })),
   }));
 }
 

@@ -24,7 +24,11 @@ import {
 } from '../../src/state/actions/correctionActions';
 import { setGameDate, setShootout } from '../../src/state/actions/editGameActions';
 import { runToastAction, showToast } from '../../src/state/actions/feedback';
-import { changeGameSetup, reopenFinishedGame, startGame } from '../../src/state/actions/gameActions';
+import {
+  changeGameSetup,
+  reopenFinishedGame,
+  startGame,
+} from '../../src/state/actions/gameActions';
 import {
   endLiveGame,
   endLivePeriod,
@@ -44,7 +48,13 @@ import { putBackEvent, putBackSegment } from '../../src/state/actions/putBackAct
 import { undoLastEvent } from '../../src/state/actions/undoActions';
 import { readGameTimestamp } from '../../src/state/clock';
 import { HOUR } from '../support/createTestPhone';
-import { advanceTime, getIdleClockNotice, getLiveGame, getToast, readRecord } from '../support/storeSteps';
+import {
+  advanceTime,
+  getIdleClockNotice,
+  getLiveGame,
+  getToast,
+  readRecord,
+} from '../support/storeSteps';
 
 function pickItem(items, index) {
   return items[index % items.length];
@@ -130,7 +140,12 @@ function pressToastAction(stores) {
 // Each table maps an action's name to its relative frequency and its handler.
 
 const LIVE_ACTIONS = {
-  recordEvent: [12, createTapHandler((stores, step) => recordEvent(stores, pickEventInput(getLiveGame(stores), step)))],
+  recordEvent: [
+    12,
+    createTapHandler((stores, step) =>
+      recordEvent(stores, pickEventInput(getLiveGame(stores), step)),
+    ),
+  ],
   setPossession: [9, createTapHandler((stores, { side }) => setPossession(stores, side))],
   pause: [2, createTapHandler(pausePossession)],
   resume: [2, createTapHandler(resumePossession)],
@@ -154,17 +169,40 @@ const CORRECTION_ACTIONS = {
   putBackSegment: [3, createRowHandler('segments', true, putBackSegment)],
   removeIdleTime: [1, createIdleCheckHandler(removeIdleTime)],
   keepIdleTime: [1, createIdleCheckHandler(keepIdleTime)],
-  markBreak: [4, createIdleCheckHandler((stores, id, spells) => markIdleTimeAsBreak(stores, id, spells.at(-1)))],
+  markBreak: [
+    4,
+    createIdleCheckHandler((stores, id, spells) => markIdleTimeAsBreak(stores, id, spells.at(-1))),
+  ],
 };
 
 /** The handlers of this table take a stored game. See `createGameHandler`. */
 const GAME_ACTIONS = {
   reopenGame: [3, (stores, { id }) => reopenFinishedGame(stores, id)],
   returnToBreak: [1, (stores, { id }) => returnToBreak(stores, id)],
-  returnToPeriod: [2, (stores, game, step) => returnToPreviousPeriod(stores, game.id, pickReachedPeriod(game, step))],
-  setTimePlayed: [2, (stores, game, step) => setTimePlayed(stores, game.id, pickReachedPeriod(game, step), Math.min(step.durationMs, HOUR))],
-  setPeriodCount: [1, (stores, game, { periodIndex }) => setRegulationPeriodCount(stores, game.id, pickItem(listPeriodCounts(game), periodIndex))],
-  setSystem: [1, (stores, { id }, { setup: { scoringSystemId } }) => changeGameSetup(stores, id, { scoringSystemId })],
+  returnToPeriod: [
+    2,
+    (stores, game, step) => returnToPreviousPeriod(stores, game.id, pickReachedPeriod(game, step)),
+  ],
+  setTimePlayed: [
+    2,
+    (stores, game, step) =>
+      setTimePlayed(
+        stores,
+        game.id,
+        pickReachedPeriod(game, step),
+        Math.min(step.durationMs, HOUR),
+      ),
+  ],
+  setPeriodCount: [
+    1,
+    (stores, game, { periodIndex }) =>
+      setRegulationPeriodCount(stores, game.id, pickItem(listPeriodCounts(game), periodIndex)),
+  ],
+  setSystem: [
+    1,
+    (stores, { id }, { setup: { scoringSystemId } }) =>
+      changeGameSetup(stores, id, { scoringSystemId }),
+  ],
   setDate: [1, (stores, { id }) => setGameDate(stores, id, '2024-09-01T10:00:00')],
   setShootout: [1, (stores, { id }) => setShootout(stores, id, { 1: 4, 2: 3 })],
   answerShotsCheck: [1, (stores, { id }, { side }) => answerShotsCheck(stores, id, side, false)],
@@ -183,7 +221,10 @@ export const STEP_ACTIONS = {
   ...LIVE_ACTIONS,
   ...CORRECTION_ACTIONS,
   ...Object.fromEntries(
-    Object.entries(GAME_ACTIONS).map(([name, [weight, handler]]) => [name, [weight, createGameHandler(handler)]]),
+    Object.entries(GAME_ACTIONS).map(([name, [weight, handler]]) => [
+      name,
+      [weight, createGameHandler(handler)],
+    ]),
   ),
   ...DEVICE_ACTIONS,
 };

@@ -6,7 +6,8 @@ export function setCheckAnswers(game: Game, answers: Partial<CheckAnswers>): Gam
   return { game: { ...game, checkAnswers: { ...game.checkAnswers, ...answers } } };
 }
 
-export function setShotsTracked(game: Game, side: Side, isTracked: boolean): GameChange {
+/** A null `isTracked` reopens the check. */
+export function setShotsTracked(game: Game, side: Side, isTracked: boolean | null): GameChange {
   return setCheckAnswers(game, {
     areShotsTracked: { ...game.checkAnswers.areShotsTracked, [side]: isTracked },
   });

@@ -64,3 +64,15 @@ export function applyChange(record: GameRecord, change: GameChange): GameRecord 
     ),
   };
 }
+
+/** Merges one change for each of `items`, each made to the record that the earlier ones left. */
+export function chainRecordChanges<Item>(
+  record: GameRecord,
+  items: Item[],
+  getChange: (record: GameRecord, item: Item) => GameChange,
+): GameChange {
+  return items.reduce<GameChange>(
+    (change, item) => chainChange(change, () => getChange(applyChange(record, change), item)),
+    { game: record.game },
+  );
+}

@@ -1,6 +1,6 @@
 import { setCheckAnswers } from './checkAnswers';
 import type { Game, GameRecord, PossessionSegment, TimeRange } from './game';
-import { applyChange, chainChange, type GameChange } from './gameChange';
+import { applyChange, chainChange, chainRecordChanges, type GameChange } from './gameChange';
 import {
   addSegmentTime,
   isClosedSegment,
@@ -51,14 +51,11 @@ function voidRange({ game, segments }: GameRecord, range: TimeRange): GameChange
 
 /** Removes each spell from the segment that holds it. A running clock keeps running. */
 export function removeIdleSpells(record: GameRecord, spells: TimeRange[]): GameChange {
-  return spells.reduce<GameChange>(
-    (change, spell) => chainChange(change, () => voidRange(applyChange(record, change), spell)),
-    { game: record.game },
-  );
+  return chainRecordChanges(record, spells, voidRange);
 }
 
 /** Returns true if the clock runs and no tap has ended `spell`. */
-export function isSpellRunning({ openSegment, lastTapAt }: Game, spell: TimeRange): boolean {
+function isSpellRunning({ openSegment, lastTapAt }: Game, spell: TimeRange): boolean {
   return (
     openSegment !== null && spell.startedAt >= openSegment.startedAt && spell.endedAt > lastTapAt
   );

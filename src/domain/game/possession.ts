@@ -35,6 +35,10 @@ export function getDurationMs({ startedAt, endedAt }: TimeRange): number {
   return endedAt - startedAt;
 }
 
+export function sumDurations(ranges: TimeRange[]): number {
+  return ranges.reduce((sum, range) => sum + getDurationMs(range), 0);
+}
+
 export function addSegmentTime(
   possessionMs: BySide<number>,
   segment: ClosedSegment,

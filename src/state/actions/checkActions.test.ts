@@ -2,6 +2,7 @@ import { readOpenCheck } from '../../../test/support/clockSteps';
 import { MINUTE } from '../../../test/support/createTestPhone';
 import {
   getLiveGame,
+  getToast,
   holdPossession,
   readRecord,
   recordEvents,
@@ -61,6 +62,12 @@ describe('the check for missing shots', () => {
 
     test('stays closed after a relaunch', () => {
       expect(readOpenCheck(relaunchStores(stores))).toBeNull();
+    });
+
+    test('is reopened by the Undo of its toast', () => {
+      getToast(stores).action.onPress();
+
+      expect(readOpenCheck(stores)).toMatchObject({ kind: 'missingShots' });
     });
 
     test('decides whether the shots were tracked', () => {

@@ -2,13 +2,12 @@ import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 import type { Game } from '../../domain/game/game';
 import type { GameChange } from '../../domain/game/gameChange';
 import { getBreakLabel } from '../../domain/game/gameStatus';
-import { removeIdleSpells } from '../../domain/game/idleAnswers';
 import { findRunningIdleSpell } from '../../domain/game/idleSpells';
 import { getPeriodName } from '../../domain/game/periods';
 import { getDurationMs } from '../../domain/game/possession';
 import { readGameTimestamp } from '../clock';
 import type { Stores, Toast } from '../stores';
-import { changeGameRecord } from './gameChanges';
+import { removeEndedIdleTime } from './checkActions';
 import { returnToBreak } from './periodActions';
 
 function createNotYetToast(stores: Stores, previousGame: Game, change: GameChange): Toast | null {
@@ -40,8 +39,7 @@ function createIdleToast(stores: Stores, previousGame: Game, change: GameChange)
     message: `${millisecondsToMinutes(getDurationMs(spell))} min with no tap`,
     action: {
       label: 'Remove it',
-      onPress: () =>
-        changeGameRecord(stores, game.id, (record) => removeIdleSpells(record, [spell])),
+      onPress: () => removeEndedIdleTime(stores, game.id, spell),
       survives: ['clock', 'pass'],
     },
   };

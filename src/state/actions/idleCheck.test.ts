@@ -8,6 +8,7 @@ import {
   advanceTime,
   getIdleClockNotice,
   getLiveGame,
+  getToast,
   holdPossession,
   readPossessionMs,
   readRecord,
@@ -20,6 +21,7 @@ import { getIdleRange } from '../../domain/game/gameChange';
 import { getDurationMs } from '../../domain/game/possession';
 import { keepIdleTime, removeIdleTime } from './checkActions';
 import { endLiveGame, pausePossession, setPossession } from './liveActions';
+import { putBackSegment } from './putBackActions';
 import { undoLastEvent } from './undoActions';
 
 /** Each side has 30 minutes, and then side 1's clock runs for each of `idleDurationsMs`. */
@@ -137,6 +139,25 @@ describe('removing idle time', () => {
     advanceTime(stores, MINUTE);
 
     expect(readPossessionMs(stores)[1]).toBe(30 * MINUTE);
+  });
+
+  test('can be put back from the toast', () => {
+    const stores = startIdleGame([4 * MINUTE, 5 * MINUTE, 6 * MINUTE]);
+    answerOpenCheck(stores, removeIdleTime);
+
+    getToast(stores).action.onPress();
+
+    expect(readPossessionMs(stores)[1]).toBe(45 * MINUTE);
+  });
+
+  test('is asked about again once Timeline puts it back', () => {
+    const stores = startIdleGame([HOUR]);
+    answerOpenCheck(stores, removeIdleTime);
+    const { game, segments } = readRecord(stores);
+
+    putBackSegment(stores, game.id, segments.find((segment) => segment.isVoided).sequence);
+
+    expect(readSpellDurations(stores)).toEqual([HOUR]);
   });
 
   test('twice acts once', () => {

@@ -12,7 +12,7 @@ import type { Game, GameRecord } from '../../../domain/game/game';
 import type { GameCheck } from '../../../domain/game/gameChecks';
 import type { IdleSpell } from '../../../domain/game/idleSpells';
 import { getPeriodElapsedMs, getPeriodPhrase, isHalfTimeAfter } from '../../../domain/game/periods';
-import { getDurationMs } from '../../../domain/game/possession';
+import { getDurationMs, sumDurations } from '../../../domain/game/possession';
 import { getOpponent, type Side } from '../../../domain/game/sides';
 import { getScoringSystem } from '../../../domain/sports/scoringSystems';
 import { getDistinctName } from '../../../domain/teams/names';
@@ -96,7 +96,7 @@ function buildIdleTimeQuestion(
       answers: [...listBreakAnswers(record, longest, 'It'), ...answers],
     };
   }
-  const totalMs = spells.reduce((sum, spell) => sum + getDurationMs(spell), 0);
+  const totalMs = sumDurations(spells);
   return {
     icon: Timer,
     title: `${spells.length} spells with no tap`,
