@@ -55,7 +55,9 @@ test('a player who appears under the finger takes a fast next tap, but not a bou
 
 test('a roster is typed without leaving the keyboard', async ({ page }) => {
   await openScenario(page, 'players');
-  await tapControls(page, 'live.menu', 'menu.players', 'rosters.team.2');
+  await tapControls(page, 'live.menu', 'menu.players');
+  // After a touch, Chromium sends a mousedown that would take the focus from the new field.
+  await page.getByTestId('rosters.team.2').click();
 
   for (const entry of ['9\nAde\n', '7\nMaya\n', '17\n\n']) {
     await expect(page.getByTestId('player.number')).toBeFocused();

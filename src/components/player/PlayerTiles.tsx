@@ -38,6 +38,7 @@ export function PlayerTile({
   const { shirtNumber, name } = details;
   const selectedColor = isSelected ? palette.onFill : undefined;
   const hasNumber = shirtNumber !== null;
+  const textWidth = size.width - SPACING.sm;
   return (
     <Pressable
       {...props}
@@ -47,16 +48,19 @@ export function PlayerTile({
       testID="player.option"
     >
       {hasNumber && (
-        <Text variant="countMedium" color={selectedColor}>
-          {shirtNumber}
-        </Text>
+        <FittedText
+          text={shirtNumber}
+          variant="countMedium"
+          width={textWidth}
+          color={selectedColor}
+        />
       )}
       {name !== null && (
         <FittedText
           text={name}
           siblingTexts={siblingNames}
           variant={hasNumber ? 'captionStrong' : 'label'}
-          width={size.width - SPACING.sm}
+          width={textWidth}
           maxLines={hasNumber ? 1 : 2}
           color={selectedColor ?? (hasNumber ? palette.text : undefined)}
           align="center"

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { joinDetails } from '../../domain/formatting/format';
+import { formatEventName } from '../../domain/formatting/formatEvent';
 import type { StatEvent } from '../../domain/game/events';
 import type { Game } from '../../domain/game/game';
 import {
@@ -12,7 +13,7 @@ import { findPlayer } from '../../domain/players/playerNames';
 import { canHaveRoster, isAutoAskTeam, listActivePlayers } from '../../domain/players/roster';
 import { getEventDefinition } from '../../domain/sports/eventDefinitions';
 import { getScoringSystem } from '../../domain/sports/scoringSystems';
-import { getDistinctName, isolateName } from '../../domain/teams/names';
+import { isolateName } from '../../domain/teams/names';
 import type { Navigation } from '../../navigation/navigation';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { readEvent } from '../../state/actions/attributionActions';
@@ -94,7 +95,7 @@ function createPlayerPrompt(stores: Stores, navigation: Navigation): PlayerPromp
     }
     return {
       kind: 'info',
-      message: `${getDistinctName(game.teams, event.side)} ${getEventDefinition(system, event.type).label}`,
+      message: formatEventName(game, event),
       action: createAction('Who?', game, event, 'playerId'),
     };
   };

@@ -12,10 +12,10 @@ import { useHasLargeText } from '../../ui/layout/layout';
 import { FittedText } from '../../ui/text/FittedText';
 import { SPACING } from '../../ui/theme/tokens';
 
-/** A fraction's label ends with its percentage: "Field goal 53.3%". */
-function formatLabel({ spokenTitle }: BoxScoreColumn, figure: Figure | null): string {
+/** A fraction's label ends with its percentage: "FG 53.3%". */
+function formatLabel({ title, spokenTitle }: BoxScoreColumn, figure: Figure | null): string {
   return figure?.attemptCount
-    ? `${spokenTitle} ${formatPercentage(calculatePercentage(figure.count, figure.attemptCount))}`
+    ? `${title} ${formatPercentage(calculatePercentage(figure.count, figure.attemptCount))}`
     : spokenTitle;
 }
 

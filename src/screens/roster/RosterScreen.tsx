@@ -22,6 +22,7 @@ import { useTeamColor } from '../../state/queries/useTeamColor';
 import { useStores } from '../../state/StoresContext';
 import { Button } from '../../ui/controls/Button';
 import { Card } from '../../ui/layout/Card';
+import { useContentLayout } from '../../ui/layout/layout';
 import { Text } from '../../ui/theme/Text';
 import { MIN_TARGET_SIZE } from '../../ui/theme/tokens';
 import { RosterList } from './RosterList';
@@ -29,6 +30,7 @@ import { RosterList } from './RosterList';
 export function RosterScreen({ teamName }: { teamName: string }): ReactNode {
   const stores = useStores();
   const closeScreen = useCloseScreen();
+  const { isShort } = useContentLayout();
   const color = useTeamColor(teamName);
   const roster = listTeamPlayers(usePlayers(), teamName).sort(comparePlayers);
   const form = usePlayerForm();
@@ -58,6 +60,16 @@ export function RosterScreen({ teamName }: { teamName: string }): ReactNode {
     }
   }
 
+  // In a short window it is beside the fields, where the keyboard does not cover it.
+  const addButton = (
+    <Button
+      label="Add player"
+      icon={Plus}
+      onPress={addTypedPlayer}
+      style={styles.addButton}
+      testID="player.save"
+    />
+  );
   const activePlayers = roster.filter((player) => !player.isRetired);
   return (
     <Screen hasTextField testID="roster">
@@ -74,14 +86,10 @@ export function RosterScreen({ teamName }: { teamName: string }): ReactNode {
             focusRequest={focusRequest}
             returnKeyType="next"
             onSubmit={addTypedPlayer}
-          />
-          <Button
-            label="Add player"
-            icon={Plus}
-            onPress={addTypedPlayer}
-            style={styles.addButton}
-            testID="player.save"
-          />
+          >
+            {isShort && addButton}
+          </PlayerFields>
+          {!isShort && addButton}
         </Card>
         {roster.length === 0 ? (
           <Text variant="caption" isMuted align="center">

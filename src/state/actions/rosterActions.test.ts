@@ -7,11 +7,16 @@ import {
   readBoxScore,
   recordPlayerEvent,
 } from '../../../test/support/playerSteps';
-import { getLiveGame, readRecord, startTestGame } from '../../../test/support/storeSteps';
+import {
+  deleteEverything,
+  getLiveGame,
+  readRecord,
+  startTestGame,
+} from '../../../test/support/storeSteps';
 import { getScore } from '../../domain/game/score';
 import { getNameKey } from '../../domain/teams/names';
 import { setEventPlayer } from './attributionActions';
-import { changeGameSetup, removeAllGames, startGame } from './gameActions';
+import { changeGameSetup, startGame } from './gameActions';
 import { endLiveGame } from './liveActions';
 import { editPlayer, mergePlayers, removePlayer, setAutoAsk } from './rosterActions';
 import { renameTeam } from './teamActions';
@@ -156,11 +161,11 @@ describe('renaming a team in one game', () => {
   });
 });
 
-test('deleting all games deletes the rosters and "Ask after every play"', () => {
+test('deleting all games deletes the rosters and "Ask after every play"', async () => {
   const stores = startGameWithGoal();
   setAutoAsk(stores, 'Hawks', true);
 
-  removeAllGames(stores);
+  await deleteEverything(stores);
 
   expect(listRoster(stores)).toEqual([]);
   expect(JSON.stringify(dumpDatabase(stores.database))).not.toMatch(/Maya|Hawks/);

@@ -1,8 +1,8 @@
 import { selectPlayerCountsByGame } from '../../database/queries/totalsQueries';
 import type { PlayerCountsByGame } from '../../domain/players/playerTotals';
-import { useFocusedQuery } from './useFocusedQuery';
+import { useSharedQuery } from './useSharedQuery';
 
 /** Reads the stored totals, and no event. */
 export function usePlayerCounts(): PlayerCountsByGame {
-  return useFocusedQuery(selectPlayerCountsByGame);
+  return useSharedQuery(selectPlayerCountsByGame);
 }

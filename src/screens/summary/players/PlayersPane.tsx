@@ -109,5 +109,5 @@ export const PlayersPane = memo(function PlayersPane({
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.sm },
-  titledCard: { gap: 0, paddingBottom: 0 },
+  titledCard: { gap: SPACING.xs, paddingBottom: 0 },
 });
