@@ -50,7 +50,13 @@ export function PosterPanel({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  poster: { ...POSTER_SIZE, gap: SPACING.md, paddingHorizontal: PADDING, paddingVertical: 30 },
+  poster: {
+    ...POSTER_SIZE,
+    overflow: 'hidden',
+    gap: SPACING.md,
+    paddingHorizontal: PADDING,
+    paddingVertical: 30,
+  },
   panel: {
     gap: SPACING.md,
     padding: PANEL_PADDING,

@@ -195,7 +195,7 @@ test('a selected period has its own key points', () => {
 
 test('two findings from the same events make one key point', () => {
   expect(readAfterOnePeriod({ shotOnNet: 6, shotMiss: 6 }, { shotOnNet: 1, shotMiss: 1 })).toEqual([
-    'Hawks had 12 shot attempts to 2.',
+    'Hawks had 12 shot attempts to two.',
   ]);
 });
 

@@ -77,7 +77,9 @@ describe('a run', () => {
   test('names its points and its period', () => {
     const stores = playScores(['121212111112'], BASKETBALL_SETUP, 'twoPointer');
 
-    expect(readKeyPoints(stores)).toEqual(['Hawks scored 10 points in a row in the 1st quarter.']);
+    expect(readKeyPoints(stores)).toEqual([
+      'Hawks scored 10 unanswered points in the 1st quarter.',
+    ]);
   });
 
   test('of four scores is not reported', () => {

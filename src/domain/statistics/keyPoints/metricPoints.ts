@@ -49,7 +49,7 @@ function findEdge({ analysis, scope, metric, side }: Subject): Finding | null {
     return {
       effect,
       figure: `${own.value}–${other.value}`,
-      predicate: `${ownPhrase} to ${spellCount(other.value, own.value)}${suffix}`,
+      predicate: `${ownPhrase} to ${spellCount(other.value)}${suffix}`,
     };
   }
   const opponentName = getDistinctName(game.teams, getOpponent(side));
@@ -112,8 +112,8 @@ function findChange(subject: Subject): Finding | null {
     };
   }
   // The plural noun goes with the larger count.
-  const beforeAmount = spellCount(before.value, after.value);
-  const afterAmount = spellCount(after.value, before.value);
+  const beforeAmount = spellCount(before.value);
+  const afterAmount = spellCount(after.value);
   return {
     effect,
     figure: `${isRise ? '+' : '−'}${Math.abs(after.value - before.value)}`,

@@ -10,9 +10,8 @@ const NUMBER_WORDS = 'none one two three four five six seven eight nine'.split('
 /** A label that ends in a verb, such as "Lineouts won". */
 const VERB_LABEL_PATTERN = /^(.+) (won|conceded|completed)$/;
 
-/** Spells `count` unless it, or the `otherCount` with which it is compared, has two digits. */
-export function spellCount(count: number, otherCount: number = 0): string {
-  return (otherCount < NUMBER_WORDS.length && NUMBER_WORDS[count]) || String(count);
+export function spellCount(count: number): string {
+  return NUMBER_WORDS[count] ?? String(count);
 }
 
 /** Returns " in the 1st half", or nothing for the full game. */

@@ -60,18 +60,26 @@ function findDecisivePeriod(
   };
 }
 
-/** Reports each side's longest run, which the lead chart's card also shows. */
-function listRunPoints(game: GameFacts, periodLeads: PeriodLead[]): KeyPoint[] {
-  const { longestRun } = summarizeLead(game, periodLeads);
+/** Reports the longer of the two runs that the lead chart's card shows. */
+function findRun(analysis: GameAnalysis, periodLeads: PeriodLead[]): KeyPoint | null {
+  const { game } = analysis;
+  const { 1: team1Run, 2: team2Run } = summarizeLead(game, periodLeads).longestRun;
   // Against a side that never scored, the run is the score itself.
-  const runs = longestRun[1] && longestRun[2] ? [longestRun[1], longestRun[2]] : [];
-  return runs.map(({ side, points, scoreCount, period }) => ({
+  if (!team1Run || !team2Run || team1Run.points === team2Run.points) {
+    return null;
+  }
+  const { side, points, scoreCount, period } =
+    team1Run.points > team2Run.points ? team1Run : team2Run;
+  return {
     side,
     figure: `${points}–0`,
-    sentence: `${getDistinctName(game.teams, side)} scored ${spellCount(points)} ${getScoringSystem(game).scoreNoun}s in a row${getPeriodSuffix(game, period)}.`,
-    effect: getRunEffect(scoreCount, countScoringEvents(game)),
-    sources: ['run', getScoreSource(side, period)],
-  }));
+    sentence: `${getDistinctName(game.teams, side)} scored ${spellCount(points)} unanswered ${getScoringSystem(game).scoreNoun}s${getPeriodSuffix(game, period)}.`,
+    effect: getRunEffect(
+      Math.max(scoreCount, convertToScoreCount(analysis, points)),
+      countScoringEvents(game),
+    ),
+    sources: [getScoreSource(side, period)],
+  };
 }
 
 /** `period` is null for a comeback over the full game. */
@@ -127,12 +135,12 @@ export function listScorePoints(analysis: GameAnalysis, scope: ScopeStatistics):
         isPlayedInSets(game) ? (series[0]?.period ?? null) : scope.period,
       ),
     );
-  const runs =
-    hasLeadChart(game) && hasKnownOrder(periodLeads) ? listRunPoints(game, periodLeads) : [];
+  const run =
+    hasLeadChart(game) && hasKnownOrder(periodLeads) ? findRun(analysis, periodLeads) : null;
   // A set's score is already the result.
   const hasDecisivePeriods = scope.period === null && periods.length > 1 && !isPlayedInSets(game);
   const decisivePeriods = hasDecisivePeriods
     ? periods.flatMap((period) => SIDES.map((side) => findDecisivePeriod(analysis, period, side)))
     : [];
-  return [...comebacks, ...runs, ...decisivePeriods].filter((keyPoint) => keyPoint !== null);
+  return [...comebacks, run, ...decisivePeriods].filter((keyPoint) => keyPoint !== null);
 }

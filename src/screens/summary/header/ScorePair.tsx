@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScoreParts } from '../../../domain/formatting/formatScore';
-import { mapSides, type BySide, type Side } from '../../../domain/game/sides';
+import type { BySide, Side } from '../../../domain/game/sides';
 import { estimateTextWidth } from '../../../ui/text/textWidth';
 import { Text, TYPOGRAPHY } from '../../../ui/theme/Text';
 import { FIXED_COLORS } from '../../../ui/theme/tokens';
@@ -14,6 +14,24 @@ const TOTAL_SIZE = 0.62;
 /** A breakdown shares the height of a plain score with its total. */
 const BREAKDOWN_SIZE = 0.56;
 
+function getMainText({ breakdown, total }: ScoreParts): string {
+  return breakdown ?? String(total);
+}
+
+function getFullSize(parts: BySide<ScoreParts>, maxSize: number): number {
+  return maxSize * (parts[1].breakdown === null ? 1 : BREAKDOWN_SIZE);
+}
+
+/** Returns the width of a `ScorePair` that is not shrunk. */
+export function estimateScorePairWidth(parts: BySide<ScoreParts>, maxSize: number): number {
+  const fontSize = getFullSize(parts, maxSize);
+  const text = getMainText(parts[1]) + getMainText(parts[2]);
+  return (
+    estimateTextWidth(text, { ...TYPOGRAPHY.score, fontSize }) +
+    fontSize * (DASH_WIDTH + 2 * SEPARATOR_GAP)
+  );
+}
+
 interface ScorePairProps {
   parts: BySide<ScoreParts>;
   /** The font size of a score that fits in `maxWidth`. */
@@ -25,13 +43,8 @@ interface ScorePairProps {
 /** Both scores, in white. A score such as "1-08 (11)" has its total on a second line. */
 export function ScorePair({ parts, maxSize, maxWidth, testIDPrefix }: ScorePairProps): ReactNode {
   const hasBreakdown = parts[1].breakdown !== null;
-  const texts = mapSides((side) => parts[side].breakdown ?? String(parts[side].total));
-  const widthInEms =
-    estimateTextWidth(texts[1] + texts[2], { ...TYPOGRAPHY.score, fontSize: 1 }) +
-    DASH_WIDTH +
-    2 * SEPARATOR_GAP;
   const size = Math.floor(
-    Math.min(maxSize * (hasBreakdown ? BREAKDOWN_SIZE : 1), maxWidth / widthInEms),
+    getFullSize(parts, maxSize) * Math.min(1, maxWidth / estimateScorePairWidth(parts, maxSize)),
   );
   // A dash between "1-08" and "0-09" would read as part of a score.
   const separatorSize = hasBreakdown
@@ -42,7 +55,7 @@ export function ScorePair({ parts, maxSize, maxWidth, testIDPrefix }: ScorePairP
     return (
       <View style={styles.score} testID={`${testIDPrefix}.${side}`}>
         <Text variant="score" size={size} color={FIXED_COLORS.onHeader} allowFontScaling={false}>
-          {texts[side]}
+          {getMainText(parts[side])}
         </Text>
         {hasBreakdown && (
           <Text

@@ -98,7 +98,7 @@ export function GamePoster({ report }: { report: GameReport }): ReactNode {
         <ScoreBanner
           teams={teams}
           heading={heading}
-          width={POSTER_SIZE.width - 2 * SPACING.sm}
+          width={POSTER_SIZE.width - 2 * SPACING.lg}
           scale={BANNER_SCALE}
           testIDPrefix="share"
         />
