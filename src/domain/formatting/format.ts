@@ -10,13 +10,13 @@ export function formatDuration(durationMs: number): string {
   return `${millisecondsToMinutes(durationMs)}:${String(seconds).padStart(2, '0')}`;
 }
 
+export function roundDownToSeconds(durationMs: number): number {
+  return millisecondsToSeconds(durationMs) * millisecondsInSecond;
+}
+
 /** Rounds each duration down before adding, so that the sum agrees with its formatted parts. */
 export function formatDurationSum(durationsMs: number[]): string {
-  const seconds = durationsMs.reduce(
-    (sum, durationMs) => sum + millisecondsToSeconds(durationMs),
-    0,
-  );
-  return formatDuration(seconds * millisecondsInSecond);
+  return formatDuration(durationsMs.reduce((sum, durationMs) => sum + roundDownToSeconds(durationMs), 0));
 }
 
 /** Formats a count with a noun that has a regular plural: "1 game", "2 games". */

@@ -26,6 +26,11 @@ export function formatMetricValue({ unit }: Metric, value: number | null): strin
   }
 }
 
+/** Drops the part of `value` that `formatMetricValue` does not show. */
+export function roundMetricValue({ unit }: Metric, value: number | null): number | null {
+  return unit === 'duration' && value !== null ? roundDownToSeconds(value) : value;
+}
+
 /** Formats as "Hawks 8, Owls 5", for a screen reader. */
 export function describeMetricValues(
   metric: Metric,

@@ -1,10 +1,18 @@
 import { SCORING_SYSTEMS } from '../../../src/domain/sports/scoringSystems';
 import { startGame } from '../../browser/support/steps';
-import { openGameRow, scrollTo, tapButton } from '../stateSteps';
+import { fillField, openGameRow, scrollTo, tapButton } from '../stateSteps';
 
 const SYSTEM_STATES = Object.fromEntries(
   SCORING_SYSTEMS.map(({ id }, index) => [`summary-${id}`, ['sports', openGameRow(index)]]),
 );
+
+export const LONG_WORD_GAME = [
+  'empty',
+  'history.newGame',
+  fillField('newGame.team1Name', 'Wolverhampton'),
+  fillField('newGame.team2Name', 'Manchester United'),
+  'newGame.start',
+];
 
 export const SUMMARY_STATES = {
   summary: ['season', 'history.gameRow'],
@@ -18,6 +26,11 @@ export const SUMMARY_STATES = {
   'summary-period': ['live', 'live.summary', 'summary.period.1'],
   'summary-empty': ['empty', startGame, 'live.summary'],
   'summary-goals-only': ['empty', startGame, 'live.stat.1.goal', 'live.summary'],
+  'summary-one-clock': [...LONG_WORD_GAME, 'live.possession.1', 'live.summary', scrollTo('summary.card.possession')],
+  'summary-break': ['sport&system=hurling&counters=2', 'live.endPeriod', 'dialog.confirm'],
+  'summary-scorers': ['players&live=none', openGameRow(2)],
+  'summary-top-scorers': ['players&live=none', openGameRow(0)],
+  'summary-scorers-extremes': ['players&live=none', openGameRow(1)],
   'summary-shots-only': ['season', openGameRow(4)],
   'summary-definitions': ['season', 'history.gameRow', tapButton('About Shooting')],
   'summary-extremes': ['extremes', 'live.summary'],

@@ -22,6 +22,8 @@ import { describeCount, describePercentage, getPeriodSuffix, spellCount } from '
 const MIN_EARLIER_GAME_COUNT = 3;
 /** Counts are compared only if the shorter period lasted this fraction of the longer one. */
 const MIN_PERIOD_DURATION_RATIO = 2 / 3;
+/** Among two teams' four counters, some change between periods by chance alone. */
+const COUNTER_CHANGE_WEIGHT = 0.6;
 
 interface Subject {
   analysis: GameAnalysis;
@@ -101,7 +103,7 @@ function findChange(subject: Subject): Finding | null {
   if (!before || !after) {
     return null;
   }
-  const effect = getEffect(metric, before, after);
+  const effect = getEffect(metric, before, after) * (metric.group === 'counters' ? COUNTER_CHANGE_WEIGHT : 1);
   const isRise = after.value > before.value;
   if (metric.unit === 'percentage') {
     const afterPhrase = describePercentage(analysis.game, metric, after.value);

@@ -19,6 +19,9 @@ import { getComebackEffect, getCountEffect, getRunEffect } from './effects';
 import type { KeyPoint } from './keyPoint';
 import { getPeriodSuffix, spellCount } from './phrases';
 
+/** A margin in the score matters more than the same margin in another count. */
+const DECISIVE_PERIOD_WEIGHT = 1.25;
+
 /** Converts points to scores of the game's average value, which compare between sports. */
 function convertToScoreCount(
   { game, fullGame: { statistics } }: GameAnalysis,
@@ -52,7 +55,7 @@ function findDecisivePeriod(
     side,
     figure,
     sentence: `${getDistinctName(game.teams, side)} won ${getPeriodPhrase(game, period)} ${figure}.`,
-    effect: getCountEffect(
+    effect: DECISIVE_PERIOD_WEIGHT * getCountEffect(
       convertToScoreCount(analysis, points),
       convertToScoreCount(analysis, otherPoints),
     ),

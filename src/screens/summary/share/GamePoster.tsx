@@ -100,6 +100,7 @@ export function GamePoster({ report }: { report: GameReport }): ReactNode {
           heading={heading}
           width={POSTER_SIZE.width - 2 * SPACING.lg}
           scale={BANNER_SCALE}
+          hasStatusPill
           testIDPrefix="share"
         />
         <ScorerList

@@ -47,7 +47,7 @@ export function GameShareSheet({
     >
       {findOpenCheck(record, timestamp) && (
         <Notice
-          text="Summary has a game check to answer, which may change these figures."
+          text="There’s a question at the top of Stats. Your answer may change these figures."
           testID="share.openCheck"
         />
       )}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BySide } from '../../../domain/game/sides';
 import type { KeyPoint } from '../../../domain/statistics/keyPoints/keyPoint';
@@ -9,7 +9,7 @@ import { Text } from '../../../ui/theme/Text';
 import { useTeamPalette, useTintOnSurface } from '../../../ui/theme/theme';
 import { RADIUS, SPACING } from '../../../ui/theme/tokens';
 
-const PILL_WIDTH = 64;
+const PILL_WIDTH = 62;
 
 function KeyPointRow({ keyPoint, color }: { keyPoint: KeyPoint; color: TeamColor }): ReactNode {
   return (
@@ -19,11 +19,11 @@ function KeyPointRow({ keyPoint, color }: { keyPoint: KeyPoint; color: TeamColor
         <FittedText
           text={keyPoint.figure}
           variant="countSmall"
-          width={PILL_WIDTH - SPACING.sm}
+          width={PILL_WIDTH - SPACING.md}
           color={useTeamPalette(color).text}
         />
       </View>
-      <Text style={styles.sentence} testID="summary.keyPoint">
+      <Text variant="bodySmall" style={styles.sentence} testID="summary.keyPoint">
         {keyPoint.sentence}
       </Text>
     </View>
@@ -35,7 +35,7 @@ interface KeyPointsCardProps {
   keyPoints: KeyPoint[];
 }
 
-export function KeyPointsCard({ teams, keyPoints }: KeyPointsCardProps): ReactNode {
+export const KeyPointsCard = memo(function KeyPointsCard({ teams, keyPoints }: KeyPointsCardProps): ReactNode {
   return (
     <Card title="Key points" testID="summary.card.keyPoints">
       {keyPoints.map((keyPoint) => (
@@ -47,7 +47,7 @@ export function KeyPointsCard({ teams, keyPoints }: KeyPointsCardProps): ReactNo
       ))}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },

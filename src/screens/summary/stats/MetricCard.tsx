@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import type { BySide } from '../../../domain/game/sides';
 import type { GameAnalysis } from '../../../domain/statistics/gameAnalysis';
 import type { Metric } from '../../../domain/statistics/metrics';
@@ -12,7 +12,6 @@ import { DefinitionsButton } from './DefinitionsButton';
 import type { ScopeProps } from './ScopeProps';
 import { listShootingNotes } from './shootingNotes';
 import { getGroupTitle, listRowMetrics, type RowGroup } from './summaryCards';
-import { useRunningTimestamp } from './useRunningTimestamp';
 
 interface MetricRowsProps {
   analysis: GameAnalysis;
@@ -33,8 +32,8 @@ function MetricRows({
       <ComparisonRow
         key={metric.key}
         metric={metric}
-        team1Value={values[1]}
-        team2Value={values[2]}
+        team1Value={roundMetricValue(metric, values[1])}
+        team2Value={roundMetricValue(metric, values[2])}
         teams={game.teams}
         testIDPrefix="summary"
       />
@@ -43,12 +42,11 @@ function MetricRows({
 }
 
 function RunningRows({ analysis, scope, metrics }: ScopeProps & { metrics: Metric[] }): ReactNode {
-  const timestamp = useRunningTimestamp(analysis.game, scope.possessionTally);
   return (
     <MetricRows
       analysis={analysis}
       metrics={metrics}
-      statistics={getStatisticsAt(scope, timestamp)}
+      statistics={getStatisticsAt(scope, use(TimestampContext))}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DonutChart } from 'react-native-chart-kit/v2';
 import { TeamName } from '../../../components/team/TeamName';
@@ -23,7 +23,6 @@ import { useColors } from '../../../ui/theme/theme';
 import { CardNote } from './CardNote';
 import { DefinitionsButton } from './DefinitionsButton';
 import type { ScopeProps } from './ScopeProps';
-import { useRunningTimestamp } from './useRunningTimestamp';
 
 const DEFINITIONS = [POSSESSION_PCT, POSSESSION_TIME];
 
@@ -62,8 +61,7 @@ const Donut = memo(function Donut({ teams, team1Pct, size }: DonutProps): ReactN
 
 function PossessionSplit({ analysis: { game }, scope }: ScopeProps): ReactNode {
   const { teams } = game;
-  const timestamp = useRunningTimestamp(game, scope.possessionTally);
-  const possession = getPossessionStatistics(scope.possessionTally, timestamp);
+  const possession = getPossessionStatistics(scope.possessionTally, use(TimestampContext));
   const shares = mapSides((side) => possession[side].possessionPct);
   const timeInPlay = formatDurationSum(SIDES.map((side) => possession[side].possessionMs));
   const palettes = useTeamPalettes(teams);

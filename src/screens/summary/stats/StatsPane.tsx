@@ -1,4 +1,5 @@
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { PeriodFilter } from '../../../components/game/PeriodFilter';
 import { formatScore } from '../../../domain/formatting/formatScore';
 import type { GameRecord } from '../../../domain/game/game';
@@ -19,22 +20,22 @@ import { PossessionCard } from './PossessionCard';
 import type { ScopeProps } from './ScopeProps';
 import { listSummaryCards, splitIntoColumns, type SummaryCard } from './summaryCards';
 
-function renderCard(card: SummaryCard, props: ScopeProps): ReactNode {
+const StatsCard = memo(function StatsCard({ card, ...props }: ScopeProps & { card: SummaryCard }): ReactNode {
   switch (card) {
     case 'lineScore':
-      return <LineScoreCard key={card} analysis={props.analysis} />;
+      return <LineScoreCard analysis={props.analysis} />;
     case 'periods':
-      return <PeriodsCard key={card} analysis={props.analysis} />;
+      return <PeriodsCard analysis={props.analysis} />;
     case 'lead':
-      return <LeadCard key={card} {...props} />;
+      return <LeadCard {...props} />;
     case 'possession':
-      return <PossessionCard key={card} {...props} />;
+      return <PossessionCard {...props} />;
     case 'gameFlow':
-      return <GameFlowCard key={card} {...props} />;
+      return <GameFlowCard {...props} />;
     default:
-      return <MetricCard key={card} group={card} {...props} />;
+      return <MetricCard group={card} {...props} />;
   }
-}
+});
 
 interface StatsPaneProps {
   record: GameRecord;
@@ -56,14 +57,26 @@ export const StatsPane = memo(function StatsPane({
     [stores, record],
   );
   const scope = getScope(analysis, period);
-  const keyPoints = listKeyPoints(analysis, scope, useEarlierFigures(game.id));
-  const cards = listSummaryCards(analysis, scope);
-  const { left, right } = useContentLayout().isTablet
-    ? splitIntoColumns(analysis, cards, keyPoints.length)
-    : { left: cards, right: [] };
+  const earlierFigures = useEarlierFigures(game.id);
+  const keyPoints = useMemo(
+    () => listKeyPoints(analysis, scope, earlierFigures),
+    [analysis, scope, earlierFigures],
+  );
+  const { left, right } = placeCards(analysis, listSummaryCards(analysis, scope), {
+    keyPointCount: keyPoints.length,
+    hasTwoColumns: useContentLayout().isTablet,
+  });
+  // The cards below the window take longer to render than those in it, so they follow the first frame.
+  const renderedHeight = useDeferredValue(Infinity, useSafeAreaFrame().height);
+
+  function renderCards(cards: PlacedCard[]): ReactNode {
+    return cards
+      .filter(({ top }) => top < renderedHeight)
+      .map(({ card }) => <StatsCard key={card} card={card} analysis={analysis} scope={scope} />);
+  }
 
   return (
-    <>
+    <RunningClock analysis={analysis} scope={scope}>
       <PeriodFilter
         game={game}
         period={scope.period}
@@ -75,11 +88,11 @@ export const StatsPane = memo(function StatsPane({
         left={
           <>
             {keyPoints.length > 0 && <KeyPointsCard teams={game.teams} keyPoints={keyPoints} />}
-            {left.map((card) => renderCard(card, { analysis, scope }))}
+            {renderCards(left)}
           </>
         }
-        right={right.length > 0 && right.map((card) => renderCard(card, { analysis, scope }))}
+        right={right.length > 0 && renderCards(right)}
       />
-    </>
+    </RunningClock>
   );
 });

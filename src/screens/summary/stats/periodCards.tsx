@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Crest } from '../../../components/team/Crest';
 import { getPeriodName, getPeriodNoun, getShortPeriodName } from '../../../domain/game/periods';
@@ -16,7 +16,6 @@ import { Card } from '../../../ui/layout/Card';
 import { Table } from '../../../ui/layout/Table';
 import { SPACING } from '../../../ui/theme/tokens';
 import { listPeriodMetrics } from './summaryCards';
-import { useRunningTimestamp } from './useRunningTimestamp';
 
 const CREST_SIZE = 22;
 
@@ -31,12 +30,9 @@ interface PeriodTableProps {
 /** A row for each team, with a column for each period and one for the full game. */
 function PeriodTable({ analysis, metric, setsWon, testIDPrefix }: PeriodTableProps): ReactNode {
   const { game, tracking, periods, fullGame } = analysis;
-  const timestamp = useRunningTimestamp(
-    game,
-    metric.group === 'possession' ? fullGame.possessionTally : null,
-  );
+  const timestamp = metric.group === 'possession' ? use(TimestampContext) : null;
   const getValues = (scope: ScopeStatistics): MetricValues =>
-    getTrackedValues(metric, getStatisticsAt(scope, timestamp), tracking);
+    getTrackedValues(metric, timestamp === null ? scope.statistics : getStatisticsAt(scope, timestamp), tracking);
   const columnValues = [...periods.map(getValues), setsWon ?? getValues(fullGame)];
   return (
     <Table

@@ -68,11 +68,3 @@ test('the table by period offers the score and what was tracked', () => {
   expect(listPeriodMetrics(analysis).map(({ label }) => label)).toEqual(['Goals', 'Shots on net']);
 });
 
-test('on a tablet, the first card goes beside the key points', () => {
-  const analysis = readAnalysis(startTestGame());
-
-  expect(splitIntoColumns(analysis, ['lead', 'possession'], 3)).toEqual({
-    left: ['possession'],
-    right: ['lead'],
-  });
-});

@@ -78,36 +78,3 @@ export function listSummaryCards(analysis: GameAnalysis, scope: ScopeStatistics)
   return cards.filter((card) => card !== false);
 }
 
-/** Returns a card's approximate height, in comparison rows. */
-function estimateCardHeight(analysis: GameAnalysis, card: SummaryCard): number {
-  switch (card) {
-    case 'lineScore':
-      return 3;
-    case 'possession':
-      return 4;
-    case 'periods':
-      return 5;
-    case 'gameFlow':
-    case 'lead':
-      return 6;
-    default:
-      return listRowMetrics(analysis, card).length + 1;
-  }
-}
-
-/** Puts each card in the shorter of two columns. The left one starts with the key points. */
-export function splitIntoColumns(
-  analysis: GameAnalysis,
-  cards: SummaryCard[],
-  keyPointCount: number,
-): { left: SummaryCard[]; right: SummaryCard[] } {
-  const left: SummaryCard[] = [];
-  const right: SummaryCard[] = [];
-  let heightDifference = keyPointCount > 0 ? keyPointCount + 1 : 0;
-  for (const card of cards) {
-    const isLeft = heightDifference <= 0;
-    (isLeft ? left : right).push(card);
-    heightDifference += (isLeft ? 1 : -1) * estimateCardHeight(analysis, card);
-  }
-  return { left, right };
-}

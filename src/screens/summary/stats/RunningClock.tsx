@@ -1,0 +1,18 @@
+import { createContext, type PropsWithChildren, type ReactNode } from 'react';
+
+/** The current game timestamp. Only the components that read it re-render as the clock runs. */
+export const TimestampContext = createContext(0);
+
+/** Updates `TimestampContext` at each whole second of the scope's running possession time. */
+export function RunningClock({
+  analysis: { game },
+  scope: { possessionTally },
+  children,
+}: PropsWithChildren<ScopeProps>): ReactNode {
+  const timestamp = readGameTimestamp(useStores(), game);
+  const { openSegment } = possessionTally;
+  useClockTick(
+    openSegment && getPossessionStatistics(possessionTally, timestamp)[openSegment.side].possessionMs,
+  );
+  return <TimestampContext value={timestamp}>{children}</TimestampContext>;
+}

@@ -1,0 +1,19 @@
+import { readAnalysis } from '../../../../test/support/analysisSteps';
+import { startTestGame } from '../../../../test/support/storeSteps';
+
+function placeThreeCards(options) {
+  return placeCards(readAnalysis(startTestGame()), ['lead', 'possession', 'periods'], options);
+}
+
+test('in one column, each card is below the previous one', () => {
+  const { left } = placeThreeCards({ keyPointCount: 0, hasTwoColumns: false });
+
+  expect(left.map(({ top }) => top)).toEqual([200, 510, 685]);
+});
+
+test('in two columns, each card goes in the shorter one', () => {
+  expect(placeThreeCards({ keyPointCount: 3, hasTwoColumns: true })).toMatchObject({
+    left: [{ card: 'possession' }],
+    right: [{ card: 'lead' }, { card: 'periods' }],
+  });
+});
