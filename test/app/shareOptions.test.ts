@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { launchStores } from '../../src/state/launch';
 import { recordPlayerEvent } from '../support/playerSteps';
-import { listLabels, readBothSides, readText } from '../support/readScreen';
-import { getControl, pressControl, pressControls } from '../support/renderApp';
+import { readBothSides, readText } from '../support/readScreen';
+import { pressControl, pressControls } from '../support/renderApp';
 import { END_PERIOD, logEvents, renderSummary } from './support/seedGames';
 
 describe('player names', () => {

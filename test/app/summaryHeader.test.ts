@@ -1,12 +1,24 @@
 import { screen } from '@testing-library/react-native';
+import { insertGameRecord } from '../../src/database/queries/gameWrites';
+import { launchStores } from '../../src/state/launch';
 import { buildGame } from '../support/builders';
 import { MINUTE } from '../support/createTestPhone';
 import { recordPlayerEvent } from '../support/playerSteps';
 import { listLabels, readBothSides, readText } from '../support/readScreen';
 import { createAppPhone, pressControl, pressControls, renderApp } from '../support/renderApp';
-import { END_PERIOD, holdPossession, logEvents, renderSummary, renderUnfinishedGame, renderWithGames } from './support/seedGames';
+import {
+  END_PERIOD,
+  holdPossession,
+  logEvents,
+  renderSummary,
+  renderUnfinishedGame,
+  renderWithGames,
+} from './support/seedGames';
 
-const MAYA_SCORES = [holdPossession(1, 4.5 * MINUTE), (stores) => recordPlayerEvent(stores, 1, 'goal', 'Maya #7')];
+const MAYA_SCORES = [
+  holdPossession(1, 4.5 * MINUTE),
+  (stores) => recordPlayerEvent(stores, 1, 'goal', 'Maya #7'),
+];
 
 async function renderStoredGame(overrides) {
   const phone = createAppPhone();
@@ -94,6 +106,8 @@ describe('an entered result', () => {
   test('is shared without statistics', async () => {
     await pressControls(['Share', /^Text/]);
 
-    expect(phone.shareService.shareText).toHaveBeenCalledWith('Hawks 68–62 Owls\nFinal (OT) · Sat 12 Oct');
+    expect(phone.shareService.shareText).toHaveBeenCalledWith(
+      'Hawks 68–62 Owls\nFinal (OT) · Sat 12 Oct',
+    );
   });
 });

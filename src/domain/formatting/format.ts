@@ -16,7 +16,9 @@ export function roundDownToSeconds(durationMs: number): number {
 
 /** Rounds each duration down before adding, so that the sum agrees with its formatted parts. */
 export function formatDurationSum(durationsMs: number[]): string {
-  return formatDuration(durationsMs.reduce((sum, durationMs) => sum + roundDownToSeconds(durationMs), 0));
+  return formatDuration(
+    durationsMs.reduce((sum, durationMs) => sum + roundDownToSeconds(durationMs), 0),
+  );
 }
 
 /** Formats a count with a noun that has a regular plural: "1 game", "2 games". */

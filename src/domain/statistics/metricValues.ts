@@ -1,4 +1,9 @@
-import { formatDuration, formatPercentage, NO_VALUE } from '../formatting/format';
+import {
+  formatDuration,
+  formatPercentage,
+  NO_VALUE,
+  roundDownToSeconds,
+} from '../formatting/format';
 import { mapSides, SIDES, type BySide, type Side } from '../game/sides';
 import { getDistinctName } from '../teams/names';
 import type { TeamIdentity } from '../teams/team';

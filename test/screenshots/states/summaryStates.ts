@@ -26,7 +26,12 @@ export const SUMMARY_STATES = {
   'summary-period': ['live', 'live.summary', 'summary.period.1'],
   'summary-empty': ['empty', startGame, 'live.summary'],
   'summary-goals-only': ['empty', startGame, 'live.stat.1.goal', 'live.summary'],
-  'summary-one-clock': [...LONG_WORD_GAME, 'live.possession.1', 'live.summary', scrollTo('summary.card.possession')],
+  'summary-one-clock': [
+    ...LONG_WORD_GAME,
+    'live.possession.1',
+    'live.summary',
+    scrollTo('summary.card.possession'),
+  ],
   'summary-break': ['sport&system=hurling&counters=2', 'live.endPeriod', 'dialog.confirm'],
   'summary-scorers': ['players&live=none', openGameRow(2)],
   'summary-top-scorers': ['players&live=none', openGameRow(0)],

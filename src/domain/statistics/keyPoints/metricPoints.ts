@@ -103,7 +103,8 @@ function findChange(subject: Subject): Finding | null {
   if (!before || !after) {
     return null;
   }
-  const effect = getEffect(metric, before, after) * (metric.group === 'counters' ? COUNTER_CHANGE_WEIGHT : 1);
+  const effect =
+    getEffect(metric, before, after) * (metric.group === 'counters' ? COUNTER_CHANGE_WEIGHT : 1);
   const isRise = after.value > before.value;
   if (metric.unit === 'percentage') {
     const afterPhrase = describePercentage(analysis.game, metric, after.value);

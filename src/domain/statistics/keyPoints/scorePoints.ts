@@ -55,10 +55,12 @@ function findDecisivePeriod(
     side,
     figure,
     sentence: `${getDistinctName(game.teams, side)} won ${getPeriodPhrase(game, period)} ${figure}.`,
-    effect: DECISIVE_PERIOD_WEIGHT * getCountEffect(
-      convertToScoreCount(analysis, points),
-      convertToScoreCount(analysis, otherPoints),
-    ),
+    effect:
+      DECISIVE_PERIOD_WEIGHT *
+      getCountEffect(
+        convertToScoreCount(analysis, points),
+        convertToScoreCount(analysis, otherPoints),
+      ),
     sources: ['margin', getScoreSource(side, period)],
   };
 }

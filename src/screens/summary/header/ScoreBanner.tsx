@@ -104,6 +104,7 @@ export function ScoreBanner({
           <FittedText
             {...statusProps}
             text={heading.status}
+            maxLines={hasStatusPill ? 2 : 1}
             width={statusWidth}
             testID={`${testIDPrefix}.status`}
           />

@@ -3,21 +3,38 @@ import { StyleSheet, View } from 'react-native';
 import { ICONS } from '../../../components/game/icons';
 import type { GameFacts } from '../../../domain/game/game';
 import { SIDES, type BySide, type Side } from '../../../domain/game/sides';
-import { formatScorerLines, type ScorerLine } from '../../../domain/players/scorerLines';
+import {
+  formatScorerLine,
+  formatScorerLines,
+  type ScorerLine,
+} from '../../../domain/players/scorerLines';
 import { findSport } from '../../../domain/sports/sportLabels';
 import { getDistinctName } from '../../../domain/teams/names';
 import { FittedText } from '../../../ui/text/FittedText';
+import { estimateTextWidth } from '../../../ui/text/textWidth';
 import { Icon } from '../../../ui/theme/Icon';
-import { Text } from '../../../ui/theme/Text';
+import { Text, TYPOGRAPHY } from '../../../ui/theme/Text';
 import { FIXED_COLORS } from '../../../ui/theme/tokens';
 
 // Fractions of the font size.
 const PERIOD_NAME_SIZE = 0.86;
+const DETAIL_WIDTH = 3.8;
 const ICON_COLUMN_WIDTH = 2.6;
 
-/** Returns the width of one team's scorers in a list of `width` and font `size`. */
-export function getScorerColumnWidth(width: number, size: number): number {
-  return (width - size * ICON_COLUMN_WIDTH) / 2;
+function getColumnWidth(listWidth: number, size: number): number {
+  return (listWidth - size * ICON_COLUMN_WIDTH) / 2;
+}
+
+/** Returns the number of lines of text that one side's `lines` take. A first detail never wraps. */
+export function estimateScorerLineCount(
+  lines: ScorerLine[],
+  listWidth: number,
+  size: number,
+): number {
+  const font = { ...TYPOGRAPHY.body, fontSize: size };
+  const countLines = (line: ScorerLine): number =>
+    Math.ceil(estimateTextWidth(formatScorerLine(line), font) / getColumnWidth(listWidth, size));
+  return lines.reduce((sum, line) => sum + (line.details.length > 1 ? countLines(line) : 1), 0);
 }
 
 function limitLines(lines: ScorerLine[], maxLineCount: number): ScorerLine[] {
@@ -29,29 +46,40 @@ function limitLines(lines: ScorerLine[], maxLineCount: number): ScorerLine[] {
 
 interface ScorerProps {
   line: ScorerLine;
+  teammateNames: string[];
   side: Side;
   width: number;
   size: number;
 }
 
-/** Each detail is a text of its own, so that a line wraps only between details. */
-function Scorer({ line, side, width, size }: ScorerProps): ReactNode {
+/** Each detail is a view of its own, so that a line wraps only between details. */
+function Scorer({ line, teammateNames, side, width, size }: ScorerProps): ReactNode {
   const color = FIXED_COLORS.onHeader;
+  const nameWidth = line.details.length > 0 ? width - size * DETAIL_WIDTH : width;
   return (
     <View style={[styles.line, side === 1 && styles.rightAligned]}>
-      <FittedText text={line.name} size={size} width={width} color={color} />
+      <FittedText
+        text={line.name}
+        siblingTexts={teammateNames}
+        size={size}
+        width={nameWidth}
+        color={color}
+      />
       {line.details.map(({ value, periodName }, index) => (
-        <Text key={index} size={size} color={color}>
-          {value !== null && ` ${value}`}
+        <View key={index} style={styles.detail}>
+          {value !== null && <Text size={size} color={color}>{` ${value}`}</Text>}
           {periodName !== null && (
             <Text
+              size={size * PERIOD_NAME_SIZE}
               color={FIXED_COLORS.onHeaderMuted}
-              // A nested line height would replace the outer one on a phone.
-              style={{ fontSize: size * PERIOD_NAME_SIZE, lineHeight: undefined }}
             >{` ${periodName}`}</Text>
           )}
-          {index < line.details.length - 1 && ','}
-        </Text>
+          {index < line.details.length - 1 && (
+            <Text size={size} color={color}>
+              ,
+            </Text>
+          )}
+        </View>
       ))}
     </View>
   );
@@ -76,10 +104,11 @@ export function ScorerList({
   size,
   testIDPrefix,
 }: ScorerListProps): ReactNode {
-  const columnWidth = getScorerColumnWidth(width, size);
+  const columnWidth = getColumnWidth(width, size);
 
   function renderColumn(side: Side): ReactNode {
-    const hasLines = lines[side].length > 0;
+    const names = lines[side].map(({ name }) => name);
+    const hasLines = names.length > 0;
     const label = `Scorers for ${getDistinctName(game.teams, side)}: ${formatScorerLines(lines[side])}`;
     return (
       <View
@@ -89,7 +118,14 @@ export function ScorerList({
         testID={`${testIDPrefix}.scorers.${side}`}
       >
         {limitLines(lines[side], maxLineCount).map((line) => (
-          <Scorer key={line.name} line={line} side={side} width={columnWidth} size={size} />
+          <Scorer
+            key={line.name}
+            line={line}
+            teammateNames={names}
+            side={side}
+            width={columnWidth}
+            size={size}
+          />
         ))}
       </View>
     );
@@ -115,6 +151,7 @@ export function ScorerList({
 
 const styles = StyleSheet.create({
   list: { alignSelf: 'center', flexDirection: 'row', justifyContent: 'space-between' },
-  line: { flexDirection: 'row', flexWrap: 'wrap', marginBottom: 2 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', marginBottom: 2 },
+  detail: { flexDirection: 'row', alignItems: 'baseline' },
   rightAligned: { justifyContent: 'flex-end' },
 });

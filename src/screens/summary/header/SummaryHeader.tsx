@@ -11,12 +11,15 @@ import { SPACING } from '../../../ui/theme/tokens';
 import { ScoreBanner } from './ScoreBanner';
 import { ScorerList } from './ScorerList';
 
-const MAX_WIDTH = 480;
 const MAX_FONT_SCALE = 1.3;
-const MIN_HEIGHT_FOR_FULL_SIZE = 600;
-const COMPACT_SCALE = 0.72;
-/** Keeps the key points in view. The Players pane lists everyone. */
-const MAX_SCORER_LINE_COUNT = 4;
+const MAX_COMPACT_HEIGHT = 600;
+
+// The limit on scorers keeps the key points in view. The Players pane lists everyone.
+const SIZES = {
+  compact: { scale: 0.72, maxWidth: 480, maxScorerCount: 3 },
+  regular: { scale: 1, maxWidth: 480, maxScorerCount: 5 },
+  tablet: { scale: 1.35, maxWidth: 640, maxScorerCount: 8 },
+};
 
 export const SummaryHeader = memo(function SummaryHeader({
   record,
@@ -24,8 +27,10 @@ export const SummaryHeader = memo(function SummaryHeader({
   record: GameRecord;
 }): ReactNode {
   const { game } = record;
-  const width = Math.min(MAX_WIDTH, useContentLayout().width);
-  const isFullSize = useSafeAreaFrame().height >= MIN_HEIGHT_FOR_FULL_SIZE;
+  const layout = useContentLayout();
+  const phoneSize = useSafeAreaFrame().height < MAX_COMPACT_HEIGHT ? 'compact' : 'regular';
+  const { scale, maxWidth, maxScorerCount } = SIZES[layout.isTablet ? 'tablet' : phoneSize];
+  const width = Math.min(maxWidth, layout.width);
   return (
     <MaxFontScaleContext value={MAX_FONT_SCALE}>
       <View style={styles.header}>
@@ -33,13 +38,13 @@ export const SummaryHeader = memo(function SummaryHeader({
           teams={game.teams}
           heading={getScoreHeading(game)}
           width={width}
-          scale={isFullSize ? 1 : COMPACT_SCALE}
+          scale={scale}
           testIDPrefix="summary"
         />
         <ScorerList
           game={game}
           lines={listScorerLines(record, usePlayerDirectory())}
-          maxLineCount={MAX_SCORER_LINE_COUNT}
+          maxLineCount={maxScorerCount}
           width={width}
           size={TYPOGRAPHY.caption.fontSize}
           testIDPrefix="summary"

@@ -13,38 +13,35 @@ import { formatScore } from '../../../domain/formatting/formatScore';
 import { getPeriodName, getShortPeriodName } from '../../../domain/game/periods';
 import { getPoints } from '../../../domain/game/score';
 import { SIDES } from '../../../domain/game/sides';
-import { formatScorerLine } from '../../../domain/players/scorerLines';
 import { isPlayedInSets } from '../../../domain/sports/scoringSystems';
 import type { GameReport } from '../../../domain/statistics/gameReport';
 import { isolateName } from '../../../domain/teams/names';
 import { FittedText } from '../../../ui/text/FittedText';
-import { estimateTextWidth } from '../../../ui/text/textWidth';
-import { Text, TYPOGRAPHY } from '../../../ui/theme/Text';
+import { Text } from '../../../ui/theme/Text';
 import { SPACING } from '../../../ui/theme/tokens';
 import { ComparisonRow } from '../ComparisonRow';
 import { ScoreBanner } from '../header/ScoreBanner';
-import { getScorerColumnWidth, ScorerList } from '../header/ScorerList';
+import { estimateScorerLineCount, ScorerList } from '../header/ScorerList';
 import { selectPosterRows } from './posterRows';
 import { ScoreBackdrop } from './ScoreBackdrop';
 
 const BANNER_SCALE = 1.8;
 const ROW_SCALE = 1.2;
 const SCORER_SIZE = 18;
-const MAX_SCORER_COUNT = 6;
+const MAX_SCORER_COUNT = 11;
 const MAX_PANEL_ROW_COUNT = 5;
 /** A row of the panel is about as high as this many lines of scorers. */
-const SCORER_LINES_PER_ROW = 2.3;
+const SCORER_LINES_PER_ROW = 2.5;
 const MAX_PERIOD_COUNT = 6;
 
 /** Returns the number of rows that fit in the panel below the scorers. */
 function countPanelRows({ scorerLines }: GameReport): number {
-  const columnWidth = getScorerColumnWidth(POSTER_CONTENT_WIDTH, SCORER_SIZE);
-  const font = { ...TYPOGRAPHY.body, fontSize: SCORER_SIZE };
   const lineCounts = SIDES.map((side) =>
-    scorerLines[side]
-      .slice(0, MAX_SCORER_COUNT)
-      .map((line) => Math.ceil(estimateTextWidth(formatScorerLine(line), font) / columnWidth))
-      .reduce((sum, lineCount) => sum + lineCount, 0),
+    estimateScorerLineCount(
+      scorerLines[side].slice(0, MAX_SCORER_COUNT),
+      POSTER_CONTENT_WIDTH,
+      SCORER_SIZE,
+    ),
   );
   return MAX_PANEL_ROW_COUNT - Math.ceil(Math.max(...lineCounts) / SCORER_LINES_PER_ROW);
 }
@@ -134,6 +131,6 @@ export function GamePoster({ report }: { report: GameReport }): ReactNode {
 
 const styles = StyleSheet.create({
   result: { flex: 1, justifyContent: 'center', gap: SPACING.lg },
-  periods: { flexDirection: 'row' },
+  periods: { flexDirection: 'row', paddingBottom: SPACING.xs },
   period: { alignItems: 'center' },
 });

@@ -35,7 +35,10 @@ interface KeyPointsCardProps {
   keyPoints: KeyPoint[];
 }
 
-export const KeyPointsCard = memo(function KeyPointsCard({ teams, keyPoints }: KeyPointsCardProps): ReactNode {
+export const KeyPointsCard = memo(function KeyPointsCard({
+  teams,
+  keyPoints,
+}: KeyPointsCardProps): ReactNode {
   return (
     <Card title="Key points" testID="summary.card.keyPoints">
       {keyPoints.map((keyPoint) => (

@@ -17,11 +17,13 @@ import type { TeamIdentity } from '../../../domain/teams/team';
 import { Card, useCardContentWidth } from '../../../ui/layout/Card';
 import { ChartFigure, useChartTheme } from '../../../ui/layout/Chart';
 import { useContentLayout } from '../../../ui/layout/layout';
-import { FittedText } from '../../../ui/text/FittedText';
-import { Text } from '../../../ui/theme/Text';
+import { estimateTextWidth } from '../../../ui/text/textWidth';
+import { Text, TYPOGRAPHY } from '../../../ui/theme/Text';
 import { useColors } from '../../../ui/theme/theme';
+import { SPACING } from '../../../ui/theme/tokens';
 import { CardNote } from './CardNote';
 import { DefinitionsButton } from './DefinitionsButton';
+import { TimestampContext } from './RunningClock';
 import type { ScopeProps } from './ScopeProps';
 
 const DEFINITIONS = [POSSESSION_PCT, POSSESSION_TIME];
@@ -59,6 +61,31 @@ const Donut = memo(function Donut({ teams, team1Pct, size }: DonutProps): ReactN
   );
 });
 
+/** Returns the one font size at which each of `texts` fits on a line of `width`. */
+function getShareSize(texts: string[], width: number): number {
+  const textWidth = Math.max(...texts.map((text) => estimateTextWidth(text, TYPOGRAPHY.clock)));
+  return Math.floor(TYPOGRAPHY.clock.fontSize * Math.min(1, width / textWidth));
+}
+
+/** Hidden from screen readers, because each side's figures have its name in their label. */
+function TeamNames({ teams }: { teams: BySide<TeamIdentity> }): ReactNode {
+  const width = (useCardContentWidth() - SPACING.lg) / 2;
+  return (
+    <View aria-hidden style={styles.names}>
+      {SIDES.map((side) => (
+        <TeamName
+          key={side}
+          name={teams[side].name}
+          opponentName={teams[getOpponent(side)].name}
+          variant="captionStrong"
+          width={width}
+          isMuted
+        />
+      ))}
+    </View>
+  );
+}
+
 function PossessionSplit({ analysis: { game }, scope }: ScopeProps): ReactNode {
   const { teams } = game;
   const possession = getPossessionStatistics(scope.possessionTally, use(TimestampContext));
@@ -67,11 +94,15 @@ function PossessionSplit({ analysis: { game }, scope }: ScopeProps): ReactNode {
   const palettes = useTeamPalettes(teams);
   const donutSize = useContentLayout().isNarrow ? 116 : 138;
   const sideWidth = (useCardContentWidth() - donutSize) / 2;
+  const shareSize = getShareSize(
+    SIDES.map((side) => formatPercentage(shares[side])),
+    sideWidth,
+  );
 
   function renderSide(side: Side): ReactNode {
     const share = formatPercentage(shares[side]);
     const time = formatDuration(possession[side].possessionMs);
-    const textProps = { width: sideWidth, align: side === 1 ? 'left' : 'right' } as const;
+    const align = side === 1 ? 'left' : 'right';
     return (
       <View
         accessible
@@ -79,27 +110,24 @@ function PossessionSplit({ analysis: { game }, scope }: ScopeProps): ReactNode {
         aria-label={`${getDistinctName(teams, side)} possession, ${share}, ${time}`}
         style={styles.side}
       >
-        <TeamName
-          {...textProps}
-          name={teams[side].name}
-          opponentName={teams[getOpponent(side)].name}
-          variant="captionStrong"
-          isMuted
-        />
-        <FittedText
-          {...textProps}
-          text={share}
+        <Text
           variant="clock"
+          size={shareSize}
           color={palettes[side].text}
+          align={align}
+          allowFontScaling={false}
           testID={`summary.possessionPct.${side}`}
-        />
-        <FittedText
-          {...textProps}
-          text={time}
+        >
+          {share}
+        </Text>
+        <Text
           variant="value"
-          maxFontSizeMultiplier={1.2}
+          align={align}
+          maxFontSizeMultiplier={1.1}
           testID={`summary.possessionTime.${side}`}
-        />
+        >
+          {time}
+        </Text>
       </View>
     );
   }
@@ -140,6 +168,7 @@ export function PossessionCard({ analysis, scope }: ScopeProps): ReactNode {
       {timedSide && !otherTimedSide && (
         <CardNote text={`The clock ran only for ${getDistinctName(teams, timedSide)}.`} />
       )}
+      <TeamNames teams={teams} />
       <PossessionSplit analysis={analysis} scope={scope} />
     </Card>
   );
@@ -147,7 +176,8 @@ export function PossessionCard({ analysis, scope }: ScopeProps): ReactNode {
 
 const styles = StyleSheet.create({
   // The negative margin cancels the chart's own padding.
-  row: { flexDirection: 'row', alignItems: 'center', marginVertical: -6 },
+  row: { flexDirection: 'row', alignItems: 'center', marginTop: -14, marginBottom: -6 },
+  names: { flexDirection: 'row', justifyContent: 'space-between' },
   side: { flex: 1, gap: 2 },
   donutLabel: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -11,16 +11,21 @@ import { useEarlierFigures } from '../../../state/queries/useEarlierFigures';
 import { useStores } from '../../../state/StoresContext';
 import { Columns } from '../../../ui/layout/Columns';
 import { useContentLayout } from '../../../ui/layout/layout';
+import { placeCards, type PlacedCard } from './cardLayout';
 import { GameFlowCard } from './GameFlowCard';
 import { KeyPointsCard } from './KeyPointsCard';
 import { LeadCard } from './LeadCard';
 import { MetricCard } from './MetricCard';
 import { LineScoreCard, PeriodsCard } from './periodCards';
 import { PossessionCard } from './PossessionCard';
+import { RunningClock } from './RunningClock';
 import type { ScopeProps } from './ScopeProps';
-import { listSummaryCards, splitIntoColumns, type SummaryCard } from './summaryCards';
+import { listSummaryCards, type SummaryCard } from './summaryCards';
 
-const StatsCard = memo(function StatsCard({ card, ...props }: ScopeProps & { card: SummaryCard }): ReactNode {
+const StatsCard = memo(function StatsCard({
+  card,
+  ...props
+}: ScopeProps & { card: SummaryCard }): ReactNode {
   switch (card) {
     case 'lineScore':
       return <LineScoreCard analysis={props.analysis} />;

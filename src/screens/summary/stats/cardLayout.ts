@@ -1,3 +1,6 @@
+import type { GameAnalysis } from '../../../domain/statistics/gameAnalysis';
+import { listRowMetrics, type SummaryCard } from './summaryCards';
+
 // Heights are in points. Each is a lower bound, so that no card in view is taken to be out of it.
 
 /** The header and the pane switch. */
@@ -16,7 +19,7 @@ function estimateCardHeight(analysis: GameAnalysis, card: SummaryCard): number {
     case 'lineScore':
       return 135;
     case 'possession':
-      return 175;
+      return 195;
     case 'periods':
       return 225;
     case 'gameFlow':

@@ -15,6 +15,7 @@ import { ChipChoice } from '../../../ui/controls/Chip';
 import { Card } from '../../../ui/layout/Card';
 import { Table } from '../../../ui/layout/Table';
 import { SPACING } from '../../../ui/theme/tokens';
+import { TimestampContext } from './RunningClock';
 import { listPeriodMetrics } from './summaryCards';
 
 const CREST_SIZE = 22;
@@ -32,7 +33,11 @@ function PeriodTable({ analysis, metric, setsWon, testIDPrefix }: PeriodTablePro
   const { game, tracking, periods, fullGame } = analysis;
   const timestamp = metric.group === 'possession' ? use(TimestampContext) : null;
   const getValues = (scope: ScopeStatistics): MetricValues =>
-    getTrackedValues(metric, timestamp === null ? scope.statistics : getStatisticsAt(scope, timestamp), tracking);
+    getTrackedValues(
+      metric,
+      timestamp === null ? scope.statistics : getStatisticsAt(scope, timestamp),
+      tracking,
+    );
   const columnValues = [...periods.map(getValues), setsWon ?? getValues(fullGame)];
   return (
     <Table

@@ -8,7 +8,7 @@ import {
 import { MINUTE } from '../../../../test/support/createTestPhone';
 import { holdPossession, startTestGame } from '../../../../test/support/storeSteps';
 import { endLivePeriod } from '../../../state/actions/liveActions';
-import { listPeriodMetrics, listSummaryCards, splitIntoColumns } from './summaryCards';
+import { listPeriodMetrics, listSummaryCards } from './summaryCards';
 
 function readCards(stores) {
   const analysis = readAnalysis(stores);
@@ -67,4 +67,3 @@ test('the table by period offers the score and what was tracked', () => {
 
   expect(listPeriodMetrics(analysis).map(({ label }) => label)).toEqual(['Goals', 'Shots on net']);
 });
-

@@ -77,4 +77,3 @@ export function listSummaryCards(analysis: GameAnalysis, scope: ScopeStatistics)
   ];
   return cards.filter((card) => card !== false);
 }
-
