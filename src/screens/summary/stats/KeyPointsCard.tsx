@@ -5,11 +5,12 @@ import type { KeyPoint } from '../../../domain/statistics/keyPoints/keyPoint';
 import type { TeamColor, TeamIdentity } from '../../../domain/teams/team';
 import { Card } from '../../../ui/layout/Card';
 import { FittedText } from '../../../ui/text/FittedText';
-import { Text } from '../../../ui/theme/Text';
 import { useTeamPalette, useTintOnSurface } from '../../../ui/theme/theme';
 import { RADIUS, SPACING } from '../../../ui/theme/tokens';
 
 const PILL_WIDTH = 62;
+/** Enough for any sentence at the largest text size, so that only a long name shrinks it. */
+const MAX_LINE_COUNT = 20;
 
 function KeyPointRow({ keyPoint, color }: { keyPoint: KeyPoint; color: TeamColor }): ReactNode {
   return (
@@ -23,9 +24,13 @@ function KeyPointRow({ keyPoint, color }: { keyPoint: KeyPoint; color: TeamColor
           color={useTeamPalette(color).text}
         />
       </View>
-      <Text variant="bodySmall" style={styles.sentence} testID="summary.keyPoint">
-        {keyPoint.sentence}
-      </Text>
+      <FittedText
+        text={keyPoint.sentence}
+        variant="bodySmall"
+        maxLines={MAX_LINE_COUNT}
+        style={styles.sentence}
+        testID="summary.keyPoint"
+      />
     </View>
   );
 }
