@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { Player, Rosters } from '../../domain/players/player';
+import type { Player } from '../../domain/players/player';
 import { createPlayerDirectory, type PlayerDirectory } from '../../domain/players/playerNames';
 import type { Stores } from '../stores';
 import { useSettings, useStores } from '../StoresContext';
@@ -15,10 +15,6 @@ export function getPlayerDirectory(players: Player[], areNamesShown: boolean): P
   const directory = cache.get(players) ?? createPlayerDirectory(players, areNamesShown);
   cache.set(players, directory);
   return directory;
-}
-
-export function useRosters(): Rosters {
-  return useStore(useStores().rosterStore);
 }
 
 export function usePlayers(): Player[] {
