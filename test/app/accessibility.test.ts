@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Animated } from 'react-native';
 import { SECOND } from '../support/createTestPhone';
+import { UNDO } from '../support/gameSteps';
 import {
   listAccessibleNames,
   listHeadings,
@@ -116,11 +117,11 @@ describe('announcements', () => {
   test('each toast is announced, even when its text repeats', async () => {
     await renderUnfinishedGame({ steps: [logEvents(1, 'goal', 2)] });
 
-    await pressControls(['Undo', 'Undo']);
+    await pressControls([UNDO, UNDO]);
 
     expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
-      ['Undid Hawks Goal'],
-      ['Undid Hawks Goal'],
+      ['Undid Hawks Goal. Put back'],
+      ['Undid Hawks Goal. Put back'],
     ]);
   });
 
@@ -189,7 +190,7 @@ describe('motion', () => {
   /** Pulses the score, shows a toast, opens a sheet and a screen, and returns the animations. */
   async function recordAnimations() {
     const timingSpy = jest.spyOn(Animated, 'timing');
-    await pressControls([/^Hawks Goal/, 'Undo', 'Game menu', 'How to track']);
+    await pressControls([/^Hawks Goal/, UNDO, 'Game menu', 'How to track']);
     const configs = timingSpy.mock.calls.map(([, config]) => config);
     timingSpy.mockRestore();
     return configs;

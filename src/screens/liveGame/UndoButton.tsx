@@ -1,10 +1,10 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatEventName } from '../../domain/formatting/formatEvent';
 import { getEventDefinition } from '../../domain/sports/eventDefinitions';
 import type { EventDefinition } from '../../domain/sports/scoringSystem';
 import { getScoringSystem } from '../../domain/sports/scoringSystems';
-import { getDistinctName } from '../../domain/teams/names';
 import { undoLastEvent } from '../../state/actions/undoActions';
 import { useLiveGame, useStores } from '../../state/StoresContext';
 import { Pressable } from '../../ui/controls/Pressable';
@@ -25,17 +25,19 @@ function chooseEventLabel({ label, shortLabel = label }: EventDefinition, width:
 /** Names the event that it would void, in that team's color. */
 export function UndoButton({ width }: { width: number }): ReactNode {
   const stores = useStores();
-  const teams = useLiveGame((game) => game.teams);
   const system = useLiveGame(getScoringSystem);
-  const side = useLiveGame((game) => game.latestEvent?.side ?? 1);
-  const type = useLiveGame((game) => game.latestEvent?.type);
-  const palette = useTeamPalette(teams[side].color);
+  const { eventName, type, color } = useLiveGame((game) => ({
+    eventName: game.latestEvent && formatEventName(game, game.latestEvent),
+    type: game.latestEvent?.type,
+    color: game.teams[game.latestEvent?.side ?? 1].color,
+  }));
+  const palette = useTeamPalette(color);
   const definition = type === undefined ? null : getEventDefinition(system, type);
   const textWidth = width - ICON_SIZE - SPACING.xs;
 
   return (
     <Pressable
-      label={definition ? `Undo ${getDistinctName(teams, side)} ${definition.label}` : 'Undo'}
+      label={eventName ? `Undo ${eventName}` : 'Undo'}
       isDisabled={!definition}
       isRapid
       feedback="opacity"
