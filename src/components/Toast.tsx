@@ -10,6 +10,7 @@ import { useStores, useToast } from '../state/StoresContext';
 import { Pressable } from '../ui/controls/Pressable';
 import { useMeasuredWidth } from '../ui/layout/layout';
 import { FittedText } from '../ui/text/FittedText';
+import { omitMiddleWords } from '../ui/text/fitText';
 import { estimateTextWidth } from '../ui/text/textWidth';
 import { Icon } from '../ui/theme/Icon';
 import { useTransitionProgress } from '../ui/theme/motion';
@@ -51,9 +52,10 @@ interface ContentProps {
 function Message({ toast: { kind, message }, width }: ContentProps): ReactNode {
   const smallestFont = { ...TYPOGRAPHY.labelSmall, fontSize: MIN_FONT_SIZE };
   const isLong = estimateTextWidth(message, smallestFont) > 2 * width * WRAP_EFFICIENCY;
+  const text = isLong ? omitMiddleWords(message, { ...smallestFont, width, maxLines: 3 }) : message;
   return (
     <FittedText
-      text={message}
+      text={text}
       variant="labelSmall"
       size={isLong ? MIN_FONT_SIZE : undefined}
       maxLines={isLong ? 3 : 2}

@@ -170,7 +170,7 @@ describe('covered content is hidden from screen readers', () => {
 
     await pressControl('End Game');
 
-    expect(listLabels(/./)).toEqual(['End Game', 'Cancel', 'Close']);
+    expect(listLabels(/./)).toEqual(['End Game', 'Decided by a shootout', 'Cancel', 'Close']);
   });
 });
 

@@ -1,5 +1,5 @@
 import { FONTS } from '../theme/tokens';
-import { fitText } from './fitText';
+import { fitText, omitMiddleWords } from './fitText';
 import { estimateTextWidth } from './textWidth';
 
 const FONT = { fontFamily: FONTS.semiBold, fontSize: 16 };
@@ -89,4 +89,16 @@ describe.each([
 
     expect(exceededWidths).toEqual([]);
   });
+});
+
+test('omitMiddleWords keeps the first word and as many last words as fit', () => {
+  const width = estimateTextWidth('Undid …U12 Red Goal', FONT);
+
+  const text = omitMiddleWords('Undid Riverside United U12 Red Goal', {
+    ...FONT,
+    width,
+    maxLines: 1,
+  });
+
+  expect(text).toBe('Undid …U12 Red Goal');
 });

@@ -5,10 +5,13 @@ const FONT_SIZE_STEP = 0.5;
 /** A word with the hyphens and spaces that follow it. */
 const WORD = /[- ]*[^- ]+[- ]*/g;
 
-interface FitConstraints extends Font {
-  minFontSize: number;
+interface WrapConstraints extends Font {
   width: number;
   maxLines: number;
+}
+
+interface FitConstraints extends WrapConstraints {
+  minFontSize: number;
   /** The texts from which a truncation must stay distinguishable. It can include the text itself. */
   siblingTexts: readonly string[];
 }
@@ -22,7 +25,7 @@ interface TextFit {
 function wrapText(
   text: string,
   fontSize: number,
-  { fontFamily, width, maxLines }: FitConstraints,
+  { fontFamily, width, maxLines }: WrapConstraints,
 ): string | null {
   const isWithinWidth = (line: string): boolean =>
     estimateTextWidth(line.trimEnd(), { fontFamily, fontSize }) <= width;
@@ -77,4 +80,15 @@ export function fitText(text: string, constraints: FitConstraints): TextFit {
     }
   }
   return { text: truncations.at(-1) ?? text, fontSize: constraints.minFontSize };
+}
+
+/** Drops words after the first until `text` fits, for a sentence whose last words matter most. */
+export function omitMiddleWords(text: string, constraints: WrapConstraints): string {
+  const [firstWord, ...words] = text.split(' ');
+  const shortTexts = words
+    .slice(1)
+    .map((_, index) => `${firstWord} …${words.slice(index + 1).join(' ')}`);
+  const isFitting = (candidate: string): boolean =>
+    wrapText(candidate, constraints.fontSize, constraints) !== null;
+  return [text, ...shortTexts].find(isFitting) ?? text;
 }
