@@ -25,7 +25,7 @@ export interface LeagueTeam {
   playerIds: string[];
 }
 
-export interface LeagueGame {
+interface LeagueGame {
   setup: GameSetup;
   teams: BySide<LeagueTeam>;
   createdAt: number;

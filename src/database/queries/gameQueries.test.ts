@@ -1,16 +1,23 @@
 import { buildSetup } from '../../../test/support/builders';
 import { HOUR, START_TIME } from '../../../test/support/createTestPhone';
+import { playWin, readListings } from '../../../test/support/leagueSteps';
 import {
   advanceTime,
   getLiveGame,
   recordEvents,
   relaunchStores,
   startTestGame,
+  launchTestStores,
 } from '../../../test/support/storeSteps';
 import { getScore } from '../../domain/game/score';
 import { reopenFinishedGame, startGame } from '../../state/actions/gameActions';
 import { undoLastEvent } from '../../state/actions/undoActions';
-import { selectGameIds, selectGameList, selectGameRecord } from './gameQueries';
+import {
+  selectEarlierResults,
+  selectGameIds,
+  selectGameList,
+  selectGameRecord,
+} from './gameQueries';
 
 test('the list is newest first', () => {
   const stores = startTestGame();
@@ -44,6 +51,19 @@ test('a limited list includes the unfinished game, however old', () => {
     newestGameId,
     oldestGameId,
   ]);
+});
+
+test('a team’s earlier results are found in any spelling, without the game itself', () => {
+  const stores = launchTestStores();
+  playWin(stores, 'Ünïon', 'Owls');
+  playWin(stores, 'Bears', 'Owls');
+  playWin(stores, 'Bears', 'ÜNÏON');
+  playWin(stores, 'Ünïon', 'Lions');
+  const [latest, third, , first] = readListings(stores);
+
+  const results = selectEarlierResults(stores.database, 'ünïon', latest.playedAt, 10);
+
+  expect(results).toEqual([third, first]);
 });
 
 describe('a damaged game', () => {

@@ -4,7 +4,7 @@ import { findNameError, isSameName, sanitizeName } from '../teams/names';
 import { getRecordSport, type SportSetup } from '../teams/recordSport';
 
 /** Bonus points, or a deduction when `points` is negative. */
-export interface PointAdjustment {
+interface PointAdjustment {
   teamName: string;
   points: number;
 }

@@ -4,7 +4,7 @@ import type { TablePoints } from '../sports/scoringSystem';
 export type TablePointsField = keyof TablePoints;
 
 /** The points as typed. A blank overtime field means the same as any other win or loss. */
-export type TablePointsForm = Record<TablePointsField, string>;
+type TablePointsForm = Record<TablePointsField, string>;
 
 const MAX_POINTS = 99;
 const OPTIONAL_FIELDS: TablePointsField[] = ['overtimeWin', 'overtimeLoss'];

@@ -4,7 +4,7 @@ import { getOpponent, type Side } from '../game/sides';
 import { formatShootout, getGameScoreParts } from './formatScore';
 
 /** A result for a narrow cell, whatever its score format. */
-export interface CompactResult {
+interface CompactResult {
   /** Such as "29–19". */
   totals: string;
   /** Such as "1-26 – 0-19", "4–3 pens" and "Overtime". */

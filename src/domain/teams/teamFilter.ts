@@ -14,7 +14,7 @@ export interface TeamFilter {
 export const DEFAULT_TEAM_FILTER: TeamFilter = { sportKey: null, competition: null, year: null };
 
 /** Each list is newest first, and empty when it would offer no choice. */
-export interface FilterOptions {
+interface FilterOptions {
   sports: RecordSport[];
   competitions: string[];
   years: number[];

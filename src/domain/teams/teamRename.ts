@@ -4,7 +4,7 @@ import { getOpponent, SIDES } from '../game/sides';
 import { memoize } from '../memoize';
 import { findNameError, getNameKey, isFallbackName, isolateName, sanitizeName } from './names';
 
-export interface TeamRename {
+interface TeamRename {
   /** The name that the team gets. A merge keeps the existing team's spelling. */
   name: string;
   isMerge: boolean;

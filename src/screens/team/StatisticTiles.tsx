@@ -44,7 +44,7 @@ function Tile({ figure, width }: { figure: TeamFigure; width: number }): ReactNo
   );
 }
 
-/** Returns rows of nearly equal length, so that seven tiles are 3, 2 and 2 and none is alone. */
+/** Returns rows of nearly equal length, so that seven tiles are 3, 2 and 2, not 3, 3 and 1. */
 function splitIntoRows(figures: TeamFigure[], maxColumnCount: number): TeamFigure[][] {
   if (figures.length <= maxColumnCount) {
     return [figures];

@@ -27,6 +27,7 @@ export const COMPETITION_STATES = {
   'competition-results-long-names': [...LONG_NAMES, 'competition.pane.results'],
   'competition-scorers': [...LEAGUE, 'competition.pane.scorers'],
   'competition-scorers-long-names': [...LONG_NAMES, 'competition.pane.scorers'],
+  'competition-picker': [...LONG_NAMES, 'competition.addResult', 'result.competition'],
   'competition-edit': EDIT,
   'competition-rename': [...EDIT, 'competition.rename', fillField('dialog.name', 'county cup')],
   'competition-rules': [...EDIT, 'competition.rules'],

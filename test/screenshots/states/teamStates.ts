@@ -23,5 +23,6 @@ export const TEAM_STATES = {
   'team-basketball': ['league&longNames&sport=Basketball', ...TEAM_PAGE],
   'team-volleyball': ['league&sport=Volleyball&players=0', ...TEAM_PAGE],
   'team-results-only': ['league&games=0&players=0', 'tab.teams', tapButton(/^Harbour City/)],
+  'team-idle-clock': ['manyIdleSpells', ...TEAM_PAGE, scrollTo('team.idleGame')],
   'team-rename': ['season', ...TEAM_PAGE, 'team.rename', fillField('dialog.name', 'owls')],
 };

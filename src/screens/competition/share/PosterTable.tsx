@@ -16,7 +16,7 @@ const MAX_NAME_SIZE = 19;
 const COLUMN_GAP = 14;
 const POSITION_WIDTH = 24;
 
-export interface PosterRow {
+interface PosterRow {
   key: string;
   position: number;
   identity: TeamIdentity;
