@@ -54,7 +54,7 @@ function replaceRows<Row extends { sequence: number }>(
   return [...new Map(rows.concat(changedRows).map((row) => [row.sequence, row])).values()];
 }
 
-/** Returns `record` as the database holds it once `change`, which deletes no row, is written. */
+/** Returns `record` as the database holds it once `change` is written. */
 export function applyChange(record: GameRecord, change: GameChange): GameRecord {
   return {
     game: change.game,

@@ -16,7 +16,7 @@ export interface IdleSpell extends TimeRange {
   segment: PossessionSegment;
 }
 
-export function getIdleThresholdMs(game: GameFacts): number {
+function getIdleThresholdMs(game: GameFacts): number {
   return (getScoringSystem(game).idleMinutes ?? DEFAULT_IDLE_MINUTES) * millisecondsInMinute;
 }
 

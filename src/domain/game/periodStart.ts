@@ -40,11 +40,10 @@ function countPeriodEvents(game: Game, period: number): number {
 
 /** Returns the periods that a tap started and from which `change` took an event or a segment. */
 export function listReducedTapPeriods(previousGame: Game, change: GameChange): number[] {
-  const { game, events = [], segments = [], deletedSegments = [] } = change;
+  const { game, events = [], segments = [] } = change;
   const removedRows = [
     ...events.filter((event) => !isTimedEvent(event)),
     ...segments.filter((segment) => segment.isVoided),
-    ...deletedSegments,
   ];
   if (removedRows.length === 0) {
     return [];
