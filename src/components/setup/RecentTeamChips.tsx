@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { isSameName } from '../../domain/teams/names';
 import type { TeamIdentity } from '../../domain/teams/team';
 import { Chip, ChipGroup, ChipRow } from '../../ui/controls/Chip';
+import { useContentLayout } from '../../ui/layout/layout';
 import { Crest } from '../team/Crest';
 
 interface RecentTeamChipsProps {
@@ -20,7 +21,9 @@ export function RecentTeamChips({
   onSelect,
   testID,
 }: RecentTeamChipsProps): ReactNode {
-  const Container = isWrapped ? ChipGroup : ChipRow;
+  // On the smallest phones most chips would take a line each.
+  const { isNarrow } = useContentLayout();
+  const Container = isWrapped && !isNarrow ? ChipGroup : ChipRow;
   return (
     recentTeams.length > 0 && (
       <Container label="Recent teams">

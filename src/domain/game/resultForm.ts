@@ -30,17 +30,17 @@ export type ResultFields = GameSetup & Pick<GameFacts, 'playedAt' | 'shootout' |
 
 const BLANK_TEXTS: BySide<string> = { 1: '', 2: '' };
 
-/** Returns a form with no teams or score. */
+/** Returns a form with no score. */
 export function createResultForm(
-  round: Omit<CompetitionSetup, 'teams'> & Pick<ResultForm, 'playedAt'>,
+  fixture: CompetitionSetup & Pick<ResultForm, 'playedAt'>,
 ): ResultForm {
   return {
-    sport: round.sport,
-    scoringSystemId: round.scoringSystemId,
-    hasScoringOverride: round.hasScoringOverride,
-    competition: round.competition,
-    playedAt: round.playedAt,
-    teams: createDefaultSetup(BLANK_TEXTS).teams,
+    sport: fixture.sport,
+    scoringSystemId: fixture.scoringSystemId,
+    hasScoringOverride: fixture.hasScoringOverride,
+    competition: fixture.competition,
+    playedAt: fixture.playedAt,
+    teams: fixture.teams,
     scoreTexts: BLANK_TEXTS,
     goalTexts: BLANK_TEXTS,
     decision: 'fullTime',
@@ -64,7 +64,6 @@ export function convertToResultForm(game: ResultFields, result: EnteredResult): 
   const decisionInPlay = isAfterOvertime ? 'overtime' : 'fullTime';
   return {
     ...createResultForm(game),
-    teams: game.teams,
     scoreTexts: mapSides((side) =>
       String(score[side] - calculateGoalPoints(game, goalCounts?.[side])),
     ),

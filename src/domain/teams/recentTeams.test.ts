@@ -1,5 +1,10 @@
 import { buildTeams } from '../../../test/support/builders';
-import { listRecentTeams, moveEnteredTeamsLast, pickRecentTeam } from './recentTeams';
+import {
+  createBlankTeams,
+  listRecentTeams,
+  moveEnteredTeamsLast,
+  pickRecentTeam,
+} from './recentTeams';
 
 const FOXES = { name: 'Foxes', color: 'orange' };
 
@@ -37,4 +42,8 @@ test('the prefilled teams alone are not offered', () => {
   const teams = buildTeams();
 
   expect(moveEnteredTeamsLast([teams[1], teams[2]], teams)).toEqual([]);
+});
+
+test('new teams get the colors that the fewest teams have', () => {
+  expect(createBlankTeams([FOXES])).toMatchObject({ 1: { color: 'blue' }, 2: { color: 'red' } });
 });

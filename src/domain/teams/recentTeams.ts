@@ -2,7 +2,7 @@ import type { GameSetup } from '../game/game';
 import { getOpponent, SIDES, type BySide, type Side } from '../game/sides';
 import { memoize } from '../memoize';
 import { getNameKey, isBlankName, isFallbackName, isSameName } from './names';
-import { replaceTeam, type TeamIdentity } from './team';
+import { replaceTeam, TEAM_COLORS, type TeamColor, type TeamIdentity } from './team';
 
 /** Returns each named team of `games`, which are newest first, in its latest spelling and color. */
 export function listRecentTeams(games: Pick<GameSetup, 'teams'>[]): TeamIdentity[] {
@@ -45,4 +45,14 @@ export function moveEnteredTeamsLast(
     SIDES.some((side) => isSameName(name, teams[side].name));
   const otherTeams = recentTeams.filter((team) => !isEntered(team));
   return otherTeams.length === 0 ? [] : [...otherTeams, ...recentTeams.filter(isEntered)];
+}
+
+/** Returns two blank teams in the least used colors, so that a league's new teams get different crests. */
+export function createBlankTeams(recentTeams: TeamIdentity[]): BySide<TeamIdentity> {
+  const countUses = (color: TeamColor): number =>
+    recentTeams.filter((team) => team.color === color).length;
+  const [firstColor = 'blue', secondColor = 'orange'] = [...TEAM_COLORS].sort(
+    (first, second) => countUses(first) - countUses(second),
+  );
+  return { 1: { name: '', color: firstColor }, 2: { name: '', color: secondColor } };
 }

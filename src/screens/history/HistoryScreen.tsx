@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { TabTitleBar } from '../../components/TitleBar';
 import type { GameList } from '../../domain/game/game';
-import { useNavigation } from '../../navigation/NavigationContext';
 import { useGameList } from '../../state/queries/useGameList';
-import { Chip } from '../../ui/controls/Chip';
 import { IconButton } from '../../ui/controls/IconButton';
+import { AddResultButton } from './AddResultButton';
 import { EmptyHistory } from './EmptyHistory';
 import { HistoryList } from './HistoryList';
 import { SearchBar } from './SearchBar';
@@ -21,7 +20,6 @@ interface SearchableHistoryProps {
 }
 
 function SearchableHistory({ gameList, onRequestAllGames }: SearchableHistoryProps): ReactNode {
-  const navigation = useNavigation();
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);
 
@@ -37,12 +35,7 @@ function SearchableHistory({ gameList, onRequestAllGames }: SearchableHistoryPro
           title="History"
           action={
             <View style={styles.actions}>
-              <Chip
-                label="Add a result"
-                onPress={() => navigation.pushRoute({ name: 'result' })}
-                isOnSurface
-                testID="history.addResult"
-              />
+              <AddResultButton />
               <IconButton
                 icon={Search}
                 variant="filled"

@@ -7,7 +7,7 @@ import {
   type ResultForm,
 } from '../../domain/game/resultForm';
 import { getSportDefaults } from '../../domain/game/sportDefaults';
-import { listRecentTeams } from '../../domain/teams/recentTeams';
+import { createBlankTeams, listRecentTeams } from '../../domain/teams/recentTeams';
 import { useCloseScreen } from '../../navigation/NavigationContext';
 import { addResult } from '../../state/actions/resultActions';
 import { readClock } from '../../state/clock';
@@ -35,6 +35,7 @@ export function AddResultScreen({ competitionName }: { competitionName?: string 
       ...(competition
         ? getCompetitionSport(competition)
         : getSportDefaults(listings[0]?.sport ?? '', listings)),
+      teams: createBlankTeams(listRecentTeams(listings)),
       competition: competition?.name ?? null,
       playedAt: convertToLocalDateTime(readClock(stores).wallClockMs),
     }),
@@ -61,12 +62,11 @@ export function AddResultScreen({ competitionName }: { competitionName?: string 
   function saveAndAddAnother(): void {
     const game = saveForm();
     if (game) {
+      const recentTeams = listRecentTeams([...earlierGames, game]);
       // After a new team, the next one probably has no chip either.
-      setIsTypingNames(
-        listRecentTeams([...earlierGames, game]).length > listRecentTeams(earlierGames).length,
-      );
+      setIsTypingNames(recentTeams.length > listRecentTeams(earlierGames).length);
       setSavedResults([...savedResults, game]);
-      state.resetForm(createResultForm(state.form));
+      state.resetForm(createResultForm({ ...state.form, teams: createBlankTeams(recentTeams) }));
     }
   }
 
