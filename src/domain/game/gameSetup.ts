@@ -28,21 +28,6 @@ export function createDefaultSetup(names: BySide<string>): GameSetup {
   };
 }
 
-/** Copies the setup fields of `source` and drops any others. */
-export function pickSetup(source: GameSetup): GameSetup {
-  return {
-    teams: source.teams,
-    sport: source.sport,
-    scoringSystemId: source.scoringSystemId,
-    hasScoringOverride: source.hasScoringOverride,
-    regulationPeriodCount: source.regulationPeriodCount,
-    buttonLayout: source.buttonLayout,
-    isAutomaticPossession: source.isAutomaticPossession,
-    counters: source.counters,
-    competition: source.competition,
-  };
-}
-
 /** Finds a name that is too long, or a team that plays itself in a competition. */
 export function findTeamsError(setup: CompetitionSetup): FieldError | null {
   for (const side of SIDES) {
