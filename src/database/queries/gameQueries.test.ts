@@ -3,6 +3,7 @@ import { HOUR, START_TIME } from '../../../test/support/createTestPhone';
 import { playWin, readListings } from '../../../test/support/leagueSteps';
 import {
   advanceTime,
+  AUTOMATIC_POSSESSION,
   getLiveGame,
   recordEvents,
   relaunchStores,

@@ -16,7 +16,7 @@ const PADDING_RIGHT = SPACING.xs;
 
 function describeCoverage({ metric, samples }: TeamFigure): string {
   if (samples.length === 0) {
-    return 'Not tracked';
+    return 'No data';
   }
   const gameCount = formatCount(samples.length, 'game');
   return metric.unit === 'count' && samples.length > 1 ? `avg, ${gameCount}` : gameCount;
