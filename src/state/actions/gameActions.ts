@@ -1,11 +1,5 @@
 import { linkCompetition } from '../../database/queries/competitionQueries';
-import {
-  deleteAllGames,
-  deleteGame,
-  finishDamagedGame,
-  insertGame,
-} from '../../database/queries/gameWrites';
-import { deleteAllRosters } from '../../database/queries/rosterWrites';
+import { deleteGame, finishDamagedGame, insertGame } from '../../database/queries/gameWrites';
 import { updateLastTeamNames } from '../../database/queries/settingsQueries';
 import { deleteUndefinedEvents } from '../../database/queries/setupQueries';
 import { deleteGameTotals } from '../../database/queries/totalsQueries';
@@ -77,12 +71,4 @@ export function changeGameSetup(stores: Stores, gameId: string, changes: SetupCh
 
 export function removeGame(stores: Stores, gameId: string): boolean {
   return tryRosterWrite(stores, () => deleteGame(stores.database, gameId));
-}
-
-export function removeAllGames(stores: Stores): boolean {
-  return tryRosterWrite(stores, () => {
-    deleteAllGames(stores.database);
-    deleteAllRosters(stores.database);
-    updateLastTeamNames(stores.database, { 1: '', 2: '' });
-  });
 }
