@@ -124,7 +124,7 @@ describe('an early goal', () => {
 
   test('gets a scorer from the team to which it has just been given', async () => {
     await pressControls(['Owls', 'Player, None', /^Add/]);
-    await enterText('Player name', 'Maya');
+    await enterText('Player’s name', 'Maya');
 
     await pressControl('Save');
 
@@ -134,7 +134,7 @@ describe('an early goal', () => {
   test('is unchanged when the sheet is closed without Done', async () => {
     const previousRows = dumpDatabase(phone.database);
 
-    await pressControls(['Owls', 'Close']);
+    await pressControls(['Owls', 'Close', 'Discard']);
 
     expect(dumpDatabase(phone.database)).toEqual(previousRows);
   });

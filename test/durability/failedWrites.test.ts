@@ -10,7 +10,7 @@ import {
   resumePossession,
   setPossession,
 } from '../../src/state/actions/liveActions';
-import { setHapticsEnabled, setTheme } from '../../src/state/actions/settingsActions';
+import { saveSettings, setHapticsEnabled, setTheme } from '../../src/state/actions/settingsActions';
 import { undoLastEvent } from '../../src/state/actions/undoActions';
 import { buildSetup, buildTeams } from '../support/builders';
 import { HOUR } from '../support/createTestPhone';
@@ -35,6 +35,7 @@ describeFailedWrites({
   'changing the layout': ({ stores }) => changeLiveSetup(stores, { buttonLayout: 'oneTeam' }),
   'adding a counter': ({ stores }) =>
     changeLiveSetup(stores, { counters: toggleCounter([], 'foul') }),
+  'Swap sides': ({ stores }) => saveSettings(stores, { mirroredGameId: getLiveGame(stores).id }),
   'deleting a game': ({ stores }) => removeGame(stores, getLiveGame(stores).id),
   'setting the theme': ({ stores }) => setTheme(stores, 'dark'),
   'switching haptics off': ({ stores }) => setHapticsEnabled(stores, false),

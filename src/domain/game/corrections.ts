@@ -19,11 +19,11 @@ export function listEditablePeriods(game: GameFacts): number[] {
   return Array.from({ length: getLastEditablePeriod(game) }, (_, index) => index + 1);
 }
 
-/** Returns the counters that have a button or an event that counts. */
+/** Leaves out a counter that was hidden without tracking anything. See `updateCounterSides`. */
 export function listEditableCounterTypes(game: GameFacts): EventType[] {
   const counts = getEventCounts(game);
   return game.counters
-    .filter(({ type, isHidden }) => !isHidden || SIDES.some((side) => type in counts[side]))
+    .filter(({ type, sides }) => sides.length > 0 || SIDES.some((side) => type in counts[side]))
     .map(({ type }) => type);
 }
 
@@ -62,15 +62,19 @@ export function applyCorrection(
   return { ...event, ...players, side, type, period, isCorrection };
 }
 
+export function hasCorrectedField(event: StatEvent, nextEvent: StatEvent): boolean {
+  return (
+    nextEvent.side !== event.side ||
+    nextEvent.type !== event.type ||
+    nextEvent.period !== event.period
+  );
+}
+
 export function correctEvent(
   game: Game,
   event: StatEvent,
   correction: EventCorrection,
 ): GameChange {
   const nextEvent = applyCorrection(game, event, correction);
-  const isUnchanged =
-    nextEvent.side === event.side &&
-    nextEvent.type === event.type &&
-    nextEvent.period === event.period;
-  return isUnchanged ? { game } : updateEvent(game, event, nextEvent);
+  return hasCorrectedField(event, nextEvent) ? updateEvent(game, event, nextEvent) : { game };
 }

@@ -3,10 +3,12 @@ import {
   selectLatestMatchingEvent,
   selectVoidedEvent,
 } from '../../database/queries/eventQueries';
+import { formatDuration } from '../../domain/formatting/format';
 import { formatEventName } from '../../domain/formatting/formatEvent';
 import { addCorrection, correctEvent, type EventCorrection } from '../../domain/game/corrections';
 import type { EventInput, StatEvent } from '../../domain/game/events';
 import type { Game } from '../../domain/game/game';
+import { getDurationMs, isClosedSegment } from '../../domain/game/possession';
 import { voidEvent } from '../../domain/game/recording';
 import { restoreEvent } from '../../domain/game/restoration';
 import {
@@ -17,6 +19,7 @@ import {
 } from '../../domain/game/segmentCorrections';
 import { listScoreKinds } from '../../domain/players/attribution';
 import { getScoringSystem } from '../../domain/sports/scoringSystems';
+import { getDistinctName } from '../../domain/teams/names';
 import type { Stores } from '../stores';
 import { playHaptic } from './feedback';
 import { changeGame, changeGameRecord } from './gameChanges';
@@ -152,9 +155,13 @@ export function removeTimelineSegment(stores: Stores, gameId: string, sequence: 
     removal = { segment, earlierGame: record.game };
     return voidSegment(record, segment);
   });
-  if (change && removal) {
-    offerPutBack(stores, 'Removed possession', () =>
-      putBackSegment(stores, gameId, sequence, removal),
+  const voidedSegment = change?.segments?.filter(isClosedSegment).find(({ isVoided }) => isVoided);
+  if (change && voidedSegment) {
+    const teamName = getDistinctName(change.game.teams, voidedSegment.side);
+    offerPutBack(
+      stores,
+      `Removed ${teamName} ${formatDuration(getDurationMs(voidedSegment))}`,
+      () => putBackSegment(stores, gameId, sequence, removal),
     );
   }
   return change !== null;

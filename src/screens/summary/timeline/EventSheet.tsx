@@ -1,6 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { PlayerSheet } from '../../../components/player/PlayerSheet';
-import { applyCorrection, type EventCorrection } from '../../../domain/game/corrections';
+import {
+  applyCorrection,
+  hasCorrectedField,
+  type EventCorrection,
+} from '../../../domain/game/corrections';
 import type { StatEvent } from '../../../domain/game/events';
 import type { Game } from '../../../domain/game/game';
 import { formatEventTime } from '../../../domain/game/timeline';
@@ -8,6 +12,7 @@ import type { PlayerField } from '../../../domain/players/attribution';
 import { getEventDefinition } from '../../../domain/sports/eventDefinitions';
 import { getScoringSystem } from '../../../domain/sports/scoringSystems';
 import { useNavigation } from '../../../navigation/NavigationContext';
+import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { editTimelineEvent, removeTimelineEvent } from '../../../state/actions/correctionActions';
 import { useStores } from '../../../state/StoresContext';
 import { CorrectionForm } from './CorrectionForm';
@@ -23,6 +28,7 @@ export function EventSheet({ game, event }: EventSheetProps): ReactNode {
   const navigation = useNavigation();
   const [correction, setCorrection] = useState<EventCorrection>({});
   const draft = applyCorrection(game, event, correction);
+  useDiscardGuard(hasCorrectedField(event, draft));
 
   function changeDraft(changes: EventCorrection): void {
     setCorrection((current) => ({ ...current, ...changes }));

@@ -29,12 +29,12 @@ export function SegmentSheet({ record, segment }: SegmentSheetProps): ReactNode 
   const [side, setSide] = useState(segment.side);
   const [input, setInput] = useState(() => formatDurationInput(limits.recordedMs));
   const { durationMs, error } = parseSegmentDuration(input, limits);
-  useDiscardGuard(durationMs !== limits.recordedMs);
+  const isChanged = side !== segment.side || durationMs !== limits.recordedMs;
+  useDiscardGuard(isChanged);
 
   function saveSegment(validDurationMs: number): boolean {
-    const isUnchanged = side === segment.side && validDurationMs === limits.recordedMs;
     const correction = { side, durationMs: validDurationMs };
-    return isUnchanged || editTimelineSegment(stores, game.id, segment.sequence, correction);
+    return !isChanged || editTimelineSegment(stores, game.id, segment.sequence, correction);
   }
 
   return (

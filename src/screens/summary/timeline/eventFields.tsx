@@ -16,10 +16,11 @@ import { getCounterDefinition } from '../../../domain/sports/eventDefinitions';
 import { getScoringSystem } from '../../../domain/sports/scoringSystems';
 import { getDistinctName } from '../../../domain/teams/names';
 import { usePlayerDirectory } from '../../../state/queries/usePlayers';
-import { Chip, ChipGroup } from '../../../ui/controls/Chip';
+import { Chip, ChipChoice, ChipGroup } from '../../../ui/controls/Chip';
 import { ValueRow } from '../../../ui/controls/ListRow';
 import type { Option } from '../../../ui/controls/SegmentedControl';
 import { Divider } from '../../../ui/layout/Card';
+import { useContentLayout } from '../../../ui/layout/layout';
 import { Text } from '../../../ui/theme/Text';
 import { SPACING } from '../../../ui/theme/tokens';
 
@@ -51,9 +52,24 @@ function listTypeOptions(game: Game, { side }: StatEvent): Option<EventType>[] {
 }
 
 export function TypeField({ game, event, onSelect }: FieldProps<EventType>): ReactNode {
+  const { isNarrow, isShort } = useContentLayout();
+  const options = listTypeOptions(game, event);
+  // On a small screen, wrapped chips would push Remove and Done out of view.
+  if (isNarrow || isShort) {
+    return (
+      <ChipChoice
+        label="Play"
+        options={options}
+        value={event.type}
+        onChange={onSelect}
+        isOnSurface
+        testIDPrefix="timeline.type"
+      />
+    );
+  }
   return (
     <ChipGroup role="radiogroup" label="Play">
-      {listTypeOptions(game, event).map(({ value, label }) => (
+      {options.map(({ value, label }) => (
         <Chip
           key={value}
           label={label}
