@@ -14,11 +14,17 @@ export function PosterPreview({ poster, width, captureRef }: PosterPreviewProps)
   const scale = width / POSTER_SIZE.width;
   return (
     <View
-      style={[styles.preview, { width, height: POSTER_SIZE.height * scale }]}
+      style={[styles.preview, { width, height: Math.floor(POSTER_SIZE.height * scale) }]}
       testID="share.preview"
     >
       <View style={[styles.scaledCopy, { transform: [{ scale }] }]}>{poster}</View>
-      <View ref={captureRef} aria-hidden collapsable={false} style={styles.capturedCopy}>
+      <View
+        ref={captureRef}
+        aria-hidden
+        collapsable={false}
+        style={styles.capturedCopy}
+        testID="share.capturedCopy"
+      >
         {poster}
       </View>
     </View>

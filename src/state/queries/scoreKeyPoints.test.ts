@@ -55,6 +55,12 @@ describe('a comeback', () => {
     ]);
   });
 
+  test('is not repeated as the run that made it', () => {
+    expect(readAtFullTime(playScores(['121222211111']))).toEqual([
+      'Hawks came back from three goals down to win.',
+    ]);
+  });
+
   test('is not reported when a score was added later', () => {
     const stores = playScores(['2211']);
     incrementCount(stores, getLiveGame(stores).id, { side: 1, type: 'goal' }, 1);

@@ -9,10 +9,11 @@ function findTextFaults() {
     return element ? [element, ...listAncestors(element.parentElement)] : [];
   }
 
-  /** True for a transparent view, and for a covered screen, sheet or tab. */
+  /** True for a transparent view, a covered screen, sheet or tab, and a poster's offscreen copy. */
   function isHidden(element) {
     const isCovered = element.ariaHidden === 'true' && element.offsetWidth >= innerWidth;
-    return isCovered || getComputedStyle(element).opacity === '0';
+    const isOffscreen = element.dataset.testid === 'share.capturedCopy';
+    return isCovered || isOffscreen || getComputedStyle(element).opacity === '0';
   }
 
   function listTextNodes(element) {

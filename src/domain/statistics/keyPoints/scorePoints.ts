@@ -83,7 +83,7 @@ function findRun(analysis: GameAnalysis, periodLeads: PeriodLead[]): KeyPoint | 
       Math.max(scoreCount, convertToScoreCount(analysis, points)),
       countScoringEvents(game),
     ),
-    sources: [getScoreSource(side, period)],
+    sources: [`run.${side}`, getScoreSource(side, period)],
   };
 }
 
@@ -123,7 +123,7 @@ function findComeback(
       convertToScoreCount(analysis, deficit),
       series.flatMap(({ steps }) => steps).length,
     ),
-    sources: ['margin', getScoreSource(side, period)],
+    sources: ['margin', `run.${side}`],
   };
 }
 
