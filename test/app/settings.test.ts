@@ -100,7 +100,7 @@ describe('Delete all games, with a clock running', () => {
 
   test('asks first and says what it deletes', () => {
     expect(
-      screen.getByText(/^2 games will be removed.*Rosters and competitions/),
+      screen.getByText(/^2 games will be removed.*rosters and competitions/),
     ).toBeOnTheScreen();
   });
 

@@ -26,18 +26,41 @@ function formatFixture({ teams }: Game): string {
 }
 
 function formatDetails(game: Game, dateStyle: DateStyle): string {
-  return joinDetails(formatDateTime(game.playedAt, dateStyle), game.competition);
+  return joinDetails(formatDateTime(game.playedAt, dateStyle), game.sport, game.competition);
 }
 
-/** The number of plays tells two copies with the same score apart. */
-function formatStatus(game: Game): string {
+/** Returns the score, the status and the number of plays, which tells equal scores apart. */
+function listCopyLines(game: Game | null): [score: string, ...details: string[]] {
+  if (!game) {
+    return [NO_VALUE, 'Damaged'];
+  }
   const eventCount = Object.values(getEventCounts(game))
     .flatMap((counts) => Object.values(counts))
     .reduce((sum, count) => sum + count, 0);
-  return joinDetails(
-    getProgressLabel(game),
-    eventCount > 0 ? formatCount(eventCount, 'play') : null,
-  );
+  const contents = game.enteredResult ? 'Result only' : formatCount(eventCount, 'play');
+  return [formatGameScore(game), getProgressLabel(game), contents];
+}
+
+/** Describes a difference that the two options do not show. */
+function describeDifference(
+  { storedGame, backupGame }: GameConflict,
+  dateStyle: DateStyle,
+): string | null {
+  if (!storedGame) {
+    return null;
+  }
+  const listHeadings = (game: Game): string[] => [
+    formatFixture(game),
+    formatDetails(game, dateStyle),
+  ];
+  const storedHeadings = listHeadings(storedGame);
+  const changedHeadings = listHeadings(backupGame).filter((text) => !storedHeadings.includes(text));
+  if (changedHeadings.length > 0) {
+    return `In the backup: ${joinDetails(...changedHeadings)}`;
+  }
+  return listCopyLines(storedGame).join() === listCopyLines(backupGame).join()
+    ? 'Only details differ, such as players or times.'
+    : null;
 }
 
 interface CopyOptionProps {
@@ -51,13 +74,12 @@ interface CopyOptionProps {
 
 function CopyOption({ title, game, ...props }: CopyOptionProps): ReactNode {
   const styles = useStyles();
-  const score = game && formatGameScore(game);
-  const status = game ? formatStatus(game) : 'Damaged';
+  const [score, ...details] = listCopyLines(game);
   return (
     <Pressable
       {...props}
       role="radio"
-      label={joinDetails(title, score, status)}
+      label={joinDetails(title, score, ...details)}
       style={[styles.option, props.isSelected && styles.selectedOption]}
     >
       <View style={styles.optionHeading}>
@@ -68,9 +90,9 @@ function CopyOption({ title, game, ...props }: CopyOptionProps): ReactNode {
           {props.isSelected && <Icon glyph={Check} size={MARK_SIZE} />}
         </View>
       </View>
-      <FittedText variant="countSmall" text={score ?? NO_VALUE} maxLines={game?.shootout ? 2 : 1} />
+      <FittedText variant="countSmall" text={score} maxLines={game?.shootout ? 2 : 1} />
       <Text variant="footnote" isMuted>
-        {status}
+        {details.join('\n')}
       </Text>
     </Pressable>
   );
@@ -83,40 +105,34 @@ interface ConflictRowProps {
 }
 
 /** A game that differs, with the phone's copy and the backup's to choose from. */
-export function ConflictRow({
-  conflict: { storedGame, backupGame },
-  isReplaced,
-  onChange,
-}: ConflictRowProps): ReactNode {
+export function ConflictRow({ conflict, isReplaced, onChange }: ConflictRowProps): ReactNode {
   const styles = useStyles();
   const dateStyle = useDateStyle();
-  const fixture = formatFixture(storedGame ?? backupGame);
-  const details = formatDetails(storedGame ?? backupGame, dateStyle);
-  const differences = [formatFixture(backupGame), formatDetails(backupGame, dateStyle)].filter(
-    (text) => text !== fixture && text !== details,
-  );
+  const game = conflict.storedGame ?? conflict.backupGame;
+  const fixture = formatFixture(game);
+  const difference = describeDifference(conflict, dateStyle);
   return (
     <View style={styles.row}>
       <FittedText variant="label" text={fixture} maxLines={3} />
       <Text variant="caption" isMuted>
-        {details}
+        {formatDetails(game, dateStyle)}
       </Text>
-      {differences.length > 0 && (
+      {difference !== null && (
         <Text variant="caption" isMuted>
-          {`In the backup: ${joinDetails(...differences)}`}
+          {difference}
         </Text>
       )}
       <ControlGroup role="radiogroup" label={fixture} style={styles.options}>
         <CopyOption
           title="This phone"
-          game={storedGame}
+          game={conflict.storedGame}
           isSelected={!isReplaced}
           onPress={() => onChange(false)}
           testID="restore.keep"
         />
         <CopyOption
           title="Backup"
-          game={backupGame}
+          game={conflict.backupGame}
           isSelected={isReplaced}
           onPress={() => onChange(true)}
           testID="restore.replace"

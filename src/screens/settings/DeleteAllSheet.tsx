@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { NoticeSheet } from '../../components/sheets/NoticeSheet';
+import { formatCount } from '../../domain/formatting/format';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { deleteAllData } from '../../state/actions/deleteAllActions';
 import { showToast } from '../../state/actions/feedback';
@@ -27,8 +28,13 @@ async function deleteWithProgress(context: AppContext): Promise<void> {
   }
 }
 
-/** `contents` names what the phone holds, such as "12 games and 30 players". */
-export function DeleteAllSheet({ contents }: { contents: string }): ReactNode {
+function describeDeletion(gameCount: number): string {
+  return gameCount === 0
+    ? 'Every roster and competition will be removed from this phone.'
+    : `${formatCount(gameCount, 'game')} will be removed from this phone, with all rosters and competitions.`;
+}
+
+export function DeleteAllSheet({ gameCount }: { gameCount: number }): ReactNode {
   const context = { stores: useStores(), navigation: useNavigation() };
 
   function handleConfirm(): boolean {
@@ -39,7 +45,7 @@ export function DeleteAllSheet({ contents }: { contents: string }): ReactNode {
   return (
     <ConfirmSheet
       title="Delete all games?"
-      message={`${contents} will be removed from this phone. Rosters and competitions go too. This can’t be undone, so save a backup first if you might want them.`}
+      message={`${describeDeletion(gameCount)} This can’t be undone, so save a backup first if you might want them.`}
       confirmLabel="Delete all games"
       isDestructive
       onConfirm={handleConfirm}

@@ -10,19 +10,18 @@ import { useDateStyle, useSettings, useStores } from '../../state/StoresContext'
 import { ActionRow } from '../../ui/controls/ListRow';
 import { Card, Divider } from '../../ui/layout/Card';
 import { Section } from '../../ui/layout/Section';
-import { describeLastBackup, formatContents } from './backupMessages';
+import { describeLastBackup } from './backupMessages';
 import { DeleteAllSheet } from './DeleteAllSheet';
 import { describeTransferError } from './errorMessages';
 import { restoreBackup, saveBackup, shareAllTotals } from './importExport';
 
 export function GamesSection(): ReactNode {
   const context = { stores: useStores(), navigation: useNavigation() };
-  const counts = useDataCounts();
+  const { gameCount, newerGameCount, playerCount, competitionCount } = useDataCounts();
   const { lastBackupAt } = useSettings();
   const dateStyle = useDateStyle();
   const runTask = useSystemTask(describeTransferError);
-  const contents = formatContents(counts);
-  const isEmpty = contents === '';
+  const isEmpty = gameCount + playerCount + competitionCount === 0;
 
   return (
     <Section title="Your games">
@@ -31,7 +30,7 @@ export function GamesSection(): ReactNode {
           icon={Download}
           title="Save a backup"
           subtitle={
-            isEmpty ? undefined : describeLastBackup(lastBackupAt, counts.newerGameCount, dateStyle)
+            isEmpty ? undefined : describeLastBackup(lastBackupAt, newerGameCount, dateStyle)
           }
           isDisabled={isEmpty}
           onPress={() => runTask('Couldn’t save the backup', () => saveBackup(context))}
@@ -48,7 +47,7 @@ export function GamesSection(): ReactNode {
         <ActionRow
           icon={FileSpreadsheet}
           title="Export all games"
-          isDisabled={counts.gameCount === 0}
+          isDisabled={gameCount === 0}
           onPress={() => runTask('Couldn’t export your games', () => shareAllTotals(context))}
           testID="settings.exportAll"
         />
@@ -58,7 +57,7 @@ export function GamesSection(): ReactNode {
           title="Delete all games"
           isDestructive
           isDisabled={isEmpty}
-          onPress={() => context.navigation.openSheet(<DeleteAllSheet contents={contents} />)}
+          onPress={() => context.navigation.openSheet(<DeleteAllSheet gameCount={gameCount} />)}
           testID="settings.deleteAll"
         />
       </Card>

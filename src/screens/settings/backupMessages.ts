@@ -9,32 +9,14 @@ import type { Backup } from '../../serialization/backup/backupFormat';
 import type { RestoreResult } from '../../state/actions/restoreActions';
 import { createRestoreSelection, type RestorePlan } from '../../state/actions/restorePlan';
 
-interface ContentCounts {
-  gameCount: number;
-  playerCount: number;
-  competitionCount: number;
-}
-
-/** Formats as "12 games, 30 players and 1 competition". Is empty when every count is 0. */
-export function formatContents({
-  gameCount,
-  playerCount,
-  competitionCount,
-}: ContentCounts): string {
-  const counts = { game: gameCount, player: playerCount, competition: competitionCount };
+/** Formats as "12 games, 30 players and 1 competition". Is empty when `selection` is. */
+function formatSelection({ games, players, competitions }: Backup): string {
+  const counts = { game: games.length, player: players.length, competition: competitions.length };
   return joinWithAnd(
     Object.entries(counts)
       .filter(([, count]) => count > 0)
       .map(([noun, count]) => formatCount(count, noun)),
   );
-}
-
-export function formatSelection({ games, players, competitions }: Backup): string {
-  return formatContents({
-    gameCount: games.length,
-    playerCount: players.length,
-    competitionCount: competitions.length,
-  });
 }
 
 /** Names only the games, if there are any. */

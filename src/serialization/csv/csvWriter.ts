@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { memoize } from '../../domain/memoize';
 import { removeDirectionControls } from '../../domain/teams/names';
 import type { Locale } from '../../services/device';
 import type { TextFile } from '../../services/files';
@@ -14,14 +15,7 @@ const QUOTED_CELL = /[,;]|^'/;
 
 function createCellFormatter(decimalSeparator: string): (cell: CsvCell) => string {
   // Most text repeats on every row of a game.
-  const escapedTexts = new Map<string, string>();
-
-  function formatText(text: string): string {
-    const escapedText =
-      escapedTexts.get(text) ?? escapeSpreadsheetText(removeDirectionControls(text));
-    escapedTexts.set(text, escapedText);
-    return escapedText;
-  }
+  const formatText = memoize((text: string) => escapeSpreadsheetText(removeDirectionControls(text)));
 
   return (cell) => {
     switch (typeof cell) {

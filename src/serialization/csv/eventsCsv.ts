@@ -2,6 +2,7 @@ import type { Game, GameRecord } from '../../domain/game/game';
 import { getScore, isResult } from '../../domain/game/score';
 import { getOpponent, mapSides } from '../../domain/game/sides';
 import { listEventEntries } from '../../domain/game/timeline';
+import { memoize } from '../../domain/memoize';
 import { findPlayer, type PlayerDirectory } from '../../domain/players/playerNames';
 import { getEventDefinition } from '../../domain/sports/eventDefinitions';
 import { getScoringSystem } from '../../domain/sports/scoringSystems';
@@ -51,11 +52,14 @@ function createFinalScoreRow(game: Game): CsvRow {
 export function listEventRows(record: GameRecord, directory: PlayerDirectory): CsvRow[] {
   const { game } = record;
   const system = getScoringSystem(game);
+  const getLeadingCells = mapSides((side) =>
+    memoize((period: number) => listLeadingCells(game, side, period)),
+  );
   const resultCells = mapSides((side) => listResultCells(game, side));
   const rows = listEventEntries(record).map((entry) => {
     const { label, points } = getEventDefinition(system, entry.type);
     return [
-      ...listLeadingCells(game, entry.side, entry.period),
+      ...getLeadingCells[entry.side](entry.period),
       convertToSeconds(entry.elapsedMs),
       label,
       entry.isCorrection,

@@ -18,6 +18,7 @@ import {
   startTestGame,
 } from '../../../test/support/storeSteps';
 import { selectDataCounts } from '../../database/queries/backupQueries';
+import { SCORING_SYSTEMS } from '../../domain/sports/scoringSystems';
 import { readLiveTimestamp } from '../clock';
 import { removeGame, startGame } from './gameActions';
 import { setPossession } from './liveActions';
@@ -36,6 +37,16 @@ test.each(SPECIAL_CHARACTER_NAMES)('the name %s survives a backup', async (name)
   await restoreBackupText(stores, await exportBackupText(startTestGame(setup)));
 
   expect(readRecord(stores).game).toMatchObject(setup);
+});
+
+test('a game of every system is the same in a backup of its restored copy', async () => {
+  const text = await exportBackupText(launchScenarioStores('sports'));
+  const stores = launchTestStores();
+
+  const { restoredCount } = await restoreBackupText(stores, text);
+
+  expect(restoredCount).toBeGreaterThanOrEqual(SCORING_SYSTEMS.length);
+  expect(await exportBackupText(stores)).toBe(text);
 });
 
 test('a running game is restored as paused at the moment of the backup', async () => {

@@ -63,7 +63,13 @@ export const SETTINGS_STATES = {
     'sports',
     'tab.settings',
     pickEditedBackup((game, index) =>
-      index === 0 ? { ...game, id: NEW_GAME_ID } : { ...game, sport: 'Other' },
+      index === 0
+        ? { ...game, id: NEW_GAME_ID }
+        : {
+            ...game,
+            sport: index % 2 === 0 ? 'Other' : game.sport,
+            hasScoringOverride: !game.hasScoringOverride,
+          },
     ),
   ],
   'settings-restore-extremes': [
