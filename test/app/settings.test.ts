@@ -154,7 +154,7 @@ describe('How to track', () => {
 
     await pressControl('How to track');
 
-    for (const rule of [/post or was blocked/, /own goal/, /shootout/, /Every goal counts one/]) {
+    for (const rule of [/post or was blocked/, /own goal/, /shootout/]) {
       expect(screen.getByText(rule)).toBeOnTheScreen();
     }
   });

@@ -4,7 +4,7 @@ import type { Side } from '../../domain/game/sides';
 import type { Database } from '../../services/Database';
 import { insertEvents, upsertEvent } from './eventQueries';
 import { flattenGame, GAME_UPDATES, GAMES } from './gameRows';
-import { deleteSegment, insertSegments, upsertSegment } from './segmentQueries';
+import { insertSegments, upsertSegment } from './segmentQueries';
 import { writeGameTotals } from './totalsQueries';
 
 // The caller wraps these functions in `runInTransaction`.
@@ -23,9 +23,8 @@ export function insertGame(database: Database, game: Game): void {
 }
 
 export function writeGameChange(database: Database, change: GameChange): void {
-  const { game, events = [], deletedSegments = [], segments = [] } = change;
+  const { game, events = [], segments = [] } = change;
   events.forEach((event) => upsertEvent(database, game.id, event));
-  deletedSegments.forEach((segment) => deleteSegment(database, game.id, segment.sequence));
   segments.forEach((segment) => upsertSegment(database, game.id, segment));
   database.executeSql(`${GAME_UPDATES.updateSql} WHERE id = ?`, [
     ...GAME_UPDATES.encodeRow(flattenGame(game)),

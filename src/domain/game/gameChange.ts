@@ -16,9 +16,8 @@ export interface GameChange {
   game: Game;
   /** Inserted, or updated if the sequence exists, in this order. */
   events?: StatEvent[];
-  /** Inserted or updated in this order, after `deletedSegments` are deleted. */
+  /** Inserted or updated in this order. */
   segments?: PossessionSegment[];
-  deletedSegments?: PossessionSegment[];
   idleClock?: IdleClock;
 }
 
@@ -43,7 +42,6 @@ export function chainChange(
     ...nextChange,
     events: concatenateRows(change.events, nextChange.events),
     segments: concatenateRows(change.segments, nextChange.segments),
-    deletedSegments: concatenateRows(change.deletedSegments, nextChange.deletedSegments),
   };
 }
 

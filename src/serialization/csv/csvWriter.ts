@@ -15,7 +15,9 @@ const QUOTED_CELL = /[,;]|^'/;
 
 function createCellFormatter(decimalSeparator: string): (cell: CsvCell) => string {
   // Most text repeats on every row of a game.
-  const formatText = memoize((text: string) => escapeSpreadsheetText(removeDirectionControls(text)));
+  const formatText = memoize((text: string) =>
+    escapeSpreadsheetText(removeDirectionControls(text)),
+  );
 
   return (cell) => {
     switch (typeof cell) {
