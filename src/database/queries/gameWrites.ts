@@ -54,7 +54,3 @@ export function finishDamagedGame(database: Database): void {
 export function deleteGame(database: Database, gameId: string): void {
   database.executeSql('DELETE FROM games WHERE id = ?', [gameId]);
 }
-
-export function deleteAllGames(database: Database): void {
-  database.executeSql('DELETE FROM games');
-}
