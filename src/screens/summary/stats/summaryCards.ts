@@ -46,9 +46,12 @@ export function hasLineScore({ game, periods }: GameAnalysis): boolean {
 /** Returns the metrics that the table by period offers. */
 export function listPeriodMetrics(analysis: GameAnalysis): Metric[] {
   const { game, tracking } = analysis;
+  const headlineMetrics = listHeadlineMetrics(game, tracking);
   return [
     ...(hasLineScore(analysis) ? [] : [createScoreMetric(game)]),
-    ...listHeadlineMetrics(game, tracking),
+    ...headlineMetrics.filter(({ group }) => group !== 'possession'),
+    // Not first, because a table of possession re-renders each second while the clock runs.
+    ...headlineMetrics.filter(({ group }) => group === 'possession'),
     ...listRowMetrics(analysis, 'counters'),
   ];
 }
