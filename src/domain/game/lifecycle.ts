@@ -63,7 +63,7 @@ export function endPeriod(game: Game, timestamp: number): GameChange {
 }
 
 /** Drops each last overtime of a finished game that never started and has no event. */
-export function dropUnstartedOvertime(game: Game): Game {
+function dropUnstartedOvertime(game: Game): Game {
   const lastStartedPeriod =
     game.periods.map(({ origin }) => origin !== 'skipped').lastIndexOf(true) + 1;
   const currentPeriod = Math.max(
