@@ -99,7 +99,7 @@ describe.each([
       'an increment': [/^Increase Hawks Goals/],
       'a decrement': [/^Decrease Hawks Goals/],
       'saving a team': ['Edit name and colour, Hawks', 'Green', 'Save'],
-      'saving the sport': [/^Edit sport/, 'Save'],
+      'saving the sport': [/^Sport,/, 'Save'],
     },
   },
   {

@@ -92,7 +92,7 @@ describe.each([
 });
 
 test('omitMiddleWords keeps the first word and as many last words as fit', () => {
-  const width = estimateTextWidth('Undid …U12 Red Goal', FONT);
+  const width = estimateTextWidth('Undid… U12 Red Goal', FONT);
 
   const text = omitMiddleWords('Undid Riverside United U12 Red Goal', {
     ...FONT,
@@ -100,5 +100,5 @@ test('omitMiddleWords keeps the first word and as many last words as fit', () =>
     maxLines: 1,
   });
 
-  expect(text).toBe('Undid …U12 Red Goal');
+  expect(text).toBe('Undid… U12 Red Goal');
 });

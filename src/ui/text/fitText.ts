@@ -87,7 +87,7 @@ export function omitMiddleWords(text: string, constraints: WrapConstraints): str
   const [firstWord, ...words] = text.split(' ');
   const shortTexts = words
     .slice(1)
-    .map((_, index) => `${firstWord} …${words.slice(index + 1).join(' ')}`);
+    .map((_, index) => `${firstWord}… ${words.slice(index + 1).join(' ')}`);
   const isFitting = (candidate: string): boolean =>
     wrapText(candidate, constraints.fontSize, constraints) !== null;
   return [text, ...shortTexts].find(isFitting) ?? text;
