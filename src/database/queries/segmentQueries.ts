@@ -115,10 +115,3 @@ export function insertSegments(
 ): void {
   insertChildRows(database, SEGMENTS, gameId, segments.map(flattenSegment));
 }
-
-export function deleteSegment(database: Database, gameId: string, sequence: number): void {
-  database.executeSql('DELETE FROM possession_segments WHERE game_id = ? AND sequence = ?', [
-    gameId,
-    sequence,
-  ]);
-}

@@ -13,7 +13,7 @@ export const ADDED_LATER = 'Added later';
 /** The score at one moment: the game's, or the set's when the game is played in sets. */
 export type RunningScore = BySide<ScoreParts>;
 
-export interface EventEntry extends StatEvent {
+interface EventEntry extends StatEvent {
   /** The time since the period started, or null for a correction. */
   elapsedMs: number | null;
   /** The totals of the running score after this event. */

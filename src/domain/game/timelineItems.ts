@@ -13,14 +13,14 @@ import { getLastShownPeriod, getPeriodName, isHalfTimeAfter, listShownPeriods } 
 import { forEachCountedEvent, type RunningScore } from './timeline';
 import { listTimelineFilters, type TimelineFilter } from './timelineFilters';
 
-export interface EventItem {
+interface EventItem {
   kind: 'event';
   event: StatEvent;
   /** The score after the event. Null for a voided one. */
   score: RunningScore | null;
 }
 
-export interface SegmentItem {
+interface SegmentItem {
   kind: 'segment';
   segment: PossessionSegment;
 }

@@ -7,7 +7,7 @@ import {
   type MetricKey,
 } from '../../domain/statistics/metrics';
 
-export interface Stepper {
+interface Stepper {
   /** The key of the total that it shows. */
   key: MetricKey;
   label: string;

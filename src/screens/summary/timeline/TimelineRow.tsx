@@ -16,7 +16,7 @@ const TIME_WIDTH = 54;
 /** The least text width at which "Own goal 2–1" fits on one line. */
 const MIN_INLINE_TEXT_WIDTH = 98;
 
-export interface RowLayout {
+interface RowLayout {
   /** The width on each side of the column of times. */
   sideWidth: number;
   textWidth: number;

@@ -13,7 +13,7 @@ import {
   MIN_SEGMENT_MS,
 } from '../../../domain/game/segmentCorrections';
 
-export interface DurationLimits {
+interface DurationLimits {
   recordedMs: number;
   maxMs: number;
   /** Says what sets `maxMs`. */

@@ -12,7 +12,7 @@ import { PeriodDivider } from './PeriodDivider';
 import { SegmentRow } from './SegmentRow';
 import { TimelineControls } from './TimelineControls';
 
-export interface TimelinePane {
+interface TimelinePane {
   /** Drawn above the list. */
   controls: ReactNode;
   /** The props of the screen's virtualized list. */
