@@ -30,7 +30,8 @@ export default defineConfig({
     baseURL: `http://localhost:${port}`,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
-    launchOptions: { executablePath: findChromium() },
+    // With hinting, the headless shell rounds each glyph's width, unlike full Chromium.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
   },
   webServer: { command: `npm run build:preview && vite preview --port ${port} --strictPort`, port },
   projects: [
