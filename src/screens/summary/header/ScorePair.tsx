@@ -10,6 +10,8 @@ import { FIXED_COLORS } from '../../../ui/theme/tokens';
 const SEPARATOR_GAP = 0.15;
 const DASH_WIDTH = 0.18;
 const DASH_HEIGHT = 0.06;
+/** Without a height of its own, Yoga crops the text to the height of a shorter row. */
+const PAIR_HEIGHT = 1.2;
 const TOTAL_SIZE = 0.62;
 /** A breakdown shares the height of a plain score with its total. */
 const BREAKDOWN_SIZE = 0.56;
@@ -72,7 +74,7 @@ export function ScorePair({ parts, maxSize, maxWidth, testIDPrefix }: ScorePairP
   }
 
   return (
-    <View style={[styles.pair, { gap: size * SEPARATOR_GAP }]}>
+    <View style={[styles.pair, { height: maxSize * PAIR_HEIGHT, gap: size * SEPARATOR_GAP }]}>
       {renderScore(1)}
       <View style={[styles.separator, separatorSize]} />
       {renderScore(2)}
