@@ -9,6 +9,7 @@ import { settingsScreen } from './screens/settingsScreen';
 import { summaryScreen } from './screens/summaryScreen';
 import { launchFreshInstall, relaunchApp } from './support/app';
 import { canRunOffline, setAirplaneMode } from './support/network';
+import { TEAM_NAMES } from './support/teamNames';
 
 // Clocks round down, and they keep running while Detox taps and reads.
 const CLOCK_TOLERANCE_SECONDS = 3;
@@ -64,8 +65,7 @@ function defineGameChecks(): void {
   beforeEach(startGame);
 
   test('2. a new game shows both names at 0–0', async () => {
-    await liveGameScreen.expectTeam(1, { name: 'Hawks', score: 0 });
-    await liveGameScreen.expectTeam(2, { name: 'Owls', score: 0 });
+    await liveGameScreen.expectScore(0, 0);
   });
 
   test('3. 30 s against 10 s of possession is about 75% to 25%', async () => {
@@ -107,10 +107,10 @@ function defineGameChecks(): void {
 
     await liveGameScreen.openSummary();
     await summaryScreen.expectTotals(1, {
-      goals: '1',
-      shotsOnNet: '2',
-      shotAttempts: '3',
-      goalPct: '50.0%',
+      Goals: '1',
+      'Shots on net': '2',
+      'Shot attempts': '3',
+      'Goal %': '50.0%',
     });
   });
 
@@ -126,21 +126,21 @@ function defineGameChecks(): void {
 
     await liveGameScreen.openSummary();
     await summaryScreen.expectTotals(2, {
-      passAttempts: '4',
-      passesCompleted: '3',
-      passPct: '75.0%',
+      'Pass attempts': '4',
+      'Passes completed': '3',
+      'Pass %': '75.0%',
     });
   });
 
   test('7. Undo lowers the last count and names the team and the stat', async () => {
     await liveGameScreen.selectTeam(2);
     await liveGameScreen.recordEvents(2, ['shotOnNet', 'shotOnNet']);
-    await liveGameScreen.expectCount(2, 'shotOnNet', 2);
+    await liveGameScreen.expectCount(2, 'Shot on net', 2);
 
     await liveGameScreen.undoLastEvent();
 
-    await liveGameScreen.expectToast('Undid Owls Shot on net');
-    await liveGameScreen.expectCount(2, 'shotOnNet', 1);
+    await liveGameScreen.expectActionToast('Undid Owls Shot on net');
+    await liveGameScreen.expectCount(2, 'Shot on net', 1);
   });
 
   test('8. possession keeps counting while the app is terminated for 60 s', async () => {
@@ -166,13 +166,13 @@ function defineGameChecks(): void {
     await summaryScreen.expectScore(1, 0);
     await summaryScreen.expectComparisonTable();
     await summaryScreen.goBack();
-    await historyScreen.expectOneFinishedGame();
+    await historyScreen.expectOneFinishedGame(1, 0);
   });
 }
 
 async function startGame(): Promise<void> {
   await historyScreen.openNewGame();
-  await newGameScreen.startGame('Hawks', 'Owls');
+  await newGameScreen.startGame(TEAM_NAMES[1], TEAM_NAMES[2]);
 }
 
 function expectWithin(actual: number, expected: number, tolerance: number): void {

@@ -1,11 +1,17 @@
-import {
-  readText,
-  tapElement,
-  tapToNavigate,
-  waitForElementWithText,
-  waitForText,
-} from '../support/elements';
+import { readLabelGroups, tapElement, tapToNavigate, waitForLabel } from '../support/elements';
+import { formatScoreline, TEAM_NAMES } from '../support/teamNames';
 import type { StatEventType, Team } from '../support/types';
+
+/** Parses a label such as "Hawks possession, 0:30, 75.0%". */
+async function readPossession(team: Team): Promise<{ seconds: number; percentage: number }> {
+  const [minutes, seconds, percentage] = await readLabelGroups(
+    new RegExp(`^${TEAM_NAMES[team]} possession, ([0-9]+):([0-9]+), (.+)$`),
+  );
+  return {
+    seconds: Number(minutes) * 60 + Number(seconds),
+    percentage: Number.parseFloat(percentage),
+  };
+}
 
 export const liveGameScreen = {
   async selectTeam(team: Team): Promise<void> {
@@ -40,24 +46,23 @@ export const liveGameScreen = {
   },
 
   async readClockSeconds(team: Team): Promise<number> {
-    const [minutes, seconds] = (await readText(`live.clock.${team}`)).split(':');
-    return Number(minutes) * 60 + Number(seconds);
+    return (await readPossession(team)).seconds;
   },
 
   async readPossessionPercentage(team: Team): Promise<number> {
-    return Number.parseFloat(await readText(`live.possessionPct.${team}`));
+    return (await readPossession(team)).percentage;
   },
 
-  async expectTeam(team: Team, expected: { name: string; score: number }): Promise<void> {
-    await waitForText(`live.teamName.${team}`, expected.name);
-    await waitForText(`live.score.${team}`, String(expected.score));
+  async expectScore(team1Score: number, team2Score: number): Promise<void> {
+    await waitForLabel(formatScoreline(team1Score, team2Score));
   },
 
-  async expectCount(team: Team, eventType: StatEventType, expectedCount: number): Promise<void> {
-    await waitForText(`live.count.${team}.${eventType}`, String(expectedCount));
+  async expectCount(team: Team, buttonLabel: string, expectedCount: number): Promise<void> {
+    await waitForLabel(new RegExp(`^${TEAM_NAMES[team]} ${buttonLabel}, ${expectedCount}(, .+)?$`));
   },
 
-  async expectToast(expectedText: string): Promise<void> {
-    await waitForElementWithText(expectedText);
+  /** The message of a toast that has an action is the button that dismisses it. */
+  async expectActionToast(expectedMessage: string): Promise<void> {
+    await waitForLabel(`Dismiss: ${expectedMessage}`);
   },
 };

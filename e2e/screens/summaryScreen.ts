@@ -1,5 +1,6 @@
 import { by, element, waitFor } from 'detox';
-import { tapToNavigate, waitForText, waitUntilMounted } from '../support/elements';
+import { tapToNavigate, waitForLabel, waitUntilMounted } from '../support/elements';
+import { formatScoreline, TEAM_NAMES } from '../support/teamNames';
 import type { Team } from '../support/types';
 
 const ROW_KEYS = [
@@ -10,24 +11,23 @@ const ROW_KEYS = [
   'passAttempts',
   'passesCompleted',
   'passPct',
-] as const;
-
-type RowTexts = Partial<Record<(typeof ROW_KEYS)[number], string>>;
+];
 
 export const summaryScreen = {
   async goBack(): Promise<void> {
-    await element(by.id('summary.stats')).scrollTo('top');
     await tapToNavigate('summary.back');
   },
 
   async expectScore(team1Score: number, team2Score: number): Promise<void> {
-    await waitForText('summary.score.1', String(team1Score));
-    await waitForText('summary.score.2', String(team2Score));
+    await waitForLabel(formatScoreline(team1Score, team2Score));
   },
 
-  async expectTotals(team: Team, expectedTexts: RowTexts): Promise<void> {
-    for (const [key, expectedText] of Object.entries(expectedTexts)) {
-      await waitForText(`summary.${key}.${team}`, expectedText);
+  /** Matches each row's label, such as "Goals: Hawks 1, Owls 0". */
+  async expectTotals(team: Team, expectedValuesByTitle: Record<string, string>): Promise<void> {
+    for (const [title, expectedValue] of Object.entries(expectedValuesByTitle)) {
+      await waitForLabel(
+        new RegExp(`^${title}: (.+, )?${TEAM_NAMES[team]} ${expectedValue}(, .+)?$`),
+      );
     }
   },
 

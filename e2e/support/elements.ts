@@ -28,14 +28,12 @@ export async function waitUntilUnmounted(testId: string): Promise<void> {
     .withTimeout(TIMEOUT_MS);
 }
 
-export async function waitForText(testId: string, expectedText: string): Promise<void> {
-  await waitFor(element(by.id(testId)))
-    .toHaveText(expectedText)
-    .withTimeout(TIMEOUT_MS);
-}
-
-export async function waitForElementWithText(expectedText: string): Promise<void> {
-  await waitFor(element(by.text(expectedText)))
+/**
+ * Waits for the element whose whole accessibility label matches. Detox's text matchers need a
+ * `TextView`, which React Native's Text is not on Android.
+ */
+export async function waitForLabel(expectedLabel: string | RegExp): Promise<void> {
+  await waitFor(element(by.label(expectedLabel)))
     .toExist()
     .withTimeout(TIMEOUT_MS);
 }
@@ -51,11 +49,13 @@ export async function tapToNavigate(testId: string): Promise<void> {
   await waitForTransition();
 }
 
-export async function readText(testId: string): Promise<string> {
-  await waitUntilMounted(testId);
-  const attributes = await element(by.id(testId)).getAttributes();
-  if (!('text' in attributes) || attributes.text === undefined) {
-    throw new Error(`testID ${testId} does not match exactly one text element`);
+/** Returns the capture groups of `pattern` in the one accessibility label that it matches. */
+export async function readLabelGroups(pattern: RegExp): Promise<string[]> {
+  await waitForLabel(pattern);
+  const attributes = await element(by.label(pattern)).getAttributes();
+  const match = 'label' in attributes ? attributes.label?.match(pattern) : null;
+  if (!match) {
+    throw new Error(`pattern ${pattern} does not match exactly one label`);
   }
-  return attributes.text;
+  return match.slice(1);
 }
