@@ -63,6 +63,8 @@ export function SheetHost({ toastOverlay }: SheetHostProps): ReactNode {
     <>
       {sheet && (
         <SheetPanel
+          // A native view ignores a static opacity or transform once Animated has driven it.
+          key={sheet.isRapid ? 'static' : 'animated'}
           isShown={sheet.isOpen && !discardPrompt?.isOpen}
           isRapid={sheet.isRapid}
           onDismiss={sheet.isDismissible ? () => navigation.requestClose(sheet.key) : undefined}

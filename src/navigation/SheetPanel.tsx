@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
-import { Animated, Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Animated, Keyboard, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../ui/controls/IconButton';
 import { Pressable } from '../ui/controls/Pressable';
@@ -9,6 +9,7 @@ import { useTransitionProgress } from '../ui/theme/motion';
 import { createStylesHook } from '../ui/theme/theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../ui/theme/tokens';
 import { Layer } from './Layer';
+import { useAndroidKeyboardOverlap } from './useAndroidKeyboardOverlap';
 
 const MAX_BODY_WIDTH = 560;
 /** In a short window, the strip that Close adds to the body's right padding. */
@@ -50,6 +51,7 @@ export function SheetPanel({
   const { paddingTop, isShort } = useContentLayout();
   const gutterWidth = isShort ? CLOSE_GUTTER_WIDTH : 0;
   const width = useSheetBodyWidth() + gutterWidth;
+  const marginBottom = useAndroidKeyboardOverlap();
   const progress = useTransitionProgress(isShown);
   const translateY = useMemo(
     () => progress.interpolate({ inputRange: [0, 1], outputRange: [height, 0] }),
@@ -82,11 +84,20 @@ export function SheetPanel({
           testID="sheet.scrim"
         />
       </View>
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={Platform.OS === 'ios'}
+        style={[styles.container, { paddingTop }]}
+      >
         <Animated.View
           role="dialog"
           onAccessibilityEscape={onDismiss}
-          style={[styles.dialog, !isShort && styles.dialogBelowClose, { width }, panelMotion]}
+          style={[
+            styles.dialog,
+            !isShort && styles.dialogBelowClose,
+            { width, marginBottom },
+            panelMotion,
+          ]}
           testID="sheet"
         >
           <View style={[styles.panel, { paddingRight: gutterWidth }]}>{children}</View>

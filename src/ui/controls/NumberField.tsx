@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { Text } from '../theme/Text';
 import type { TextFieldProps } from './TextField';
 import { createStylesHook, useColors } from '../theme/theme';
 import { FONTS, RADIUS } from '../theme/tokens';
 import { useFieldFocus } from './useFieldFocus';
+
+/** The default number pad of iOS types the digits of the keyboard's language, such as Arabic. */
+const NUMBER_PAD_PROPS: TextInputProps =
+  Platform.OS === 'ios' ? { keyboardType: 'ascii-capable-number-pad' } : { inputMode: 'numeric' };
 
 interface NumberFieldProps extends Pick<
   TextFieldProps,
@@ -39,10 +43,12 @@ export function NumberField({
   return (
     <View ref={frameRef} style={styles.field}>
       <TextInput
+        // An iOS number pad gets a return button only if this is set.
+        returnKeyType="done"
         {...props}
+        {...NUMBER_PAD_PROPS}
         ref={inputRef}
         aria-label={label}
-        inputMode="numeric"
         maxLength={isScore ? undefined : 3}
         placeholderTextColor={colors.textMuted}
         disableFullscreenUI
