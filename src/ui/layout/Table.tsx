@@ -45,7 +45,7 @@ interface TableProps {
 export function Table({ columns, rows, leadingWidth = 0, width, testID }: TableProps): ReactNode {
   const styles = useStyles();
   const cardContentWidth = useCardContentWidth();
-  const fontScale = useFontScale(MAX_FONT_SCALE);
+  const fontScale = Math.max(1, useFontScale(MAX_FONT_SCALE));
 
   function estimateMaxWidth(texts: string[], variant: TextVariant): number {
     const widths = texts.map((text) => estimateTextWidth(text, TYPOGRAPHY[variant]));
@@ -80,7 +80,7 @@ export function Table({ columns, rows, leadingWidth = 0, width, testID }: TableP
   const scrollingColumns = sizedColumns.slice(0, lastIndex);
 
   return (
-    <MaxFontScaleContext value={Math.max(1, fontScale)}>
+    <MaxFontScaleContext value={fontScale}>
       <View testID={testID}>
         <View>
           <TitleRow columns={fixedColumns} />

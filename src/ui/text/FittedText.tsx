@@ -1,11 +1,14 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, Platform, StyleSheet } from 'react-native';
 import { useMeasuredWidth } from '../layout/layout';
 import { Text, TYPOGRAPHY, useFontScale, type TextProps } from '../theme/Text';
 import { MIN_FONT_SIZE } from '../theme/tokens';
 import { fitText } from './fitText';
 
 const NO_TEXTS: readonly string[] = [];
+
+/** Keeps a floating-point error from adding a pixel when Android rounds a font size up. */
+const PIXEL_EPSILON = 0.01;
 
 export interface FittedTextProps extends Omit<
   TextProps,
@@ -22,6 +25,14 @@ export interface FittedTextProps extends Omit<
   minSize?: number;
   /** The texts from which a truncation must stay distinguishable. */
   siblingTexts?: readonly string[];
+}
+
+/** Android rounds a font size up to whole pixels, which can make a fitted text overflow. */
+function floorAndroidFontSize(fontSize: number): number {
+  const pixelSize = fontSize * PixelRatio.get();
+  return Platform.OS === 'android' && !Number.isInteger(pixelSize)
+    ? (Math.floor(pixelSize) - PIXEL_EPSILON) / PixelRatio.get()
+    : fontSize;
 }
 
 /** Short text that never breaks inside a word. A screen reader says all of it. See `fitText`. */
@@ -60,10 +71,12 @@ export function FittedText({
       aria-label={fit.text === text ? undefined : text}
       {...props}
       variant={variant}
-      size={fit.fontSize}
+      size={floorAndroidFontSize(fit.fontSize)}
       // The fitted size already includes the system's text size.
       allowFontScaling={false}
       numberOfLines={maxLines}
+      // Android then breaks lines greedily, as `fitText` does.
+      textBreakStrategy="simple"
       onLayout={isSelfMeasured ? handleLayout : undefined}
       style={[
         isSelfMeasured && styles.fullWidth,

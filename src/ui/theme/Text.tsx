@@ -82,12 +82,14 @@ const styles = StyleSheet.create({
   right: { textAlign: 'right' },
 });
 
-/** The most that the system's text size enlarges the text inside the provider. */
+/** The most that the system's text size enlarges the text inside the provider. 1 fixes the size. */
 export const MaxFontScaleContext = createContext(2);
 
 /** Returns the factor by which the system's text size scales text here, at most `maxScale`. */
 export function useFontScale(maxScale: number = Infinity): number {
-  return Math.min(useWindowDimensions().fontScale, use(MaxFontScaleContext), maxScale);
+  const { fontScale } = useWindowDimensions();
+  const scaleLimit = Math.min(maxScale, use(MaxFontScaleContext));
+  return scaleLimit > 1 ? Math.min(fontScale, scaleLimit) : 1;
 }
 
 export interface TextProps extends NativeTextProps {
@@ -110,9 +112,11 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
+  const scaleLimit = Math.min(maxFontSizeMultiplier ?? Infinity, use(MaxFontScaleContext));
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier ?? Infinity, use(MaxFontScaleContext))}
+      allowFontScaling={scaleLimit > 1}
+      maxFontSizeMultiplier={scaleLimit}
       {...props}
       style={[
         styles[variant],
