@@ -3,7 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 import { insertPlayer } from '../src/database/queries/playerQueries';
 import type { GameSetup } from '../src/domain/game/game';
-import { createCounters } from '../src/domain/game/gameCounters';
+import { createCounters } from '../src/domain/setup/gameCounters';
 import { CUSTOM_COUNTER_PREFIX } from '../src/domain/sports/counters';
 import { BASKETBALL } from '../src/domain/sports/systems/basketball';
 import { createRandomUuid } from './random';

@@ -1,6 +1,6 @@
 import type { EventType } from '../src/domain/game/events';
 import type { GameSetup } from '../src/domain/game/game';
-import { listShownCounterTypes } from '../src/domain/game/gameCounters';
+import { listShownCounterTypes } from '../src/domain/setup/gameCounters';
 import type { EventRole, ScoringSystem } from '../src/domain/sports/scoringSystem';
 import { getScoringSystem } from '../src/domain/sports/scoringSystems';
 import type { RandomGenerator } from './random';

@@ -1,5 +1,5 @@
+import { listIdleSpells } from '../src/domain/checks/idleSpells';
 import { findInconsistency } from '../src/domain/game/consistency';
-import { listIdleSpells } from '../src/domain/game/idleSpells';
 import { getWinner } from '../src/domain/game/score';
 import { SCORING_SYSTEMS } from '../src/domain/sports/scoringSystems';
 import { launchTestStores, readAllRecords } from '../test/support/storeSteps';

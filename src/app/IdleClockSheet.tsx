@@ -3,7 +3,7 @@ import { formatDurationInWords } from '../domain/formatting/format';
 import { getIdleRange } from '../domain/game/gameChange';
 import { getDistinctName } from '../domain/teams/names';
 import { useSubmitSheet } from '../navigation/NavigationContext';
-import { keepIdleTime, removeIdleTime } from '../state/actions/checkActions';
+import { keepIdleTime, removeIdleTime } from '../state/actions/corrections/checkActions';
 import type { IdleClockNotice } from '../state/stores';
 import { useGameStore, useStores } from '../state/StoresContext';
 import { Button } from '../ui/controls/Button';

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { MAX_CLOCK_DRIFT_MS } from '../domain/game/gameClock';
 import { useIsForeground } from '../navigation/useIsForeground';
-import { saveWallClockChange } from '../state/actions/clockActions';
+import { saveWallClockChange } from '../state/actions/live/clockActions';
 import { getUnfinishedGame } from '../state/stores';
 import { useGameStore, useStores } from '../state/StoresContext';
 

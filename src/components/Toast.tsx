@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { hideToast, runToastAction } from '../state/actions/feedback';
+import { hideToast, runToastAction } from '../state/feedback';
 import type { Toast, ToastAction } from '../state/stores';
 import { useStores, useToast } from '../state/StoresContext';
 import { Pressable } from '../ui/controls/Pressable';

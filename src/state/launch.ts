@@ -1,7 +1,7 @@
 import { prepareDatabase } from '../database/prepareDatabase';
 import type { Services } from '../services/Services';
-import { recoverLiveGameClock } from './actions/clockActions';
-import { enforceSegmentCap } from './actions/liveActions';
+import { recoverLiveGameClock } from './actions/live/clockActions';
+import { enforceSegmentCap } from './actions/live/liveActions';
 import { createStores, type Stores } from './stores';
 
 /** Opens the database and brings the unfinished game up to date. Throws if it does not open. */

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { setEventNewPlayer } from '../../src/state/actions/attributionActions';
+import { setEventNewPlayer } from '../../src/state/actions/teams/attributionActions';
 import { listLabels, readText } from '../support/readScreen';
 import {
   enterText,

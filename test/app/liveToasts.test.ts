@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { addPlayer } from '../../src/state/actions/rosterActions';
+import { addPlayer } from '../../src/state/actions/teams/rosterActions';
 import { MINUTE, SECOND } from '../support/createTestPhone';
 import { givePossession, pressStat } from '../support/gameSteps';
 import { readBothSides, readText } from '../support/readScreen';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { endLiveGame } from '../../src/state/actions/liveActions';
+import { endLiveGame } from '../../src/state/actions/live/liveActions';
 import { launchStores } from '../../src/state/launch';
 import { dumpDatabase } from '../support/databaseProbes';
 import { listHeadings, listLabels, readText } from '../support/readScreen';

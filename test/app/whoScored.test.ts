@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { setAutoAsk } from '../../src/state/actions/rosterActions';
+import { setAutoAsk } from '../../src/state/actions/teams/rosterActions';
 import { recordStatements } from '../support/databaseProbes';
 import { pressStat } from '../support/gameSteps';
 import { addPlayers, BASKETBALL_SETUP, recordPlayerEvent } from '../support/playerSteps';

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { listButtonLayouts } from '../../src/domain/game/setupOptions';
+import { listButtonLayouts } from '../../src/domain/setup/setupOptions';
 import { SCORING_SYSTEMS } from '../../src/domain/sports/scoringSystems';
 import { LIVE_STATES, openLiveGame } from '../screenshots/states/liveStates';
 import { DEVICES, emulateDevice } from './support/devices';

@@ -1,33 +1,37 @@
 import fc from 'fast-check';
-import { createCounters } from '../../src/domain/game/gameCounters';
 import { getOpponent } from '../../src/domain/game/sides';
 import { listScoreKinds } from '../../src/domain/players/attribution';
 import { canHaveRoster, listTeamPlayers } from '../../src/domain/players/roster';
+import { createCounters } from '../../src/domain/setup/gameCounters';
 import { getScoringSystem } from '../../src/domain/sports/scoringSystems';
 import { getNameKey } from '../../src/domain/teams/names';
-import {
-  setEventNewPlayer,
-  setEventPlayer,
-  setScoreKind,
-} from '../../src/state/actions/attributionActions';
 import {
   decrementCount,
   editTimelineEvent,
   incrementCount,
   removeTimelineEvent,
-} from '../../src/state/actions/correctionActions';
-import { runToastAction } from '../../src/state/actions/feedback';
+} from '../../src/state/actions/corrections/correctionActions';
+import { putBackEvent } from '../../src/state/actions/corrections/putBackActions';
 import {
   changeGameSetup,
   removeGame,
   reopenFinishedGame,
   startGame,
 } from '../../src/state/actions/gameActions';
-import { endLiveGame, recordEvent } from '../../src/state/actions/liveActions';
-import { putBackEvent } from '../../src/state/actions/putBackActions';
-import { editPlayer, mergePlayers, removePlayer } from '../../src/state/actions/rosterActions';
-import { renameTeam } from '../../src/state/actions/teamActions';
-import { undoLastEvent } from '../../src/state/actions/undoActions';
+import { endLiveGame, recordEvent } from '../../src/state/actions/live/liveActions';
+import { undoLastEvent } from '../../src/state/actions/live/undoActions';
+import {
+  setEventNewPlayer,
+  setEventPlayer,
+  setScoreKind,
+} from '../../src/state/actions/teams/attributionActions';
+import {
+  editPlayer,
+  mergePlayers,
+  removePlayer,
+} from '../../src/state/actions/teams/rosterActions';
+import { renameTeam } from '../../src/state/actions/teams/teamActions';
+import { runToastAction } from '../../src/state/feedback';
 import { buildSetup, buildTeams } from '../support/builders';
 import { getPlayers, parsePlayer, recordPlayerEvent } from '../support/playerSteps';
 import {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { parseSetup } from '../../src/domain/game/gameSetup';
-import { normalizeSetup } from '../../src/domain/game/setupOptions';
 import { SIDES } from '../../src/domain/game/sides';
+import { parseSetup } from '../../src/domain/setup/gameSetup';
+import { normalizeSetup } from '../../src/domain/setup/setupOptions';
 import { buildSetup, buildTeams, SPECIAL_CHARACTER_NAMES } from '../support/builders';
 import { DAY, HOUR, MINUTE, SECOND } from '../support/createTestPhone';
 import { AUTOMATIC_POSSESSION, relaunchStores, startTestGame } from '../support/storeSteps';

@@ -3,8 +3,8 @@ import {
   calculateStatistics,
   calculateStatisticsByPeriod,
 } from '../../src/domain/statistics/statistics';
-import { endLiveGame } from '../../src/state/actions/liveActions';
-import { undoLastEvent } from '../../src/state/actions/undoActions';
+import { endLiveGame } from '../../src/state/actions/live/liveActions';
+import { undoLastEvent } from '../../src/state/actions/live/undoActions';
 import { readGameTimestamp } from '../../src/state/clock';
 import { launchStores } from '../../src/state/launch';
 import { MINUTE } from '../support/createTestPhone';

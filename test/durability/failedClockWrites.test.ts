@@ -4,16 +4,16 @@ import {
   keepIdleTime,
   markIdleTimeAsBreak,
   removeIdleTime,
-} from '../../src/state/actions/checkActions';
+} from '../../src/state/actions/corrections/checkActions';
 import { startGame } from '../../src/state/actions/gameActions';
-import { endLivePeriod, setPossession } from '../../src/state/actions/liveActions';
+import { endLivePeriod, setPossession } from '../../src/state/actions/live/liveActions';
 import {
   returnToBreak,
   returnToPreviousPeriod,
   setRegulationPeriodCount,
   setTimePlayed,
   startLivePeriod,
-} from '../../src/state/actions/periodActions';
+} from '../../src/state/actions/live/periodActions';
 import { buildSetup } from '../support/builders';
 import { leaveClockRunning, readOpenCheck, sharePossession } from '../support/clockSteps';
 import { HOUR, MINUTE } from '../support/createTestPhone';

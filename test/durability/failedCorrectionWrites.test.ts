@@ -5,11 +5,11 @@ import {
   incrementCount,
   removeTimelineEvent,
   removeTimelineSegment,
-} from '../../src/state/actions/correctionActions';
+} from '../../src/state/actions/corrections/correctionActions';
+import { putBackEvent, putBackSegment } from '../../src/state/actions/corrections/putBackActions';
 import { setGameDate, setShootout } from '../../src/state/actions/editGameActions';
 import { changeGameSetup, startGame } from '../../src/state/actions/gameActions';
-import { putBackEvent, putBackSegment } from '../../src/state/actions/putBackActions';
-import { undoLastEvent } from '../../src/state/actions/undoActions';
+import { undoLastEvent } from '../../src/state/actions/live/undoActions';
 import { buildSetup, buildTeams } from '../support/builders';
 import { SECOND } from '../support/createTestPhone';
 import {

@@ -1,13 +1,13 @@
 import { getNameKey } from '../../src/domain/teams/names';
+import { startGame } from '../../src/state/actions/gameActions';
 import {
   changeCompetitionGames,
   changeTableRules,
   removeCompetition,
   renameCompetition,
-} from '../../src/state/actions/competitionActions';
-import { startGame } from '../../src/state/actions/gameActions';
-import { addPlayer } from '../../src/state/actions/rosterActions';
-import { renameTeam } from '../../src/state/actions/teamActions';
+} from '../../src/state/actions/teams/competitionActions';
+import { addPlayer } from '../../src/state/actions/teams/rosterActions';
+import { renameTeam } from '../../src/state/actions/teams/teamActions';
 import { buildSetup } from '../support/builders';
 import { describeFailedWrites, launchRepeatableStores } from '../support/failedWrites';
 import { playWin, readCompetition, readListings } from '../support/leagueSteps';

@@ -2,7 +2,7 @@ import {
   setEventNewPlayer,
   setEventPlayer,
   setScoreKind,
-} from '../../src/state/actions/attributionActions';
+} from '../../src/state/actions/teams/attributionActions';
 import {
   addPlayer,
   editPlayer,
@@ -10,7 +10,7 @@ import {
   nameGameTeam,
   removePlayer,
   setAutoAsk,
-} from '../../src/state/actions/rosterActions';
+} from '../../src/state/actions/teams/rosterActions';
 import { failStatement, recordStatements } from '../support/databaseProbes';
 import { createTwoGameFixture, describeFailedWrites } from '../support/failedWrites';
 import { addPlayers, parsePlayer } from '../support/playerSteps';

@@ -1,4 +1,4 @@
-import { parseResultForm } from '../../src/domain/game/resultForm';
+import { parseResultForm } from '../../src/domain/setup/resultForm';
 import { addResult, updateResult } from '../../src/state/actions/resultActions';
 import { describeFailedWrites, launchRepeatableStores } from '../support/failedWrites';
 import { buildResultForm, SHOOTOUT_FIELDS } from '../support/resultForms';

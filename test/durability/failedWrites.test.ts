@@ -1,4 +1,4 @@
-import { toggleCounter } from '../../src/domain/game/gameCounters';
+import { toggleCounter } from '../../src/domain/setup/gameCounters';
 import { removeGame, reopenFinishedGame, startGame } from '../../src/state/actions/gameActions';
 import {
   changeLiveSetup,
@@ -9,9 +9,9 @@ import {
   recordEvent,
   resumePossession,
   setPossession,
-} from '../../src/state/actions/liveActions';
+} from '../../src/state/actions/live/liveActions';
+import { undoLastEvent } from '../../src/state/actions/live/undoActions';
 import { saveSettings, setHapticsEnabled, setTheme } from '../../src/state/actions/settingsActions';
-import { undoLastEvent } from '../../src/state/actions/undoActions';
 import { buildSetup, buildTeams } from '../support/builders';
 import { HOUR } from '../support/createTestPhone';
 import { createTwoGameFixture, describeFailedWrites } from '../support/failedWrites';

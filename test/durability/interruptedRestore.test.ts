@@ -1,6 +1,6 @@
 import { SIDES } from '../../src/domain/game/sides';
+import { restoreSelection } from '../../src/state/actions/files/restoreActions';
 import { startGame } from '../../src/state/actions/gameActions';
-import { restoreSelection } from '../../src/state/actions/restoreActions';
 import { buildSetup } from '../support/builders';
 import { SECOND } from '../support/createTestPhone';
 import { failStatement, recordStatements, setFreePageCount } from '../support/databaseProbes';

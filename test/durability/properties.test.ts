@@ -1,14 +1,14 @@
 import fc from 'fast-check';
-import { findFirstActivity } from '../../src/domain/game/periodClock';
-import { hasCurrentPeriodStarted } from '../../src/domain/game/periods';
 import { SIDES } from '../../src/domain/game/sides';
+import { findFirstActivity } from '../../src/domain/periods/periodClock';
+import { hasCurrentPeriodStarted } from '../../src/domain/periods/periods';
 import { getSourceSide, listEventMetrics } from '../../src/domain/statistics/metrics';
 import {
   calculateStatistics,
   calculateStatisticsByPeriod,
 } from '../../src/domain/statistics/statistics';
 import { serializeBackupGame } from '../../src/serialization/backup/backupWriter';
-import { pausePossession } from '../../src/state/actions/liveActions';
+import { pausePossession } from '../../src/state/actions/live/liveActions';
 import { readGameTimestamp } from '../../src/state/clock';
 import { createStores, getUnfinishedGame } from '../../src/state/stores';
 import { expectStoredTotalsToEqualRecount } from '../support/storedTotals';

@@ -1,8 +1,15 @@
 import { selectAttributedEvents } from '../../src/database/queries/eventQueries';
 import { selectGame, selectGameList } from '../../src/database/queries/gameQueries';
-import { decrementCount, incrementCount } from '../../src/state/actions/correctionActions';
-import { endLiveGame, pausePossession, setPossession } from '../../src/state/actions/liveActions';
-import { undoLastEvent } from '../../src/state/actions/undoActions';
+import {
+  decrementCount,
+  incrementCount,
+} from '../../src/state/actions/corrections/correctionActions';
+import {
+  endLiveGame,
+  pausePossession,
+  setPossession,
+} from '../../src/state/actions/live/liveActions';
+import { undoLastEvent } from '../../src/state/actions/live/undoActions';
 import { recordStatements } from '../support/databaseProbes';
 import {
   AUTOMATIC_POSSESSION,

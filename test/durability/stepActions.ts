@@ -1,8 +1,8 @@
 import { selectGameIds } from '../../src/database/queries/gameQueries';
-import { listEditablePeriods } from '../../src/domain/game/corrections';
+import { findOpenCheck } from '../../src/domain/checks/gameChecks';
+import { listEditablePeriods } from '../../src/domain/corrections/corrections';
 import { getIdleRange } from '../../src/domain/game/gameChange';
-import { findOpenCheck } from '../../src/domain/game/gameChecks';
-import { listPeriodCounts } from '../../src/domain/game/setupOptions';
+import { listPeriodCounts } from '../../src/domain/setup/setupOptions';
 import { getScoringSystem } from '../../src/domain/sports/scoringSystems';
 import {
   answerShotsCheck,
@@ -11,9 +11,7 @@ import {
   keepIdleTime,
   markIdleTimeAsBreak,
   removeIdleTime,
-} from '../../src/state/actions/checkActions';
-import { saveWallClockChange } from '../../src/state/actions/clockActions';
-import { createClockToast } from '../../src/state/actions/clockToast';
+} from '../../src/state/actions/corrections/checkActions';
 import {
   decrementCount,
   editTimelineEvent,
@@ -21,14 +19,16 @@ import {
   incrementCount,
   removeTimelineEvent,
   removeTimelineSegment,
-} from '../../src/state/actions/correctionActions';
+} from '../../src/state/actions/corrections/correctionActions';
+import { putBackEvent, putBackSegment } from '../../src/state/actions/corrections/putBackActions';
 import { setGameDate, setShootout } from '../../src/state/actions/editGameActions';
-import { runToastAction, showToast } from '../../src/state/actions/feedback';
 import {
   changeGameSetup,
   reopenFinishedGame,
   startGame,
 } from '../../src/state/actions/gameActions';
+import { saveWallClockChange } from '../../src/state/actions/live/clockActions';
+import { createClockToast } from '../../src/state/actions/live/clockToast';
 import {
   endLiveGame,
   endLivePeriod,
@@ -36,17 +36,17 @@ import {
   recordEvent,
   resumePossession,
   setPossession,
-} from '../../src/state/actions/liveActions';
+} from '../../src/state/actions/live/liveActions';
 import {
   returnToBreak,
   returnToPreviousPeriod,
   setRegulationPeriodCount,
   setTimePlayed,
   startLivePeriod,
-} from '../../src/state/actions/periodActions';
-import { putBackEvent, putBackSegment } from '../../src/state/actions/putBackActions';
-import { undoLastEvent } from '../../src/state/actions/undoActions';
+} from '../../src/state/actions/live/periodActions';
+import { undoLastEvent } from '../../src/state/actions/live/undoActions';
 import { readGameTimestamp } from '../../src/state/clock';
+import { runToastAction, showToast } from '../../src/state/feedback';
 import { HOUR } from '../support/createTestPhone';
 import {
   advanceTime,

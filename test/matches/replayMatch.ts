@@ -5,7 +5,7 @@ import {
   recordEvent,
   resumePossession,
   setPossession,
-} from '../../src/state/actions/liveActions';
+} from '../../src/state/actions/live/liveActions';
 import { buildTeams } from '../support/builders';
 import { advanceTime, readAllRecords, startTestGame } from '../support/storeSteps';
 import { loadJsonFiles } from './loadJsonFiles';

@@ -1,14 +1,14 @@
-import { createCounters } from '../../src/domain/game/gameCounters';
-import { createResultForm, parseResultForm } from '../../src/domain/game/resultForm';
+import { createCounters } from '../../src/domain/setup/gameCounters';
+import { createResultForm, parseResultForm } from '../../src/domain/setup/resultForm';
+import { startGame } from '../../src/state/actions/gameActions';
+import { endLiveGame, endLivePeriod, recordEvent } from '../../src/state/actions/live/liveActions';
+import { startLivePeriod } from '../../src/state/actions/live/periodActions';
+import { addResult } from '../../src/state/actions/resultActions';
 import {
   setEventNewPlayer,
   setEventPlayer,
   setScoreKind,
-} from '../../src/state/actions/attributionActions';
-import { startGame } from '../../src/state/actions/gameActions';
-import { endLiveGame, endLivePeriod, recordEvent } from '../../src/state/actions/liveActions';
-import { startLivePeriod } from '../../src/state/actions/periodActions';
-import { addResult } from '../../src/state/actions/resultActions';
+} from '../../src/state/actions/teams/attributionActions';
 import { buildSetup, buildTeams } from '../support/builders';
 import { MINUTE } from '../support/createTestPhone';
 import { advanceTime, getLiveGame, launchTestStores } from '../support/storeSteps';

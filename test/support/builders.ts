@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createDefaultSetup } from '../../src/domain/game/gameSetup';
 import { createGame } from '../../src/domain/game/lifecycle';
+import { createDefaultSetup } from '../../src/domain/setup/gameSetup';
 import { calculateTotals } from '../../src/domain/statistics/totals';
 import { START_TIME } from './createTestPhone';
 

@@ -1,8 +1,8 @@
+import { findOpenCheck } from '../../src/domain/checks/gameChecks';
 import { formatDuration } from '../../src/domain/formatting/format';
-import { findOpenCheck } from '../../src/domain/game/gameChecks';
-import { getPeriodElapsedMs, getShortPeriodName } from '../../src/domain/game/periods';
 import { SIDES } from '../../src/domain/game/sides';
-import { setPossession } from '../../src/state/actions/liveActions';
+import { getPeriodElapsedMs, getShortPeriodName } from '../../src/domain/periods/periods';
+import { setPossession } from '../../src/state/actions/live/liveActions';
 import { readLiveTimestamp } from '../../src/state/clock';
 import { MINUTE } from './createTestPhone';
 import { advanceTime, holdPossession, readRecord } from './storeSteps';

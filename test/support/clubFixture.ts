@@ -1,10 +1,10 @@
 import Papa from 'papaparse';
 import { loadScenario } from '../../dev/scenarios';
 import { selectCompetitions } from '../../src/database/queries/competitionQueries';
-import { setEventPlayer } from '../../src/state/actions/attributionActions';
-import { changeTableRules } from '../../src/state/actions/competitionActions';
-import { endLiveGame } from '../../src/state/actions/liveActions';
-import { addPlayer, setAutoAsk } from '../../src/state/actions/rosterActions';
+import { endLiveGame } from '../../src/state/actions/live/liveActions';
+import { setEventPlayer } from '../../src/state/actions/teams/attributionActions';
+import { changeTableRules } from '../../src/state/actions/teams/competitionActions';
+import { addPlayer, setAutoAsk } from '../../src/state/actions/teams/rosterActions';
 import { launchStores } from '../../src/state/launch';
 import { createTestPhone } from './createTestPhone';
 import { getLiveGame, recordEvents, startTestGame } from './storeSteps';

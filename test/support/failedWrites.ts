@@ -1,5 +1,5 @@
-import { hideToast } from '../../src/state/actions/feedback';
 import { startGame } from '../../src/state/actions/gameActions';
+import { hideToast } from '../../src/state/feedback';
 import { buildSetup } from './builders';
 import { HOUR, MINUTE } from './createTestPhone';
 import { dumpDatabase, failStatement, recordStatements } from './databaseProbes';

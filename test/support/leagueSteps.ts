@@ -5,7 +5,7 @@ import {
   listCompetitionResults,
 } from '../../src/domain/competitions/standings';
 import { startGame } from '../../src/state/actions/gameActions';
-import { endLiveGame } from '../../src/state/actions/liveActions';
+import { endLiveGame } from '../../src/state/actions/live/liveActions';
 import { buildSetup, buildTeams } from './builders';
 import { HOUR } from './createTestPhone';
 import { advanceTime, recordEvents } from './storeSteps';

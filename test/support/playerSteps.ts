@@ -5,9 +5,9 @@ import { createPlayerDirectory, formatPlayer } from '../../src/domain/players/pl
 import { listTeamPlayers } from '../../src/domain/players/roster';
 import { getNameKey } from '../../src/domain/teams/names';
 import { listTeamHistories } from '../../src/domain/teams/teamHistory';
-import { setEventPlayer } from '../../src/state/actions/attributionActions';
-import { recordEvent } from '../../src/state/actions/liveActions';
-import { addPlayer } from '../../src/state/actions/rosterActions';
+import { recordEvent } from '../../src/state/actions/live/liveActions';
+import { setEventPlayer } from '../../src/state/actions/teams/attributionActions';
+import { addPlayer } from '../../src/state/actions/teams/rosterActions';
 import { getLiveGame, readRecord } from './storeSteps';
 
 // A player is written as `formatPlayer` formats them: "Maya #7", "Maya" or "#7".

@@ -1,5 +1,5 @@
-import { setEventNewPlayer } from '../../src/state/actions/attributionActions';
-import { runToastAction } from '../../src/state/actions/feedback';
+import { setEventNewPlayer } from '../../src/state/actions/teams/attributionActions';
+import { runToastAction } from '../../src/state/feedback';
 import { SECOND } from './createTestPhone';
 import {
   advanceTime,

@@ -1,4 +1,4 @@
-import { createResultForm } from '../../src/domain/game/resultForm';
+import { createResultForm } from '../../src/domain/setup/resultForm';
 import { buildSetup, buildTeams } from './builders';
 
 /** Returns the valid form for Hawks 2–1 Owls. */

@@ -3,17 +3,17 @@ import { getPossessionMs } from '../../src/domain/game/possession';
 import { calculateStatistics } from '../../src/domain/statistics/statistics';
 import { readBackup } from '../../src/serialization/backup/backupReader';
 import { deleteAllData } from '../../src/state/actions/deleteAllActions';
-import { readLiveTimestamp } from '../../src/state/clock';
-import { exportBackup } from '../../src/state/actions/exportActions';
-import { startGame } from '../../src/state/actions/gameActions';
-import { launchStores } from '../../src/state/launch';
-import { recordEvent, setPossession } from '../../src/state/actions/liveActions';
-import { restoreSelection } from '../../src/state/actions/restoreActions';
+import { exportBackup } from '../../src/state/actions/files/exportActions';
+import { restoreSelection } from '../../src/state/actions/files/restoreActions';
 import {
   createRestoreSelection,
   listDefaultReplacedIds,
   planRestore,
-} from '../../src/state/actions/restorePlan';
+} from '../../src/state/actions/files/restorePlan';
+import { startGame } from '../../src/state/actions/gameActions';
+import { recordEvent, setPossession } from '../../src/state/actions/live/liveActions';
+import { readLiveTimestamp } from '../../src/state/clock';
+import { launchStores } from '../../src/state/launch';
 import { buildSetup } from './builders';
 import { createPickedFile, createTestPhone } from './createTestPhone';
 

@@ -2,8 +2,8 @@ import {
   selectListTotals,
   selectPlayerCountsByGame,
 } from '../../src/database/queries/totalsQueries';
+import { hasLongIdleSpell } from '../../src/domain/checks/idleSpells';
 import { countEvents } from '../../src/domain/game/eventCounts';
-import { hasLongIdleSpell } from '../../src/domain/game/idleSpells';
 import { countPlayerEvents } from '../../src/domain/players/playerCounts';
 import { readAllRecords } from './storeSteps';
 

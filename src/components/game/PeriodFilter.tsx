@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import type { Game } from '../../domain/game/game';
-import { getPeriodName, listShownPeriods } from '../../domain/game/periods';
 import { joinDetails } from '../../domain/formatting/format';
+import type { Game } from '../../domain/game/game';
+import { getPeriodName, listShownPeriods } from '../../domain/periods/periods';
 import { ChipChoice } from '../../ui/controls/Chip';
 
 interface PeriodFilterProps {

@@ -1,7 +1,7 @@
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { isAutoAskTeam } from '../../domain/players/roster';
-import { setAutoAsk } from '../../state/actions/rosterActions';
+import { setAutoAsk } from '../../state/actions/teams/rosterActions';
 import { useSettings, useStores } from '../../state/StoresContext';
 import { SwitchRow } from '../../ui/controls/ListRow';
 

@@ -3,7 +3,7 @@ import type { Game } from '../../domain/game/game';
 import type { Side } from '../../domain/game/sides';
 import { findRosterNameError } from '../../domain/players/playerForm';
 import { findNameError, isFallbackName, parseTeamName } from '../../domain/teams/names';
-import { nameGameTeam } from '../../state/actions/rosterActions';
+import { nameGameTeam } from '../../state/actions/teams/rosterActions';
 import { useStores } from '../../state/StoresContext';
 import { SheetHeading } from '../../ui/layout/SheetHeading';
 import { NameForm } from '../sheets/NameForm';

@@ -10,7 +10,7 @@ import { formatPlayer } from '../../domain/players/playerNames';
 import { comparePlayers, listTeamPlayers } from '../../domain/players/roster';
 import { isolateName } from '../../domain/teams/names';
 import { useNavigation, useSubmitSheet } from '../../navigation/NavigationContext';
-import { editPlayer, mergePlayers, removePlayer } from '../../state/actions/rosterActions';
+import { editPlayer, mergePlayers, removePlayer } from '../../state/actions/teams/rosterActions';
 import { usePlayerDirectory, usePlayers } from '../../state/queries/usePlayers';
 import { useTeamColor } from '../../state/queries/useTeamColor';
 import { useStores } from '../../state/StoresContext';

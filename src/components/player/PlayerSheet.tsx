@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { formatDuration, joinDetails } from '../../domain/formatting/format';
 import type { EventType, StatEvent } from '../../domain/game/events';
 import type { Game } from '../../domain/game/game';
-import { getPeriodElapsedMs, getPeriodName } from '../../domain/game/periods';
+import { getPeriodElapsedMs, getPeriodName } from '../../domain/periods/periods';
 import { canHavePlayer, type PlayerField } from '../../domain/players/attribution';
 import { canHaveRoster } from '../../domain/players/roster';
 import { getEventDefinition, hasPasses } from '../../domain/sports/eventDefinitions';
@@ -15,7 +15,7 @@ import {
   setEventNewPlayer,
   setEventPlayer,
   setScoreKind,
-} from '../../state/actions/attributionActions';
+} from '../../state/actions/teams/attributionActions';
 import { useStores } from '../../state/StoresContext';
 import { Button } from '../../ui/controls/Button';
 import { ButtonPair } from '../../ui/controls/ButtonPair';

@@ -6,7 +6,7 @@ import { useNavigation } from '../../navigation/NavigationContext';
 import { InlineError } from '../../ui/controls/InlineError';
 import { ValueRow } from '../../ui/controls/ListRow';
 import { SPACING } from '../../ui/theme/tokens';
-import { CompetitionSheet } from '../competition/CompetitionSheet';
+import { CompetitionSheet } from './CompetitionSheet';
 
 interface CompetitionRowProps {
   setup: CompetitionSetup;

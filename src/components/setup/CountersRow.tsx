@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { listShownCounterTypes } from '../../domain/game/gameCounters';
+import { listShownCounterTypes } from '../../domain/setup/gameCounters';
 import { getCounterDefinition } from '../../domain/sports/eventDefinitions';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { ValueRow } from '../../ui/controls/ListRow';

@@ -11,7 +11,7 @@ import {
   parseCounterName,
   toggleCounter,
   type CounterSetup,
-} from '../../domain/game/gameCounters';
+} from '../../domain/setup/gameCounters';
 import { MAX_COUNTER_COUNT } from '../../domain/sports/counters';
 import { getCounterDefinition } from '../../domain/sports/eventDefinitions';
 import { isBlankName } from '../../domain/teams/names';

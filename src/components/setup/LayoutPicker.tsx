@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ButtonLayout, GameSetup } from '../../domain/game/game';
-import { listButtonLayouts } from '../../domain/game/setupOptions';
+import { listButtonLayouts } from '../../domain/setup/setupOptions';
 import { ControlGroup } from '../../ui/controls/ControlGroup';
 import { Pressable } from '../../ui/controls/Pressable';
 import { useContentLayout } from '../../ui/layout/layout';

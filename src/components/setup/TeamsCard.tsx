@@ -1,6 +1,6 @@
 import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { FieldError } from '../../domain/game/fieldErrors';
+import type { FieldError } from '../../domain/fieldErrors';
 import { getOpponent, SIDES, type BySide, type Side } from '../../domain/game/sides';
 import { filterByName } from '../../domain/search';
 import { FALLBACK_NAMES, isBlankName, isSameName } from '../../domain/teams/names';

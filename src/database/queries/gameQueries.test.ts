@@ -12,7 +12,7 @@ import {
 } from '../../../test/support/storeSteps';
 import { getScore } from '../../domain/game/score';
 import { reopenFinishedGame, startGame } from '../../state/actions/gameActions';
-import { undoLastEvent } from '../../state/actions/undoActions';
+import { undoLastEvent } from '../../state/actions/live/undoActions';
 import {
   selectEarlierResults,
   selectGameIds,

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
+import { hasLongIdleSpell } from '../../domain/checks/idleSpells';
 import { countSchema, createBySideSchema, sideSchema } from '../../domain/fieldSchemas';
 import type { Game } from '../../domain/game/game';
-import { hasLongIdleSpell } from '../../domain/game/idleSpells';
 import { LONG_IDLE_MS } from '../../domain/game/possession';
 import { countPlayerEvents, type PlayerCounts } from '../../domain/players/playerCounts';
 import type { Database } from '../../services/Database';

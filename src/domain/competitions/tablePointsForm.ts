@@ -1,4 +1,4 @@
-import { isWholeNumber } from '../game/fieldErrors';
+import { isWholeNumber } from '../fieldErrors';
 import type { TablePoints } from '../sports/scoringSystem';
 
 export type TablePointsField = keyof TablePoints;

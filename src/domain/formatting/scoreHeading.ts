@@ -1,9 +1,9 @@
 import { getEventCounts } from '../game/eventCounts';
 import type { GameFacts } from '../game/game';
 import { getProgressLabel } from '../game/gameStatus';
-import { getPeriodName } from '../game/periods';
 import { isDecidedAfterRegulation, isResult } from '../game/score';
 import { mapSides, type BySide } from '../game/sides';
+import { getPeriodName } from '../periods/periods';
 import { getScoringSystem } from '../sports/scoringSystems';
 import { getDistinctName } from '../teams/names';
 import {

@@ -1,7 +1,7 @@
+import { isLivePeriod, isWithinPeriod } from '../periods/periods';
 import { getScoringSystem } from '../sports/scoringSystems';
 import { isTimedEvent } from './events';
 import type { EnteredResult, Game, GameRecord } from './game';
-import { isLivePeriod, isWithinPeriod } from './periods';
 import { MAX_SEGMENT_MS } from './possession';
 import { calculateScore, getLeader, isResult } from './score';
 import { SIDES } from './sides';

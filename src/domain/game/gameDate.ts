@@ -1,6 +1,6 @@
 import { convertToLocalDateTime } from '../formatting/formatDate';
+import { getPeriodStart } from '../periods/periods';
 import type { ClockReading, Game } from './game';
-import { getPeriodStart } from './periods';
 import { isResult } from './score';
 
 /** Calculates in UTC, so that the phone's time zone cannot affect the result. */

@@ -1,8 +1,13 @@
 import { joinDetails } from '../formatting/format';
+import {
+  getPeriodName,
+  getPeriodStart,
+  hasCurrentPeriodStarted,
+  isHalfTimeAfter,
+} from '../periods/periods';
 import { isPlayedInSets } from '../sports/scoringSystems';
 import type { Game, GameFacts } from './game';
 import { hasBeenPlayed } from './lifecycle';
-import { getPeriodName, getPeriodStart, hasCurrentPeriodStarted, isHalfTimeAfter } from './periods';
 import { MAX_SEGMENT_MS } from './possession';
 import { getSetPointLabel } from './sets';
 

@@ -1,15 +1,15 @@
 import { convertToLocalDateTime } from '../formatting/formatDate';
-import { isPlayedInSets } from '../sports/scoringSystems';
-import type { ClockReading, Game, GameFacts, GameSetup } from './game';
-import { chainChange, type GameChange } from './gameChange';
-import { mergePeriodEntries } from './periodMerge';
+import { mergePeriodEntries } from '../periods/periodMerge';
 import {
   canEndPeriod,
   createSkippedPeriod,
   getLastShownPeriod,
   hasCurrentPeriodStarted,
   setCurrentPeriodEnd,
-} from './periods';
+} from '../periods/periods';
+import { isPlayedInSets } from '../sports/scoringSystems';
+import type { ClockReading, Game, GameFacts, GameSetup } from './game';
+import { chainChange, type GameChange } from './gameChange';
 import { pauseClockAndDetectIdle } from './possession';
 
 export function createGame(id: string, setup: GameSetup, reading: ClockReading): Game {

@@ -1,7 +1,7 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { registerLiveTap } from '../periods/periods';
 import type { ClosedSegment, Game, PossessionSegment, TimeRange } from './game';
 import { chainChange, type GameChange } from './gameChange';
-import { registerLiveTap } from './periods';
 import type { BySide, Side } from './sides';
 
 export const MAX_SEGMENT_MS = 6 * millisecondsInHour;

@@ -1,8 +1,8 @@
+import { registerLiveTap } from '../periods/periods';
 import { adjustPeriodCounts } from './eventCounts';
 import { isPass, type EventInput, type StatEvent } from './events';
 import type { Game } from './game';
 import { chainChange, type GameChange } from './gameChange';
-import { registerLiveTap } from './periods';
 import { givePossession } from './possession';
 
 export function addEvent(

@@ -1,5 +1,5 @@
+import { createFieldError, isWholeNumber, type FieldError } from '../fieldErrors';
 import { isPlayedInSets } from '../sports/scoringSystems';
-import { createFieldError, isWholeNumber, type FieldError } from './fieldErrors';
 import { getLeader, getScore, type ScoredGame } from './score';
 import { mapSides, type BySide } from './sides';
 

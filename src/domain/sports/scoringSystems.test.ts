@@ -1,4 +1,4 @@
-import { listPeriodCounts } from '../game/setupOptions';
+import { listPeriodCounts } from '../setup/setupOptions';
 import { listMetrics } from '../statistics/metrics';
 import { listEventDefinitions, listSuggestedCounterTypes } from './eventDefinitions';
 import { SCORING_SYSTEMS } from './scoringSystems';

@@ -1,7 +1,7 @@
 import { getScoreHeading, type ScoreHeading } from '../formatting/scoreHeading';
 import type { GameFacts, GameRecord } from '../game/game';
-import { listShownPeriods } from '../game/periods';
 import { SIDES, type BySide } from '../game/sides';
+import { listShownPeriods } from '../periods/periods';
 import type { PlayerDirectory } from '../players/playerNames';
 import { listScorerLines, type ScorerLine } from '../players/scorerLines';
 import { isPlayedInSets } from '../sports/scoringSystems';

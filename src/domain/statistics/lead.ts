@@ -1,8 +1,8 @@
 import { countTypes, getEventCounts } from '../game/eventCounts';
 import type { StatEvent } from '../game/events';
 import type { GameFacts, GameRecord } from '../game/game';
-import { listShownPeriods } from '../game/periods';
 import { mapSides, type BySide, type Side } from '../game/sides';
+import { listShownPeriods } from '../periods/periods';
 import { listEventDefinitions, listTypesWithRole } from '../sports/eventDefinitions';
 import { getScoringSystem, isPlayedInSets } from '../sports/scoringSystems';
 

@@ -1,7 +1,7 @@
 import { getEventCounts } from '../game/eventCounts';
 import type { GameRecord } from '../game/game';
-import { listShownPeriods } from '../game/periods';
 import { mapSides, type BySide } from '../game/sides';
+import { listShownPeriods } from '../periods/periods';
 import { listPassSequences, type PassSequence } from './passSequences';
 import {
   getPossessionStatistics,

@@ -1,7 +1,7 @@
+import { hasLongIdleSpell } from '../checks/idleSpells';
 import { countTypes, getEventCounts } from '../game/eventCounts';
 import type { EventType } from '../game/events';
 import type { ButtonLayout, Game, GameListing, GameRecord } from '../game/game';
-import { hasLongIdleSpell } from '../game/idleSpells';
 import { getPossessionMs } from '../game/possession';
 import { getOpponent, mapSides, SIDES, type BySide, type Side } from '../game/sides';
 import { listTypesWithRole } from '../sports/eventDefinitions';

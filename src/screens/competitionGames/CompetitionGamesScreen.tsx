@@ -14,7 +14,10 @@ import { isolateName } from '../../domain/teams/names';
 import { isSameSport } from '../../domain/teams/recordSport';
 import { useCloseScreen } from '../../navigation/NavigationContext';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
-import { changeCompetitionGames, type GameSelection } from '../../state/actions/competitionActions';
+import {
+  changeCompetitionGames,
+  type GameSelection,
+} from '../../state/actions/teams/competitionActions';
 import { useCompetitions } from '../../state/queries/useCompetitions';
 import { useListings } from '../../state/queries/useListings';
 import { useStores } from '../../state/StoresContext';

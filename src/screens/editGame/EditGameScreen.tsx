@@ -3,7 +3,7 @@ import { DamagedGameScreen } from '../../components/game/DamagedGameScreen';
 import { PeriodFilter } from '../../components/game/PeriodFilter';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { DoneButton, StackTitleBar } from '../../components/TitleBar';
-import { listEditablePeriods } from '../../domain/game/corrections';
+import { listEditablePeriods } from '../../domain/corrections/corrections';
 import { useGame } from '../../state/queries/useGame';
 import { ButtonPair } from '../../ui/controls/ButtonPair';
 import { DetailsCard } from './DetailsCard';

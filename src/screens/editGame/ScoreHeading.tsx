@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getCorrectionPeriod, getLastEditablePeriod } from '../../domain/corrections/corrections';
 import { formatGameScore, formatPeriodScore } from '../../domain/formatting/formatScore';
-import { getCorrectionPeriod, getLastEditablePeriod } from '../../domain/game/corrections';
 import type { Game } from '../../domain/game/game';
-import { getPeriodPhrase } from '../../domain/game/periods';
+import { getPeriodPhrase } from '../../domain/periods/periods';
 import { useCardContentWidth } from '../../ui/layout/Card';
 import { FittedText } from '../../ui/text/FittedText';
 import { SPACING } from '../../ui/theme/tokens';

@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { listEditableCounterTypes } from '../../domain/game/corrections';
+import { listEditableCounterTypes } from '../../domain/corrections/corrections';
 import { countTypes, getEventCounts } from '../../domain/game/eventCounts';
 import type { EventInput } from '../../domain/game/events';
 import type { Game } from '../../domain/game/game';
@@ -11,7 +11,7 @@ import {
   decrementCount,
   incrementCount,
   type Decrement,
-} from '../../state/actions/correctionActions';
+} from '../../state/actions/corrections/correctionActions';
 import { useStores } from '../../state/StoresContext';
 import { InlineError } from '../../ui/controls/InlineError';
 import { Card, Divider, useCardContentWidth } from '../../ui/layout/Card';

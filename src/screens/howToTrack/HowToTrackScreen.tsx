@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ICONS } from '../../components/game/icons';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { DoneButton, StackTitleBar } from '../../components/TitleBar';
-import { getUsualPeriodCount } from '../../domain/game/setupOptions';
+import { getUsualPeriodCount } from '../../domain/setup/setupOptions';
 import { SCORING_SYSTEMS } from '../../domain/sports/scoringSystems';
 import { findSport } from '../../domain/sports/sportLabels';
 import { suggestSports } from '../../domain/sports/sportSuggestions';

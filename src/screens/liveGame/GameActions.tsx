@@ -5,7 +5,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Game } from '../../domain/game/game';
-import { canEndPeriod, getPeriodNoun, isOvertimeNext } from '../../domain/game/periods';
+import { canEndPeriod, getPeriodNoun, isOvertimeNext } from '../../domain/periods/periods';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { requireLiveGame } from '../../state/stores';
 import { useLiveGame, useStores } from '../../state/StoresContext';

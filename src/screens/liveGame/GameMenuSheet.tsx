@@ -3,19 +3,19 @@ import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { RostersRow } from '../../components/player/RostersRow';
 import { AutomaticPossessionRow } from '../../components/setup/AutomaticPossessionRow';
 import { CountersRow } from '../../components/setup/CountersRow';
 import { LayoutPicker } from '../../components/setup/LayoutPicker';
-import type { SetupChanges } from '../../domain/game/gameSetup';
-import { supportsAutomaticPossession } from '../../domain/game/setupOptions';
+import type { SetupChanges } from '../../domain/setup/gameSetup';
+import { supportsAutomaticPossession } from '../../domain/setup/setupOptions';
 import { useNavigation } from '../../navigation/NavigationContext';
-import { changeLiveSetup } from '../../state/actions/liveActions';
+import { changeLiveSetup } from '../../state/actions/live/liveActions';
 import { saveSettings } from '../../state/actions/settingsActions';
 import { useLiveGame, useSettings, useStores } from '../../state/StoresContext';
 import { ActionRow, SwitchRow } from '../../ui/controls/ListRow';
 import { Divider } from '../../ui/layout/Card';
 import { SheetHeading } from '../../ui/layout/SheetHeading';
+import { RostersRow } from './RostersRow';
 
 /** It has the same rows whichever layout is chosen, so that no control moves under the finger. */
 export function GameMenuSheet(): ReactNode {

@@ -3,7 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { canResume } from '../../domain/game/gameStatus';
-import { pausePossession, resumePossession } from '../../state/actions/liveActions';
+import { pausePossession, resumePossession } from '../../state/actions/live/liveActions';
 import { useLiveGame } from '../../state/StoresContext';
 import { Pressable } from '../../ui/controls/Pressable';
 import { Icon } from '../../ui/theme/Icon';

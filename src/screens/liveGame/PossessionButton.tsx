@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { TeamName } from '../../components/team/TeamName';
 import { getOpponent, type Side } from '../../domain/game/sides';
 import { getDistinctName } from '../../domain/teams/names';
-import { setPossession } from '../../state/actions/liveActions';
+import { setPossession } from '../../state/actions/live/liveActions';
 import { useLiveGame } from '../../state/StoresContext';
 import { Pressable } from '../../ui/controls/Pressable';
 import { FittedText } from '../../ui/text/FittedText';

@@ -12,9 +12,9 @@ import {
   getPeriodName,
   getShortPeriodName,
   hasCurrentPeriodStarted,
-} from '../../domain/game/periods';
+} from '../../domain/periods/periods';
 import { useNavigation } from '../../navigation/NavigationContext';
-import { startLivePeriod } from '../../state/actions/periodActions';
+import { startLivePeriod } from '../../state/actions/live/periodActions';
 import { useLiveGame, useStores } from '../../state/StoresContext';
 import { Pressable } from '../../ui/controls/Pressable';
 import { useMeasuredWidth } from '../../ui/layout/layout';

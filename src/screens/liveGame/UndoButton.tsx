@@ -5,7 +5,7 @@ import { formatEventName } from '../../domain/formatting/formatEvent';
 import { getEventDefinition } from '../../domain/sports/eventDefinitions';
 import type { EventDefinition } from '../../domain/sports/scoringSystem';
 import { getScoringSystem } from '../../domain/sports/scoringSystems';
-import { undoLastEvent } from '../../state/actions/undoActions';
+import { undoLastEvent } from '../../state/actions/live/undoActions';
 import { useLiveGame, useStores } from '../../state/StoresContext';
 import { Pressable } from '../../ui/controls/Pressable';
 import { FittedText } from '../../ui/text/FittedText';

@@ -1,6 +1,6 @@
 import type { BySide } from '../../domain/game/sides';
 import type { Navigation } from '../../navigation/navigation';
-import { endLiveGame } from '../../state/actions/liveActions';
+import { endLiveGame } from '../../state/actions/live/liveActions';
 import { requireLiveGame, type Stores } from '../../state/stores';
 
 /** Returns false if the write failed. */

@@ -1,14 +1,14 @@
 import type { StatEvent } from '../../domain/game/events';
 import type { Game } from '../../domain/game/game';
-import { canEndPeriod } from '../../domain/game/periods';
 import { getPoints } from '../../domain/game/score';
 import { getSetStatus } from '../../domain/game/sets';
 import { getOpponent } from '../../domain/game/sides';
+import { canEndPeriod } from '../../domain/periods/periods';
 import { getEventDefinition } from '../../domain/sports/eventDefinitions';
 import { getScoringSystem } from '../../domain/sports/scoringSystems';
 import { getDistinctName } from '../../domain/teams/names';
 import type { Navigation } from '../../navigation/navigation';
-import { endLivePeriod } from '../../state/actions/liveActions';
+import { endLivePeriod } from '../../state/actions/live/liveActions';
 import type { Stores, Toast } from '../../state/stores';
 import { endGameAndOpenSummary } from './endGameAndOpenSummary';
 

@@ -1,11 +1,11 @@
-import { usePlayerPrompt } from '../../components/player/usePlayerPrompt';
 import type { GameChange } from '../../domain/game/gameChange';
 import { useNavigation } from '../../navigation/NavigationContext';
-import { createClockToast } from '../../state/actions/clockToast';
-import { showToast } from '../../state/actions/feedback';
+import { createClockToast } from '../../state/actions/live/clockToast';
+import { showToast } from '../../state/feedback';
 import { requireLiveGame, type Stores } from '../../state/stores';
 import { useStores } from '../../state/StoresContext';
 import { createSetToast } from './setToast';
+import { usePlayerPrompt } from './usePlayerPrompt';
 
 /** A stat, possession, Pause or Resume tap. It returns null if its write failed. */
 type LiveTap = (stores: Stores) => GameChange | null;

@@ -6,8 +6,8 @@ import { CountersRow } from '../../components/setup/CountersRow';
 import { PeriodsRow } from '../../components/setup/PeriodsRow';
 import { ScoringRow } from '../../components/setup/ScoringRow';
 import type { GameSetup } from '../../domain/game/game';
-import type { SetupChoices } from '../../domain/game/newGameForm';
-import { supportsAutomaticPossession } from '../../domain/game/setupOptions';
+import type { SetupChoices } from '../../domain/setup/newGameForm';
+import { supportsAutomaticPossession } from '../../domain/setup/setupOptions';
 import { Card, Divider } from '../../ui/layout/Card';
 
 interface OptionsCardProps {

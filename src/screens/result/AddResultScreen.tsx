@@ -5,8 +5,8 @@ import {
   createResultForm,
   getCompetitionSport,
   type ResultForm,
-} from '../../domain/game/resultForm';
-import { getSportDefaults } from '../../domain/game/sportDefaults';
+} from '../../domain/setup/resultForm';
+import { getSportDefaults } from '../../domain/setup/sportDefaults';
 import { createBlankTeams, listRecentTeams } from '../../domain/teams/recentTeams';
 import { useCloseScreen } from '../../navigation/NavigationContext';
 import { addResult } from '../../state/actions/resultActions';

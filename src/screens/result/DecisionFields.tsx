@@ -1,8 +1,8 @@
 import { Fragment, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { FieldError } from '../../domain/game/fieldErrors';
-import type { Decision, ResultForm } from '../../domain/game/resultForm';
+import type { FieldError } from '../../domain/fieldErrors';
 import { SIDES, type BySide } from '../../domain/game/sides';
+import type { Decision, ResultForm } from '../../domain/setup/resultForm';
 import { InlineError } from '../../ui/controls/InlineError';
 import { NumberField } from '../../ui/controls/NumberField';
 import { SegmentedControl, type Option } from '../../ui/controls/SegmentedControl';

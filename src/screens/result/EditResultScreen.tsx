@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { DamagedGameScreen } from '../../components/game/DamagedGameScreen';
 import { DeleteGameSheet } from '../../components/sheets/DeleteGameSheet';
 import type { EnteredResult, Game } from '../../domain/game/game';
-import { convertToResultForm } from '../../domain/game/resultForm';
+import { convertToResultForm } from '../../domain/setup/resultForm';
 import { useCloseScreen, useNavigation } from '../../navigation/NavigationContext';
 import { updateResult } from '../../state/actions/resultActions';
 import { useGame } from '../../state/queries/useGame';

@@ -1,9 +1,9 @@
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TeamName } from '../../components/team/TeamName';
-import type { ResultErrors } from '../../domain/game/resultErrors';
-import type { ResultForm } from '../../domain/game/resultForm';
 import { getOpponent, mapSides, SIDES, type BySide } from '../../domain/game/sides';
+import type { ResultErrors } from '../../domain/setup/resultErrors';
+import type { ResultForm } from '../../domain/setup/resultForm';
 import { parseTeamName } from '../../domain/teams/names';
 import { InlineError } from '../../ui/controls/InlineError';
 import { NumberField } from '../../ui/controls/NumberField';

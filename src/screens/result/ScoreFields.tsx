@@ -1,9 +1,9 @@
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { TeamsCard } from '../../components/setup/TeamsCard';
-import type { ResultErrors } from '../../domain/game/resultErrors';
-import type { ResultForm } from '../../domain/game/resultForm';
 import type { Side } from '../../domain/game/sides';
+import type { ResultErrors } from '../../domain/setup/resultErrors';
+import type { ResultForm } from '../../domain/setup/resultForm';
 import { getScoringSystem } from '../../domain/sports/scoringSystems';
 import type { TeamIdentity } from '../../domain/teams/team';
 import { InlineError } from '../../ui/controls/InlineError';

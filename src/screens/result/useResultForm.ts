@@ -3,8 +3,8 @@ import {
   findCompetitionError,
   isTeamPlayingItself,
 } from '../../domain/competitions/gameCompetition';
-import { findResultErrors, type ResultErrors } from '../../domain/game/resultErrors';
-import { parseResultForm, type ResultFields, type ResultForm } from '../../domain/game/resultForm';
+import { findResultErrors, type ResultErrors } from '../../domain/setup/resultErrors';
+import { parseResultForm, type ResultFields, type ResultForm } from '../../domain/setup/resultForm';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useCompetitions } from '../../state/queries/useCompetitions';
 

@@ -1,6 +1,6 @@
 import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { GameConflict } from '../../state/actions/restorePlan';
+import type { GameConflict } from '../../state/actions/files/restorePlan';
 import { ActionRow, SwitchRow } from '../../ui/controls/ListRow';
 import { Divider } from '../../ui/layout/Card';
 import { Text } from '../../ui/theme/Text';

@@ -9,7 +9,7 @@ import type { Game } from '../../domain/game/game';
 import { getProgressLabel } from '../../domain/game/gameStatus';
 import { SIDES } from '../../domain/game/sides';
 import { getDistinctName } from '../../domain/teams/names';
-import type { GameConflict } from '../../state/actions/restorePlan';
+import type { GameConflict } from '../../state/actions/files/restorePlan';
 import { useDateStyle } from '../../state/StoresContext';
 import { ControlGroup } from '../../ui/controls/ControlGroup';
 import { Pressable } from '../../ui/controls/Pressable';

@@ -4,7 +4,7 @@ import { NoticeSheet } from '../../components/sheets/NoticeSheet';
 import { formatCount } from '../../domain/formatting/format';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { deleteAllData } from '../../state/actions/deleteAllActions';
-import { showToast } from '../../state/actions/feedback';
+import { showToast } from '../../state/feedback';
 import { useStores } from '../../state/StoresContext';
 import { runWithProgress, type AppContext } from './runWithProgress';
 

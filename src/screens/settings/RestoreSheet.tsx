@@ -7,7 +7,7 @@ import {
   createRestoreSelection,
   listDefaultReplacedIds,
   type RestorePlan,
-} from '../../state/actions/restorePlan';
+} from '../../state/actions/files/restorePlan';
 import { useDateStyle } from '../../state/StoresContext';
 import { Button } from '../../ui/controls/Button';
 import { SheetHeading } from '../../ui/layout/SheetHeading';

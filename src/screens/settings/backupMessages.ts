@@ -6,8 +6,8 @@ import {
 } from '../../domain/formatting/formatDate';
 import { isolateName } from '../../domain/teams/names';
 import type { Backup } from '../../serialization/backup/backupFormat';
-import type { RestoreResult } from '../../state/actions/restoreActions';
-import { createRestoreSelection, type RestorePlan } from '../../state/actions/restorePlan';
+import type { RestoreResult } from '../../state/actions/files/restoreActions';
+import { createRestoreSelection, type RestorePlan } from '../../state/actions/files/restorePlan';
 
 /** Formats as "12 games, 30 players and 1 competition". Is empty when `selection` is. */
 function formatSelection({ games, players, competitions }: Backup): string {

@@ -6,10 +6,10 @@ import {
   exportAllTotals,
   exportBackup,
   recordSavedBackup,
-} from '../../state/actions/exportActions';
-import { showToast } from '../../state/actions/feedback';
-import { restoreSelection } from '../../state/actions/restoreActions';
-import { planRestore } from '../../state/actions/restorePlan';
+} from '../../state/actions/files/exportActions';
+import { restoreSelection } from '../../state/actions/files/restoreActions';
+import { planRestore } from '../../state/actions/files/restorePlan';
+import { showToast } from '../../state/feedback';
 import { describeStoppedRestore, formatSelectionBriefly } from './backupMessages';
 import { RestoreSheet } from './RestoreSheet';
 import { runWithProgress, type AppContext } from './runWithProgress';

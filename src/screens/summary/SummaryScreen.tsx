@@ -5,7 +5,7 @@ import { CollapsingHeaderList } from '../../components/CollapsingHeaderList';
 import { DamagedGameScreen } from '../../components/game/DamagedGameScreen';
 import { Screen, ScreenFooter } from '../../components/Screen';
 import type { Game, GameRecord } from '../../domain/game/game';
-import { getLastShownPeriod } from '../../domain/game/periods';
+import { getLastShownPeriod } from '../../domain/periods/periods';
 import { hasPlayerEvents } from '../../domain/players/playerCounts';
 import { useGameRecord } from '../../state/queries/useGameRecord';
 import { SegmentedControl, type Option } from '../../ui/controls/SegmentedControl';

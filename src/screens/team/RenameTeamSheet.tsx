@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { NameForm } from '../../components/sheets/NameForm';
 import { getNameKey, isolateName } from '../../domain/teams/names';
 import { planTeamRename } from '../../domain/teams/teamRename';
-import { renameTeam } from '../../state/actions/teamActions';
+import { renameTeam } from '../../state/actions/teams/teamActions';
 import { useListings } from '../../state/queries/useListings';
 import { useStores } from '../../state/StoresContext';
 import { SheetHeading } from '../../ui/layout/SheetHeading';

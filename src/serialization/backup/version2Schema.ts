@@ -19,7 +19,7 @@ import {
   teamColorSchema,
   timestampSchema,
 } from '../../domain/fieldSchemas';
-import { listShownCounterTypes } from '../../domain/game/gameCounters';
+import { listShownCounterTypes } from '../../domain/setup/gameCounters';
 import { MAX_COUNTER_COUNT } from '../../domain/sports/counters';
 import { getNameKey } from '../../domain/teams/names';
 

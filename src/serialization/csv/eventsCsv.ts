@@ -1,11 +1,11 @@
 import type { Game, GameRecord } from '../../domain/game/game';
 import { getScore, isResult } from '../../domain/game/score';
 import { getOpponent, mapSides } from '../../domain/game/sides';
-import { listEventEntries } from '../../domain/game/timeline';
 import { memoize } from '../../domain/memoize';
 import { findPlayer, type PlayerDirectory } from '../../domain/players/playerNames';
 import { getEventDefinition } from '../../domain/sports/eventDefinitions';
 import { getScoringSystem } from '../../domain/sports/scoringSystems';
+import { listEventEntries } from '../../domain/timeline/timeline';
 import type { CsvRow } from './csvWriter';
 import {
   convertToSeconds,

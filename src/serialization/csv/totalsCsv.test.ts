@@ -8,9 +8,9 @@ import {
   recordEvents,
   startTestGame,
 } from '../../../test/support/storeSteps';
-import { createCounters } from '../../domain/game/gameCounters';
-import { exportGameTotals } from '../../state/actions/gameExports';
-import { endLivePeriod } from '../../state/actions/liveActions';
+import { createCounters } from '../../domain/setup/gameCounters';
+import { exportGameTotals } from '../../state/actions/files/gameExports';
+import { endLivePeriod } from '../../state/actions/live/liveActions';
 import { readLiveTimestamp } from '../../state/clock';
 
 function listTotals(stores, ...headers) {

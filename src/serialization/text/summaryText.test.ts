@@ -12,7 +12,7 @@ import {
   startTestGame,
 } from '../../../test/support/storeSteps';
 import { createGameReport } from '../../domain/statistics/gameReport';
-import { endLiveGame, endLivePeriod } from '../../state/actions/liveActions';
+import { endLiveGame, endLivePeriod } from '../../state/actions/live/liveActions';
 import { readDateStyle, readLiveTimestamp } from '../../state/clock';
 import { formatSummaryText } from './summaryText';
 

@@ -1,8 +1,8 @@
 import { joinDetails } from '../../domain/formatting/format';
 import { formatDate, type DateStyle } from '../../domain/formatting/formatDate';
 import { formatPeriodScore } from '../../domain/formatting/formatScore';
-import { getPeriodName } from '../../domain/game/periods';
 import { SIDES } from '../../domain/game/sides';
+import { getPeriodName } from '../../domain/periods/periods';
 import { formatScorerLines } from '../../domain/players/scorerLines';
 import type { GameReport } from '../../domain/statistics/gameReport';
 import { formatMetricValue } from '../../domain/statistics/metricValues';

@@ -10,8 +10,8 @@ import {
 import { runInTransaction } from '../../database/transaction';
 import { mapInBatches, type Task } from '../../serialization/task';
 import type { Stores } from '../stores';
-import { invalidateQueries } from './gameChanges';
-import { publishStoreSnapshot, readStoreSnapshot } from './storeSnapshot';
+import { invalidateQueries } from '../writes/gameChanges';
+import { publishStoreSnapshot, readStoreSnapshot } from '../writes/storeSnapshot';
 
 function deleteOneGame({ database, gameStore }: Stores, gameId: string): void {
   runInTransaction(database, () => deleteGame(database, gameId));

@@ -8,11 +8,11 @@ import {
   startTestGame,
 } from '../../../test/support/storeSteps';
 import { getWinner } from '../../domain/game/score';
+import { putBackEvent } from './corrections/putBackActions';
 import { setGameDate, setShootout } from './editGameActions';
 import { changeGameSetup } from './gameActions';
-import { endLiveGame } from './liveActions';
-import { putBackEvent } from './putBackActions';
-import { undoLastEvent } from './undoActions';
+import { endLiveGame } from './live/liveActions';
+import { undoLastEvent } from './live/undoActions';
 
 test('an edited date does not follow a later start of the first period', () => {
   const stores = startTestGame();

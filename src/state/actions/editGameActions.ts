@@ -1,6 +1,6 @@
 import type { BySide } from '../../domain/game/sides';
 import type { Stores } from '../stores';
-import { changeGame } from './gameChanges';
+import { changeGame } from '../writes/gameChanges';
 
 // Each action returns false if its write failed.
 

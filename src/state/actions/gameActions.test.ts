@@ -10,12 +10,12 @@ import {
   recordEvents,
   startTestGame,
 } from '../../../test/support/storeSteps';
-import { changeGameSetup, removeGame, reopenFinishedGame, startGame } from './gameActions';
-import { endLiveGame } from './liveActions';
-import { startLivePeriod } from './periodActions';
-import { undoLastEvent } from './undoActions';
 import { getProgressLabel } from '../../domain/game/gameStatus';
 import { isResult } from '../../domain/game/score';
+import { changeGameSetup, removeGame, reopenFinishedGame, startGame } from './gameActions';
+import { endLiveGame } from './live/liveActions';
+import { startLivePeriod } from './live/periodActions';
+import { undoLastEvent } from './live/undoActions';
 
 function readStates(stores) {
   return readAllRecords(stores).map(({ game }) => game.state);

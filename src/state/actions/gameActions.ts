@@ -5,14 +5,14 @@ import { deleteUndefinedEvents } from '../../database/queries/setupQueries';
 import { deleteGameTotals } from '../../database/queries/totalsQueries';
 import type { GameSetup } from '../../domain/game/game';
 import type { GameChange } from '../../domain/game/gameChange';
-import { changeSetup, type SetupChanges } from '../../domain/game/gameSetup';
 import { closeReplacedGame, createGame, reopenGame } from '../../domain/game/lifecycle';
 import { mapSides } from '../../domain/game/sides';
+import { changeSetup, type SetupChanges } from '../../domain/setup/gameSetup';
 import { readClock } from '../clock';
 import { getInitialSelectedSide, getUnfinishedGame, type Stores } from '../stores';
-import { commitChanges, writeTransition } from './gameChanges';
-import { setSelectedSide } from './liveActions';
-import { changeGameAndRosters, tryRosterWrite } from './rosterChanges';
+import { commitChanges, writeTransition } from '../writes/gameChanges';
+import { changeGameAndRosters, tryRosterWrite } from '../writes/rosterChanges';
+import { setSelectedSide } from './live/liveActions';
 
 // Each action returns false if its write failed.
 

@@ -5,9 +5,9 @@ import {
   recordEvents,
   startTestGame,
 } from '../../../test/support/storeSteps';
-import { createCounters, toggleCounter } from '../../domain/game/gameCounters';
+import { createCounters, toggleCounter } from '../../domain/setup/gameCounters';
 import { changeGameSetup } from './gameActions';
-import { undoLastEvent } from './undoActions';
+import { undoLastEvent } from './live/undoActions';
 
 function startCornerGame(buttonLayout = 'oneTeam') {
   return startTestGame({ buttonLayout, counters: createCounters(['corner'], { buttonLayout }) });

@@ -11,7 +11,7 @@ import {
   startTestGame,
 } from '../../../test/support/storeSteps';
 import { formatGameScore } from '../../domain/formatting/formatScore';
-import { convertToResultForm, parseResultForm } from '../../domain/game/resultForm';
+import { convertToResultForm, parseResultForm } from '../../domain/setup/resultForm';
 import { addResult, updateResult } from './resultActions';
 
 function addTestResult(stores, overrides) {

@@ -2,12 +2,12 @@ import { linkCompetition } from '../../database/queries/competitionQueries';
 import { insertGame } from '../../database/queries/gameWrites';
 import type { Game } from '../../domain/game/game';
 import { createGame } from '../../domain/game/lifecycle';
-import type { ResultFields } from '../../domain/game/resultForm';
+import type { ResultFields } from '../../domain/setup/resultForm';
 import { readClock } from '../clock';
+import { showToast } from '../feedback';
 import type { Stores } from '../stores';
-import { showToast } from './feedback';
-import { changeGame, invalidateQueries } from './gameChanges';
-import { tryWrite } from './runWrite';
+import { changeGame, invalidateQueries } from '../writes/gameChanges';
+import { tryWrite } from '../writes/runWrite';
 
 /**
  * Stores a finished game that has no events, and leaves the live game and the last names alone.

@@ -1,8 +1,8 @@
 import { updateSettings } from '../../database/queries/settingsQueries';
 import type { Settings, ThemePreference } from '../../domain/settings';
+import { playHaptic } from '../feedback';
 import type { Stores } from '../stores';
-import { playHaptic } from './feedback';
-import { tryWrite } from './runWrite';
+import { tryWrite } from '../writes/runWrite';
 
 export function saveSettings(stores: Stores, changes: Partial<Settings>): boolean {
   const settings = { ...stores.settingsStore.getState(), ...changes };

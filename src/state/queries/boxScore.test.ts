@@ -6,7 +6,7 @@ import {
 } from '../../../test/support/playerSteps';
 import { recordEvents, startTestGame } from '../../../test/support/storeSteps';
 import { isPass } from '../../domain/game/events';
-import { createCounters } from '../../domain/game/gameCounters';
+import { createCounters } from '../../domain/setup/gameCounters';
 import { getScoringSystem } from '../../domain/sports/scoringSystems';
 
 test.each([

@@ -9,9 +9,9 @@ import {
 } from '../../../test/support/storeSteps';
 import { SIDES } from '../../domain/game/sides';
 import { calculatePossessionByInterval } from '../../domain/statistics/gameFlow';
-import { incrementCount } from '../actions/correctionActions';
-import { endLivePeriod, pausePossession } from '../actions/liveActions';
-import { undoLastEvent } from '../actions/undoActions';
+import { incrementCount } from '../actions/corrections/correctionActions';
+import { endLivePeriod, pausePossession } from '../actions/live/liveActions';
+import { undoLastEvent } from '../actions/live/undoActions';
 import { readLiveTimestamp } from '../clock';
 
 function readIntervals(stores) {

@@ -6,9 +6,9 @@ import {
 } from '../../../test/support/analysisSteps';
 import { getLiveGame, recordEvents, startTestGame } from '../../../test/support/storeSteps';
 import { hasLeadChart, listLeads, summarizeLead } from '../../domain/statistics/lead';
-import { incrementCount } from '../actions/correctionActions';
-import { endLivePeriod } from '../actions/liveActions';
-import { undoLastEvent } from '../actions/undoActions';
+import { incrementCount } from '../actions/corrections/correctionActions';
+import { endLivePeriod } from '../actions/live/liveActions';
+import { undoLastEvent } from '../actions/live/undoActions';
 
 function readLeadSummary(stores) {
   const { game, leads } = readAnalysis(stores);

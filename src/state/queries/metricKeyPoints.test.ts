@@ -3,7 +3,7 @@ import { buildEventCounts, buildListing, buildSetup } from '../../../test/suppor
 import { MINUTE } from '../../../test/support/createTestPhone';
 import { advanceTime, holdPossession, startTestGame } from '../../../test/support/storeSteps';
 import { calculateTeamFigures } from '../../domain/teams/teamFigures';
-import { endLiveGame, endLivePeriod, pausePossession } from '../actions/liveActions';
+import { endLiveGame, endLivePeriod, pausePossession } from '../actions/live/liveActions';
 
 function buildCounters(...types) {
   return types.map((type) => ({ type, isHidden: false, sides: [1, 2] }));

@@ -21,7 +21,7 @@ import {
 } from '../../domain/players/playerTotals';
 import { DEFAULT_TEAM_FILTER, filterTeamGames } from '../../domain/teams/teamFilter';
 import { startGame } from '../actions/gameActions';
-import { endLiveGame } from '../actions/liveActions';
+import { endLiveGame } from '../actions/live/liveActions';
 
 /** Each of `events` is the type, the player and optionally the assist of a Hawks event. */
 function playGame(stores, setup, ...events) {

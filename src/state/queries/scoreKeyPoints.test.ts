@@ -5,8 +5,8 @@ import {
   VOLLEYBALL_SETUP,
 } from '../../../test/support/analysisSteps';
 import { getLiveGame, startTestGame } from '../../../test/support/storeSteps';
-import { incrementCount } from '../actions/correctionActions';
-import { endLiveGame, endLivePeriod } from '../actions/liveActions';
+import { incrementCount } from '../actions/corrections/correctionActions';
+import { endLiveGame, endLivePeriod } from '../actions/live/liveActions';
 
 /** Records the scores of each period and leaves the last period in play. */
 function playScores(sidesByPeriod, setup = {}, type = 'goal') {

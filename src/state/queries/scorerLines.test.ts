@@ -13,9 +13,9 @@ import {
   startTestGame,
 } from '../../../test/support/storeSteps';
 import { formatScorerLines, listScorerLines } from '../../domain/players/scorerLines';
-import { setScoreKind } from '../actions/attributionActions';
-import { endLivePeriod } from '../actions/liveActions';
-import { undoLastEvent } from '../actions/undoActions';
+import { endLivePeriod } from '../actions/live/liveActions';
+import { undoLastEvent } from '../actions/live/undoActions';
+import { setScoreKind } from '../actions/teams/attributionActions';
 
 function readScorers(stores, period = null) {
   return formatScorerLines(listScorerLines(readRecord(stores), getDirectory(stores), period)[1]);

@@ -8,7 +8,7 @@ import {
   startTestGame,
 } from '../../../test/support/storeSteps';
 import { getStatisticsAt } from '../../domain/statistics/statistics';
-import { endLivePeriod, pausePossession } from '../actions/liveActions';
+import { endLivePeriod, pausePossession } from '../actions/live/liveActions';
 import { readLiveTimestamp } from '../clock';
 
 test("a possession merges one team's segments across pauses", () => {

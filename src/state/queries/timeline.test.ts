@@ -10,18 +10,23 @@ import {
   startTestGame,
 } from '../../../test/support/storeSteps';
 import { formatScoreParts } from '../../domain/formatting/formatScore';
-import { createCounters } from '../../domain/game/gameCounters';
-import { formatEventTime } from '../../domain/game/timeline';
-import { listTimelineFilters } from '../../domain/game/timelineFilters';
-import { buildTimeline } from '../../domain/game/timelineItems';
+import { createCounters } from '../../domain/setup/gameCounters';
+import { formatEventTime } from '../../domain/timeline/timeline';
+import { listTimelineFilters } from '../../domain/timeline/timelineFilters';
+import { buildTimeline } from '../../domain/timeline/timelineItems';
 import {
   editTimelineEvent,
   incrementCount,
   removeTimelineSegment,
-} from '../actions/correctionActions';
-import { endLiveGame, endLivePeriod, pausePossession, setPossession } from '../actions/liveActions';
-import { startLivePeriod } from '../actions/periodActions';
-import { undoLastEvent } from '../actions/undoActions';
+} from '../actions/corrections/correctionActions';
+import {
+  endLiveGame,
+  endLivePeriod,
+  pausePossession,
+  setPossession,
+} from '../actions/live/liveActions';
+import { startLivePeriod } from '../actions/live/periodActions';
+import { undoLastEvent } from '../actions/live/undoActions';
 
 function readItems(stores, kind) {
   return buildTimeline(readRecord(stores), 'shots').filter((item) => item.kind === kind);

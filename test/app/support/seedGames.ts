@@ -1,13 +1,13 @@
-import { createDefaultSetup } from '../../../src/domain/game/gameSetup';
+import { createDefaultSetup } from '../../../src/domain/setup/gameSetup';
 import { startGame } from '../../../src/state/actions/gameActions';
-import { launchStores } from '../../../src/state/launch';
 import {
   endLiveGame,
   endLivePeriod,
   pausePossession,
   recordEvent,
   setPossession,
-} from '../../../src/state/actions/liveActions';
+} from '../../../src/state/actions/live/liveActions';
+import { launchStores } from '../../../src/state/launch';
 import { createAppPhone, pressControl, renderApp } from '../../support/renderApp';
 
 // Games are written through the app's own actions before the launch, which is much faster than

@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import type { GameRecord } from '../../../domain/game/game';
-import { getPeriodClock } from '../../../domain/game/periodClock';
-import { getPeriodName, isLivePeriod } from '../../../domain/game/periods';
+import { getPeriodClock } from '../../../domain/periods/periodClock';
+import { getPeriodName, isLivePeriod } from '../../../domain/periods/periods';
 import { useNavigation, useSubmitSheet } from '../../../navigation/NavigationContext';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
-import { setTimePlayed } from '../../../state/actions/periodActions';
+import { setTimePlayed } from '../../../state/actions/live/periodActions';
 import { readGameTimestamp } from '../../../state/clock';
 import { useGameRecord } from '../../../state/queries/useGameRecord';
 import { useStores } from '../../../state/StoresContext';

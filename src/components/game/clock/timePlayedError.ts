@@ -1,7 +1,7 @@
 import { formatDuration } from '../../../domain/formatting/format';
 import type { Game } from '../../../domain/game/game';
-import type { PeriodClock } from '../../../domain/game/periodClock';
-import { getPeriodPhrase } from '../../../domain/game/periods';
+import type { PeriodClock } from '../../../domain/periods/periodClock';
+import { getPeriodPhrase } from '../../../domain/periods/periods';
 import { INVALID_DURATION_MESSAGE } from './durationInput';
 
 /** Returns a message that names the limit which `playedMs` breaks, or null if it is valid. */

@@ -1,6 +1,6 @@
 import { formatPercentage } from '../../formatting/format';
 import type { GameFacts } from '../../game/game';
-import { getPeriodPhrase } from '../../game/periods';
+import { getPeriodPhrase } from '../../periods/periods';
 import { CUSTOM_COUNTER_PREFIX } from '../../sports/counters';
 import { getScoringSystem } from '../../sports/scoringSystems';
 import type { Metric } from '../metrics';

@@ -1,7 +1,7 @@
 import type { GameFacts } from '../../game/game';
-import { getPeriodPhrase } from '../../game/periods';
 import { getShootout, isResult } from '../../game/score';
 import { getOpponent, SIDES, type Side } from '../../game/sides';
+import { getPeriodPhrase } from '../../periods/periods';
 import { getScoringSystem, isPlayedInSets } from '../../sports/scoringSystems';
 import { getDistinctName } from '../../teams/names';
 import type { GameAnalysis } from '../gameAnalysis';

@@ -11,7 +11,7 @@ import type { CompetitionReport } from '../../../domain/competitions/competition
 import { describeRules } from '../../../domain/competitions/describeCompetition';
 import { isolateName } from '../../../domain/teams/names';
 import { useNavigation } from '../../../navigation/NavigationContext';
-import { removeCompetition } from '../../../state/actions/competitionActions';
+import { removeCompetition } from '../../../state/actions/teams/competitionActions';
 import { useStores } from '../../../state/StoresContext';
 import { ActionRow, ValueRow } from '../../../ui/controls/ListRow';
 import { Divider } from '../../../ui/layout/Card';

@@ -5,7 +5,7 @@ import {
   type Competition,
 } from '../../../domain/competitions/competition';
 import { sanitizeName } from '../../../domain/teams/names';
-import { renameCompetition } from '../../../state/actions/competitionActions';
+import { renameCompetition } from '../../../state/actions/teams/competitionActions';
 import { useCompetitions } from '../../../state/queries/useCompetitions';
 import { useStores } from '../../../state/StoresContext';
 import { SheetHeading } from '../../../ui/layout/SheetHeading';

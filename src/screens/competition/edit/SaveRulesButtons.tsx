@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Competition, TableRules } from '../../../domain/competitions/competition';
 import { useNavigation, useSubmitSheet } from '../../../navigation/NavigationContext';
-import { changeTableRules } from '../../../state/actions/competitionActions';
+import { changeTableRules } from '../../../state/actions/teams/competitionActions';
 import { useStores } from '../../../state/StoresContext';
 import { Button } from '../../../ui/controls/Button';
 import { ButtonPair } from '../../../ui/controls/ButtonPair';

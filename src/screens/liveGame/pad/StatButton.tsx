@@ -1,6 +1,6 @@
 import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
-import { recordEvent } from '../../../state/actions/liveActions';
+import { recordEvent } from '../../../state/actions/live/liveActions';
 import { Pressable } from '../../../ui/controls/Pressable';
 import type { TeamPalette } from '../../../ui/theme/teamColors';
 import { useColors, useTeamPalette, type Colors } from '../../../ui/theme/theme';

@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { TeamToggle } from '../../../components/team/TeamToggle';
 import { getEventCounts } from '../../../domain/game/eventCounts';
-import { setSelectedSide } from '../../../state/actions/liveActions';
+import { setSelectedSide } from '../../../state/actions/live/liveActions';
 import { useGameStore, useLiveGame, useStores } from '../../../state/StoresContext';
 import { MaxFontScaleContext } from '../../../ui/theme/Text';
 import type { LiveLayout } from '../liveLayout';

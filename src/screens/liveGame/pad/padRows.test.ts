@@ -1,5 +1,5 @@
 import { BUTTON_LAYOUTS } from '../../../domain/game/game';
-import { createCounters } from '../../../domain/game/gameCounters';
+import { createCounters } from '../../../domain/setup/gameCounters';
 import { SCORING_SYSTEMS } from '../../../domain/sports/scoringSystems';
 import { listOpponentTypes, listPadRows } from './padRows';
 

@@ -1,6 +1,6 @@
 import { isPass, type EventType } from '../../../domain/game/events';
 import type { ButtonLayout, GameSetup } from '../../../domain/game/game';
-import { listShownCounterTypes } from '../../../domain/game/gameCounters';
+import { listShownCounterTypes } from '../../../domain/setup/gameCounters';
 import { getScoringSystem } from '../../../domain/sports/scoringSystems';
 
 const MAX_ROW_COUNT = 5;

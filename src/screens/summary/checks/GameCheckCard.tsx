@@ -1,8 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SingleTapZone } from '../../../components/SingleTapZone';
+import { findOpenCheck } from '../../../domain/checks/gameChecks';
 import type { GameRecord } from '../../../domain/game/game';
-import { findOpenCheck } from '../../../domain/game/gameChecks';
 import { useNavigation } from '../../../navigation/NavigationContext';
 import { readGameTimestamp } from '../../../state/clock';
 import { useStores } from '../../../state/StoresContext';

@@ -2,18 +2,22 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
+import { findPeriodAfterBreak } from '../../../domain/checks/breakAnswer';
+import type { GameCheck } from '../../../domain/checks/gameChecks';
+import type { IdleSpell } from '../../../domain/checks/idleSpells';
 import {
   formatCount,
   formatDuration,
   formatDurationInWords,
 } from '../../../domain/formatting/format';
-import { findPeriodAfterBreak } from '../../../domain/game/breakAnswer';
 import type { Game, GameRecord } from '../../../domain/game/game';
-import type { GameCheck } from '../../../domain/game/gameChecks';
-import type { IdleSpell } from '../../../domain/game/idleSpells';
-import { getPeriodElapsedMs, getPeriodPhrase, isHalfTimeAfter } from '../../../domain/game/periods';
 import { getDurationMs, sumDurations } from '../../../domain/game/possession';
 import { getOpponent, type Side } from '../../../domain/game/sides';
+import {
+  getPeriodElapsedMs,
+  getPeriodPhrase,
+  isHalfTimeAfter,
+} from '../../../domain/periods/periods';
 import { getScoringSystem } from '../../../domain/sports/scoringSystems';
 import { getDistinctName } from '../../../domain/teams/names';
 import type { Navigation } from '../../../navigation/navigation';
@@ -23,7 +27,7 @@ import {
   keepIdleTime,
   markIdleTimeAsBreak,
   removeIdleTime,
-} from '../../../state/actions/checkActions';
+} from '../../../state/actions/corrections/checkActions';
 import type { Stores } from '../../../state/stores';
 
 export interface CheckAnswer {

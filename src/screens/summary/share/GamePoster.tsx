@@ -10,9 +10,9 @@ import {
 import { joinDetails } from '../../../domain/formatting/format';
 import { formatLocalDate } from '../../../domain/formatting/formatDate';
 import { formatScore } from '../../../domain/formatting/formatScore';
-import { getPeriodName, getShortPeriodName } from '../../../domain/game/periods';
 import { getPoints } from '../../../domain/game/score';
 import { SIDES } from '../../../domain/game/sides';
+import { getPeriodName, getShortPeriodName } from '../../../domain/periods/periods';
 import { isPlayedInSets } from '../../../domain/sports/scoringSystems';
 import type { GameReport } from '../../../domain/statistics/gameReport';
 import { isolateName } from '../../../domain/teams/names';

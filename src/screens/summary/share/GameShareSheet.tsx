@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { ShareSheet } from '../../../components/share/ShareSheet';
+import { findOpenCheck } from '../../../domain/checks/gameChecks';
 import type { GameRecord } from '../../../domain/game/game';
-import { findOpenCheck } from '../../../domain/game/gameChecks';
-import { getPeriodName } from '../../../domain/game/periods';
+import { getPeriodName } from '../../../domain/periods/periods';
 import { hasPlayerEvents } from '../../../domain/players/playerCounts';
 import { createGameReport } from '../../../domain/statistics/gameReport';
 import { getGameFileName } from '../../../serialization/fileNames';

@@ -3,13 +3,13 @@ import List from 'lucide-react-native/icons/list';
 import Users from 'lucide-react-native/icons/users';
 import type { SpreadsheetOption } from '../../../components/share/SpreadsheetSheet';
 import type { GameRecord } from '../../../domain/game/game';
-import { getPeriodNoun } from '../../../domain/game/periods';
+import { getPeriodNoun } from '../../../domain/periods/periods';
 import { hasPlayerEvents } from '../../../domain/players/playerCounts';
 import {
   exportGameEvents,
   exportGamePlayers,
   exportGameTotals,
-} from '../../../state/actions/gameExports';
+} from '../../../state/actions/files/gameExports';
 import type { Stores } from '../../../state/stores';
 
 export function listGameSpreadsheets(

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTeamPalettes } from '../../../components/team/useTeamPalettes';
 import type { GameFacts } from '../../../domain/game/game';
-import { getPeriodName, getShortPeriodName } from '../../../domain/game/periods';
+import { getPeriodName, getShortPeriodName } from '../../../domain/periods/periods';
 import { getScoringSystem } from '../../../domain/sports/scoringSystems';
 import type { PeriodFlow } from '../../../domain/statistics/gameFlow';
 import { hasLeadChart } from '../../../domain/statistics/lead';

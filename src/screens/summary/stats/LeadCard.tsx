@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatCount } from '../../../domain/formatting/format';
-import { getPeriodNoun } from '../../../domain/game/periods';
+import { getPeriodNoun } from '../../../domain/periods/periods';
 import { hasKnownOrder, summarizeLead } from '../../../domain/statistics/lead';
 import type { Metric } from '../../../domain/statistics/metrics';
 import { filterByPeriod } from '../../../domain/statistics/statistics';

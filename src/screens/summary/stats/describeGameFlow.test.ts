@@ -6,7 +6,7 @@ import {
   recordEvents,
   startTestGame,
 } from '../../../../test/support/storeSteps';
-import { incrementCount } from '../../../state/actions/correctionActions';
+import { incrementCount } from '../../../state/actions/corrections/correctionActions';
 import { describeGameFlow } from './describeGameFlow';
 
 function startTimedGame(setup = {}) {

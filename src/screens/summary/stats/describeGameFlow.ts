@@ -1,6 +1,6 @@
 import { formatCount } from '../../../domain/formatting/format';
-import { getPeriodName } from '../../../domain/game/periods';
 import { SIDES, type Side } from '../../../domain/game/sides';
+import { getPeriodName } from '../../../domain/periods/periods';
 import { getScoringSystem } from '../../../domain/sports/scoringSystems';
 import type { GameAnalysis } from '../../../domain/statistics/gameAnalysis';
 import { filterByPeriod, type PeriodStatistics } from '../../../domain/statistics/statistics';

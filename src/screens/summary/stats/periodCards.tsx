@@ -1,9 +1,9 @@
 import { use, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Crest } from '../../../components/team/Crest';
-import { getPeriodName, getPeriodNoun, getShortPeriodName } from '../../../domain/game/periods';
 import { getScore } from '../../../domain/game/score';
 import { SIDES, type BySide } from '../../../domain/game/sides';
+import { getPeriodName, getPeriodNoun, getShortPeriodName } from '../../../domain/periods/periods';
 import { isPlayedInSets } from '../../../domain/sports/scoringSystems';
 import type { GameAnalysis } from '../../../domain/statistics/gameAnalysis';
 import { createScoreMetric, type Metric, type MetricKey } from '../../../domain/statistics/metrics';

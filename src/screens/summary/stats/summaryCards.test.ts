@@ -7,7 +7,7 @@ import {
 } from '../../../../test/support/analysisSteps';
 import { MINUTE } from '../../../../test/support/createTestPhone';
 import { holdPossession, startTestGame } from '../../../../test/support/storeSteps';
-import { endLivePeriod } from '../../../state/actions/liveActions';
+import { endLivePeriod } from '../../../state/actions/live/liveActions';
 import { listPeriodMetrics, listSummaryCards } from './summaryCards';
 
 function readCards(stores) {

@@ -4,16 +4,19 @@ import {
   applyCorrection,
   hasCorrectedField,
   type EventCorrection,
-} from '../../../domain/game/corrections';
+} from '../../../domain/corrections/corrections';
 import type { StatEvent } from '../../../domain/game/events';
 import type { Game } from '../../../domain/game/game';
-import { formatEventTime } from '../../../domain/game/timeline';
 import type { PlayerField } from '../../../domain/players/attribution';
 import { getEventDefinition } from '../../../domain/sports/eventDefinitions';
 import { getScoringSystem } from '../../../domain/sports/scoringSystems';
+import { formatEventTime } from '../../../domain/timeline/timeline';
 import { useNavigation } from '../../../navigation/NavigationContext';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
-import { editTimelineEvent, removeTimelineEvent } from '../../../state/actions/correctionActions';
+import {
+  editTimelineEvent,
+  removeTimelineEvent,
+} from '../../../state/actions/corrections/correctionActions';
 import { useStores } from '../../../state/StoresContext';
 import { CorrectionForm } from './CorrectionForm';
 import { PeriodField, PlayerRows, TypeField } from './eventFields';

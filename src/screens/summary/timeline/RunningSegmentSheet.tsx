@@ -3,7 +3,7 @@ import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import type { GameRecord, PossessionSegment } from '../../../domain/game/game';
 import { closeSegment } from '../../../domain/game/possession';
 import { useNavigation } from '../../../navigation/NavigationContext';
-import { pausePossession } from '../../../state/actions/liveActions';
+import { pausePossession } from '../../../state/actions/live/liveActions';
 import { requireLiveGame } from '../../../state/stores';
 import { useStores } from '../../../state/StoresContext';
 import { SegmentSheet } from './SegmentSheet';

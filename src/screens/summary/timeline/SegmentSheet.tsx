@@ -3,12 +3,12 @@ import { DurationFields } from '../../../components/game/clock/DurationFields';
 import { formatDurationInput } from '../../../components/game/clock/durationInput';
 import { formatDuration } from '../../../domain/formatting/format';
 import type { ClosedSegment, GameRecord } from '../../../domain/game/game';
-import { formatPeriodTime } from '../../../domain/game/timeline';
+import { formatPeriodTime } from '../../../domain/timeline/timeline';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import {
   editTimelineSegment,
   removeTimelineSegment,
-} from '../../../state/actions/correctionActions';
+} from '../../../state/actions/corrections/correctionActions';
 import { readGameTimestamp } from '../../../state/clock';
 import { useStores } from '../../../state/StoresContext';
 import { InlineError } from '../../../ui/controls/InlineError';

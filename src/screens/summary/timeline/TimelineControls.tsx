@@ -2,7 +2,10 @@ import List from 'lucide-react-native/icons/list';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TimelineFilter, TimelineFilterOption } from '../../../domain/game/timelineFilters';
+import type {
+  TimelineFilter,
+  TimelineFilterOption,
+} from '../../../domain/timeline/timelineFilters';
 import { ChipChoice } from '../../../ui/controls/Chip';
 import { EmptyState } from '../../../ui/layout/EmptyState';
 import { SPACING } from '../../../ui/theme/tokens';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Side } from '../../../domain/game/sides';
-import { ADDED_LATER } from '../../../domain/game/timeline';
+import { ADDED_LATER } from '../../../domain/timeline/timeline';
 import { Pressable, type PressableProps } from '../../../ui/controls/Pressable';
 import { useCardContentWidth } from '../../../ui/layout/Card';
 import { useHasLargeText } from '../../../ui/layout/layout';

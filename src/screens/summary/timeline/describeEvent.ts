@@ -1,10 +1,10 @@
 import type { StatEvent } from '../../../domain/game/events';
 import type { Game } from '../../../domain/game/game';
-import { formatEventTime } from '../../../domain/game/timeline';
 import { findPlayer, type PlayerDirectory } from '../../../domain/players/playerNames';
 import { getEventDefinition } from '../../../domain/sports/eventDefinitions';
 import { getScoringSystem } from '../../../domain/sports/scoringSystems';
 import { getDistinctName, isolateName } from '../../../domain/teams/names';
+import { formatEventTime } from '../../../domain/timeline/timeline';
 
 interface EventDescription {
   title: string;

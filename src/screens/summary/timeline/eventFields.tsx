@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { listEditableCounterTypes, listEditablePeriods } from '../../../domain/game/corrections';
+import {
+  listEditableCounterTypes,
+  listEditablePeriods,
+} from '../../../domain/corrections/corrections';
 import type { EventType, StatEvent } from '../../../domain/game/events';
 import type { Game } from '../../../domain/game/game';
-import { getPeriodName, getPeriodNoun, getShortPeriodName } from '../../../domain/game/periods';
 import { getOpponent } from '../../../domain/game/sides';
+import { getPeriodName, getPeriodNoun, getShortPeriodName } from '../../../domain/periods/periods';
 import {
   canHaveAssist,
   canHavePlayer,

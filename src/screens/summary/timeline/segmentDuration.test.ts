@@ -1,6 +1,10 @@
 import { MINUTE } from '../../../../test/support/createTestPhone';
 import { holdPossession, readRecord, startTestGame } from '../../../../test/support/storeSteps';
-import { endLivePeriod, pausePossession, setPossession } from '../../../state/actions/liveActions';
+import {
+  endLivePeriod,
+  pausePossession,
+  setPossession,
+} from '../../../state/actions/live/liveActions';
 import { getDurationLimits, parseSegmentDuration } from './segmentDuration';
 
 const LIMITS = {

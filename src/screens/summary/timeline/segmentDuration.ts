@@ -3,15 +3,15 @@ import {
   parseDuration,
   type DurationInput,
 } from '../../../components/game/clock/durationInput';
-import { formatDuration, formatDurationInWords } from '../../../domain/formatting/format';
-import type { ClosedSegment, GameRecord } from '../../../domain/game/game';
-import { getPeriodNoun } from '../../../domain/game/periods';
-import { getDurationMs, MAX_SEGMENT_MS } from '../../../domain/game/possession';
 import {
   findNeighbors,
   getMaxDurationMs,
   MIN_SEGMENT_MS,
-} from '../../../domain/game/segmentCorrections';
+} from '../../../domain/corrections/segmentCorrections';
+import { formatDuration, formatDurationInWords } from '../../../domain/formatting/format';
+import type { ClosedSegment, GameRecord } from '../../../domain/game/game';
+import { getDurationMs, MAX_SEGMENT_MS } from '../../../domain/game/possession';
+import { getPeriodNoun } from '../../../domain/periods/periods';
 
 interface DurationLimits {
   recordedMs: number;

@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import type { GameRecord } from '../../../domain/game/game';
-import { listTimelineFilters, type TimelineFilter } from '../../../domain/game/timelineFilters';
+import { listTimelineFilters, type TimelineFilter } from '../../../domain/timeline/timelineFilters';
 import {
   buildTimeline,
   getTimelineItemKey,
   type TimelineItem,
-} from '../../../domain/game/timelineItems';
+} from '../../../domain/timeline/timelineItems';
 import type { CardListContent } from '../../../ui/layout/CardList';
 import { EventRow } from './EventRow';
 import { PeriodDivider } from './PeriodDivider';
