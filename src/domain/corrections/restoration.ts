@@ -6,7 +6,6 @@ import { updateEvent } from '../game/recording';
 import { getPeriodStart, isWithinPeriod, replacePeriod } from '../periods/periods';
 import { getKeptPlayers } from '../players/attribution';
 import { getScoringSystem, isPlayedInSets } from '../sports/scoringSystems';
-import { getLastEditablePeriod } from './corrections';
 import { findNeighbors, getPossessionSide, replaceSegment } from './segmentCorrections';
 import { isOpenedBy } from './undo';
 
@@ -55,7 +54,7 @@ export function restoreEvent(game: Game, event: StatEvent, earlierGame: Game | n
     ...getKeptPlayers(getScoringSystem(game), event, event),
     isVoided: false,
     isCorrection,
-    period: Math.min(period, getLastEditablePeriod(nextGame)),
+    period: Math.min(period, Math.max(nextGame.regulationPeriodCount, nextGame.currentPeriod)),
   });
 }
 
