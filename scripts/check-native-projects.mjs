@@ -31,6 +31,12 @@ describe('both projects', () => {
     );
   });
 
+  test('use one build number', () => {
+    const [, versionCode] = buildGradle.match(/versionCode (\d+)/);
+
+    assert.deepEqual(getBuildSettingValues('CURRENT_PROJECT_VERSION'), [versionCode]);
+  });
+
   test('use the display name in app.json', () => {
     assertIncludes(
       readAndroidFile('main/res/values/strings.xml'),

@@ -17,7 +17,7 @@ import { SegmentedControl, type Option } from '../../ui/controls/SegmentedContro
 import { TabTitleBar } from '../../components/TitleBar';
 import { GamesSection } from './GamesSection';
 
-const APP_VERSION = '1.0';
+const APP_VERSION = '2.0';
 
 const THEME_OPTIONS: Option<ThemePreference>[] = [
   { value: 'system', label: 'System', icon: Smartphone },
