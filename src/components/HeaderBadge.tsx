@@ -69,5 +69,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.pill,
   },
-  label: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  // With a line height, adjustsFontSizeToFit on iOS can shrink a text that fits.
+  label: { flexShrink: 1, lineHeight: undefined, fontVariant: ['tabular-nums'] },
 });
