@@ -1,16 +1,14 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { insertGameRecord } from '../src/database/queries/gameWrites';
-import { runInTransaction } from '../src/database/transaction';
 import type { EventType } from '../src/domain/game/events';
 import type { GameRecord } from '../src/domain/game/game';
 import { applyChange, type GameTransition } from '../src/domain/game/gameChange';
-import { setClockReference } from '../src/domain/game/gameClock';
+import { setClockReference, takeClockReading } from '../src/domain/game/gameClock';
 import { createGame, finishGame } from '../src/domain/game/lifecycle';
 import { givePossession } from '../src/domain/game/possession';
 import { addLiveEvent } from '../src/domain/game/recording';
 import type { Side } from '../src/domain/game/sides';
 import { createRandomUuid } from './random';
-import { LONG_NAME_TEAMS, SAMPLE_SETUP } from './sampleGames';
+import { insertSampleRecord, LONG_NAME_TEAMS, SAMPLE_SETUP } from './sampleGames';
 import type { Scenario } from './Scenario';
 
 /** A tap, and the minutes until the next one. */
@@ -52,11 +50,7 @@ function createScenario(...stepGroups: Step[][]): Scenario {
   const steps = stepGroups.flat();
   return {
     fill({ database, clock, getRandom, parameters }) {
-      const reading = {
-        wallClockMs: clock.getWallClockMs(),
-        uptimeMs: clock.getUptimeMs(),
-        bootCount: clock.getBootCount(),
-      };
+      const reading = takeClockReading(clock);
       const teams = parameters.has('longNames') ? LONG_NAME_TEAMS : SAMPLE_SETUP.teams;
       const newGame = createGame(createRandomUuid(getRandom), { ...SAMPLE_SETUP, teams }, reading);
       let record: GameRecord = { game: newGame, events: [], segments: [] };
@@ -66,7 +60,7 @@ function createScenario(...stepGroups: Step[][]): Scenario {
         timestamp += Math.round(minutes * millisecondsInMinute);
       }
       const game = setClockReference(record.game, timestamp, reading);
-      runInTransaction(database, () => insertGameRecord(database, { ...record, game }));
+      insertSampleRecord(database, { ...record, game });
     },
   };
 }

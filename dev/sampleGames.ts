@@ -5,7 +5,7 @@ import { linkCompetition } from '../src/database/queries/competitionQueries';
 import { insertGameRecord } from '../src/database/queries/gameWrites';
 import { runInTransaction } from '../src/database/transaction';
 import type { GameRecord, GameSetup } from '../src/domain/game/game';
-import { setClockReference } from '../src/domain/game/gameClock';
+import { setClockReference, takeClockReading } from '../src/domain/game/gameClock';
 import type { BySide } from '../src/domain/game/sides';
 import { createDefaultSetup } from '../src/domain/setup/gameSetup';
 import type { TeamIdentity } from '../src/domain/teams/team';
@@ -56,15 +56,17 @@ export function getSampleTeams(index: number): BySide<TeamIdentity> {
   return { ...SAMPLE_SETUP.teams, 2: OPPONENTS[index % OPPONENTS.length] ?? SAMPLE_SETUP.teams[2] };
 }
 
+export function insertSampleRecord(database: Database, record: GameRecord): void {
+  runInTransaction(database, () =>
+    insertGameRecord(database, { ...record, game: linkCompetition(database, record.game) }),
+  );
+}
+
 export function insertSampleGame(
   { database, clock, getRandom }: SampleContext,
   { idleMs = 0, isAccepted = () => true, shootout = null, ...options }: SampleOptions,
 ): void {
-  const reading = {
-    wallClockMs: clock.getWallClockMs(),
-    uptimeMs: clock.getUptimeMs(),
-    bootCount: clock.getBootCount(),
-  };
+  const reading = takeClockReading(clock);
   const simulationOptions = {
     setup: SAMPLE_SETUP,
     createdAt: addMinutes(reading.wallClockMs, -90).getTime(),
@@ -80,9 +82,7 @@ export function insertSampleGame(
     record.game.updatedAt + idleMs,
     reading,
   );
-  runInTransaction(database, () =>
-    insertGameRecord(database, { ...record, game: linkCompetition(database, game) }),
-  );
+  insertSampleRecord(database, { ...record, game });
 }
 
 /** Inserts finished games of one team, about two a week. One in ten tracks only shots. */

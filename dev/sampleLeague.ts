@@ -1,7 +1,4 @@
-import { linkCompetition } from '../src/database/queries/competitionQueries';
-import { insertGameRecord } from '../src/database/queries/gameWrites';
 import { insertPlayer } from '../src/database/queries/playerQueries';
-import { runInTransaction } from '../src/database/transaction';
 import { getEventCounts } from '../src/domain/game/eventCounts';
 import type { Game, GameRecord, GameSetup } from '../src/domain/game/game';
 import { createGame } from '../src/domain/game/lifecycle';
@@ -10,7 +7,7 @@ import { mapSides, type BySide, type Side } from '../src/domain/game/sides';
 import { getScoringSystem } from '../src/domain/sports/scoringSystems';
 import { replaceTeam, type TeamIdentity } from '../src/domain/teams/team';
 import { createRandomUuid } from './random';
-import type { SampleContext } from './sampleGames';
+import { insertSampleRecord, type SampleContext } from './sampleGames';
 import { simulateGame } from './simulateGame';
 
 const FIRST_NAMES =
@@ -119,8 +116,6 @@ export function insertLeagueGame(
     : simulatedRecord;
   const isLevel = getWinner(record.game) === null;
   const game = { ...record.game, shootout: isLevel ? (shootout ?? null) : null };
-  runInTransaction(database, () =>
-    insertGameRecord(database, { ...record, game: linkCompetition(database, game) }),
-  );
+  insertSampleRecord(database, { ...record, game });
   return teams[getWinner(game) ?? 1];
 }

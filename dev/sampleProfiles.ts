@@ -1,3 +1,4 @@
+import { sumBy } from '../src/domain/collections';
 import type { EventType } from '../src/domain/game/events';
 import type { GameSetup } from '../src/domain/game/game';
 import { listShownCounterTypes } from '../src/domain/setup/gameCounters';
@@ -117,7 +118,7 @@ export function getSampleProfile(setup: GameSetup): SampleProfile {
 }
 
 export function sumWeights(weights: EventWeights): number {
-  return Object.values(weights).reduce((sum, weight) => sum + weight, 0);
+  return sumBy(Object.values(weights), (weight) => weight);
 }
 
 /** Rescales the passes, so that the other events are `shotRate` of the total. */

@@ -8,6 +8,7 @@ import { addLiveEvent } from '../src/domain/game/recording';
 import { getPoints } from '../src/domain/game/score';
 import { getSetStatus } from '../src/domain/game/sets';
 import { getOpponent, SIDES, type BySide, type Side } from '../src/domain/game/sides';
+import { canHaveAssist, canHavePlayer } from '../src/domain/players/attribution';
 import { getEventDefinition } from '../src/domain/sports/eventDefinitions';
 import { getScoringSystem } from '../src/domain/sports/scoringSystems';
 import { createRandomUuid, type RandomGenerator } from './random';
@@ -63,7 +64,7 @@ function applyTransition(simulation: Simulation, transition: GameTransition): vo
   segments.forEach((segment) => simulation.segmentsBySequence.set(segment.sequence, segment));
 }
 
-function logEvent(simulation: Simulation, { side, type }: EventInput): void {
+function recordSimulatedEvent(simulation: Simulation, { side, type }: EventInput): void {
   const { buttonLayout } = simulation.game;
   const { role } = getEventDefinition(getScoringSystem(simulation.game), type);
   const hasNoButton =
@@ -74,7 +75,7 @@ function logEvent(simulation: Simulation, { side, type }: EventInput): void {
   }
 }
 
-function advancePlay(simulation: Simulation, durationMs: number): void {
+function simulatePossession(simulation: Simulation, durationMs: number): void {
   const isTimed =
     simulation.game.buttonLayout !== 'shotsOnly' &&
     !getScoringSystem(simulation.game).hasNoPossession;
@@ -96,15 +97,15 @@ function advancePlay(simulation: Simulation, durationMs: number): void {
 function simulateEvent(simulation: Simulation, meanIntervalMs: number): void {
   const { getRandom, profile } = simulation;
   const system = getScoringSystem(simulation.game);
-  advancePlay(simulation, meanIntervalMs * (0.3 + getRandom() * 1.2));
+  simulatePossession(simulation, meanIntervalMs * (0.3 + getRandom() * 1.2));
   const type = chooseEventType(getRandom, profile.eventWeights);
   const { role } = getEventDefinition(system, type);
   if (role === 'counter' || system.hasNoPossession) {
-    logEvent(simulation, { side: getRandom() < 0.5 ? 1 : 2, type });
+    recordSimulatedEvent(simulation, { side: getRandom() < 0.5 ? 1 : 2, type });
     return;
   }
   const { side } = simulation;
-  logEvent(simulation, { side, type });
+  recordSimulatedEvent(simulation, { side, type });
   if (role === 'completePass') {
     return;
   }
@@ -114,12 +115,12 @@ function simulateEvent(simulation: Simulation, meanIntervalMs: number): void {
   }
   const followUpWeights = profile.followUps?.[type];
   if (followUpWeights) {
-    logEvent(simulation, { side, type: chooseEventType(getRandom, followUpWeights) });
+    recordSimulatedEvent(simulation, { side, type: chooseEventType(getRandom, followUpWeights) });
   }
   simulation.side = getOpponent(side);
 }
 
-function takeBreak(simulation: Simulation): void {
+function simulateBreak(simulation: Simulation): void {
   applyTransition(simulation, endPeriod);
   simulation.timestamp += BREAK_MS;
 }
@@ -127,7 +128,7 @@ function takeBreak(simulation: Simulation): void {
 function simulatePeriods(simulation: Simulation, periodCount: number, eventCount: number): void {
   for (let period = 1; period <= periodCount; period += 1) {
     if (period > 1) {
-      takeBreak(simulation);
+      simulateBreak(simulation);
     }
     const endTimestamp =
       simulation.timestamp + simulation.profile.periodMinutes * millisecondsInMinute;
@@ -141,7 +142,7 @@ function simulatePeriods(simulation: Simulation, periodCount: number, eventCount
   }
 }
 
-/** Plays until a side has won the match. An unfinished match stops part-way through its second set. */
+/** Simulates sets until a side has won the match. An unfinished match stops part-way through its second set. */
 function simulateSets(simulation: Simulation, setPoints: number, isFinished: boolean): void {
   const meanIntervalMs =
     (simulation.profile.periodMinutes * millisecondsInMinute) / (2 * setPoints);
@@ -153,7 +154,7 @@ function simulateSets(simulation: Simulation, setPoints: number, isFinished: boo
       return;
     }
     if (status?.isWon) {
-      takeBreak(simulation);
+      simulateBreak(simulation);
     }
   }
 }
@@ -163,17 +164,14 @@ function assignPlayers(
   event: StatEvent,
   playerIds: string[],
 ): StatEvent {
-  const { scoreVariants = [], assistedTypes = [] } = getScoringSystem(game);
-  if (
-    isPass(event.type) ||
-    scoreVariants.some(({ type, hasNoPlayer }) => type === event.type && hasNoPlayer)
-  ) {
+  const system = getScoringSystem(game);
+  if (!canHavePlayer(system, event.type)) {
     return event;
   }
   const choosePlayerId = (ids: string[]): string | null =>
     ids[Math.floor(getRandom() ** 1.7 * ids.length)] ?? null;
   const playerId = choosePlayerId(playerIds);
-  const hasAssist = assistedTypes.includes(event.type) && getRandom() < ASSIST_RATE;
+  const hasAssist = canHaveAssist(system, event.type) && getRandom() < ASSIST_RATE;
   const assistPlayerId = hasAssist
     ? choosePlayerId(playerIds.filter((id) => id !== playerId))
     : null;
@@ -190,7 +188,7 @@ function createProfile({ setup, shotRate, ...options }: SimulationOptions): Samp
   };
 }
 
-/** Plays a random game through the domain's own rules. The result has no clock reference. */
+/** Simulates a random game through the domain's own rules. The result has no clock reference. */
 export function simulateGame(getRandom: RandomGenerator, options: SimulationOptions): GameRecord {
   const { setup, createdAt, isFinished, eventCount, playerIds } = options;
   const { scoreFormat } = getScoringSystem(setup);
@@ -217,7 +215,7 @@ export function simulateGame(getRandom: RandomGenerator, options: SimulationOpti
     applyTransition(simulation, finishGame);
   } else {
     // Restarts the clock if the last event stopped it.
-    advancePlay(simulation, 1);
+    simulatePossession(simulation, 1);
   }
   return {
     game: { ...simulation.game, updatedAt: simulation.timestamp, clockReference: null },

@@ -2,19 +2,13 @@ import { listIdleSpells } from '../src/domain/checks/idleSpells';
 import { findInconsistency } from '../src/domain/game/consistency';
 import { getWinner } from '../src/domain/game/score';
 import { SCORING_SYSTEMS } from '../src/domain/sports/scoringSystems';
-import { launchTestStores, readAllRecords } from '../test/support/storeSteps';
-import { loadScenario } from './scenarios';
-
-function loadRecords(query) {
-  const stores = launchTestStores();
-  loadScenario(stores.database, stores.services.clock, new URLSearchParams(query));
-  return readAllRecords(stores);
-}
+import { launchScenarioStores } from '../test/support/launchScenarioStores';
+import { readAllRecords } from '../test/support/storeSteps';
 
 describe('the sports scenario', () => {
   let records;
   beforeAll(() => {
-    records = loadRecords('scenario=sports');
+    records = readAllRecords(launchScenarioStores('sports'));
   });
 
   test('has a decided game of every scoring system', () => {
@@ -35,7 +29,9 @@ describe('the sports scenario', () => {
 });
 
 test('the sport scenario opens a running game with the given system, layout and counters', () => {
-  const [{ game }] = loadRecords('scenario=sport&system=hurling&layout=myTeam&counters=4');
+  const [{ game }] = readAllRecords(
+    launchScenarioStores('sport&system=hurling&layout=myTeam&counters=4'),
+  );
 
   expect(game).toMatchObject({
     state: 'running',

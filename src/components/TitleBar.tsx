@@ -46,6 +46,16 @@ export function TitleBarButton({ side, ...props }: TitleBarButtonProps): ReactNo
   );
 }
 
+export function CancelButton({
+  label = 'Cancel',
+  testID,
+}: {
+  label?: string;
+  testID: string;
+}): ReactNode {
+  return <TitleBarButton side="left" label={label} onPress={useCloseScreen()} testID={testID} />;
+}
+
 export function DoneButton({ testID }: { testID: string }): ReactNode {
   return <TitleBarButton side="right" label="Done" onPress={useCloseScreen()} testID={testID} />;
 }

@@ -18,7 +18,7 @@ interface SheetOptions {
   isRapid: boolean;
 }
 
-export interface SheetEntry extends SheetOptions {
+interface SheetEntry extends SheetOptions {
   key: number;
   content: ReactNode;
   /** False while the sheet animates out. */

@@ -1,14 +1,10 @@
 import type { DateStyle } from '../domain/formatting/formatDate';
 import type { ClockReading, Game } from '../domain/game/game';
-import { getGameTimestamp } from '../domain/game/gameClock';
+import { getGameTimestamp, takeClockReading } from '../domain/game/gameClock';
 import { requireLiveGame, type Stores } from './stores';
 
-export function readClock({ services: { clock } }: Stores): ClockReading {
-  return {
-    wallClockMs: clock.getWallClockMs(),
-    uptimeMs: clock.getUptimeMs(),
-    bootCount: clock.getBootCount(),
-  };
+export function readClock({ services }: Stores): ClockReading {
+  return takeClockReading(services.clock);
 }
 
 export function readGameTimestamp(stores: Stores, game: Game): number {

@@ -49,7 +49,7 @@ test('a half that was ended by mistake continues', async () => {
   expect(readText('live.status')).toBe('1st half · 11:00');
 });
 
-test('returning from a half that has a play asks first', async () => {
+test('returning from a half that has an event asks first', async () => {
   await renderClockSheet([...FIRST_HALF, END_PERIOD, logEvents(2, 'goal')]);
 
   await pressControls([/^Back to the 1st half, /, 'Back to the 1st half']);
@@ -57,7 +57,7 @@ test('returning from a half that has a play asks first', async () => {
   expect(readText('live.status')).toBe('1st half · 10:00');
 });
 
-test('a half that was started too early can wait again', async () => {
+test('a half that was started too early can be reset to not started', async () => {
   await renderUnfinishedGame();
 
   await pressControls(['Start 1st half', /Clock options$/, /^It hasn’t started yet/]);

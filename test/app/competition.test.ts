@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { setEventNewPlayer } from '../../src/state/actions/teams/attributionActions';
+import { getLatestEventKey } from '../support/playerSteps';
 import { listLabels, readText } from '../support/readScreen';
 import {
   enterText,
@@ -8,7 +9,6 @@ import {
   pressControls,
   pressSystemBack,
 } from '../support/renderApp';
-import { getLiveGame } from '../support/storeSteps';
 import { logEvents, renderWithGames } from './support/seedGames';
 
 function buildWin(names, competition = 'League', ...laterSteps) {
@@ -16,8 +16,7 @@ function buildWin(names, competition = 'League', ...laterSteps) {
 }
 
 function nameScorer(stores) {
-  const { id, latestEvent } = getLiveGame(stores);
-  const key = { gameId: id, sequence: latestEvent.sequence };
+  const key = getLatestEventKey(stores);
   setEventNewPlayer(stores, key, 'playerId', { shirtNumber: '7', name: 'Maya' });
 }
 

@@ -11,7 +11,7 @@ import {
   renderUnfinishedGame,
 } from './support/seedGames';
 
-/** Returns the steps that play and end `periodCount` periods. */
+/** Returns the steps that start and end `periodCount` periods. */
 function completePeriods(periodCount) {
   return Array.from({ length: periodCount }, () => [logEvents(1, 'shotMiss'), END_PERIOD]).flat();
 }

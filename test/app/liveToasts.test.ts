@@ -45,7 +45,7 @@ describe('the Who? action after a goal', () => {
     expect(screen.queryByTestId('toast')).toBeNull();
   });
 
-  test('gives way to the status badge when it is dismissed', async () => {
+  test('is replaced by the status badge when it is dismissed', async () => {
     await pressControl(/^Dismiss/);
 
     expect(screen.getByTestId('live.status')).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { BASKETBALL_SETUP } from '../support/builders';
 import { pressStat } from '../support/gameSteps';
-import { BASKETBALL_SETUP, recordPlayerEvent } from '../support/playerSteps';
+import { recordPlayerEvent } from '../support/playerSteps';
 import { getFocusedFieldLabel, listVisibleScreens, readText } from '../support/readScreen';
 import {
   doublePressControl,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import Papa from 'papaparse';
 import { StyleSheet } from 'react-native';
 import { SECOND } from '../support/createTestPhone';
+import { listCsvCells } from '../support/readCsv';
 import { listHeadings, listLabels } from '../support/readScreen';
 import {
   advanceTimers,
@@ -37,10 +37,9 @@ async function renderShareSheet(game = GAME) {
 }
 
 /** Returns the cells of `columns` for each row of the last shared file. */
-function readSharedCsv(shareService, columns) {
-  const [{ text }] = shareService.shareFile.mock.lastCall;
-  const { data } = Papa.parse(text, { header: true, skipEmptyLines: true });
-  return data.map((row) => columns.map((column) => row[column]));
+function readSharedCsv(shareService, headers) {
+  const [file] = shareService.shareFile.mock.lastCall;
+  return listCsvCells(file, headers);
 }
 
 describe('the picture', () => {

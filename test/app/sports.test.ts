@@ -97,22 +97,22 @@ test('soccer: an own goal is a goal but not a shot', async () => {
 describe('volleyball', () => {
   beforeEach(() => renderLiveGame({ sport: 'Volleyball' }));
 
-  async function playSet(team1Points, team2Points) {
+  async function recordSet(team1Points, team2Points) {
     await pressStats({ 'Hawks Point': team1Points, 'Owls Point': team2Points });
     await runAction(() => fireEvent.press(screen.getByTestId('toast.action')));
   }
 
   test('25–23, 10–25 and 15–13, each ended from its toast, is won 2–1', async () => {
-    await playSet(25, 23);
-    await playSet(10, 25);
-    await playSet(15, 13);
+    await recordSet(25, 23);
+    await recordSet(10, 25);
+    await recordSet(15, 13);
 
     expect(readBothSides('summary.score')).toEqual(['2', '1']);
     expect(readText('summary.status')).toBe('Final');
   });
 
   test('shows the current set’s points above the sets', async () => {
-    await playSet(25, 23);
+    await recordSet(25, 23);
 
     await pressStat('Owls Ace');
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { HOUR, MINUTE } from '../support/createTestPhone';
 import { listLabels, listVisibleScreens, readText } from '../support/readScreen';
-import { pressControl, pressControls } from '../support/renderApp';
-import { holdPossession, logEvents, renderWithGames } from './support/seedGames';
+import { pressControl } from '../support/renderApp';
+import { holdPossession, logEvents, renderHawksPage, renderWithGames } from './support/seedGames';
 
 const SOCCER_WIN = { sport: 'Soccer', steps: [logEvents(1, 'goal', 2)] };
 const BASKETBALL_LOSS = {
@@ -14,11 +14,6 @@ const BASKETBALL_LOSS = {
     logEvents(2, 'threePointer'),
   ],
 };
-
-async function renderHawksPage(games) {
-  await renderWithGames(games);
-  await pressControls(['Teams', /^Hawks,/]);
-}
 
 test('a team with one sport, competition and year has no chips', async () => {
   await renderHawksPage([SOCCER_WIN, SOCCER_WIN]);

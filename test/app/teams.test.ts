@@ -10,7 +10,7 @@ import {
   pressControls,
   renderApp,
 } from '../support/renderApp';
-import { logEvents, renderWithGames } from './support/seedGames';
+import { logEvents, renderHawksPage, renderWithGames } from './support/seedGames';
 
 function buildGame(team1Name, team1Goals, team2Goals, team2Name) {
   return {
@@ -28,11 +28,6 @@ const SEASON = [
 async function renderTeams(games) {
   await renderWithGames(games);
   await pressControl('Teams');
-}
-
-async function renderHawksPage(games) {
-  await renderTeams(games);
-  await pressControl(/^Hawks,/);
 }
 
 /** Returns each row as "Hawks, 3 games". */

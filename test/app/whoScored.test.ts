@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { setAutoAsk } from '../../src/state/actions/teams/rosterActions';
+import { BASKETBALL_SETUP } from '../support/builders';
 import { recordStatements } from '../support/databaseProbes';
 import { pressStat } from '../support/gameSteps';
-import { addPlayers, BASKETBALL_SETUP, recordPlayerEvent } from '../support/playerSteps';
+import { addPlayers, recordPlayerEvent } from '../support/playerSteps';
 import { listHeadings, listLabels, readBothSides, readText } from '../support/readScreen';
 import { doublePressControl, enterText, pressControl, pressControls } from '../support/renderApp';
 import { logEvents, renderUnfinishedGame, renderWithGames } from './support/seedGames';
@@ -108,7 +109,7 @@ describe('Ask after every play', () => {
     steps: [ADD_ROSTER, ENABLE_AUTO_ASK],
   };
 
-  test('takes two taps a play once it is switched on', async () => {
+  test('takes two taps for each event once it is switched on', async () => {
     await renderUnfinishedGame({ ...BASKETBALL_SETUP, steps: [ADD_ROSTER] });
     await pressStat('Hawks 2 points');
     await pressControls(['Who?', /^Ask after every play/, '7, Maya']);
@@ -121,7 +122,7 @@ describe('Ask after every play', () => {
     ]);
   });
 
-  test('keeps a play that is skipped', async () => {
+  test('keeps an event that is skipped', async () => {
     await renderUnfinishedGame(AUTO_ASK_GAME);
     await pressStat('Hawks 2 points');
 

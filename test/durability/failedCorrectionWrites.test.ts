@@ -7,8 +7,12 @@ import {
   removeTimelineSegment,
 } from '../../src/state/actions/corrections/correctionActions';
 import { putBackEvent, putBackSegment } from '../../src/state/actions/corrections/putBackActions';
-import { setGameDate, setShootout } from '../../src/state/actions/editGameActions';
-import { changeGameSetup, startGame } from '../../src/state/actions/gameActions';
+import {
+  changeGameSetup,
+  setGameDate,
+  setShootout,
+  startGame,
+} from '../../src/state/actions/gameActions';
 import { undoLastEvent } from '../../src/state/actions/live/undoActions';
 import { buildSetup, buildTeams } from '../support/builders';
 import { SECOND } from '../support/createTestPhone';

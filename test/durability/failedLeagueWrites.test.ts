@@ -10,13 +10,13 @@ import { addPlayer } from '../../src/state/actions/teams/rosterActions';
 import { renameTeam } from '../../src/state/actions/teams/teamActions';
 import { buildSetup } from '../support/builders';
 import { describeFailedWrites, launchRepeatableStores } from '../support/failedWrites';
-import { playWin, readCompetition, readListings } from '../support/leagueSteps';
+import { recordWin, readCompetition, readListings } from '../support/leagueSteps';
 
 /** Hawks have a player, a deduction, a result and a live game in League. Eagles have a friendly. */
 function createLeagueFixture() {
   const stores = launchRepeatableStores();
-  playWin(stores, 'Hawks', 'Owls', { competition: 'League' });
-  playWin(stores, 'Eagles', 'Bears');
+  recordWin(stores, 'Hawks', 'Owls', { competition: 'League' });
+  recordWin(stores, 'Eagles', 'Bears');
   const [friendly, result] = readListings(stores);
   addPlayer(stores, 'Hawks', { shirtNumber: '7', name: 'Maya' });
   addPlayer(stores, 'Eagles', { shirtNumber: '7', name: 'Maya' });

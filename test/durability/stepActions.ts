@@ -21,10 +21,11 @@ import {
   removeTimelineSegment,
 } from '../../src/state/actions/corrections/correctionActions';
 import { putBackEvent, putBackSegment } from '../../src/state/actions/corrections/putBackActions';
-import { setGameDate, setShootout } from '../../src/state/actions/editGameActions';
 import {
   changeGameSetup,
   reopenFinishedGame,
+  setGameDate,
+  setShootout,
   startGame,
 } from '../../src/state/actions/gameActions';
 import { saveWallClockChange } from '../../src/state/actions/live/clockActions';

@@ -3,13 +3,6 @@ import { listKeyPoints } from '../../src/domain/statistics/keyPoints/keyPoints';
 import { readLiveTimestamp } from '../../src/state/clock';
 import { readRecord, recordEvents } from './storeSteps';
 
-export const BASKETBALL_SETUP = { scoringSystemId: 'basketball', regulationPeriodCount: 4 };
-export const VOLLEYBALL_SETUP = {
-  scoringSystemId: 'volleyball',
-  regulationPeriodCount: 3,
-  buttonLayout: 'bothTeams',
-};
-
 export function readAnalysis(stores) {
   return analyzeGame(readRecord(stores), readLiveTimestamp(stores));
 }

@@ -6,6 +6,17 @@ import { START_TIME } from './createTestPhone';
 
 export const SPECIAL_CHARACTER_NAMES = ['Hawks, "A"', '=1+1', 'Ünïon', 'Owls 🦉'];
 
+export const BASKETBALL_SETUP = {
+  sport: 'Basketball',
+  scoringSystemId: 'basketball',
+  regulationPeriodCount: 4,
+};
+export const VOLLEYBALL_SETUP = {
+  scoringSystemId: 'volleyball',
+  regulationPeriodCount: 3,
+  buttonLayout: 'bothTeams',
+};
+
 export function buildTeams(team1Name = 'Hawks', team2Name = 'Owls') {
   return createDefaultSetup({ 1: team1Name, 2: team2Name }).teams;
 }
@@ -27,6 +38,11 @@ export function buildListing({ score, ...overrides } = {}) {
     hasLongIdleSpell: false,
     ...overrides,
   });
+}
+
+/** Returns the listing of a tracked result of Hawks against Owls. */
+export function buildTrackedListing(team1Counts = {}, team2Counts = {}, overrides = {}) {
+  return buildListing({ periodCounts: [buildEventCounts(team1Counts, team2Counts)], ...overrides });
 }
 
 export function buildEventCounts(team1Counts = {}, team2Counts = {}) {

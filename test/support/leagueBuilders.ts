@@ -1,7 +1,7 @@
 import { createCompetition } from '../../src/domain/competitions/competition';
 import { calculateStandings } from '../../src/domain/competitions/standings';
 import { listTeamHistories } from '../../src/domain/teams/teamHistory';
-import { buildEventCounts, buildListing, buildSetup, buildTeams } from './builders';
+import { buildListing, buildSetup, buildTeams } from './builders';
 
 /** Returns the listing of an entered result. */
 export function buildResult(
@@ -16,11 +16,6 @@ export function buildResult(
     enteredResult: { score: { 1: team1Score, 2: team2Score }, goalCounts: null, isAfterOvertime },
     ...overrides,
   });
-}
-
-/** Returns the listing of a tracked result of Hawks against Owls. */
-export function buildTrackedListing(team1Counts = {}, team2Counts = {}, overrides = {}) {
-  return buildListing({ periodCounts: [buildEventCounts(team1Counts, team2Counts)], ...overrides });
 }
 
 /** Returns "League", with the usual rules of the sport in `setup` and any `rules` replaced. */

@@ -11,7 +11,7 @@ import { HOUR } from './createTestPhone';
 import { advanceTime, recordEvents } from './storeSteps';
 
 /** Tracks a game that team 1 wins 1–0, and lets an hour pass. */
-export function playWin(stores, team1Name, team2Name, setup = {}) {
+export function recordWin(stores, team1Name, team2Name, setup = {}) {
   startGame(stores, buildSetup({ teams: buildTeams(team1Name, team2Name), ...setup }));
   recordEvents(stores, 1, 'goal');
   endLiveGame(stores);

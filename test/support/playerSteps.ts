@@ -12,12 +12,6 @@ import { getLiveGame, readRecord } from './storeSteps';
 
 // A player is written as `formatPlayer` formats them: "Maya #7", "Maya" or "#7".
 
-export const BASKETBALL_SETUP = {
-  sport: 'Basketball',
-  scoringSystemId: 'basketball',
-  regulationPeriodCount: 4,
-};
-
 export function parsePlayer(text) {
   const [name, shirtNumber = null] = text.split('#');
   return { name: name.trim() || null, shirtNumber };

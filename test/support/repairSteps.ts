@@ -1,10 +1,10 @@
 import { setEventNewPlayer } from '../../src/state/actions/teams/attributionActions';
 import { runToastAction } from '../../src/state/feedback';
 import { SECOND } from './createTestPhone';
+import { getLatestEventKey } from './playerSteps';
 import {
   advanceTime,
   AUTOMATIC_POSSESSION,
-  getLiveGame,
   getToast,
   readRecord,
   recordEvents,
@@ -28,8 +28,7 @@ export function recordPasses(...sides) {
 /** Logs a Hawks goal by Maya, assisted by Luca, and returns the event. */
 export function recordAssistedGoal(stores) {
   recordEvents(stores, 1, 'goal');
-  const { id: gameId, latestEvent } = getLiveGame(stores);
-  const key = { gameId, sequence: latestEvent.sequence };
+  const key = getLatestEventKey(stores);
   setEventNewPlayer(stores, key, 'playerId', { shirtNumber: '7', name: 'Maya' });
   return setEventNewPlayer(stores, key, 'assistPlayerId', { shirtNumber: '10', name: 'Luca' });
 }

@@ -4,14 +4,14 @@ import { findShootoutError, parseShootout } from '../../domain/game/shootout';
 import { getOpponent, mapSides, SIDES, type BySide } from '../../domain/game/sides';
 import { getDistinctName } from '../../domain/teams/names';
 import type { TeamIdentity } from '../../domain/teams/team';
-import { useNavigation, useSubmitSheet } from '../../navigation/NavigationContext';
+import { useSubmitSheet } from '../../navigation/NavigationContext';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { Button } from '../../ui/controls/Button';
-import { ButtonPair } from '../../ui/controls/ButtonPair';
 import { InlineError } from '../../ui/controls/InlineError';
 import { NumberField } from '../../ui/controls/NumberField';
 import { SheetHeading } from '../../ui/layout/SheetHeading';
 import { SPACING } from '../../ui/theme/tokens';
+import { SheetButtons } from '../sheets/SheetButtons';
 import { Crest } from '../team/Crest';
 import { TeamName } from '../team/TeamName';
 
@@ -32,7 +32,6 @@ export function ShootoutSheet({
   onSave,
   onRemove,
 }: ShootoutSheetProps): ReactNode {
-  const navigation = useNavigation();
   const submitSheet = useSubmitSheet();
   const secondInputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const initialTexts = mapSides((side) => String(shootout?.[side] ?? ''));
@@ -41,10 +40,13 @@ export function ShootoutSheet({
   const error = isSubmitted ? findShootoutError(texts) : null;
   useDiscardGuard(SIDES.some((side) => texts[side] !== initialTexts[side]));
 
-  function handleSave(): void {
+  function saveShootout(): boolean {
     setIsSubmitted(true);
     const parsedShootout = parseShootout(texts);
-    submitSheet(() => parsedShootout !== null && onSave(parsedShootout));
+    if (parsedShootout === null) {
+      return false;
+    }
+    return onSave(parsedShootout);
   }
 
   return (
@@ -68,21 +70,15 @@ export function ShootoutSheet({
             hasError={error?.sides.includes(side)}
             inputRef={side === 2 ? secondInputRef : undefined}
             returnKeyType={side === 1 ? 'next' : 'done'}
-            onSubmitEditing={side === 1 ? () => secondInputRef.current?.focus() : handleSave}
+            onSubmitEditing={
+              side === 1 ? () => secondInputRef.current?.focus() : () => submitSheet(saveShootout)
+            }
             testID={`shootout.score.${side}`}
           />
         </View>
       ))}
       <InlineError message={error?.message ?? null} />
-      <ButtonPair>
-        <Button
-          label="Cancel"
-          variant="secondary"
-          onPress={navigation.closeSheet}
-          testID="dialog.cancel"
-        />
-        <Button label={saveLabel} onPress={handleSave} testID="dialog.confirm" />
-      </ButtonPair>
+      <SheetButtons confirmLabel={saveLabel} onConfirm={saveShootout} />
       {shootout && onRemove && (
         <Button
           label="Remove shootout"

@@ -31,8 +31,10 @@ export function NameTeamSheet({
 
   function saveName(): boolean {
     setSubmittedText(text);
-    const renamedGame =
-      error === null && nameGameTeam(stores, game.id, side, parseTeamName(text, side));
+    if (error !== null) {
+      return false;
+    }
+    const renamedGame = nameGameTeam(stores, game.id, side, parseTeamName(text, side));
     if (renamedGame) {
       onNamed(renamedGame);
     }

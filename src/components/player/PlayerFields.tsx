@@ -15,7 +15,7 @@ import { NumberField } from '../../ui/controls/NumberField';
 import { TextField, type TextFieldRef } from '../../ui/controls/TextField';
 import { SPACING } from '../../ui/theme/tokens';
 
-export interface PlayerFormState {
+interface PlayerFormState {
   values: PlayerForm;
   error: PlayerFormError | null;
   setValues(values: PlayerForm): void;

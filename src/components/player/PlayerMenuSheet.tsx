@@ -16,6 +16,7 @@ import { useTeamColor } from '../../state/queries/useTeamColor';
 import { useStores } from '../../state/StoresContext';
 import { ActionRow } from '../../ui/controls/ListRow';
 import { Divider } from '../../ui/layout/Card';
+import { DividedRows } from '../../ui/layout/DividedRows';
 import { SheetHeading } from '../../ui/layout/SheetHeading';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { ShirtNumber } from '../team/ShirtNumber';
@@ -46,17 +47,17 @@ function MergeSheet({ player, teammates }: { player: Player; teammates: Player[]
         message="Choose the entry to keep. It gets the plays of both."
       />
       <View>
-        {teammates.map((teammate, index) => (
-          <View key={teammate.id}>
-            {index > 0 && <Divider />}
+        <DividedRows>
+          {teammates.map((teammate) => (
             <ActionRow
+              key={teammate.id}
               leading={<ShirtNumber number={teammate.shirtNumber} color={color} />}
               title={getName(teammate)}
               onPress={() => confirmMerge(teammate)}
               testID="player.mergeTarget"
             />
-          </View>
-        ))}
+          ))}
+        </DividedRows>
       </View>
     </>
   );

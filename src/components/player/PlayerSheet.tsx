@@ -20,6 +20,7 @@ import { useStores } from '../../state/StoresContext';
 import { Button } from '../../ui/controls/Button';
 import { ButtonPair } from '../../ui/controls/ButtonPair';
 import { SheetHeading } from '../../ui/layout/SheetHeading';
+import { SheetCancelButton } from '../sheets/SheetButtons';
 import { AutoAskRow } from './AutoAskRow';
 import { NameTeamSheet } from './NameTeamSheet';
 import { PlayerFormSheet } from './PlayerFormSheet';
@@ -39,7 +40,7 @@ function getTitle(system: ScoringSystem, type: EventType, field: PlayerField): s
 }
 
 /** Formats as "Hawks · 1st half, 38:12". The event is named unless "Who scored?" says it all. */
-function describeEvent(
+function formatEventDetail(
   game: Game,
   { side, type, period, occurredAt, isCorrection }: StatEvent,
 ): string {
@@ -83,7 +84,7 @@ export function PlayerSheet({
   const teamName = game.teams[event.side].name;
   const heading = {
     title: getTitle(system, event.type, field),
-    detail: describeEvent(game, event),
+    detail: formatEventDetail(game, event),
   };
 
   function reportSave(savedEvent: StatEvent | null): boolean {
@@ -157,12 +158,7 @@ export function PlayerSheet({
         />
       ) : (
         <ButtonPair>
-          <Button
-            label="Cancel"
-            variant="secondary"
-            onPress={navigation.closeSheet}
-            testID="player.cancel"
-          />
+          <SheetCancelButton testID="player.cancel" />
           <Button
             label={field === 'playerId' ? 'No player' : 'No assist'}
             variant="secondary"

@@ -56,7 +56,10 @@ export function CountersSheet({ setup, onChange }: CountersSheetProps): ReactNod
 
   /** Returns false if the field holds a name that was not added. */
   function addTypedCounter(): boolean {
-    const isAdded = error === null && (!isTypedTypeNew || toggleType(typedType));
+    if (error !== null) {
+      return false;
+    }
+    const isAdded = isTypedTypeNew ? toggleType(typedType) : true;
     if (isAdded) {
       setText('');
     }

@@ -2,15 +2,14 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { formatDateTime } from '../../domain/formatting/formatDate';
-import { useNavigation, useSubmitSheet } from '../../navigation/NavigationContext';
+import { useNavigation } from '../../navigation/NavigationContext';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import type { InlineDateTimePickerProps } from '../../services/DateTimePicker';
 import { useDateStyle, useStores } from '../../state/StoresContext';
-import { Button } from '../../ui/controls/Button';
-import { ButtonPair } from '../../ui/controls/ButtonPair';
 import { ValueRow } from '../../ui/controls/ListRow';
 import { SheetHeading } from '../../ui/layout/SheetHeading';
 import { useScheme } from '../../ui/theme/theme';
+import { SheetButtons } from '../sheets/SheetButtons';
 import { useSystemTask } from '../useSystemTask';
 
 interface DateRowProps {
@@ -25,30 +24,24 @@ interface DateSheetProps extends Omit<DateRowProps, 'testID'> {
 }
 
 function DateSheet({ Picker, playedAt, onChange }: DateSheetProps): ReactNode {
-  const navigation = useNavigation();
-  const submitSheet = useSubmitSheet();
   const scheme = useScheme();
   const [value, setValue] = useState(playedAt);
   useDiscardGuard(value !== playedAt);
+
+  function saveDate(): boolean {
+    if (value === playedAt) {
+      return true;
+    }
+    return onChange(value) !== false;
+  }
+
   return (
     <>
       <SheetHeading title="When was it played?" />
       <View style={styles.picker}>
         <Picker value={value} onChange={setValue} scheme={scheme} />
       </View>
-      <ButtonPair>
-        <Button
-          label="Cancel"
-          variant="secondary"
-          onPress={navigation.closeSheet}
-          testID="dialog.cancel"
-        />
-        <Button
-          label="Done"
-          onPress={() => submitSheet(() => value === playedAt || onChange(value) !== false)}
-          testID="dialog.confirm"
-        />
-      </ButtonPair>
+      <SheetButtons confirmLabel="Done" onConfirm={saveDate} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import Svg, { Rect } from 'react-native-svg';
+import { sumBy } from '../../domain/collections';
 import type { ButtonLayout } from '../../domain/game/game';
 import type { BySide, Side } from '../../domain/game/sides';
 import type { TeamIdentity } from '../../domain/teams/team';
@@ -29,7 +30,7 @@ function createColumnRows(rowCount: number): DiagramRow[] {
 function listRectangles(
   rows: DiagramRow[],
 ): { side: Side; x: number; y: number; width: number; height: number }[] {
-  const unitHeight = (HEIGHT + GAP) / rows.reduce((sum, { weight }) => sum + weight, 0);
+  const unitHeight = (HEIGHT + GAP) / sumBy(rows, ({ weight }) => weight);
   let rowBottom = 0;
   return rows.flatMap(({ weight, sides }) => {
     const y = rowBottom;

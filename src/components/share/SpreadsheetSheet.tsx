@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { TextFile } from '../../services/files';
 import { useStores } from '../../state/StoresContext';
 import { ActionRow } from '../../ui/controls/ListRow';
-import { Divider } from '../../ui/layout/Card';
+import { DividedRows } from '../../ui/layout/DividedRows';
 import { SheetHeading } from '../../ui/layout/SheetHeading';
 import { useSystemTask } from '../useSystemTask';
 
@@ -37,12 +37,11 @@ export function SpreadsheetSheet({ options }: { options: SpreadsheetOption[] }):
         message="A CSV file opens in Excel, Numbers and Google Sheets."
       />
       <View>
-        {options.map((option, index) => (
-          <Fragment key={option.testID}>
-            {index > 0 && <Divider />}
-            <SpreadsheetRow {...option} />
-          </Fragment>
-        ))}
+        <DividedRows>
+          {options.map((option) => (
+            <SpreadsheetRow key={option.testID} {...option} />
+          ))}
+        </DividedRows>
       </View>
     </>
   );

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useNavigation, useSubmitSheet } from '../../navigation/NavigationContext';
+import { useSubmitSheet } from '../../navigation/NavigationContext';
 import { Button } from '../../ui/controls/Button';
 import { SheetHeading, type SheetHeadingProps } from '../../ui/layout/SheetHeading';
+import { SheetCancelButton } from './SheetButtons';
 
 interface ConfirmSheetProps extends SheetHeadingProps {
   confirmLabel: string;
-  cancelLabel?: string;
   isDestructive?: boolean;
   /** Returns false to keep the sheet open, so that the user can try again. */
   onConfirm(): boolean;
@@ -13,12 +13,10 @@ interface ConfirmSheetProps extends SheetHeadingProps {
 
 export function ConfirmSheet({
   confirmLabel,
-  cancelLabel = 'Cancel',
   isDestructive = false,
   onConfirm,
   ...heading
 }: ConfirmSheetProps): ReactNode {
-  const navigation = useNavigation();
   const submitSheet = useSubmitSheet();
   return (
     <>
@@ -29,12 +27,7 @@ export function ConfirmSheet({
         onPress={() => submitSheet(onConfirm)}
         testID="dialog.confirm"
       />
-      <Button
-        label={cancelLabel}
-        variant="secondary"
-        onPress={navigation.closeSheet}
-        testID="dialog.cancel"
-      />
+      <SheetCancelButton />
     </>
   );
 }

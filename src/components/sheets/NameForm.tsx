@@ -1,13 +1,12 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useNavigation, useSubmitSheet } from '../../navigation/NavigationContext';
+import { useSubmitSheet } from '../../navigation/NavigationContext';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
-import { Button } from '../../ui/controls/Button';
-import { ButtonPair } from '../../ui/controls/ButtonPair';
 import { InlineError } from '../../ui/controls/InlineError';
-import { useContentLayout } from '../../ui/layout/layout';
 import { TextField, type TextFieldProps } from '../../ui/controls/TextField';
+import { useContentLayout } from '../../ui/layout/layout';
 import { SPACING } from '../../ui/theme/tokens';
+import { SheetButtons } from './SheetButtons';
 
 interface NameFormProps extends Pick<
   TextFieldProps,
@@ -27,12 +26,18 @@ export function NameForm({
   children,
   ...fieldProps
 }: PropsWithChildren<NameFormProps>): ReactNode {
-  const navigation = useNavigation();
   const submitSheet = useSubmitSheet();
-  const handleSave = (): void => submitSheet(() => error === null && onSave());
   const { isShort } = useContentLayout();
   const [initialValue] = useState(fieldProps.value);
   useDiscardGuard(fieldProps.value !== initialValue);
+
+  function saveName(): boolean {
+    if (error !== null) {
+      return false;
+    }
+    return onSave();
+  }
+
   return (
     <>
       {children}
@@ -42,26 +47,17 @@ export function NameForm({
             {...fieldProps}
             hasError={error !== null}
             isOnSurface
-            onSubmitEditing={handleSave}
+            onSubmitEditing={() => submitSheet(saveName)}
             testID="dialog.name"
           />
           <InlineError message={error} />
         </View>
         <View style={isShort && styles.cell}>
-          <ButtonPair>
-            <Button
-              label="Cancel"
-              variant="secondary"
-              onPress={navigation.closeSheet}
-              testID="dialog.cancel"
-            />
-            <Button
-              label={saveLabel}
-              isDisabled={error !== null}
-              onPress={handleSave}
-              testID="dialog.confirm"
-            />
-          </ButtonPair>
+          <SheetButtons
+            confirmLabel={saveLabel}
+            isConfirmDisabled={error !== null}
+            onConfirm={saveName}
+          />
         </View>
       </View>
     </>

@@ -14,7 +14,7 @@ import { SPACING } from '../../ui/theme/tokens';
 interface ColorGridProps {
   selectedColor: TeamColor;
   /** Marked as a swap, which the caller makes with `replaceTeam`. */
-  opponentColor?: TeamColor;
+  opponentColor: TeamColor;
   onSelect(color: TeamColor): void;
 }
 

@@ -11,7 +11,7 @@ export const SHIRT_NUMBER_SIZE = 30;
 
 interface ShirtNumberProps {
   /** Null for a player without a number. */
-  number: string | number | null;
+  number: string | null;
   color: TeamColor;
   size?: number;
 }
@@ -31,7 +31,7 @@ export function ShirtNumber({
         <Icon glyph={User} size={contentSize} color={palette.text} />
       ) : (
         <FittedText
-          text={String(number)}
+          text={number}
           variant="value"
           size={contentSize}
           width={size * 0.8}

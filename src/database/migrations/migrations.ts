@@ -4,7 +4,7 @@ import { runInTransaction } from '../transaction';
 import { migrateToVersion1 } from './migrateToVersion1';
 import { migrateToVersion2 } from './migrateToVersion2';
 
-export type Migration = (database: Database) => void;
+type Migration = (database: Database) => void;
 
 /** Entry N upgrades `user_version` N to N + 1. */
 export const MIGRATIONS: Migration[] = [migrateToVersion1, migrateToVersion2];

@@ -11,6 +11,7 @@ import { addToPeriodCounts, type PeriodCounts } from '../../domain/game/eventCou
 import type { EventType, StatEvent } from '../../domain/game/events';
 import type { Game } from '../../domain/game/game';
 import { SIDES, type Side } from '../../domain/game/sides';
+import { findEventDefinition } from '../../domain/sports/eventDefinitions';
 import { getScoringSystem } from '../../domain/sports/scoringSystems';
 import type { Database, SqlValue } from '../../services/Database';
 import { insertGroupedChildRows, selectChildRows, upsertChildRow } from './childRows';
@@ -162,4 +163,19 @@ export function insertEvents(database: Database, gameId: string, events: StatEve
     getGroupKey: ({ side, type, period, isVoided, isCorrection, playerId, assistPlayerId }) =>
       `${side} ${period} ${isVoided} ${isCorrection} ${playerId} ${assistPlayerId} ${type}`,
   });
+}
+
+/** Deletes the voided events whose types the game's new scoring system does not define. */
+export function deleteUndefinedEvents(database: Database, game: Game): void {
+  const system = getScoringSystem(game);
+  database
+    .executeSql('SELECT DISTINCT type FROM stat_events WHERE game_id = ?', [game.id])
+    .map((row) => String(row.type))
+    .filter((type) => findEventDefinition(system, type) === null)
+    .forEach((type) =>
+      database.executeSql(
+        'DELETE FROM stat_events WHERE game_id = ? AND type = ? AND is_voided = 1',
+        [game.id, type],
+      ),
+    );
 }

@@ -1,6 +1,6 @@
 import { buildSetup } from '../../../test/support/builders';
 import { HOUR, START_TIME } from '../../../test/support/createTestPhone';
-import { playWin, readListings } from '../../../test/support/leagueSteps';
+import { recordWin, readListings } from '../../../test/support/leagueSteps';
 import {
   advanceTime,
   AUTOMATIC_POSSESSION,
@@ -56,10 +56,10 @@ test('a limited list includes the unfinished game, however old', () => {
 
 test('a team’s earlier results are found in any spelling, without the game itself', () => {
   const stores = launchTestStores();
-  playWin(stores, 'Ünïon', 'Owls');
-  playWin(stores, 'Bears', 'Owls');
-  playWin(stores, 'Bears', 'ÜNÏON');
-  playWin(stores, 'Ünïon', 'Lions');
+  recordWin(stores, 'Ünïon', 'Owls');
+  recordWin(stores, 'Bears', 'Owls');
+  recordWin(stores, 'Bears', 'ÜNÏON');
+  recordWin(stores, 'Ünïon', 'Lions');
   const [latest, third, , first] = readListings(stores);
 
   const results = selectEarlierResults(stores.database, 'ünïon', latest.playedAt, 10);

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { createEventTypeSchema } from '../../domain/fieldSchemas';
 import { countEvents } from '../../domain/game/eventCounts';
+import { findLatestEvent } from '../../domain/game/events';
 import type { GameRecord } from '../../domain/game/game';
 import { getScoringSystem } from '../../domain/sports/scoringSystems';
 import type { Database } from '../../services/Database';
@@ -21,7 +22,7 @@ export function selectRecordOfGame(database: Database, game: StoredGame): GameRe
     game: {
       ...game,
       periodCounts: countEvents(events),
-      latestEvent: events.filter((event) => !event.isVoided).at(-1) ?? null,
+      latestEvent: findLatestEvent(events),
       openSegment: segments.find((segment) => segment.endedAt === null) ?? null,
     },
     events,

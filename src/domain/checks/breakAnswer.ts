@@ -27,7 +27,7 @@ function isEndedLate(record: GameRecord, spell: IdleSpell): boolean {
   );
 }
 
-/** Returns true if `spell` is short enough for a break, and a period can take the play after it. */
+/** Returns true if `spell` is short enough for a break, and a period is free for the later rows. */
 function canSplitPeriod(record: GameRecord, spell: IdleSpell): boolean {
   const { game } = record;
   const { period } = spell.segment;

@@ -1,6 +1,6 @@
 import type { GameListing } from '../game/game';
 import type { TablePoints } from '../sports/scoringSystem';
-import { findNameError, isSameName, sanitizeName } from '../teams/names';
+import { findRequiredNameError, isSameName, sanitizeName } from '../teams/names';
 import { getRecordSport, type SportSetup } from '../teams/recordSport';
 
 /** Bonus points, or a deduction when `points` is negative. */
@@ -81,12 +81,9 @@ export function findCompetitionNameError(
   otherCompetitions: Competition[],
 ): string | null {
   const name = sanitizeName(text);
-  if (name === '') {
-    return 'Enter a name.';
-  }
   return otherCompetitions.some((other) => isSameName(other.name, name))
     ? 'Another competition has that name.'
-    : findNameError(name);
+    : findRequiredNameError(name);
 }
 
 /** `listings` are newest first. A competition with no game comes last. */

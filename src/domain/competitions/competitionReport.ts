@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import type { GameListing } from '../game/game';
 import { getScoreTitles } from '../players/boxScoreColumns';
 import type { Scorer } from '../players/playerTotals';
@@ -34,14 +35,8 @@ interface DayGroup {
 
 /** Groups `listings`, which are in date order, by their local day. */
 export function groupByDay(listings: GameListing[]): DayGroup[] {
-  const groups = new Map<string, DayGroup>();
-  for (const listing of listings) {
-    const day = listing.playedAt.slice(0, 10);
-    const group = groups.get(day) ?? { playedAt: listing.playedAt, listings: [] };
-    group.listings.push(listing);
-    groups.set(day, group);
-  }
-  return Array.from(groups.values());
+  const groups = groupBy(listings, ({ playedAt }) => playedAt.slice(0, 10));
+  return Array.from(groups.values(), (group) => ({ playedAt: group[0].playedAt, listings: group }));
 }
 
 export interface ScorerColumn {

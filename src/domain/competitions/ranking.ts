@@ -1,3 +1,5 @@
+import { groupBy } from '../collections';
+
 /** Items that are level share a position, and the next position skips as many: 1, 2, 2, 4. */
 export type Ranked<Item> = Item & { position: number };
 
@@ -15,17 +17,10 @@ function compareDescending(first: number[], second: number[]): number {
  * better. A group keeps the order of `items`.
  */
 export function splitByRank<Item>(items: Item[], listValues: (item: Item) => number[]): Item[][] {
-  const groupsByKey = new Map<string, { values: number[]; levelItems: Item[] }>();
-  for (const item of items) {
-    const values = listValues(item);
-    const key = values.join();
-    const group = groupsByKey.get(key) ?? { values, levelItems: [] };
-    group.levelItems.push(item);
-    groupsByKey.set(key, group);
-  }
-  return Array.from(groupsByKey.values())
+  const groups = groupBy(items, (item) => listValues(item).join());
+  return Array.from(groups.values(), (group) => ({ group, values: listValues(group[0]) }))
     .sort((first, second) => compareDescending(first.values, second.values))
-    .map((group) => group.levelItems);
+    .map(({ group }) => group);
 }
 
 export function assignPositions<Item>(groups: Item[][]): Ranked<Item>[] {

@@ -1,6 +1,7 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds';
+import { sumBy } from '../collections';
 
 export const NO_VALUE = '—';
 
@@ -16,9 +17,7 @@ export function roundDownToSeconds(durationMs: number): number {
 
 /** Rounds each duration down before adding, so that the sum agrees with its formatted parts. */
 export function formatDurationSum(durationsMs: number[]): string {
-  return formatDuration(
-    durationsMs.reduce((sum, durationMs) => sum + roundDownToSeconds(durationMs), 0),
-  );
+  return formatDuration(sumBy(durationsMs, roundDownToSeconds));
 }
 
 /** Formats a count with a noun that has a regular plural: "1 game", "2 games". */

@@ -23,10 +23,17 @@ export function formatLocalDate(localDateTime: string, pattern: string): string 
   return format(parseISO(localDateTime.slice(0, 10)), pattern);
 }
 
+/** Formats as "Sat 6 Mar 2027". */
+export function formatFullDate(localDateTime: string): string {
+  return formatLocalDate(localDateTime, 'EEE d MMM yyyy');
+}
+
 /** Formats as "Sat 6 Mar" or "Sat 6 Mar 2027". */
 export function formatDate(localDateTime: string, { currentYear }: DateStyle): string {
   const isCurrentYear = getLocalYear(localDateTime) === currentYear;
-  return formatLocalDate(localDateTime, isCurrentYear ? 'EEE d MMM' : 'EEE d MMM yyyy');
+  return isCurrentYear
+    ? formatLocalDate(localDateTime, 'EEE d MMM')
+    : formatFullDate(localDateTime);
 }
 
 /** Uses no Date, which would move a time that daylight saving skips in the phone's time zone. */

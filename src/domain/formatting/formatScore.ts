@@ -1,6 +1,12 @@
 import { getEventCounts, type EventCounts } from '../game/eventCounts';
 import type { GameFacts } from '../game/game';
-import { calculateScore, getScore, getShootout, type ScoredGame } from '../game/score';
+import {
+  calculateGoalPoints,
+  calculateScore,
+  getScore,
+  getShootout,
+  type ScoredGame,
+} from '../game/score';
 import { getOpponent, mapSides, type BySide, type Side } from '../game/sides';
 import type { ScoringSystem } from '../sports/scoringSystem';
 import { getScoringSystem, isPlayedInSets } from '../sports/scoringSystems';
@@ -20,7 +26,7 @@ function createScoreParts(system: ScoringSystem, total: number, goalCount: numbe
   if (scoreFormat.kind !== 'goalsAndPoints') {
     return { total, breakdown: null };
   }
-  const otherPoints = total - calculateScore(system, { [scoreFormat.goalType]: goalCount });
+  const otherPoints = total - calculateGoalPoints(system, goalCount);
   const pointsText = String(otherPoints).padStart(scoreFormat.pointDigitCount, '0');
   return { total, breakdown: `${goalCount}${scoreFormat.separator}${pointsText}` };
 }
@@ -47,11 +53,16 @@ export function getGameScoreParts(game: ScoredGame): BySide<ScoreParts> {
   );
 }
 
+/** Returns the points of one period, or of every period when `period` is null. */
+export function getPeriodScoreParts(game: ScoredGame, period: number | null): BySide<ScoreParts> {
+  const system = getScoringSystem(game);
+  const counts = getEventCounts(game, period);
+  return mapSides((side) => calculateScoreParts(system, counts[side]));
+}
+
 /** Returns the points that the next score adds to: the current set's, or else the game's. */
 export function getLiveScoreParts(game: ScoredGame): BySide<ScoreParts> {
-  const system = getScoringSystem(game);
-  const counts = getEventCounts(game, isPlayedInSets(game) ? game.currentPeriod : null);
-  return mapSides((side) => calculateScoreParts(system, counts[side]));
+  return getPeriodScoreParts(game, isPlayedInSets(game) ? game.currentPeriod : null);
 }
 
 /** Formats as "2" or "1-08 (11)". */
@@ -70,12 +81,8 @@ export function formatScore(score: BySide<number>): string {
 }
 
 export function formatPeriodScore(game: ScoredGame, period: number): string {
-  const system = getScoringSystem(game);
-  const counts = getEventCounts(game, period);
-  return formatScoreParts(
-    calculateScoreParts(system, counts[1]),
-    calculateScoreParts(system, counts[2]),
-  );
+  const parts = getPeriodScoreParts(game, period);
+  return formatScoreParts(parts[1], parts[2]);
 }
 
 /** Formats as "4–3 pens", or returns null when no shootout decided the game. */

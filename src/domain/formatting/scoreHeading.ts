@@ -1,17 +1,14 @@
-import { getEventCounts } from '../game/eventCounts';
 import type { GameFacts } from '../game/game';
 import { getProgressLabel } from '../game/gameStatus';
 import { isDecidedAfterRegulation, isResult } from '../game/score';
-import { mapSides, type BySide } from '../game/sides';
+import type { BySide } from '../game/sides';
 import { getPeriodName } from '../periods/periods';
-import { getScoringSystem } from '../sports/scoringSystems';
-import { getDistinctName } from '../teams/names';
 import {
-  calculateScoreParts,
+  formatNamedScore,
   formatScoreline,
-  formatScoreParts,
   formatShootout,
   getGameScoreParts,
+  getPeriodScoreParts,
   type ScoreParts,
 } from './formatScore';
 
@@ -37,12 +34,10 @@ function getGameHeading(game: GameFacts): ScoreHeading {
 }
 
 function getPeriodHeading(game: GameFacts, period: number): ScoreHeading {
-  const counts = getEventCounts(game, period);
-  const parts = mapSides((side) => calculateScoreParts(getScoringSystem(game), counts[side]));
-  const names = mapSides((side) => getDistinctName(game.teams, side));
+  const parts = getPeriodScoreParts(game, period);
   return {
     parts,
-    scoreline: `${names[1]} ${formatScoreParts(parts[1], parts[2])} ${names[2]}`,
+    scoreline: formatNamedScore(game.teams, parts),
     status: `${getPeriodName(game, period)} only`,
     shootout: null,
   };

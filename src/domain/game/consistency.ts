@@ -3,7 +3,7 @@ import { getScoringSystem } from '../sports/scoringSystems';
 import { isTimedEvent } from './events';
 import type { EnteredResult, Game, GameRecord } from './game';
 import { MAX_SEGMENT_MS } from './possession';
-import { calculateScore, getLeader, isResult } from './score';
+import { calculateGoalPoints, getLeader, isResult } from './score';
 import { SIDES } from './sides';
 
 // A game that fails here is left out of backups, so each rule must hold for every game that any
@@ -36,15 +36,12 @@ function isStateValid({ game, segments }: GameRecord): boolean {
 
 function areGoalCountsValid(game: Game, { score, goalCounts }: EnteredResult): boolean {
   const system = getScoringSystem(game);
-  const { scoreFormat } = system;
-  if (scoreFormat.kind !== 'goalsAndPoints') {
+  if (system.scoreFormat.kind !== 'goalsAndPoints') {
     return goalCounts === null;
   }
   return (
     goalCounts !== null &&
-    SIDES.every(
-      (side) => calculateScore(system, { [scoreFormat.goalType]: goalCounts[side] }) <= score[side],
-    )
+    SIDES.every((side) => calculateGoalPoints(system, goalCounts[side]) <= score[side])
   );
 }
 

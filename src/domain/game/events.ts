@@ -29,3 +29,8 @@ export function isPass(type: EventType): boolean {
 export function isTimedEvent(event: StatEvent): boolean {
   return !event.isVoided && !event.isCorrection;
 }
+
+/** Returns the last non-voided event of `events`, which are in sequence order. */
+export function findLatestEvent(events: StatEvent[]): StatEvent | null {
+  return events.filter((event) => !event.isVoided).at(-1) ?? null;
+}

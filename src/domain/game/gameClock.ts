@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import type { Clock } from '../../services/device';
 import type { ClockReading, Game } from './game';
 import { MAX_SEGMENT_MS } from './possession';
 
@@ -6,6 +7,14 @@ import { MAX_SEGMENT_MS } from './possession';
 export const MAX_CLOCK_DRIFT_MS = 2000;
 /** A longer time by the wall clock means that the phone's date was reset or corrected. */
 const MAX_PLAUSIBLE_DOWNTIME_MS = 365 * millisecondsInDay;
+
+export function takeClockReading(clock: Clock): ClockReading {
+  return {
+    wallClockMs: clock.getWallClockMs(),
+    uptimeMs: clock.getUptimeMs(),
+    bootCount: clock.getBootCount(),
+  };
+}
 
 /**
  * Returns the current game timestamp. It advances with the device uptime, so a change of the

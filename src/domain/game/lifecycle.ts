@@ -106,7 +106,7 @@ export function hasBeenPlayed(game: GameFacts): boolean {
   return game.periods.length > 0 || game.periodCounts.length > 0;
 }
 
-/** Closes a game to make way for another. One that was never played does not become a 0–0 draw. */
+/** Closes a game that another replaces. One that was never played does not become a 0–0 draw. */
 export function closeReplacedGame(game: Game, timestamp: number): GameChange {
   return hasBeenPlayed(game) ? finishGame(game, timestamp) : closeAsIncomplete(game, timestamp);
 }

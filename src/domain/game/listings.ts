@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import { formatLocalDate } from '../formatting/formatDate';
 import { memoize } from '../memoize';
 import { getSearchKey, splitQuery } from '../search';
@@ -5,7 +6,7 @@ import type { GameListing } from './game';
 
 interface MonthGroup {
   title: string;
-  listings: [GameListing, ...GameListing[]];
+  listings: GameListing[];
 }
 
 const VERSUS_WORDS = ['V', 'VS', 'VERSUS'];
@@ -47,14 +48,8 @@ export function searchListings(listings: GameListing[], query: string): GameList
 
 /** Groups `listings`, which are newest first, by the local month of their start. */
 export function groupByMonth(listings: GameListing[]): MonthGroup[] {
-  const groups: MonthGroup[] = [];
-  for (const listing of listings) {
-    const group = groups.at(-1);
-    if (group && getMonthStart(group.listings[0]) === getMonthStart(listing)) {
-      group.listings.push(listing);
-    } else {
-      groups.push({ title: formatMonth(getMonthStart(listing)), listings: [listing] });
-    }
-  }
-  return groups;
+  return Array.from(groupBy(listings, getMonthStart), ([monthStart, group]) => ({
+    title: formatMonth(monthStart),
+    listings: group,
+  }));
 }

@@ -1,4 +1,5 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { sumBy } from '../collections';
 import { registerLiveTap } from '../periods/periods';
 import type { ClosedSegment, Game, PossessionSegment, TimeRange } from './game';
 import { chainChange, type GameChange } from './gameChange';
@@ -36,7 +37,7 @@ export function getDurationMs({ startedAt, endedAt }: TimeRange): number {
 }
 
 export function sumDurations(ranges: TimeRange[]): number {
-  return ranges.reduce((sum, range) => sum + getDurationMs(range), 0);
+  return sumBy(ranges, getDurationMs);
 }
 
 export function addSegmentTime(

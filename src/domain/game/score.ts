@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import { listEventDefinitions } from '../sports/eventDefinitions';
 import type { ScoringSystem } from '../sports/scoringSystem';
 import { getScoringSystem, isPlayedInSets } from '../sports/scoringSystems';
@@ -20,10 +21,15 @@ export type ScoredGame = Pick<
 >;
 
 export function calculateScore(system: ScoringSystem, counts: EventCounts): number {
-  return listEventDefinitions(system).reduce(
-    (score, { type, points }) => score + points * (counts[type] ?? 0),
-    0,
-  );
+  return sumBy(listEventDefinitions(system), ({ type, points }) => points * (counts[type] ?? 0));
+}
+
+/** Returns the points of `goalCount` goals in the `goalsAndPoints` format, and 0 in any other. */
+export function calculateGoalPoints(system: ScoringSystem, goalCount: number = 0): number {
+  const { scoreFormat } = system;
+  return scoreFormat.kind === 'goalsAndPoints'
+    ? calculateScore(system, { [scoreFormat.goalType]: goalCount })
+    : 0;
 }
 
 /** Returns the points of one period, or of every period when `period` is null. */

@@ -2,7 +2,7 @@ import { getScoringSystem } from '../sports/scoringSystems';
 import { getLeader, getPoints, getScore, type ScoredGame } from './score';
 import type { Side } from './sides';
 
-export interface SetStatus {
+interface SetStatus {
   /** The side that leads the current set. */
   side: Side;
   /** True when it has the points to win the set. False when it needs one more. */

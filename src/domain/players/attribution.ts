@@ -84,7 +84,7 @@ export function assignScoreKind(game: Game, event: StatEvent, type: EventType): 
   return updateEvent(game, event, { type, ...getKeptPlayers(system, event, { ...event, type }) });
 }
 
-export interface TeamPromptSettings {
+interface TeamPromptSettings {
   hasPlayers: boolean;
   isAutoAsk: boolean;
 }

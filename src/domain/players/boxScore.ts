@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import { NO_VALUE } from '../formatting/format';
 import { sumEventCounts } from '../game/eventCounts';
 import type { GameRecord } from '../game/game';
@@ -53,16 +54,14 @@ export function isZeroFigure({ count, attemptCount }: Figure): boolean {
 function sumRowCounts(addends: RowCounts[]): RowCounts {
   return {
     eventCounts: sumEventCounts(addends.map(({ eventCounts }) => eventCounts)),
-    assistCount: addends.reduce((sum, { assistCount }) => sum + assistCount, 0),
+    assistCount: sumBy(addends, ({ assistCount }) => assistCount),
   };
 }
 
 export function calculateFigure(column: BoxScoreColumn, addends: RowCounts[]): Figure {
-  const sumBy = (getCount: (counts: RowCounts) => number): number =>
-    addends.reduce((sum, counts) => sum + getCount(counts), 0);
   return {
-    count: sumBy(column.getCount),
-    attemptCount: column.getAttemptCount ? sumBy(column.getAttemptCount) : null,
+    count: sumBy(addends, column.getCount),
+    attemptCount: column.getAttemptCount ? sumBy(addends, column.getAttemptCount) : null,
   };
 }
 

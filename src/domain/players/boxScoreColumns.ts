@@ -59,7 +59,7 @@ function hasPlayerWith({ playerCounts }: SideGame, types: EventType[]): boolean 
  * Returns the games in which `metric` was tracked for the players. It was not if the team has
  * events of `evidenceTypes` and no player has one: a scorer would otherwise seem never to miss.
  */
-function listTrackedGames(
+function listGamesWithMetric(
   games: SideGame[],
   metric: EventMetric,
   evidenceTypes: EventType[],
@@ -85,7 +85,7 @@ function createMetricColumns(
     key: metric.key,
     title: heading,
     spokenTitle: metric.label.replace(' %', ''),
-    games: listTrackedGames(games, metric, evidenceTypes),
+    games: listGamesWithMetric(games, metric, evidenceTypes),
     getCount: createTypeCounter(metric.types),
   };
   if (column.games.length > 0) {
@@ -116,7 +116,7 @@ function createCounterColumns(games: SideGame[]): BoxScoreColumn[] {
         key: type,
         title: abbreviation,
         spokenTitle: pluralLabel,
-        games: listTrackedGames(games, createCounterMetric(type), [type]),
+        games: listGamesWithMetric(games, createCounterMetric(type), [type]),
         getCount: createTypeCounter([type]),
       };
     });

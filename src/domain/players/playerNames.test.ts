@@ -34,6 +34,14 @@ describe('with names hidden', () => {
     expect(listNames(buildPlayers(['Maya #7', 'émile van Dam']), false)).toEqual(['#7', 'É.V.D.']);
   });
 
+  test.each([
+    ['🦉owl', 'O.'],
+    ['ünïon'.normalize('NFD'), 'Ü.'],
+    ['🦉', '🦉.'],
+  ])('the initial of "%s" is %s', (name, expected) => {
+    expect(listNames(buildPlayers([name]), false)).toEqual([expected]);
+  });
+
   test('teammates who share a number or initials stay distinguishable', () => {
     const players = buildPlayers(['Maya #7', 'Luca #7', 'Sam', 'Sol']);
 

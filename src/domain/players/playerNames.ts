@@ -1,4 +1,5 @@
-import { getInitial, getNameKey } from '../teams/names';
+import { groupBy } from '../collections';
+import { getNameKey } from '../teams/names';
 import type { Player, PlayerDetails } from './player';
 
 /** A player as text shows them. */
@@ -11,6 +12,12 @@ export interface NamedPlayer {
 
 /** Every player by id. It holds no name that `areNamesShown` hides, so its users cannot leak one. */
 export type PlayerDirectory = ReadonlyMap<string, NamedPlayer>;
+
+/** Returns the first letter or digit of `name`, or its first code point when it has neither. */
+function getInitial(name: string): string {
+  const text = name.normalize('NFC').toUpperCase();
+  return /[\p{L}\p{N}]/u.exec(text)?.[0] ?? Array.from(text)[0] ?? '';
+}
 
 function formatInitials(name: string): string {
   return name
@@ -41,11 +48,10 @@ function renameDuplicates(
   entries: NameEntry[],
   getName: (entry: NameEntry, position: number) => string,
 ): NameEntry[] {
-  const groups = new Map<string, NameEntry[]>();
-  for (const entry of entries) {
-    const key = `${getNameKey(entry.player.teamName)}\n${getNameKey(entry.name)}`;
-    groups.set(key, [...(groups.get(key) ?? []), entry]);
-  }
+  const groups = groupBy(
+    entries,
+    ({ player, name }) => `${getNameKey(player.teamName)}\n${getNameKey(name)}`,
+  );
   return Array.from(groups.values()).flatMap((group) =>
     group.length === 1
       ? group

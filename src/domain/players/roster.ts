@@ -55,7 +55,7 @@ export function isAutoAskTeam({ autoAskTeamNames }: Settings, teamName: string):
   return autoAskTeamNames.some((name) => isSameName(name, teamName));
 }
 
-export interface PlayerOptions {
+interface PlayerOptions {
   /** The players who have played this sport, or none yet. */
   mainPlayers: Player[];
   /** The players who have played only other sports. */

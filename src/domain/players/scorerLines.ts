@@ -1,4 +1,5 @@
 import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
+import { groupBy } from '../collections';
 import { formatCount } from '../formatting/format';
 import { calculateScoreParts } from '../formatting/formatScore';
 import { sumEventCounts } from '../game/eventCounts';
@@ -18,7 +19,7 @@ import { findPlayer, type PlayerDirectory } from './playerNames';
 const HIGH_SCORE_COUNT = 12;
 const TOP_SCORER_COUNT = 3;
 
-export interface ScorerDetail {
+interface ScorerDetail {
   /** A minute or a total, such as "5′" or "21 pts". Null when the minute is unknown. */
   value: string | null;
   /** Drawn smaller, after `value`. */
@@ -35,15 +36,10 @@ export interface ScorerLine {
 function groupScores(
   scores: StatEvent[],
   getName: (score: StatEvent) => string | null,
-): [string, StatEvent[]][] {
-  const groups = new Map<string, StatEvent[]>();
-  for (const score of scores) {
-    const name = getName(score);
-    if (name !== null) {
-      groups.set(name, [...(groups.get(name) ?? []), score]);
-    }
-  }
-  return Array.from(groups);
+): { name: string; events: StatEvent[] }[] {
+  return Array.from(groupBy(scores, getName)).flatMap(([name, events]) =>
+    name === null ? [] : { name, events },
+  );
 }
 
 /** Everyone who is level with the last top scorer is listed too. */
@@ -56,7 +52,7 @@ function listTopScorerLines(
     scores,
     (score) => findPlayer(directory, score.playerId)?.name ?? null,
   )
-    .map(([name, events]) => ({
+    .map(({ name, events }) => ({
       name,
       ...calculateScoreParts(system, sumEventCounts(events.map(({ type }) => ({ [type]: 1 })))),
     }))
@@ -125,7 +121,7 @@ export function listScorerLines(
       return listTopScorerLines(system, scores, directory);
     }
     return groupScores(scores, (score) => getLineName(system, score, directory)).map(
-      ([name, events]) => ({ name, details: listMinutes(record, events) }),
+      ({ name, events }) => ({ name, details: listMinutes(record, events) }),
     );
   });
 }

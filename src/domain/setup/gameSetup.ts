@@ -81,7 +81,7 @@ export function setScoringSystem<Setup extends GameSetup>(
 /** The number of periods has its own rule, because it renames the periods that were played. */
 export type SetupChanges = Partial<Omit<GameSetup, 'regulationPeriodCount' | 'hasScoringOverride'>>;
 
-/** Returns `game` unchanged if the system has no format with room for the periods already played. */
+/** Returns `game` unchanged if the system has no format that includes the periods already played. */
 function rescoreGame(game: Game, scoringSystemId: string): Game {
   const rescoredGame = setScoringSystem(game, scoringSystemId);
   if (!isPlayedInSets(rescoredGame)) {

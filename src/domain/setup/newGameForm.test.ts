@@ -60,7 +60,7 @@ describe('a scoring override', () => {
     expect(resolveSetup(form, []).scoringSystemId).toBe('points');
   });
 
-  test('gives way to a sport that is picked afterwards', () => {
+  test('is replaced by a sport that is picked afterwards', () => {
     const form = changeSportText(buildForm('', { scoringSystemId: 'points' }), 'Netball');
 
     expect(resolveSetup(form, []).scoringSystemId).toBe('netball');

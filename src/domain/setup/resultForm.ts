@@ -1,7 +1,7 @@
 import type { Competition } from '../competitions/competition';
 import type { CompetitionSetup } from '../competitions/gameCompetition';
 import type { EnteredResult, GameFacts, GameSetup } from '../game/game';
-import { calculateScore } from '../game/score';
+import { calculateGoalPoints } from '../game/score';
 import { parseShootout } from '../game/shootout';
 import { mapSides, type BySide } from '../game/sides';
 import { MAX_REGULATION_PERIOD_COUNT } from '../periods/periods';
@@ -48,24 +48,13 @@ export function createResultForm(
   };
 }
 
-function calculateGoalPoints(
-  setup: Pick<GameSetup, 'scoringSystemId'>,
-  goalCount: number = 0,
-): number {
-  const system = getScoringSystem(setup);
-  const { scoreFormat } = system;
-  return scoreFormat.kind === 'goalsAndPoints'
-    ? calculateScore(system, { [scoreFormat.goalType]: goalCount })
-    : 0;
-}
-
 export function convertToResultForm(game: ResultFields, result: EnteredResult): ResultForm {
   const { score, goalCounts, isAfterOvertime } = result;
   const decisionInPlay = isAfterOvertime ? 'overtime' : 'fullTime';
   return {
     ...createResultForm(game),
     scoreTexts: mapSides((side) =>
-      String(score[side] - calculateGoalPoints(game, goalCounts?.[side])),
+      String(score[side] - calculateGoalPoints(getScoringSystem(game), goalCounts?.[side])),
     ),
     goalTexts: mapSides((side) => String(goalCounts?.[side] ?? '')),
     decision: game.shootout ? 'shootout' : decisionInPlay,
@@ -93,7 +82,9 @@ export function parseEnteredResult(form: ResultForm): EnteredResult {
   const goalCounts = hasGoalCounts ? mapSides((side) => Number(form.goalTexts[side])) : null;
   return {
     score: mapSides(
-      (side) => Number(form.scoreTexts[side]) + calculateGoalPoints(form, goalCounts?.[side]),
+      (side) =>
+        Number(form.scoreTexts[side]) +
+        calculateGoalPoints(getScoringSystem(form), goalCounts?.[side]),
     ),
     goalCounts,
     isAfterOvertime: getDecision(form) === 'overtime',

@@ -17,6 +17,11 @@ export function listButtonLayouts(setup: SystemChoice): ButtonLayout[] {
   return BUTTON_LAYOUTS.filter((layout) => layout !== 'shotsOnly' || hasPasses(system));
 }
 
+/** Returns true for a layout that shows both teams' buttons at once. */
+export function hasTwoColumns(buttonLayout: ButtonLayout): boolean {
+  return buttonLayout === 'bothTeams' || buttonLayout === 'shotsOnly';
+}
+
 export function getDefaultLayout(setup: SystemChoice): ButtonLayout {
   return getScoringSystem(setup).defaultLayout ?? 'oneTeam';
 }

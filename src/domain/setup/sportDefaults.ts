@@ -4,7 +4,7 @@ import { findSport, getLabelSystemId } from '../sports/sportLabels';
 import { isSameName, parseSport } from '../teams/names';
 import { getDefaultLayout, getUsualPeriodCount } from './setupOptions';
 
-export type SportDefaults = Omit<GameSetup, 'teams' | 'competition'>;
+type SportDefaults = Omit<GameSetup, 'teams' | 'competition'>;
 
 /** Returns the games that were tracked, in reverse order of being set up. */
 export function listTrackedGames(listings: GameListing[]): GameListing[] {

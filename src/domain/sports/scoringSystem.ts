@@ -92,7 +92,7 @@ export interface Sport {
   ballNoun?: string;
 }
 
-export type ScoreFormat =
+type ScoreFormat =
   | { kind: 'total' }
   /** The goals, the other points and the total, such as `1-08 (11)` or `12.18 (90)`. */
   | {

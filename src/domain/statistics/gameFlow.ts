@@ -10,7 +10,7 @@ import { filterByPeriod } from './statistics';
 const MAX_INTERVAL_COUNT = 48;
 const MAX_GAP_MS = millisecondsInHour;
 
-export interface FlowInterval {
+interface FlowInterval {
   /** Minutes since the start of the period. */
   startMinute: number;
   endMinute: number;
@@ -26,20 +26,20 @@ export interface PeriodFlow {
 }
 
 /** Milliseconds since the start of a period. `endMs` is exclusive. */
-interface TimeRange {
+interface ElapsedRange {
   startMs: number;
   endMs: number;
 }
 
 interface PeriodActivity {
-  possessions: (TimeRange & { side: Side })[];
+  possessions: (ElapsedRange & { side: Side })[];
   scores: { side: Side; elapsedMs: number }[];
   /** The stretches of play, separated by gaps longer than MAX_GAP_MS. */
-  activeRanges: TimeRange[];
+  activeRanges: ElapsedRange[];
 }
 
 /** Extends the last of `ranges` if the new range starts in it or within MAX_GAP_MS of its end. */
-function appendRange(ranges: TimeRange[], startMs: number, endMs: number): void {
+function appendRange(ranges: ElapsedRange[], startMs: number, endMs: number): void {
   const lastRange = ranges.at(-1);
   if (lastRange && startMs >= lastRange.startMs && startMs - lastRange.endMs <= MAX_GAP_MS) {
     lastRange.endMs = Math.max(lastRange.endMs, endMs);
@@ -48,8 +48,8 @@ function appendRange(ranges: TimeRange[], startMs: number, endMs: number): void 
   }
 }
 
-function mergeRanges(ranges: TimeRange[]): TimeRange[] {
-  const mergedRanges: TimeRange[] = [];
+function mergeRanges(ranges: ElapsedRange[]): ElapsedRange[] {
+  const mergedRanges: ElapsedRange[] = [];
   for (const range of [...ranges].sort((first, second) => first.startMs - second.startMs)) {
     appendRange(mergedRanges, range.startMs, range.endMs);
   }
@@ -89,7 +89,7 @@ function listActiveIndexes({ activeRanges }: PeriodActivity, intervalMs: number)
   return [...new Set(activeRanges.flatMap((range) => listOverlappedIndexes(range, intervalMs)))];
 }
 
-function listOverlappedIndexes({ startMs, endMs }: TimeRange, intervalMs: number): number[] {
+function listOverlappedIndexes({ startMs, endMs }: ElapsedRange, intervalMs: number): number[] {
   const indexes = [];
   for (let index = Math.floor(startMs / intervalMs); index * intervalMs < endMs; index += 1) {
     indexes.push(index);

@@ -26,7 +26,7 @@ export interface GameReport {
   rows: ReportRow[];
 }
 
-export interface ReportOptions {
+interface ReportOptions {
   /** Null for the full game. */
   period: number | null;
   timestamp: number;

@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import { countTypes, getEventCounts } from '../game/eventCounts';
 import type { StatEvent } from '../game/events';
 import type { GameFacts, GameRecord } from '../game/game';
@@ -10,7 +11,7 @@ import { getScoringSystem, isPlayedInSets } from '../sports/scoringSystems';
 
 const MIN_SCORE_COUNT_FOR_CHART = 12;
 
-export interface LeadStep {
+interface LeadStep {
   period: number;
   /** Null for the step that ends a period with its added-later scores, whose order is unknown. */
   side: Side | null;
@@ -26,7 +27,7 @@ export interface PeriodLead {
 }
 
 /** Consecutive scores by one side. */
-export interface Run {
+interface Run {
   side: Side;
   points: number;
   scoreCount: number;
@@ -34,7 +35,7 @@ export interface Run {
   period: number | null;
 }
 
-export interface LeadSummary {
+interface LeadSummary {
   leadChangeCount: number;
   biggestLead: BySide<number>;
   longestRun: BySide<Run | null>;
@@ -72,7 +73,7 @@ export function listPeriodLeads({ game, events }: GameRecord): PeriodLead[] {
       steps.push({ period, side: event.side, points: Math.abs(change), lead });
     }
     if (addedLaterScores.length > 0) {
-      const change = addedLaterScores.reduce((sum, event) => sum + getLeadChange(event), 0);
+      const change = sumBy(addedLaterScores, getLeadChange);
       lead += change;
       steps.push({ period, side: null, points: Math.abs(change), lead });
     }
@@ -136,7 +137,7 @@ export function summarizeLead(game: GameFacts, periodLeads: PeriodLead[]): LeadS
   const leads = listLeads(periodLeads);
   const runs = allSeries.flatMap(listRuns);
   return {
-    leadChangeCount: allSeries.reduce((sum, series) => sum + countLeadChanges(series), 0),
+    leadChangeCount: sumBy(allSeries, countLeadChanges),
     biggestLead: mapSides((side) =>
       leads.reduce((biggest, lead) => Math.max(biggest, side === 1 ? lead : -lead), 0),
     ),

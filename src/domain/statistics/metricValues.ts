@@ -4,16 +4,17 @@ import {
   NO_VALUE,
   roundDownToSeconds,
 } from '../formatting/format';
+import { getLeader } from '../game/score';
 import { mapSides, SIDES, type BySide, type Side } from '../game/sides';
 import { getDistinctName } from '../teams/names';
 import type { TeamIdentity } from '../teams/team';
 import type { Metric } from './metrics';
-import type { TeamTotals } from './totals';
+import type { SideTotals } from './totals';
 
 export type MetricValues = BySide<number | null>;
 
 /** Returns the formula's values, whether or not they were tracked. See `getTrackedValues`. */
-export function getMetricValues({ key }: Metric, totals: BySide<TeamTotals>): MetricValues {
+export function getMetricValues({ key }: Metric, totals: BySide<SideTotals>): MetricValues {
   return mapSides((side) => totals[side][key] ?? null);
 }
 
@@ -53,7 +54,7 @@ export function getLeadingSide(metric: Metric, values: MetricValues): Side | nul
   if (metric.hasNoLeader || isTie || values[1] === null || values[2] === null) {
     return null;
   }
-  return values[1] > values[2] ? 1 : 2;
+  return getLeader({ 1: values[1], 2: values[2] });
 }
 
 /** Returns bar lengths from 0 to 1: a percentage on its own scale, otherwise a share of the sum. */

@@ -9,7 +9,7 @@ import type { TrackingGroup } from './tracking';
 export type MetricKey = string;
 
 /** The card of Summary that shows a metric. An `unlisted` one has no row and no CSV column. */
-export type MetricGroup =
+type MetricGroup =
   'possession' | 'scoring' | 'shooting' | 'passing' | 'counters' | 'control' | 'unlisted';
 
 export interface Metric {
@@ -109,7 +109,7 @@ const POSSESSION_METRICS: Metric[] = [
 /** What decides which metrics a game has. */
 export type MetricSource = Pick<GameSetup, 'scoringSystemId' | 'counters'>;
 
-/** Returns the metric for `TeamTotals.points`, which has no row of its own. */
+/** Returns the metric for `SideTotals.points`, which has no row of its own. */
 export function createScoreMetric(game: MetricSource): Metric {
   return {
     key: 'points',

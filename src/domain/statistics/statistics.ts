@@ -9,12 +9,12 @@ import {
   type PossessionStatistics,
   type PossessionTally,
 } from './possessionTally';
-import { calculateTotals, type TeamTotals } from './totals';
+import { calculateTotals, type SideTotals } from './totals';
 
 const MIN_COUNTED_PASS_SEQUENCE = 3;
 
 /** The totals, and the statistics that depend on the order of events and segments. */
-export interface TeamStatistics extends TeamTotals, PossessionStatistics {
+export interface SideStatistics extends SideTotals, PossessionStatistics {
   passSequenceCount: number;
   longestPassSequence: number;
 }
@@ -23,7 +23,7 @@ export interface TeamStatistics extends TeamTotals, PossessionStatistics {
 export interface ScopeStatistics {
   /** Null for the full game. */
   period: number | null;
-  statistics: BySide<TeamStatistics>;
+  statistics: BySide<SideStatistics>;
   /** See `getStatisticsAt`. */
   possessionTally: PossessionTally;
 }
@@ -77,7 +77,7 @@ function calculateScope<Period extends number | null>(
 export function getStatisticsAt(
   { statistics, possessionTally }: ScopeStatistics,
   timestamp: number,
-): BySide<TeamStatistics> {
+): BySide<SideStatistics> {
   const possession = getPossessionStatistics(possessionTally, timestamp);
   return mapSides((side) => ({ ...statistics[side], ...possession[side] }));
 }
@@ -98,7 +98,7 @@ export function calculateStatistics(
   record: GameRecord,
   period: number | null,
   timestamp: number,
-): BySide<TeamStatistics> {
+): BySide<SideStatistics> {
   const passSequences = listPassSequences(record.events, record.segments);
   return calculateScope(record, passSequences, period, timestamp).statistics;
 }

@@ -11,7 +11,7 @@ import {
 } from './metrics';
 
 /** One side's value of each metric, by its key. */
-export interface TeamTotals extends Record<MetricKey, number | null> {
+export interface SideTotals extends Record<MetricKey, number | null> {
   /** The points scored, also when the result is in sets. */
   points: number;
   possessionMs: number;
@@ -45,11 +45,11 @@ export function calculateTotals(
   game: MetricSource,
   eventCounts: BySide<EventCounts>,
   possessionMs: BySide<number>,
-): BySide<TeamTotals> {
+): BySide<SideTotals> {
   const metrics = listEventMetrics(game);
   const possessionPct = calculatePossessionPct(possessionMs);
   return mapSides((side) => {
-    const totals: TeamTotals = {
+    const totals: SideTotals = {
       points: calculateScore(getScoringSystem(game), eventCounts[side]),
       possessionMs: possessionMs[side],
       possessionPct: possessionPct[side],

@@ -1,19 +1,15 @@
-import { buildEventCounts, buildListing } from '../../../test/support/builders';
+import { buildTrackedListing } from '../../../test/support/builders';
 import { getMetric } from './metrics';
 import { calculateTotals } from './totals';
 import { getTrackedValues, getTracking, listHeadlineMetrics } from './tracking';
 
-function buildCountedGame(team1Counts, team2Counts, overrides = {}) {
-  return buildListing({ periodCounts: [buildEventCounts(team1Counts, team2Counts)], ...overrides });
-}
-
 function readGroup(group, ...gameArguments) {
-  const tracking = getTracking(buildCountedGame(...gameArguments));
+  const tracking = getTracking(buildTrackedListing(...gameArguments));
   return [tracking[1][group], tracking[2][group]];
 }
 
 function readValues(key, ...gameArguments) {
-  const game = buildCountedGame(...gameArguments);
+  const game = buildTrackedListing(...gameArguments);
   const totals = calculateTotals(game, game.periodCounts[0], game.possessionMs);
   return Object.values(getTrackedValues(getMetric(game, key), totals, getTracking(game)));
 }
@@ -171,7 +167,7 @@ test.each([
   ['only goals', { goal: 3 }, []],
   ["one side's saved shots", { shotOnNet: 1 }, ['shotsOnNet']],
 ])('the headline metrics of a game with %s', (_description, counts, expectedKeys) => {
-  const game = buildCountedGame(counts, { goal: 1 });
+  const game = buildTrackedListing(counts, { goal: 1 });
 
   expect(listHeadlineMetrics(game, getTracking(game)).map(({ key }) => key)).toEqual(expectedKeys);
 });

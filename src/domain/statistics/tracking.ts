@@ -1,14 +1,15 @@
 import { hasLongIdleSpell } from '../checks/idleSpells';
 import { countTypes, getEventCounts } from '../game/eventCounts';
 import type { EventType } from '../game/events';
-import type { ButtonLayout, Game, GameListing, GameRecord } from '../game/game';
+import type { Game, GameListing, GameRecord } from '../game/game';
 import { getPossessionMs } from '../game/possession';
 import { getOpponent, mapSides, SIDES, type BySide, type Side } from '../game/sides';
+import { hasTwoColumns } from '../setup/setupOptions';
 import { listTypesWithRole } from '../sports/eventDefinitions';
 import { getScoringSystem } from '../sports/scoringSystems';
 import { getMetric, getSourceSide, type Metric, type MetricSource } from './metrics';
 import { getMetricValues, type MetricValues } from './metricValues';
-import type { TeamTotals } from './totals';
+import type { SideTotals } from './totals';
 
 // A zero and "not tracked" are different facts. This file decides which one a game shows.
 
@@ -18,11 +19,6 @@ export type TrackingGroup =
 
 export interface Tracking extends Record<TrackingGroup, boolean> {
   counterTypes: EventType[];
-}
-
-/** Returns true for a layout that shows both teams' buttons at once. */
-export function hasTwoColumns(buttonLayout: ButtonLayout): boolean {
-  return buttonLayout === 'bothTeams' || buttonLayout === 'shotsOnly';
 }
 
 /** Returns the listing of a game as it stands at `timestamp`, with the open segment's time. */
@@ -104,7 +100,7 @@ export function isTrackedForEitherSide(metric: Metric, tracking: BySide<Tracking
 /** Returns the metric's values, with null for a side on which it was not tracked. */
 export function getTrackedValues(
   metric: Metric,
-  totals: BySide<TeamTotals>,
+  totals: BySide<SideTotals>,
   tracking: BySide<Tracking>,
 ): MetricValues {
   const values = getMetricValues(metric, totals);

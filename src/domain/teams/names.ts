@@ -55,6 +55,11 @@ export function findNameError(text: string): string | null {
   return findLengthError(text, MAX_NAME_LENGTH);
 }
 
+/** As `findNameError`, for a field that cannot be blank. */
+export function findRequiredNameError(text: string): string | null {
+  return isBlankName(text) ? 'Enter a name.' : findNameError(text);
+}
+
 export function parseTeamName(text: string, side: Side): string {
   return sanitizeName(text) || FALLBACK_NAMES[side];
 }
@@ -113,10 +118,4 @@ export function removeDirectionControls(text: string): string {
 export function getDistinctName(teams: BySide<TeamIdentity>, side: Side): string {
   const name = isolateName(teams[side].name);
   return isSameName(teams[1].name, teams[2].name) ? `${name} (${side})` : name;
-}
-
-/** Returns the first letter or digit of `name`, or its first code point when it has neither. */
-export function getInitial(name: string): string {
-  const text = name.normalize('NFC').toUpperCase();
-  return /[\p{L}\p{N}]/u.exec(text)?.[0] ?? Array.from(text)[0] ?? '';
 }

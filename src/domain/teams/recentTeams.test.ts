@@ -17,7 +17,7 @@ test('each named team is recent once, with its last color', () => {
   ]);
 });
 
-test('a recent team gives way when the other team has its color', () => {
+test('a recent team takes another color when the other team has its own', () => {
   expect(pickRecentTeam(buildTeams(), 1, FOXES)).toEqual(buildTeams('Foxes', 'Owls'));
 });
 

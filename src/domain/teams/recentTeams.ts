@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import type { GameSetup } from '../game/game';
 import { getOpponent, SIDES, type BySide, type Side } from '../game/sides';
 import { memoize } from '../memoize';
@@ -7,13 +8,9 @@ import { replaceTeam, TEAM_COLORS, type TeamColor, type TeamIdentity } from './t
 /** Returns each named team of `games`, which are newest first, in its latest spelling and color. */
 export function listRecentTeams(games: Pick<GameSetup, 'teams'>[]): TeamIdentity[] {
   const getKey = memoize(getNameKey);
-  const teamsByKey = new Map<string, TeamIdentity>();
-  for (const identity of games.flatMap(({ teams }) => SIDES.map((side) => teams[side]))) {
-    if (!teamsByKey.has(getKey(identity.name))) {
-      teamsByKey.set(getKey(identity.name), identity);
-    }
-  }
-  return Array.from(teamsByKey.values()).filter(
+  const identities = games.flatMap(({ teams }) => SIDES.map((side) => teams[side]));
+  const groups = groupBy(identities, ({ name }) => getKey(name));
+  return Array.from(groups.values(), ([latest]) => latest).filter(
     ({ name }) => !isFallbackName(name) && !isBlankName(name),
   );
 }

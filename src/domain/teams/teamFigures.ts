@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import { countTypes, getEventCounts, type EventCounts } from '../game/eventCounts';
 import { getOpponent, type BySide } from '../game/sides';
 import {
@@ -56,8 +57,8 @@ function createSample(
 
 /** Divides the summed samples, as if their games were one long game. */
 export function calculateFigureValue(metric: Metric, samples: Sample[]): number | null {
-  const numerator = samples.reduce((sum, sample) => sum + sample.numerator, 0);
-  const denominator = samples.reduce((sum, sample) => sum + sample.denominator, 0);
+  const numerator = sumBy(samples, (sample) => sample.numerator);
+  const denominator = sumBy(samples, (sample) => sample.denominator);
   // Team 2's possession rounds differently, and a single game must match its Summary.
   if (metric === POSSESSION_PCT && samples[0]?.side === 2) {
     return calculatePossessionPct({ 1: denominator - numerator, 2: numerator })[2];

@@ -1,5 +1,5 @@
-import { buildListing } from '../../../test/support/builders';
-import { buildTrackedListing, listHawksGames } from '../../../test/support/leagueBuilders';
+import { buildListing, buildTrackedListing } from '../../../test/support/builders';
+import { listHawksGames } from '../../../test/support/leagueBuilders';
 import {
   DEFAULT_TEAM_FILTER,
   filterTeamGames,

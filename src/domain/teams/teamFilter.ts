@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import { getLocalYear } from '../formatting/formatDate';
 import type { RecordSport } from './recordSport';
 import type { TeamGame } from './teamHistory';
@@ -63,15 +64,15 @@ export function narrowFilter(
 }
 
 export function listFilterOptions(games: TeamGame[], sportKey: string | null): FilterOptions {
-  const sportsByKey = new Map<string, RecordSport>();
-  games.forEach(({ sport }) => sportsByKey.set(sport.key, sportsByKey.get(sport.key) ?? sport));
+  const gamesBySport = groupBy(games, ({ sport }) => sport.key);
+  const sports = Array.from(gamesBySport.values(), ([latest]) => latest.sport);
   const listings = listSportGames(games, { ...DEFAULT_TEAM_FILTER, sportKey }).map(
     (game) => game.listing,
   );
   const competitions = new Set(listings.map((listing) => listing.competition));
   const years = new Set(listings.map((listing) => getLocalYear(listing.playedAt)));
   return {
-    sports: sportsByKey.size > 1 ? Array.from(sportsByKey.values()) : [],
+    sports: sports.length > 1 ? sports : [],
     competitions:
       competitions.size > 1 ? Array.from(competitions).filter((name) => name !== null) : [],
     years: years.size > 1 ? Array.from(years) : [],

@@ -2,7 +2,13 @@ import { formatLocalDate } from '../formatting/formatDate';
 import type { GameListing } from '../game/game';
 import { getOpponent, SIDES } from '../game/sides';
 import { memoize } from '../memoize';
-import { findNameError, getNameKey, isFallbackName, isolateName, sanitizeName } from './names';
+import {
+  findRequiredNameError,
+  getNameKey,
+  isFallbackName,
+  isolateName,
+  sanitizeName,
+} from './names';
 
 interface TeamRename {
   /** The name that the team gets. A merge keeps the existing team's spelling. */
@@ -13,12 +19,9 @@ interface TeamRename {
 }
 
 function findTeamNameError(name: string): string | null {
-  if (name === '') {
-    return 'Enter a name.';
-  }
   return isFallbackName(name)
     ? `“${name}” stands for an unnamed team. Choose another name.`
-    : findNameError(name);
+    : findRequiredNameError(name);
 }
 
 function describeConflict({ teams, playedAt }: GameListing): string {

@@ -1,10 +1,6 @@
-import { buildTeams } from '../../../test/support/builders';
+import { buildTeams, buildTrackedListing } from '../../../test/support/builders';
 import { MINUTE } from '../../../test/support/createTestPhone';
-import {
-  buildResult,
-  buildTrackedListing,
-  listHawksGames,
-} from '../../../test/support/leagueBuilders';
+import { buildResult, listHawksGames } from '../../../test/support/leagueBuilders';
 import { SCORING_SYSTEMS } from '../sports/scoringSystems';
 import { calculateTeamStatistics, calculateTrend } from './teamStatistics';
 

@@ -22,7 +22,7 @@ export interface TeamStatistics {
   idleListings: GameListing[];
 }
 
-export interface Trend {
+interface Trend {
   gamesPerPoint: number;
   /** Oldest first. Null where the metric was not tracked. */
   values: (number | null)[];

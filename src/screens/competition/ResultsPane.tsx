@@ -1,4 +1,4 @@
-import { Fragment, memo, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { groupByDay } from '../../domain/competitions/competitionReport';
 import { formatDate } from '../../domain/formatting/formatDate';
@@ -7,7 +7,8 @@ import type { GameListing } from '../../domain/game/game';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { useDateStyle } from '../../state/StoresContext';
 import { Pressable } from '../../ui/controls/Pressable';
-import { Card, Divider, useCardContentWidth } from '../../ui/layout/Card';
+import { Card, useCardContentWidth } from '../../ui/layout/Card';
+import { DividedRows } from '../../ui/layout/DividedRows';
 import { Section } from '../../ui/layout/Section';
 import { SPACING } from '../../ui/theme/tokens';
 import { ResultLine } from './ResultLine';
@@ -36,12 +37,11 @@ export function ResultsPane({ results }: { results: GameListing[] }): ReactNode 
       {groupByDay(shownResults).map(({ playedAt, listings }) => (
         <Section key={playedAt} title={formatDate(playedAt, dateStyle)}>
           <Card>
-            {listings.map((listing, index) => (
-              <Fragment key={listing.id}>
-                {index > 0 && <Divider />}
-                <ResultRow listing={listing} />
-              </Fragment>
-            ))}
+            <DividedRows>
+              {listings.map((listing) => (
+                <ResultRow key={listing.id} listing={listing} />
+              ))}
+            </DividedRows>
           </Card>
         </Section>
       ))}

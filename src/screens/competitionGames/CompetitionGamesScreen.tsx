@@ -2,7 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen, ScreenFooter } from '../../components/Screen';
-import { StackTitleBar, TitleBarButton } from '../../components/TitleBar';
+import { CancelButton, StackTitleBar } from '../../components/TitleBar';
 import { useCloseWhenMissing } from '../../components/useCloseWhenMissing';
 import type { Competition } from '../../domain/competitions/competition';
 import { listEligibleResults } from '../../domain/competitions/standings';
@@ -18,7 +18,7 @@ import {
   changeCompetitionGames,
   type GameSelection,
 } from '../../state/actions/teams/competitionActions';
-import { useCompetitions } from '../../state/queries/useCompetitions';
+import { useCompetition } from '../../state/queries/useCompetitions';
 import { useListings } from '../../state/queries/useListings';
 import { useStores } from '../../state/StoresContext';
 import { Button } from '../../ui/controls/Button';
@@ -133,14 +133,7 @@ function GameChecklist({ competition }: { competition: Competition }): ReactNode
     <>
       <StackTitleBar
         title="Choose games"
-        left={
-          <TitleBarButton
-            side="left"
-            label="Cancel"
-            onPress={closeScreen}
-            testID="competitionGames.cancel"
-          />
-        }
+        left={<CancelButton testID="competitionGames.cancel" />}
       />
       <CardList
         header={searchRow}
@@ -175,8 +168,8 @@ export function CompetitionGamesScreen({
 }: {
   competitionName: string;
 }): ReactNode {
-  const competition = useCompetitions().find(({ name }) => name === competitionName);
-  useCloseWhenMissing(competition === undefined);
+  const competition = useCompetition(competitionName);
+  useCloseWhenMissing(competition === null);
   return (
     <Screen hasTextField testID="competitionGames">
       {competition && <GameChecklist competition={competition} />}

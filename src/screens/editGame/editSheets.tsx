@@ -6,7 +6,12 @@ import { findCompetitionError } from '../../domain/competitions/gameCompetition'
 import type { Game } from '../../domain/game/game';
 import { getOpponent, type Side } from '../../domain/game/sides';
 import { SPORTS } from '../../domain/sports/sportLabels';
-import { findNameError, parseSport, sanitizeName } from '../../domain/teams/names';
+import {
+  findNameError,
+  findRequiredNameError,
+  parseSport,
+  sanitizeName,
+} from '../../domain/teams/names';
 import { replaceTeam } from '../../domain/teams/team';
 import { changeGameSetup } from '../../state/actions/gameActions';
 import { useCompetitions } from '../../state/queries/useCompetitions';
@@ -21,9 +26,7 @@ export function EditTeamSheet({ game, side }: { game: Game; side: Side }): React
   const competitions = useCompetitions();
   const teams = replaceTeam(game.teams, side, { name: sanitizeName(name), color });
   const error =
-    teams[side].name === ''
-      ? 'Enter a name.'
-      : (findNameError(name) ?? findCompetitionError({ ...game, teams }, competitions));
+    findRequiredNameError(name) ?? findCompetitionError({ ...game, teams }, competitions);
 
   return (
     <>

@@ -5,7 +5,7 @@ import { Chip } from '../../ui/controls/Chip';
 import { IconButton } from '../../ui/controls/IconButton';
 import { useContentLayout } from '../../ui/layout/layout';
 
-/** On the smallest phones it is an icon, which leaves the title bar room for a toast. */
+/** On the smallest phones it is an icon, which leaves the title bar space for a toast. */
 export function AddResultButton(): ReactNode {
   const navigation = useNavigation();
   const props = {

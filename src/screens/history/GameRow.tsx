@@ -17,7 +17,7 @@ import { SPACING } from '../../ui/theme/tokens';
 import { GameRowScore } from './GameRowScore';
 import { useDeleteAction } from './useDeleteAction';
 
-/** With less room beside the date, the competition and the sport move to the next line. */
+/** With less width beside the date, the competition and the sport move to the next line. */
 const MIN_DETAIL_WIDTH = 96;
 
 /** Returns what the score alone does not say, or null for a result in regulation. */

@@ -1,5 +1,5 @@
 import Users from 'lucide-react-native/icons/users';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { NameTeamSheet } from '../../components/player/NameTeamSheet';
 import { Crest } from '../../components/team/Crest';
@@ -11,7 +11,7 @@ import { getDistinctName } from '../../domain/teams/names';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { usePlayers } from '../../state/queries/usePlayers';
 import { ActionRow } from '../../ui/controls/ListRow';
-import { Divider } from '../../ui/layout/Card';
+import { DividedRows } from '../../ui/layout/DividedRows';
 import { SheetHeading } from '../../ui/layout/SheetHeading';
 
 const CREST_SIZE = 32;
@@ -41,21 +41,21 @@ function RostersSheet({ game }: { game: Game }): ReactNode {
         message="Once a team has players, you can say who made each play."
       />
       <View>
-        {SIDES.map((side) => {
-          const playerCount = listActivePlayers(players, game.teams[side].name).length;
-          return (
-            <Fragment key={side}>
-              {side === 2 && <Divider />}
+        <DividedRows>
+          {SIDES.map((side) => {
+            const playerCount = listActivePlayers(players, game.teams[side].name).length;
+            return (
               <ActionRow
+                key={side}
                 leading={<Crest identity={game.teams[side]} size={CREST_SIZE} />}
                 title={getDistinctName(game.teams, side)}
                 subtitle={playerCount === 0 ? 'Add players' : formatCount(playerCount, 'player')}
                 onPress={() => openRoster(game, side)}
                 testID={`rosters.team.${side}`}
               />
-            </Fragment>
-          );
-        })}
+            );
+          })}
+        </DividedRows>
       </View>
     </>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ShootoutSheet } from '../../components/game/ShootoutSheet';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { SheetCancelButton } from '../../components/sheets/SheetButtons';
 import { formatScoreline } from '../../domain/formatting/formatScore';
 import type { Game } from '../../domain/game/game';
 import { getLeader, getPoints } from '../../domain/game/score';
@@ -87,12 +88,7 @@ export function EndGameSheet({ game }: { game: Game }): ReactNode {
           testID="dialog.shootout"
         />
       )}
-      <Button
-        label="Cancel"
-        variant="secondary"
-        onPress={navigation.closeSheet}
-        testID="dialog.cancel"
-      />
+      <SheetCancelButton />
     </>
   );
 }

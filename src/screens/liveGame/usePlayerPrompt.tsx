@@ -24,7 +24,7 @@ import { requireLiveGame, type Stores, type Toast, type ToastAction } from '../.
 import { useStores } from '../../state/StoresContext';
 
 /** Returns the "Who?" toast for an event that was just saved, or null. It can open the sheet instead. */
-export type PlayerPrompt = (game: Game, event: StatEvent) => Toast | null;
+type PlayerPrompt = (game: Game, event: StatEvent) => Toast | null;
 
 function createPlayerPrompt(stores: Stores, navigation: Navigation): PlayerPrompt {
   function openPlayerSheet(game: Game, event: StatEvent, field: PlayerField): void {

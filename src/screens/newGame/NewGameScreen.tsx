@@ -3,12 +3,11 @@ import { useOpenLiveGame } from '../../components/game/useOpenLiveGame';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen';
 import { LayoutPicker } from '../../components/setup/LayoutPicker';
 import { TeamsCard } from '../../components/setup/TeamsCard';
-import { StackTitleBar, TitleBarButton } from '../../components/TitleBar';
+import { CancelButton, StackTitleBar, TitleBarButton } from '../../components/TitleBar';
 import { findCompetitionError } from '../../domain/competitions/gameCompetition';
 import { joinDetails } from '../../domain/formatting/format';
 import { findTeamsError, parseSetup } from '../../domain/setup/gameSetup';
 import { changeSportText, resolveSetup, type SetupChoices } from '../../domain/setup/newGameForm';
-import { useCloseScreen } from '../../navigation/NavigationContext';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { startGame } from '../../state/actions/gameActions';
 import { useCompetitions } from '../../state/queries/useCompetitions';
@@ -24,7 +23,6 @@ import { SportField } from './SportField';
 
 export function NewGameScreen(): ReactNode {
   const stores = useStores();
-  const closeScreen = useCloseScreen();
   const { isShort } = useContentLayout();
   const openLiveGame = useOpenLiveGame();
   const competitions = useCompetitions();
@@ -57,14 +55,7 @@ export function NewGameScreen(): ReactNode {
     <Screen hasTextField testID="newGame">
       <StackTitleBar
         title={joinDetails('New Game', isShort ? setup.competition : null)}
-        left={
-          <TitleBarButton
-            side="left"
-            label="Cancel"
-            onPress={closeScreen}
-            testID="newGame.cancel"
-          />
-        }
+        left={<CancelButton testID="newGame.cancel" />}
         right={isShort ? <TitleBarButton side="right" {...startProps} /> : null}
       />
       <ScreenScrollView>

@@ -11,7 +11,7 @@ import { createBlankTeams, listRecentTeams } from '../../domain/teams/recentTeam
 import { useCloseScreen } from '../../navigation/NavigationContext';
 import { addResult } from '../../state/actions/resultActions';
 import { readClock } from '../../state/clock';
-import { useCompetitions } from '../../state/queries/useCompetitions';
+import { useCompetition } from '../../state/queries/useCompetitions';
 import { useInitialListings } from '../../state/queries/useGameList';
 import { useStores } from '../../state/StoresContext';
 import { Button } from '../../ui/controls/Button';
@@ -23,7 +23,7 @@ import { useResultForm } from './useResultForm';
 export function AddResultScreen({ competitionName }: { competitionName?: string }): ReactNode {
   const stores = useStores();
   const closeScreen = useCloseScreen();
-  const competition = useCompetitions().find(({ name }) => name === competitionName);
+  const competition = useCompetition(competitionName);
   // Saved results go after the games read at first, so that the chips keep their positions.
   const listings = useInitialListings();
   const [savedResults, setSavedResults] = useState<Game[]>([]);
@@ -46,7 +46,10 @@ export function AddResultScreen({ competitionName }: { competitionName?: string 
   function saveForm(): Game | null {
     const isAlreadySaved = isEverythingSaved || savedFormRef.current === state.form;
     const fields = isAlreadySaved ? null : state.submitForm();
-    const game = fields && addResult(stores, fields);
+    if (!fields) {
+      return null;
+    }
+    const game = addResult(stores, fields);
     if (game) {
       savedFormRef.current = state.form;
     }
@@ -54,7 +57,8 @@ export function AddResultScreen({ competitionName }: { competitionName?: string 
   }
 
   function saveAndClose(): void {
-    if (isEverythingSaved || saveForm()) {
+    const game = saveForm();
+    if (game || isEverythingSaved) {
       closeScreen();
     }
   }

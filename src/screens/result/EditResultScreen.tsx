@@ -22,7 +22,11 @@ function EditResultForm({ game, result }: { game: Game; result: EnteredResult })
 
   function saveAndClose(): void {
     const fields = state.submitForm();
-    if (fields && updateResult(stores, game.id, fields)) {
+    if (!fields) {
+      return;
+    }
+    const isSaved = updateResult(stores, game.id, fields);
+    if (isSaved) {
       closeScreen();
     }
   }

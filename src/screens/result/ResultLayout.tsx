@@ -1,8 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen';
-import { StackTitleBar, TitleBarButton } from '../../components/TitleBar';
-import { useCloseScreen } from '../../navigation/NavigationContext';
+import { CancelButton, StackTitleBar, TitleBarButton } from '../../components/TitleBar';
 import { Button } from '../../ui/controls/Button';
 import { useContentLayout } from '../../ui/layout/layout';
 import { SPACING } from '../../ui/theme/tokens';
@@ -20,27 +19,19 @@ interface ResultLayoutProps {
 /** In a short window the buttons scroll with the fields, and Save moves to the title bar. */
 export function ResultLayout({
   title,
-  closeLabel = 'Cancel',
+  closeLabel,
   secondaryButton,
   onSave,
   formKey,
   children,
 }: PropsWithChildren<ResultLayoutProps>): ReactNode {
-  const closeScreen = useCloseScreen();
   const { isShort } = useContentLayout();
   const saveProps = { label: 'Save', onPress: onSave, testID: 'result.save' };
   return (
     <Screen hasTextField testID="result">
       <StackTitleBar
         title={title}
-        left={
-          <TitleBarButton
-            side="left"
-            label={closeLabel}
-            onPress={closeScreen}
-            testID="result.cancel"
-          />
-        }
+        left={<CancelButton label={closeLabel} testID="result.cancel" />}
         right={isShort ? <TitleBarButton side="right" {...saveProps} /> : null}
       />
       <ScreenScrollView key={formKey}>

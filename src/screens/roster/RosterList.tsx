@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { Fragment, memo, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlayerMenuSheet } from '../../components/player/PlayerMenuSheet';
 import { SHIRT_NUMBER_SIZE, ShirtNumber } from '../../components/team/ShirtNumber';
@@ -10,7 +10,8 @@ import { useNavigation } from '../../navigation/NavigationContext';
 import { usePlayerDirectory } from '../../state/queries/usePlayers';
 import { IconButton } from '../../ui/controls/IconButton';
 import { Pressable } from '../../ui/controls/Pressable';
-import { Card, Divider, useCardContentWidth } from '../../ui/layout/Card';
+import { Card, useCardContentWidth } from '../../ui/layout/Card';
+import { DividedRows } from '../../ui/layout/DividedRows';
 import { Section } from '../../ui/layout/Section';
 import { FittedText } from '../../ui/text/FittedText';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens';
@@ -68,12 +69,11 @@ export function RosterList({ title, players, color }: RosterListProps): ReactNod
   return (
     <Section title={title}>
       <Card>
-        {players.map((player, index) => (
-          <Fragment key={player.id}>
-            {index > 0 && <Divider />}
-            <RosterRow player={player} color={color} />
-          </Fragment>
-        ))}
+        <DividedRows>
+          {players.map((player) => (
+            <RosterRow key={player.id} player={player} color={color} />
+          ))}
+        </DividedRows>
       </Card>
     </Section>
   );

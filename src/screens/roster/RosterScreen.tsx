@@ -43,7 +43,11 @@ export function RosterScreen({ teamName }: { teamName: string }): ReactNode {
   function addTypedPlayer(): boolean {
     // The second tap of a double tap can arrive before the cleared form renders.
     const details = savedValuesRef.current === form.values ? null : form.submit();
-    if (!details || !addPlayer(stores, teamName, details)) {
+    if (!details) {
+      return false;
+    }
+    const player = addPlayer(stores, teamName, details);
+    if (!player) {
       return false;
     }
     savedValuesRef.current = form.values;
@@ -55,7 +59,12 @@ export function RosterScreen({ teamName }: { teamName: string }): ReactNode {
 
   function handleDone(): void {
     const isBlank = `${form.values.shirtNumber}${form.values.name}`.trim() === '';
-    if (isBlank || addTypedPlayer()) {
+    if (isBlank) {
+      closeScreen();
+      return;
+    }
+    const isAdded = addTypedPlayer();
+    if (isAdded) {
       closeScreen();
     }
   }

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { NoticeSheet } from '../../components/sheets/NoticeSheet';
+import { SheetCancelButton } from '../../components/sheets/SheetButtons';
 import { formatCount } from '../../domain/formatting/format';
-import { useNavigation, useSubmitSheet } from '../../navigation/NavigationContext';
+import { useSubmitSheet } from '../../navigation/NavigationContext';
 import type { Backup } from '../../serialization/backup/backupFormat';
 import {
   createRestoreSelection,
@@ -28,7 +29,6 @@ function getConfirmLabel(hasAdditions: boolean, replacedCount: number): string {
 
 /** Says what a backup would add, and asks which of the games that differ it should replace. */
 export function RestoreSheet({ plan, onRestore }: RestoreSheetProps): ReactNode {
-  const navigation = useNavigation();
   const submitSheet = useSubmitSheet();
   const message = describeRestorePlan(plan, useDateStyle());
   const [replacedIds, setReplacedIds] = useState(() => listDefaultReplacedIds(plan));
@@ -70,12 +70,7 @@ export function RestoreSheet({ plan, onRestore }: RestoreSheetProps): ReactNode 
         onPress={() => submitSheet(handleConfirm)}
         testID="dialog.confirm"
       />
-      <Button
-        label="Cancel"
-        variant="secondary"
-        onPress={navigation.closeSheet}
-        testID="dialog.cancel"
-      />
+      <SheetCancelButton />
     </>
   );
 }

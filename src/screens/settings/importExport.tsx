@@ -32,7 +32,8 @@ export async function saveBackup(context: AppContext): Promise<void> {
   const backup = await runWithProgress(context, 'Preparing your backup', (task) =>
     exportBackup(stores, task),
   );
-  if (await stores.services.fileService.saveFile(backup.file)) {
+  const isSaved = await stores.services.fileService.saveFile(backup.file);
+  if (isSaved) {
     recordSavedBackup(stores, backup);
     showToast(stores, { kind: 'success', message: 'Backup saved' });
     reportDamagedGames(context, backup.damagedCount);

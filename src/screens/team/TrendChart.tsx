@@ -10,7 +10,7 @@ const CHART_HEIGHT = 150;
 /** The part of chart-kit's padding that the wrapper's margins cancel. */
 const CHART_PADDING = { top: 2, right: 12, left: 3 };
 
-/** Returns round limits with room around the values, so that one value or equal values sit inside. */
+/** Returns round limits with a margin around the values, so that one value or equal values sit inside. */
 function getDomain(values: number[], isPercentage: boolean): [number, number] {
   const step = isPercentage ? 10 : 4;
   const minimum = Math.max(0, Math.ceil(Math.min(...values) / step - 1) * step);

@@ -1,5 +1,5 @@
-import { launchScenarioStores } from '../../../test/support/clubFixture';
 import { START_TIME } from '../../../test/support/createTestPhone';
+import { launchScenarioStores } from '../../../test/support/launchScenarioStores';
 import {
   exportBackupText,
   readAllRecords,

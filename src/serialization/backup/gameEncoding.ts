@@ -1,4 +1,5 @@
 import { countEvents } from '../../domain/game/eventCounts';
+import { findLatestEvent } from '../../domain/game/events';
 import type { GameRecord } from '../../domain/game/game';
 import { closeSegment, sumSegmentTimes } from '../../domain/game/possession';
 import { findEventDefinition } from '../../domain/sports/eventDefinitions';
@@ -94,7 +95,7 @@ export function decodeGame({
       openSegment: null,
       possessionMs: sumSegmentTimes(segments.filter((segment) => !segment.isVoided)),
       periodCounts: countEvents(events),
-      latestEvent: events.filter((event) => !event.isVoided).at(-1) ?? null,
+      latestEvent: findLatestEvent(events),
       lastSequence: Math.max(events.length, segments.length),
       clockReference: null,
     },

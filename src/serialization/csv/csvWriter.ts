@@ -6,7 +6,7 @@ import type { TextFile } from '../../services/files';
 import { escapeSpreadsheetText } from './spreadsheetText';
 
 /** A spreadsheet reads a string as text, whatever it holds. Null is an empty cell. */
-export type CsvCell = string | number | boolean | null | { localDateTime: string };
+type CsvCell = string | number | boolean | null | { localDateTime: string };
 export type CsvRow = CsvCell[];
 
 const LINE_ENDING = '\r\n';

@@ -1,6 +1,6 @@
 import { buildGame, buildSetup } from '../../../test/support/builders';
-import { listCsvCells } from '../../../test/support/clubFixture';
 import { START_TIME } from '../../../test/support/createTestPhone';
+import { listCsvCells } from '../../../test/support/readCsv';
 import {
   holdPossession,
   launchTestStores,

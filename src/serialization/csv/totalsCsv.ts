@@ -18,7 +18,7 @@ const FIXED_METRIC_KEYS = Object.keys(FIXED_METRIC_HEADERS);
 const TRACKING_GROUPS = Object.keys(TRACKING_HEADERS) as TrackingGroup[];
 
 /** One team in one period. It holds no events, so a whole history of them is small. */
-export interface TotalsEntry {
+interface TotalsEntry {
   leadingCells: CsvRow;
   resultCells: CsvRow;
   trackingCells: CsvRow;

@@ -13,7 +13,7 @@ import {
   listStandingColumns,
 } from '../../domain/competitions/standingColumns';
 import { formatCount, joinDetails } from '../../domain/formatting/format';
-import { formatLocalDate } from '../../domain/formatting/formatDate';
+import { formatFullDate } from '../../domain/formatting/formatDate';
 import { formatScoreline } from '../../domain/formatting/formatScore';
 import { getScoringSystem } from '../../domain/sports/scoringSystems';
 import { isolateName } from '../../domain/teams/names';
@@ -38,7 +38,7 @@ function listResultLines({ results }: CompetitionReport): string[] {
   return groupByDay(results)
     .flatMap(({ playedAt, listings }) => [
       '',
-      formatLocalDate(playedAt, 'EEE d MMM yyyy'),
+      formatFullDate(playedAt),
       ...listings.map(formatScoreline),
     ])
     .slice(1);

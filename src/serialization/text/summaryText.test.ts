@@ -1,9 +1,5 @@
-import {
-  BASKETBALL_SETUP,
-  recordCounts,
-  recordScores,
-  VOLLEYBALL_SETUP,
-} from '../../../test/support/analysisSteps';
+import { recordCounts, recordScores } from '../../../test/support/analysisSteps';
+import { BASKETBALL_SETUP, VOLLEYBALL_SETUP } from '../../../test/support/builders';
 import { MINUTE, SECOND } from '../../../test/support/createTestPhone';
 import {
   holdPossession,
@@ -25,7 +21,7 @@ function readLines(stores, period = null) {
   return formatSummaryText(report, readDateStyle(stores)).split('\n');
 }
 
-function playTwoHalves() {
+function recordTwoHalves() {
   const stores = startTestGame({ sport: 'Soccer' });
   holdPossession(stores, 1, 30 * SECOND);
   recordEvents(stores, 1, 'goal', 'goal', 'shotMiss', 'passComplete');
@@ -37,7 +33,7 @@ function playTwoHalves() {
 }
 
 test('the text has the score, the period scores and the main totals', () => {
-  expect(readLines(playTwoHalves())).toEqual([
+  expect(readLines(recordTwoHalves())).toEqual([
     'Hawks 2–1 Owls',
     'Final · Soccer · Sat 12 Oct',
     '',
@@ -53,7 +49,7 @@ test('the text has the score, the period scores and the main totals', () => {
 });
 
 test("the text of one period has that period's score and says so", () => {
-  expect(readLines(playTwoHalves(), 2).slice(0, 2)).toEqual([
+  expect(readLines(recordTwoHalves(), 2).slice(0, 2)).toEqual([
     'Hawks 0–1 Owls',
     '2nd half only · Soccer · Sat 12 Oct',
   ]);

@@ -11,7 +11,7 @@ import { runInTransaction } from '../../database/transaction';
 import { mapInBatches, type Task } from '../../serialization/task';
 import type { Stores } from '../stores';
 import { invalidateQueries } from '../writes/gameChanges';
-import { publishStoreSnapshot, readStoreSnapshot } from '../writes/storeSnapshot';
+import { commitAndReload } from '../writes/reloadStores';
 
 function deleteOneGame({ database, gameStore }: Stores, gameId: string): void {
   runInTransaction(database, () => deleteGame(database, gameId));
@@ -22,7 +22,7 @@ function deleteOneGame({ database, gameStore }: Stores, gameId: string): void {
 
 function deleteRemainingData(stores: Stores): void {
   const { database } = stores;
-  const snapshot = runInTransaction(database, () => {
+  commitAndReload(stores, () => {
     deleteAllRosters(database);
     deleteAllCompetitions(database);
     updateLastTeamNames(database, { 1: '', 2: '' });
@@ -31,9 +31,7 @@ function deleteRemainingData(stores: Stores): void {
       mirroredGameId: null,
       lastBackupAt: null,
     });
-    return readStoreSnapshot(stores);
   });
-  publishStoreSnapshot(stores, snapshot);
 }
 
 /**

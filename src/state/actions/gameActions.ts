@@ -1,17 +1,17 @@
 import { linkCompetition } from '../../database/queries/competitionQueries';
+import { deleteUndefinedEvents } from '../../database/queries/eventQueries';
 import { deleteGame, finishDamagedGame, insertGame } from '../../database/queries/gameWrites';
 import { updateLastTeamNames } from '../../database/queries/settingsQueries';
-import { deleteUndefinedEvents } from '../../database/queries/setupQueries';
 import { deleteGameTotals } from '../../database/queries/totalsQueries';
 import type { GameSetup } from '../../domain/game/game';
 import type { GameChange } from '../../domain/game/gameChange';
 import { closeReplacedGame, createGame, reopenGame } from '../../domain/game/lifecycle';
-import { mapSides } from '../../domain/game/sides';
+import { mapSides, type BySide } from '../../domain/game/sides';
 import { changeSetup, type SetupChanges } from '../../domain/setup/gameSetup';
 import { readClock } from '../clock';
 import { getInitialSelectedSide, getUnfinishedGame, type Stores } from '../stores';
-import { commitChanges, writeTransition } from '../writes/gameChanges';
-import { changeGameAndRosters, tryRosterWrite } from '../writes/rosterChanges';
+import { changeGame, commitChanges, writeTransition } from '../writes/gameChanges';
+import { changeGameAndReload, tryWriteAndReload } from '../writes/reloadStores';
 import { setSelectedSide } from './live/liveActions';
 
 // Each action returns false if its write failed.
@@ -59,7 +59,7 @@ export function reopenFinishedGame(stores: Stores, gameId: string): boolean {
 }
 
 export function changeGameSetup(stores: Stores, gameId: string, changes: SetupChanges): boolean {
-  const savedChange = changeGameAndRosters(stores, gameId, (game) => {
+  const savedChange = changeGameAndReload(stores, gameId, (game) => {
     const change = changeSetup(game, changes);
     if (change.game.scoringSystemId !== game.scoringSystemId) {
       deleteUndefinedEvents(stores.database, change.game);
@@ -69,6 +69,23 @@ export function changeGameSetup(stores: Stores, gameId: string, changes: SetupCh
   return savedChange !== null;
 }
 
+/** The date then no longer follows the first period's start. */
+export function setGameDate(stores: Stores, gameId: string, playedAt: string): boolean {
+  const change = changeGame(stores, gameId, (game) => ({
+    game: { ...game, playedAt, isDateEdited: true },
+  }));
+  return change !== null;
+}
+
+/** A null `shootout` removes it. */
+export function setShootout(
+  stores: Stores,
+  gameId: string,
+  shootout: BySide<number> | null,
+): boolean {
+  return changeGame(stores, gameId, (game) => ({ game: { ...game, shootout } })) !== null;
+}
+
 export function removeGame(stores: Stores, gameId: string): boolean {
-  return tryRosterWrite(stores, () => deleteGame(stores.database, gameId));
+  return tryWriteAndReload(stores, () => deleteGame(stores.database, gameId));
 }

@@ -24,7 +24,8 @@ export function addResult(stores: Stores, fields: ResultFields): Game | null {
     finishedAt: reading.wallClockMs,
     clockReference: null,
   };
-  if (!tryWrite(stores, () => insertGame(database, linkCompetition(database, game)))) {
+  const isSaved = tryWrite(stores, () => insertGame(database, linkCompetition(database, game)));
+  if (!isSaved) {
     return null;
   }
   invalidateQueries(stores);

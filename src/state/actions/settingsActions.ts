@@ -14,13 +14,15 @@ export function saveSettings(stores: Stores, changes: Partial<Settings>): boolea
 }
 
 export function setTheme(stores: Stores, theme: ThemePreference): void {
-  if (saveSettings(stores, { theme })) {
+  const isSaved = saveSettings(stores, { theme });
+  if (isSaved) {
     stores.services.systemBars.setAppearance(theme);
   }
 }
 
 export function setHapticsEnabled(stores: Stores, isHapticsEnabled: boolean): void {
-  if (saveSettings(stores, { isHapticsEnabled })) {
+  const isSaved = saveSettings(stores, { isHapticsEnabled });
+  if (isSaved) {
     playHaptic(stores, 'stat');
   }
 }

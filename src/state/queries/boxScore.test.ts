@@ -1,9 +1,5 @@
-import { buildSetup } from '../../../test/support/builders';
-import {
-  BASKETBALL_SETUP,
-  readBoxScore,
-  recordPlayerEvent,
-} from '../../../test/support/playerSteps';
+import { BASKETBALL_SETUP, buildSetup } from '../../../test/support/builders';
+import { readBoxScore, recordPlayerEvent } from '../../../test/support/playerSteps';
 import { recordEvents, startTestGame } from '../../../test/support/storeSteps';
 import { isPass } from '../../domain/game/events';
 import { createCounters } from '../../domain/setup/gameCounters';

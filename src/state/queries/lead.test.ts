@@ -1,9 +1,5 @@
-import {
-  BASKETBALL_SETUP,
-  readAnalysis,
-  recordScores,
-  VOLLEYBALL_SETUP,
-} from '../../../test/support/analysisSteps';
+import { readAnalysis, recordScores } from '../../../test/support/analysisSteps';
+import { BASKETBALL_SETUP, VOLLEYBALL_SETUP } from '../../../test/support/builders';
 import { getLiveGame, recordEvents, startTestGame } from '../../../test/support/storeSteps';
 import { hasLeadChart, listLeads, summarizeLead } from '../../domain/statistics/lead';
 import { incrementCount } from '../actions/corrections/correctionActions';

@@ -1,5 +1,10 @@
-import { BASKETBALL_SETUP, readKeyPoints, recordCounts } from '../../../test/support/analysisSteps';
-import { buildEventCounts, buildListing, buildSetup } from '../../../test/support/builders';
+import { readKeyPoints, recordCounts } from '../../../test/support/analysisSteps';
+import {
+  BASKETBALL_SETUP,
+  buildEventCounts,
+  buildListing,
+  buildSetup,
+} from '../../../test/support/builders';
 import { MINUTE } from '../../../test/support/createTestPhone';
 import { advanceTime, holdPossession, startTestGame } from '../../../test/support/storeSteps';
 import { calculateTeamFigures } from '../../domain/teams/teamFigures';
@@ -9,7 +14,7 @@ function buildCounters(...types) {
   return types.map((type) => ({ type, isHidden: false, sides: [1, 2] }));
 }
 
-function playPeriod(stores, team1Counts, team2Counts, durationMs = 30 * MINUTE) {
+function recordPeriod(stores, team1Counts, team2Counts, durationMs = 30 * MINUTE) {
   recordCounts(stores, 1, team1Counts);
   recordCounts(stores, 2, team2Counts);
   advanceTime(stores, durationMs);
@@ -18,7 +23,7 @@ function playPeriod(stores, team1Counts, team2Counts, durationMs = 30 * MINUTE) 
 
 function readAfterOnePeriod(team1Counts, team2Counts, setup = {}) {
   const stores = startTestGame(setup);
-  playPeriod(stores, team1Counts, team2Counts);
+  recordPeriod(stores, team1Counts, team2Counts);
   return readKeyPoints(stores);
 }
 
@@ -107,31 +112,31 @@ describe('a change between periods', () => {
     [5, 1, 'Hawks had five shots on net in the 1st half, then one in the 2nd half.'],
   ])('from %i to %i reads "%s"', (firstCount, secondCount, expected) => {
     const stores = startTestGame();
-    playPeriod(stores, { shotOnNet: firstCount }, { shotOnNet: 3 });
-    playPeriod(stores, { shotOnNet: secondCount }, { shotOnNet: 3 });
+    recordPeriod(stores, { shotOnNet: firstCount }, { shotOnNet: 3 });
+    recordPeriod(stores, { shotOnNet: secondCount }, { shotOnNet: 3 });
 
     expect(readKeyPoints(stores)).toEqual([expected]);
   });
 
   test('is not reported when the tracker stopped logging shots', () => {
     const stores = startTestGame();
-    playPeriod(stores, { shotOnNet: 5 }, { shotOnNet: 5 });
-    playPeriod(stores, { goal: 1 }, { goal: 1 });
+    recordPeriod(stores, { shotOnNet: 5 }, { shotOnNet: 5 });
+    recordPeriod(stores, { goal: 1 }, { goal: 1 });
 
     expect(readKeyPoints(stores)).toEqual([]);
   });
 
   test('is not reported when one period was much shorter', () => {
     const stores = startTestGame();
-    playPeriod(stores, { shotOnNet: 6 }, { shotOnNet: 6 });
-    playPeriod(stores, { shotOnNet: 1 }, { shotOnNet: 1 }, 5 * MINUTE);
+    recordPeriod(stores, { shotOnNet: 6 }, { shotOnNet: 6 });
+    recordPeriod(stores, { shotOnNet: 1 }, { shotOnNet: 1 }, 5 * MINUTE);
 
     expect(readKeyPoints(stores)).toEqual([]);
   });
 
   test('is not reported while the later period is in play', () => {
     const stores = startTestGame();
-    playPeriod(stores, { shotOnNet: 6 }, { shotOnNet: 6 });
+    recordPeriod(stores, { shotOnNet: 6 }, { shotOnNet: 6 });
     recordCounts(stores, 1, { shotOnNet: 1 });
 
     expect(readKeyPoints(stores)).toEqual([]);
@@ -149,7 +154,7 @@ describe("a difference from the team's average", () => {
     [2, []],
   ])('over %i earlier games gives %j', (gameCount, expected) => {
     const stores = startTestGame();
-    playPeriod(stores, { passComplete: 27, passAttempt: 3 }, {});
+    recordPeriod(stores, { passComplete: 27, passAttempt: 3 }, {});
     const team1Figures = buildFigures(gameCount, { passComplete: 68, passAttempt: 32 });
 
     expect(readKeyPoints(stores, { team1Figures })).toEqual(expected);
@@ -157,7 +162,7 @@ describe("a difference from the team's average", () => {
 
   test('in a count is reported at full time', () => {
     const stores = startTestGame();
-    playPeriod(stores, { shotOnNet: 1 }, {});
+    recordPeriod(stores, { shotOnNet: 1 }, {});
     recordCounts(stores, 1, { shotOnNet: 1 });
     endLiveGame(stores);
 
@@ -168,14 +173,14 @@ describe("a difference from the team's average", () => {
 
   test('in a count is not reported at half-time', () => {
     const stores = startTestGame();
-    playPeriod(stores, { shotOnNet: 2 }, {});
+    recordPeriod(stores, { shotOnNet: 2 }, {});
 
     expect(readKeyPoints(stores, { team1Figures: buildFigures(3, { shotOnNet: 8 }) })).toEqual([]);
   });
 
   test('in a count is not reported when only one period tracked it', () => {
     const stores = startTestGame();
-    playPeriod(stores, { shotOnNet: 2 }, {});
+    recordPeriod(stores, { shotOnNet: 2 }, {});
     recordCounts(stores, 2, { goal: 1 });
     endLiveGame(stores);
 
@@ -185,8 +190,8 @@ describe("a difference from the team's average", () => {
 
 test('a selected period has its own key points', () => {
   const stores = startTestGame();
-  playPeriod(stores, { shotOnNet: 5 }, { shotOnNet: 1 });
-  playPeriod(stores, { shotOnNet: 3 }, { shotOnNet: 3 });
+  recordPeriod(stores, { shotOnNet: 5 }, { shotOnNet: 1 });
+  recordPeriod(stores, { shotOnNet: 3 }, { shotOnNet: 3 });
 
   expect(readKeyPoints(stores, { period: 1 })).toEqual([
     'Hawks had five shots on net to one in the 1st half.',

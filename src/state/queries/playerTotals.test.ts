@@ -1,8 +1,7 @@
-import { buildSetup } from '../../../test/support/builders';
+import { BASKETBALL_SETUP, buildSetup } from '../../../test/support/builders';
 import { HOUR } from '../../../test/support/createTestPhone';
 import { recordStatements } from '../../../test/support/databaseProbes';
 import {
-  BASKETBALL_SETUP,
   formatBoxScore,
   getDirectory,
   getPlayer,
@@ -24,7 +23,7 @@ import { startGame } from '../actions/gameActions';
 import { endLiveGame } from '../actions/live/liveActions';
 
 /** Each of `events` is the type, the player and optionally the assist of a Hawks event. */
-function playGame(stores, setup, ...events) {
+function recordGame(stores, setup, ...events) {
   advanceTime(stores, HOUR);
   startGame(stores, buildSetup(setup));
   events.forEach((event) => recordPlayerEvent(stores, 1, ...event));
@@ -39,16 +38,16 @@ function readSeason(stores) {
 /** Maya makes 1 of 2 in the older game, and 2 in a newer one in which no miss is logged. */
 function launchPartlyTrackedSeason() {
   const stores = launchTestStores();
-  playGame(stores, BASKETBALL_SETUP, ['twoPointer', 'Maya'], ['twoPointerMiss', 'Maya']);
-  playGame(stores, BASKETBALL_SETUP, ['twoPointer', 'Maya'], ['twoPointer', 'Maya']);
+  recordGame(stores, BASKETBALL_SETUP, ['twoPointer', 'Maya'], ['twoPointerMiss', 'Maya']);
+  recordGame(stores, BASKETBALL_SETUP, ['twoPointer', 'Maya'], ['twoPointer', 'Maya']);
   return stores;
 }
 
 test('a season adds up each player’s games', () => {
   const stores = launchTestStores();
 
-  playGame(stores, {}, ['goal', 'Maya', 'Luca']);
-  playGame(stores, {}, ['goal', 'Maya'], ['goal', 'Luca']);
+  recordGame(stores, {}, ['goal', 'Maya', 'Luca']);
+  recordGame(stores, {}, ['goal', 'Maya'], ['goal', 'Luca']);
 
   expect(formatBoxScore(readSeason(stores))).toEqual([
     'Assists, Goals',
@@ -70,8 +69,8 @@ test('a game in progress is not in the season', () => {
 test('two sports of one scoring system are not added up', () => {
   const stores = launchTestStores();
 
-  playGame(stores, { sport: 'Handball' }, ['goal', 'Maya'], ['goal', 'Maya']);
-  playGame(stores, { sport: 'Soccer' }, ['goal', 'Maya']);
+  recordGame(stores, { sport: 'Handball' }, ['goal', 'Maya'], ['goal', 'Maya']);
+  recordGame(stores, { sport: 'Soccer' }, ['goal', 'Maya']);
 
   expect(formatBoxScore(readSeason(stores))[1]).toBe('Maya 1');
 });
@@ -96,7 +95,7 @@ test('a season reads no event', async () => {
 
 test('a player’s history has their own games, newest first, with a dash where untracked', () => {
   const stores = launchPartlyTrackedSeason();
-  playGame(stores, BASKETBALL_SETUP, ['freeThrow', 'Luca']);
+  recordGame(stores, BASKETBALL_SETUP, ['freeThrow', 'Luca']);
   const { id } = getPlayer(stores, 'Maya');
   const counts = readPlayerCounts(stores);
 
@@ -114,8 +113,8 @@ test('a player’s history has their own games, newest first, with a dash where 
 
 test('level scorers share a position, and a player with only an assist has none', () => {
   const stores = launchTestStores();
-  playGame(stores, {}, ['goal', 'Maya', 'Jo'], ['goal', 'Luca'], ['goal', 'Ade']);
-  playGame(stores, {}, ['goal', 'Maya'], ['goal', 'Luca']);
+  recordGame(stores, {}, ['goal', 'Maya', 'Jo'], ['goal', 'Luca'], ['goal', 'Ade']);
+  recordGame(stores, {}, ['goal', 'Maya'], ['goal', 'Luca']);
 
   const scorers = listScorers(
     selectGameList(stores.database).listings,

@@ -1,15 +1,11 @@
-import {
-  BASKETBALL_SETUP,
-  readKeyPoints,
-  recordScores,
-  VOLLEYBALL_SETUP,
-} from '../../../test/support/analysisSteps';
+import { readKeyPoints, recordScores } from '../../../test/support/analysisSteps';
+import { BASKETBALL_SETUP, VOLLEYBALL_SETUP } from '../../../test/support/builders';
 import { getLiveGame, startTestGame } from '../../../test/support/storeSteps';
 import { incrementCount } from '../actions/corrections/correctionActions';
 import { endLiveGame, endLivePeriod } from '../actions/live/liveActions';
 
 /** Records the scores of each period and leaves the last period in play. */
-function playScores(sidesByPeriod, setup = {}, type = 'goal') {
+function startGameWithScores(sidesByPeriod, setup = {}, type = 'goal') {
   const stores = startTestGame(setup);
   sidesByPeriod.forEach((sides, index) => {
     if (index > 0) {
@@ -30,7 +26,7 @@ test('a game with no event has no key point', () => {
 });
 
 test('a 3–1 with only goals has no key point', () => {
-  expect(readAtFullTime(playScores(['11', '21']))).toEqual([]);
+  expect(readAtFullTime(startGameWithScores(['11', '21']))).toEqual([]);
 });
 
 describe('a comeback', () => {
@@ -40,48 +36,50 @@ describe('a comeback', () => {
     ['211', []],
     ['22112', []],
   ])('in the finished game %s gives %j', (sides, expected) => {
-    expect(readAtFullTime(playScores([sides]))).toEqual(expected);
+    expect(readAtFullTime(startGameWithScores([sides]))).toEqual(expected);
   });
 
   test('during a game claims no result', () => {
-    expect(readKeyPoints(playScores(['22111']))).toEqual([
+    expect(readKeyPoints(startGameWithScores(['22111']))).toEqual([
       'Hawks came back from two goals down to lead.',
     ]);
   });
 
   test('is not repeated as the score of its period', () => {
-    expect(readAtFullTime(playScores(['22', '111']))).toEqual([
+    expect(readAtFullTime(startGameWithScores(['22', '111']))).toEqual([
       'Hawks came back from two goals down to win.',
     ]);
   });
 
   test('is not repeated as the run that made it', () => {
-    expect(readAtFullTime(playScores(['121222211111']))).toEqual([
+    expect(readAtFullTime(startGameWithScores(['121222211111']))).toEqual([
       'Hawks came back from three goals down to win.',
     ]);
   });
 
   test('is not reported when a score was added later', () => {
-    const stores = playScores(['2211']);
+    const stores = startGameWithScores(['2211']);
     incrementCount(stores, getLiveGame(stores).id, { side: 1, type: 'goal' }, 1);
 
     expect(readAtFullTime(stores)).toEqual([]);
   });
 
   test('in sets is within one set', () => {
-    const stores = playScores(['2222111211121112', '12'], VOLLEYBALL_SETUP, 'point');
+    const stores = startGameWithScores(['2222111211121112', '12'], VOLLEYBALL_SETUP, 'point');
 
     expect(readKeyPoints(stores)).toEqual(['Hawks came back from four points down to win set 1.']);
   });
 
   test('of two scores is not reported in a high-scoring sport', () => {
-    expect(readKeyPoints(playScores(['22111'], BASKETBALL_SETUP, 'twoPointer'))).toEqual([]);
+    expect(readKeyPoints(startGameWithScores(['22111'], BASKETBALL_SETUP, 'twoPointer'))).toEqual(
+      [],
+    );
   });
 });
 
 describe('a run', () => {
   test('names its points and its period', () => {
-    const stores = playScores(['121212111112'], BASKETBALL_SETUP, 'twoPointer');
+    const stores = startGameWithScores(['121212111112'], BASKETBALL_SETUP, 'twoPointer');
 
     expect(readKeyPoints(stores)).toEqual([
       'Hawks scored 10 unanswered points in the 1st quarter.',
@@ -89,24 +87,28 @@ describe('a run', () => {
   });
 
   test('of four scores is not reported', () => {
-    expect(readKeyPoints(playScores(['121212111121'], BASKETBALL_SETUP, 'twoPointer'))).toEqual([]);
+    expect(
+      readKeyPoints(startGameWithScores(['121212111121'], BASKETBALL_SETUP, 'twoPointer')),
+    ).toEqual([]);
   });
 
   test('that is the whole score is not reported', () => {
-    expect(readKeyPoints(playScores(['1'.repeat(12)]))).toEqual([]);
+    expect(readKeyPoints(startGameWithScores(['1'.repeat(12)]))).toEqual([]);
   });
 });
 
 describe('a period', () => {
   test('that decided the game is reported', () => {
-    expect(readAtFullTime(playScores(['12', '111']))).toEqual(['Hawks won the 2nd half 3–0.']);
+    expect(readAtFullTime(startGameWithScores(['12', '111']))).toEqual([
+      'Hawks won the 2nd half 3–0.',
+    ]);
   });
 
   test('that is like the other is not reported', () => {
-    expect(readAtFullTime(playScores(['111', '111']))).toEqual([]);
+    expect(readAtFullTime(startGameWithScores(['111', '111']))).toEqual([]);
   });
 
   test('that is in play is not reported', () => {
-    expect(readKeyPoints(playScores(['12', '111']))).toEqual([]);
+    expect(readKeyPoints(startGameWithScores(['12', '111']))).toEqual([]);
   });
 });

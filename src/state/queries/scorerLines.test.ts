@@ -1,6 +1,6 @@
+import { BASKETBALL_SETUP } from '../../../test/support/builders';
 import { MINUTE } from '../../../test/support/createTestPhone';
 import {
-  BASKETBALL_SETUP,
   getDirectory,
   getLatestEventKey,
   recordPlayerEvent,

@@ -103,7 +103,7 @@ describe('the running score', () => {
 });
 
 describe('the dividers', () => {
-  test('name each break, also of a period with no play', () => {
+  test('name each break, also of a period with no event', () => {
     const stores = startTestGame({ regulationPeriodCount: 4 });
     for (let count = 0; count < 4; count += 1) {
       endLivePeriod(stores);

@@ -3,7 +3,7 @@ import type { CompetitionReport } from '../../domain/competitions/competitionRep
 import { calculateStandings, listCompetitionResults } from '../../domain/competitions/standings';
 import type { PlayerDirectory } from '../../domain/players/playerNames';
 import { listScorers } from '../../domain/players/playerTotals';
-import { useCompetitions } from './useCompetitions';
+import { useCompetition } from './useCompetitions';
 import { useListings } from './useListings';
 import { usePlayerCounts } from './usePlayerCounts';
 
@@ -12,7 +12,7 @@ export function useCompetitionReport(
   name: string,
   directory: PlayerDirectory,
 ): CompetitionReport | null {
-  const competition = useCompetitions().find((candidate) => candidate.name === name);
+  const competition = useCompetition(name);
   const listings = useListings();
   const countsByGame = usePlayerCounts();
   return useMemo(() => {

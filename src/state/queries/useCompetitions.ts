@@ -6,3 +6,8 @@ import { useFocusedQuery } from './useFocusedQuery';
 export function useCompetitions(): Competition[] {
   return useFocusedQuery(selectCompetitions);
 }
+
+/** Returns the competition stored as `name`, or null. */
+export function useCompetition(name: string | undefined): Competition | null {
+  return useCompetitions().find((competition) => competition.name === name) ?? null;
+}

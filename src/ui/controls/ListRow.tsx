@@ -88,7 +88,7 @@ export function ValueRow(props: ValueRowProps): ReactNode {
   return <BaseRow {...props} accessory={<Chevron />} />;
 }
 
-interface OptionRowProps extends RowContent, Pick<PressableProps, 'onPress' | 'isDisabled'> {
+interface OptionRowProps extends RowContent, Pick<PressableProps, 'onPress'> {
   isSelected: boolean;
 }
 

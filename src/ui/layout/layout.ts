@@ -23,7 +23,7 @@ interface ContentLayout {
   isTablet: boolean;
   /** True on the smallest phones, where some text is set smaller. */
   isNarrow: boolean;
-  /** True on a phone in landscape, where fixed bars would leave too little room. */
+  /** True on a phone in landscape, where fixed bars would leave too little height. */
   isShort: boolean;
   /** The padding that centers the column and keeps it inside the safe area. */
   paddingHorizontal: number;

@@ -1,5 +1,5 @@
 const SPACE_ABOVE = 4;
-/** Room for the buttons or the suggestions that follow a field. */
+/** The space for the buttons or the suggestions that follow a field. */
 const SPACE_BELOW = 80;
 
 /** A vertical range in the coordinates of a scroll view's content. */

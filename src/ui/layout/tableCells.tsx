@@ -30,7 +30,7 @@ export interface TableRow {
   valueTestIDs?: (string | undefined)[];
 }
 
-export interface SizedColumn extends TableColumn {
+interface SizedColumn extends TableColumn {
   index: number;
   width: number;
   isLast: boolean;

@@ -8,7 +8,7 @@ import {
   setPossession,
 } from '../../../src/state/actions/live/liveActions';
 import { launchStores } from '../../../src/state/launch';
-import { createAppPhone, pressControl, renderApp } from '../../support/renderApp';
+import { createAppPhone, pressControl, pressControls, renderApp } from '../../support/renderApp';
 
 // Games are written through the app's own actions before the launch, which is much faster than
 // pressing controls. A step is a function of the stores.
@@ -90,4 +90,9 @@ export async function renderSummary(game = {}) {
   const phone = await renderWithGames([game]);
   await pressControl(/ \d+–\d+ /);
   return phone;
+}
+
+export async function renderHawksPage(games) {
+  await renderWithGames(games);
+  await pressControls(['Teams', /^Hawks,/]);
 }

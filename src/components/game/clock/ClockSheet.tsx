@@ -2,16 +2,14 @@ import { useMemo, useState, type ReactNode } from 'react';
 import type { GameRecord } from '../../../domain/game/game';
 import { getPeriodClock } from '../../../domain/periods/periodClock';
 import { getPeriodName, isLivePeriod } from '../../../domain/periods/periods';
-import { useNavigation, useSubmitSheet } from '../../../navigation/NavigationContext';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { setTimePlayed } from '../../../state/actions/live/periodActions';
 import { readGameTimestamp } from '../../../state/clock';
 import { useGameRecord } from '../../../state/queries/useGameRecord';
 import { useStores } from '../../../state/StoresContext';
-import { Button } from '../../../ui/controls/Button';
-import { ButtonPair } from '../../../ui/controls/ButtonPair';
 import { InlineError } from '../../../ui/controls/InlineError';
 import { SheetHeading } from '../../../ui/layout/SheetHeading';
+import { SheetButtons } from '../../sheets/SheetButtons';
 import { DurationFields } from './DurationFields';
 import { formatDurationInput, parseDuration, type DurationInput } from './durationInput';
 import { PeriodRepairRows } from './PeriodRepairRows';
@@ -19,8 +17,6 @@ import { findTimePlayedError } from './timePlayedError';
 
 function ClockForm({ record, period }: { record: GameRecord; period: number }): ReactNode {
   const stores = useStores();
-  const navigation = useNavigation();
-  const submitSheet = useSubmitSheet();
   const { game } = record;
   // The limits stand still while the sheet is open, so that a limit named in an error is accepted.
   const clock = useMemo(
@@ -38,10 +34,13 @@ function ClockForm({ record, period }: { record: GameRecord; period: number }): 
 
   function handleSave(): boolean {
     setIsSubmitted(true);
+    if (error !== null) {
+      return false;
+    }
     // With nothing typed, the user confirms the running clock, which has moved on since `clock`.
     const playedMs =
       typedMs ?? getPeriodClock(record, period, readGameTimestamp(stores, game)).playedMs;
-    return error === null && setTimePlayed(stores, game.id, period, playedMs);
+    return setTimePlayed(stores, game.id, period, playedMs);
   }
 
   return (
@@ -59,15 +58,7 @@ function ClockForm({ record, period }: { record: GameRecord; period: number }): 
       />
       <InlineError message={shownError} />
       <PeriodRepairRows record={record} period={period} />
-      <ButtonPair>
-        <Button
-          label="Cancel"
-          variant="secondary"
-          onPress={navigation.closeSheet}
-          testID="dialog.cancel"
-        />
-        <Button label="Set clock" onPress={() => submitSheet(handleSave)} testID="dialog.confirm" />
-      </ButtonPair>
+      <SheetButtons confirmLabel="Set clock" onConfirm={handleSave} />
     </>
   );
 }

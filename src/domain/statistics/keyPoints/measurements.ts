@@ -26,7 +26,7 @@ const MIN_POSSESSION_MS = 5 * millisecondsInMinute;
 export type ComparedMetric = Metric | EventMetric;
 
 /** A metric's value for one side. `attemptCount` is 0 unless it is a percentage of events. */
-export type Measurement = PercentageSample;
+type Measurement = PercentageSample;
 
 /** Returns the system's main metrics, then the game's counters. */
 export function listComparedMetrics({ game, tracking }: GameAnalysis): ComparedMetric[] {

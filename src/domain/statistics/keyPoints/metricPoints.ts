@@ -1,3 +1,4 @@
+import { sumBy } from '../../collections';
 import { formatDecimal, formatPercentage } from '../../formatting/format';
 import type { GameFacts } from '../../game/game';
 import { isResult } from '../../game/score';
@@ -147,7 +148,7 @@ function findDifferenceFromAverage(subject: Subject, earlierFigures: TeamFigure[
   if (!own || value === null || samples.length < MIN_EARLIER_GAME_COUNT || !isComparable) {
     return null;
   }
-  const attemptCount = samples.reduce((sum, { denominator }) => sum + denominator, 0);
+  const attemptCount = sumBy(samples, ({ denominator }) => denominator);
   const isAbove = own.value > value;
   return {
     effect: getEffect(metric, own, { value, attemptCount }),

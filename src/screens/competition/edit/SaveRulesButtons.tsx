@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
+import { SheetButtons } from '../../../components/sheets/SheetButtons';
 import type { Competition, TableRules } from '../../../domain/competitions/competition';
-import { useNavigation, useSubmitSheet } from '../../../navigation/NavigationContext';
 import { changeTableRules } from '../../../state/actions/teams/competitionActions';
 import { useStores } from '../../../state/StoresContext';
-import { Button } from '../../../ui/controls/Button';
-import { ButtonPair } from '../../../ui/controls/ButtonPair';
 
 interface SaveRulesButtonsProps {
   competition: Competition;
@@ -14,24 +12,15 @@ interface SaveRulesButtonsProps {
 
 export function SaveRulesButtons({ competition, changes }: SaveRulesButtonsProps): ReactNode {
   const stores = useStores();
-  const navigation = useNavigation();
-  const submitSheet = useSubmitSheet();
+
+  function saveRules(): boolean {
+    if (changes === null) {
+      return false;
+    }
+    return changeTableRules(stores, competition, changes);
+  }
+
   return (
-    <ButtonPair>
-      <Button
-        label="Cancel"
-        variant="secondary"
-        onPress={navigation.closeSheet}
-        testID="dialog.cancel"
-      />
-      <Button
-        label="Save"
-        isDisabled={changes === null}
-        onPress={() =>
-          submitSheet(() => changes !== null && changeTableRules(stores, competition, changes))
-        }
-        testID="dialog.confirm"
-      />
-    </ButtonPair>
+    <SheetButtons confirmLabel="Save" isConfirmDisabled={changes === null} onConfirm={saveRules} />
   );
 }

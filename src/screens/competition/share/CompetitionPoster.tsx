@@ -24,7 +24,7 @@ import {
   listStandingColumns,
 } from '../../../domain/competitions/standingColumns';
 import { joinDetails } from '../../../domain/formatting/format';
-import { formatLocalDate } from '../../../domain/formatting/formatDate';
+import { formatFullDate } from '../../../domain/formatting/formatDate';
 import { formatCompactResult } from '../../../domain/formatting/formatResult';
 import type { GameListing } from '../../../domain/game/game';
 import { FittedText } from '../../../ui/text/FittedText';
@@ -106,7 +106,7 @@ function ResultsPanel({ results }: { results: GameListing[] }): ReactNode {
       {groupByDay(results).map(({ playedAt, listings }) => (
         <View key={playedAt}>
           <Text variant="captionStrong" isMuted align="center" style={styles.day}>
-            {formatLocalDate(playedAt, 'EEE d MMM yyyy')}
+            {formatFullDate(playedAt)}
           </Text>
           {listings.map((listing) => (
             <View key={listing.id} style={[styles.result, { height: getResultHeight(listing) }]}>

@@ -1,6 +1,7 @@
 import { isPass, type EventType } from '../../../domain/game/events';
-import type { ButtonLayout, GameSetup } from '../../../domain/game/game';
+import type { GameSetup } from '../../../domain/game/game';
 import { listShownCounterTypes } from '../../../domain/setup/gameCounters';
+import { hasTwoColumns } from '../../../domain/setup/setupOptions';
 import { getScoringSystem } from '../../../domain/sports/scoringSystems';
 
 const MAX_ROW_COUNT = 5;
@@ -9,14 +10,10 @@ const COUNTER_ROW_GROWTH = 0.25;
 export type PadSetup = Pick<GameSetup, 'scoringSystemId' | 'buttonLayout' | 'counters'>;
 
 /** One row of one side's buttons. */
-export interface PadRow {
+interface PadRow {
   types: EventType[];
   /** The row's share of the height that is left after every row has its minimum. */
   growth: number;
-}
-
-export function hasTwoColumns(buttonLayout: ButtonLayout): boolean {
-  return buttonLayout === 'bothTeams' || buttonLayout === 'shotsOnly';
 }
 
 function listCounterRows(setup: PadSetup): EventType[][] {

@@ -1,3 +1,4 @@
+import { sumBy } from '../../../domain/collections';
 import type { EventInput, EventType } from '../../../domain/game/events';
 import type { Side } from '../../../domain/game/sides';
 import { MIN_TARGET_SIZE } from '../../../ui/theme/tokens';
@@ -5,7 +6,7 @@ import type { LiveLayout, Size } from '../liveLayout';
 import { listOpponentTypes, listPadRows, type PadSetup } from './padRows';
 
 /** A rectangle in the pad's coordinates. */
-export interface Frame extends Size {
+interface Frame extends Size {
   left: number;
   top: number;
 }
@@ -62,7 +63,7 @@ export function listPadSlots(
   }
   const rows = listPadRows(setup);
   const spareHeight = padSize.height - top + gap - rows.length * (minRowHeight + gap);
-  const totalGrowth = rows.reduce((sum, { growth }) => sum + growth, 0);
+  const totalGrowth = sumBy(rows, ({ growth }) => growth);
   for (const { types, growth } of rows) {
     // In a window that is too short, every row gives up the same height.
     const share = spareHeight < 0 ? 1 / rows.length : growth / totalGrowth;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ICONS } from '../../../components/game/icons';
+import { sumBy } from '../../../domain/collections';
 import type { GameFacts } from '../../../domain/game/game';
 import { SIDES, type BySide, type Side } from '../../../domain/game/sides';
 import {
@@ -34,7 +35,7 @@ export function estimateScorerLineCount(
   const font = { ...TYPOGRAPHY.body, fontSize: size };
   const countLines = (line: ScorerLine): number =>
     Math.ceil(estimateTextWidth(formatScorerLine(line), font) / getColumnWidth(listWidth, size));
-  return lines.reduce((sum, line) => sum + (line.details.length > 1 ? countLines(line) : 1), 0);
+  return sumBy(lines, (line) => (line.details.length > 1 ? countLines(line) : 1));
 }
 
 function limitLines(lines: ScorerLine[], maxLineCount: number): ScorerLine[] {

@@ -8,7 +8,7 @@ import {
   PosterPanel,
 } from '../../../components/share/Poster';
 import { joinDetails } from '../../../domain/formatting/format';
-import { formatLocalDate } from '../../../domain/formatting/formatDate';
+import { formatFullDate } from '../../../domain/formatting/formatDate';
 import { formatScore } from '../../../domain/formatting/formatScore';
 import { getPoints } from '../../../domain/game/score';
 import { SIDES } from '../../../domain/game/sides';
@@ -71,23 +71,20 @@ export function GamePoster({ report }: { report: GameReport }): ReactNode {
   const { teams } = game;
   const panelRowCount = countPanelRows(report);
   // Two halves say little, so they only fill a panel that has few statistics.
-  const arePeriodsWorthARow =
+  const shouldShowPeriods =
     isPlayedInSets(game) || scoredPeriods.length > 2 || report.rows.length < 3;
   const hasPeriods =
     scoredPeriods.length > 0 &&
     scoredPeriods.length <= MAX_PERIOD_COUNT &&
     panelRowCount > 0 &&
-    arePeriodsWorthARow;
+    shouldShowPeriods;
   const rows = selectPosterRows(report.rows, panelRowCount - (hasPeriods ? 1 : 0));
   const hasPanel = hasPeriods || rows.length > 0;
   const title = game.competition ?? game.sport;
 
   return (
     <Poster
-      caption={joinDetails(
-        title && isolateName(title),
-        formatLocalDate(game.playedAt, 'EEE d MMM yyyy'),
-      )}
+      caption={joinDetails(title && isolateName(title), formatFullDate(game.playedAt))}
       gradient={{ leftColor: teams[1].color, rightColor: teams[2].color }}
     >
       <View style={styles.result}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTeamPalettes } from '../../../components/team/useTeamPalettes';
+import { sumBy } from '../../../domain/collections';
 import type { GameFacts } from '../../../domain/game/game';
 import { getPeriodName, getShortPeriodName } from '../../../domain/periods/periods';
 import { getScoringSystem } from '../../../domain/sports/scoringSystems';
@@ -67,7 +68,7 @@ export function GameFlowCard({ analysis, scope }: ScopeProps): ReactNode {
   const styles = useStyles();
   const palettes = useTeamPalettes(game.teams);
   const width = useCardContentWidth();
-  const intervalCount = flows.reduce((sum, { intervals }) => sum + intervals.length, 0);
+  const intervalCount = sumBy(flows, ({ intervals }) => intervals.length);
   return (
     <Card
       title="Game flow"

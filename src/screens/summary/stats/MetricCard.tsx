@@ -3,7 +3,7 @@ import type { BySide } from '../../../domain/game/sides';
 import type { GameAnalysis } from '../../../domain/statistics/gameAnalysis';
 import type { Metric } from '../../../domain/statistics/metrics';
 import { getMetricValues, roundMetricValue } from '../../../domain/statistics/metricValues';
-import { getStatisticsAt, type TeamStatistics } from '../../../domain/statistics/statistics';
+import { getStatisticsAt, type SideStatistics } from '../../../domain/statistics/statistics';
 import { getTrackedValues } from '../../../domain/statistics/tracking';
 import { Card } from '../../../ui/layout/Card';
 import { ComparisonRow } from '../ComparisonRow';
@@ -17,7 +17,7 @@ import { getGroupTitle, listRowMetrics, type RowGroup } from './summaryCards';
 interface MetricRowsProps {
   analysis: GameAnalysis;
   metrics: Metric[];
-  statistics: BySide<TeamStatistics>;
+  statistics: BySide<SideStatistics>;
 }
 
 function MetricRows({

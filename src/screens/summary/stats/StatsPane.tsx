@@ -11,7 +11,7 @@ import { useEarlierFigures } from '../../../state/queries/useEarlierFigures';
 import { useStores } from '../../../state/StoresContext';
 import { Columns } from '../../../ui/layout/Columns';
 import { useContentLayout } from '../../../ui/layout/layout';
-import { placeCards, type PlacedCard } from './cardLayout';
+import { positionCards, type PositionedCard } from './cardLayout';
 import { GameFlowCard } from './GameFlowCard';
 import { KeyPointsCard } from './KeyPointsCard';
 import { LeadCard } from './LeadCard';
@@ -67,14 +67,14 @@ export const StatsPane = memo(function StatsPane({
     () => listKeyPoints(analysis, scope, earlierFigures),
     [analysis, scope, earlierFigures],
   );
-  const { left, right } = placeCards(analysis, listSummaryCards(analysis, scope), {
+  const { left, right } = positionCards(analysis, listSummaryCards(analysis, scope), {
     keyPointCount: keyPoints.length,
     hasTwoColumns: useContentLayout().isTablet,
   });
   // The cards below the window take longer to render than those in it, so they follow the first frame.
   const renderedHeight = useDeferredValue(Infinity, useSafeAreaFrame().height);
 
-  function renderCards(cards: PlacedCard[]): ReactNode {
+  function renderCards(cards: PositionedCard[]): ReactNode {
     return cards
       .filter(({ top }) => top < renderedHeight)
       .map(({ card }) => <StatsCard key={card} card={card} analysis={analysis} scope={scope} />);

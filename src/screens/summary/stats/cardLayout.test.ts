@@ -1,19 +1,19 @@
 import { readAnalysis } from '../../../../test/support/analysisSteps';
 import { startTestGame } from '../../../../test/support/storeSteps';
-import { placeCards } from './cardLayout';
+import { positionCards } from './cardLayout';
 
-function placeThreeCards(options) {
-  return placeCards(readAnalysis(startTestGame()), ['lead', 'possession', 'periods'], options);
+function positionThreeCards(options) {
+  return positionCards(readAnalysis(startTestGame()), ['lead', 'possession', 'periods'], options);
 }
 
 test('in one column, each card is below the previous one', () => {
-  const { left } = placeThreeCards({ keyPointCount: 0, hasTwoColumns: false });
+  const { left } = positionThreeCards({ keyPointCount: 0, hasTwoColumns: false });
 
   expect(left.map(({ top }) => top)).toEqual([200, 510, 705]);
 });
 
 test('in two columns, each card goes in the shorter one', () => {
-  expect(placeThreeCards({ keyPointCount: 3, hasTwoColumns: true })).toMatchObject({
+  expect(positionThreeCards({ keyPointCount: 3, hasTwoColumns: true })).toMatchObject({
     left: [{ card: 'possession' }],
     right: [{ card: 'lead' }, { card: 'periods' }],
   });

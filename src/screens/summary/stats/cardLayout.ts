@@ -8,7 +8,7 @@ const HEADER_HEIGHT = 200;
 const TITLE_HEIGHT = 62;
 const ROW_HEIGHT = 51;
 
-export interface PlacedCard {
+export interface PositionedCard {
   card: SummaryCard;
   /** The estimated distance from the top of the screen before any scrolling. */
   top: number;
@@ -32,14 +32,14 @@ function estimateCardHeight(analysis: GameAnalysis, card: SummaryCard): number {
 }
 
 /** The left column starts with the key points. With two columns, each card goes in the shorter. */
-export function placeCards(
+export function positionCards(
   analysis: GameAnalysis,
   cards: SummaryCard[],
   { keyPointCount, hasTwoColumns }: { keyPointCount: number; hasTwoColumns: boolean },
-): Record<'left' | 'right', PlacedCard[]> {
+): Record<'left' | 'right', PositionedCard[]> {
   const keyPointsHeight = keyPointCount > 0 ? TITLE_HEIGHT + keyPointCount * ROW_HEIGHT : 0;
   const bottoms = { left: HEADER_HEIGHT + keyPointsHeight, right: HEADER_HEIGHT };
-  const columns: Record<'left' | 'right', PlacedCard[]> = { left: [], right: [] };
+  const columns: Record<'left' | 'right', PositionedCard[]> = { left: [], right: [] };
   for (const card of cards) {
     const column = hasTwoColumns && bottoms.right < bottoms.left ? 'right' : 'left';
     columns[column].push({ card, top: bottoms[column] });

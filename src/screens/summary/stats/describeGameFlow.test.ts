@@ -1,4 +1,5 @@
-import { BASKETBALL_SETUP, readAnalysis } from '../../../../test/support/analysisSteps';
+import { readAnalysis } from '../../../../test/support/analysisSteps';
+import { BASKETBALL_SETUP } from '../../../../test/support/builders';
 import { MINUTE } from '../../../../test/support/createTestPhone';
 import {
   getLiveGame,

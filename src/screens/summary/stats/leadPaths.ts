@@ -8,7 +8,7 @@ interface Plateau {
   lead: number;
 }
 
-export interface LeadPlot {
+interface LeadPlot {
   width: number;
   /** The y of a level score. */
   centerY: number;

@@ -1,10 +1,5 @@
-import {
-  BASKETBALL_SETUP,
-  readAnalysis,
-  recordCounts,
-  recordScores,
-  VOLLEYBALL_SETUP,
-} from '../../../../test/support/analysisSteps';
+import { readAnalysis, recordCounts, recordScores } from '../../../../test/support/analysisSteps';
+import { BASKETBALL_SETUP, VOLLEYBALL_SETUP } from '../../../../test/support/builders';
 import { MINUTE } from '../../../../test/support/createTestPhone';
 import { holdPossession, startTestGame } from '../../../../test/support/storeSteps';
 import { endLivePeriod } from '../../../state/actions/live/liveActions';

@@ -38,7 +38,7 @@ export function listRowMetrics({ game, tracking }: GameAnalysis, group: RowGroup
 }
 
 /** A game with many scores gets its period scores as a card of their own, below the header. */
-export function hasLineScore({ game, periods }: GameAnalysis): boolean {
+function hasLineScore({ game, periods }: GameAnalysis): boolean {
   const isHighScoring = getScoringSystem(game).scoreNoun === 'point' || hasLeadChart(game);
   return isPlayedInSets(game) || (periods.length > 1 && isHighScoring);
 }

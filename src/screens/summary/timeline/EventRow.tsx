@@ -37,7 +37,7 @@ function getIconName(game: Game, { icon }: EventDefinition): IconName {
 export const EventRow = memo(function EventRow({ game, event, score }: EventRowProps): ReactNode {
   const stores = useStores();
   const navigation = useNavigation();
-  const { hasRoomForInlineScore } = useRowLayout();
+  const { canFitInlineScore } = useRowLayout();
   const teamColor = game.teams[event.side].color;
   const palette = useTeamPalette(teamColor);
   const system = getScoringSystem(game);
@@ -64,7 +64,7 @@ export const EventRow = memo(function EventRow({ game, event, score }: EventRowP
   }
 
   // A score in points is too wide to share a line with a name.
-  const isScoreInline = hasRoomForInlineScore && system.scoreNoun === 'goal';
+  const isScoreInline = canFitInlineScore && system.scoreNoun === 'goal';
   return (
     <TimelineRow
       {...rowProps}

@@ -33,8 +33,11 @@ export function SegmentSheet({ record, segment }: SegmentSheetProps): ReactNode 
   useDiscardGuard(isChanged);
 
   function saveSegment(validDurationMs: number): boolean {
+    if (!isChanged) {
+      return true;
+    }
     const correction = { side, durationMs: validDurationMs };
-    return !isChanged || editTimelineSegment(stores, game.id, segment.sequence, correction);
+    return editTimelineSegment(stores, game.id, segment.sequence, correction);
   }
 
   return (

@@ -22,7 +22,7 @@ interface RowLayout {
   textWidth: number;
   /** False with large text, when a row's text takes the other side's space too. */
   isCentered: boolean;
-  hasRoomForInlineScore: boolean;
+  canFitInlineScore: boolean;
 }
 
 export function useRowLayout(): RowLayout {
@@ -34,7 +34,7 @@ export function useRowLayout(): RowLayout {
     sideWidth,
     textWidth,
     isCentered,
-    hasRoomForInlineScore: textWidth >= MIN_INLINE_TEXT_WIDTH,
+    canFitInlineScore: textWidth >= MIN_INLINE_TEXT_WIDTH,
   };
 }
 
@@ -51,7 +51,7 @@ export interface TimelineRowProps extends Pick<PressableProps, 'label' | 'onPres
   accessory?: ReactNode;
 }
 
-/** One play, on its team's side of a column of times. */
+/** One event, on its team's side of a column of times. */
 export function TimelineRow({
   side,
   time,

@@ -4,9 +4,9 @@ import {
   listEditableCounterTypes,
   listEditablePeriods,
 } from '../../../domain/corrections/corrections';
+import { formatScoreKind } from '../../../domain/formatting/formatEvent';
 import type { EventType, StatEvent } from '../../../domain/game/events';
 import type { Game } from '../../../domain/game/game';
-import { getOpponent } from '../../../domain/game/sides';
 import { getPeriodName, getPeriodNoun, getShortPeriodName } from '../../../domain/periods/periods';
 import {
   canHaveAssist,
@@ -17,7 +17,6 @@ import {
 import { findPlayer } from '../../../domain/players/playerNames';
 import { getCounterDefinition } from '../../../domain/sports/eventDefinitions';
 import { getScoringSystem } from '../../../domain/sports/scoringSystems';
-import { getDistinctName } from '../../../domain/teams/names';
 import { usePlayerDirectory } from '../../../state/queries/usePlayers';
 import { Chip, ChipChoice, ChipGroup } from '../../../ui/controls/Chip';
 import { ValueRow } from '../../../ui/controls/ListRow';
@@ -36,15 +35,12 @@ interface FieldProps<Value> {
 /** Returns each button's type followed by its kinds of score, and then the counters. */
 function listTypeOptions(game: Game, { side }: StatEvent): Option<EventType>[] {
   const system = getScoringSystem(game);
-  const opponentName = getDistinctName(game.teams, getOpponent(side));
   return [
     ...system.events.flatMap(({ type, label }) => [
       { value: type, label },
       ...listScoreKinds(system, type).map((kind) => ({
         value: kind.type,
-        label: kind.isByOpponent
-          ? `${kind.label} by ${opponentName}`
-          : (kind.shortLabel ?? kind.label),
+        label: formatScoreKind(game, side, kind),
       })),
     ]),
     ...listEditableCounterTypes(game).map((type) => ({

@@ -19,17 +19,17 @@ import { markIdleTimeAsBreak } from './checkActions';
 
 // The answer "It was half-time".
 
-/** Plays for twice `minuteCount` minutes and ends with a goal. */
-function playToGoal(stores, minuteCount = 10) {
+/** Tracks twice `minuteCount` minutes and ends with a goal. */
+function recordPossessionAndGoal(stores, minuteCount = 10) {
   pausePossession(stores);
   sharePossession(stores, minuteCount);
   recordEvents(stores, 1, 'goal');
 }
 
-/** Plays for 20 minutes, and leaves the clock running through a break of `idleMs`. */
+/** Tracks 20 minutes, and leaves the clock running through a break of `idleMs`. */
 function startForgottenBreak(setup = {}, idleMs = 15 * MINUTE) {
   const stores = startTestGame(setup);
-  playToGoal(stores);
+  recordPossessionAndGoal(stores);
   leaveClockRunning(stores, idleMs);
   return stores;
 }
@@ -47,7 +47,7 @@ describe('in a finished game whose first half was never ended', () => {
 
   beforeEach(() => {
     stores = startForgottenBreak();
-    playToGoal(stores, 8);
+    recordPossessionAndGoal(stores, 8);
     endLiveGame(stores);
     answerBreak(stores);
   });
@@ -74,7 +74,7 @@ test('during the break, it stops the clock and the status reads Half-time', () =
 
 test('during the second half, the clock keeps running', () => {
   const stores = startForgottenBreak();
-  playToGoal(stores, 1);
+  recordPossessionAndGoal(stores, 1);
 
   answerBreak(stores);
 
@@ -83,7 +83,7 @@ test('during the second half, the clock keeps running', () => {
 
 test('after a late End half, the second half is in play', () => {
   const stores = startForgottenBreak();
-  playToGoal(stores, 1);
+  recordPossessionAndGoal(stores, 1);
   endLivePeriod(stores);
 
   answerBreak(stores);
@@ -93,9 +93,9 @@ test('after a late End half, the second half is in play', () => {
 
 test('the events before a late End half join those after it', () => {
   const stores = startForgottenBreak();
-  playToGoal(stores, 1);
+  recordPossessionAndGoal(stores, 1);
   endLivePeriod(stores);
-  playToGoal(stores, 4);
+  recordPossessionAndGoal(stores, 4);
 
   answerBreak(stores);
 
@@ -104,9 +104,9 @@ test('the events before a late End half join those after it', () => {
 
 test('when a whole quarter follows the break, each later quarter moves on', () => {
   const stores = startForgottenBreak({ regulationPeriodCount: 4 });
-  playToGoal(stores);
+  recordPossessionAndGoal(stores);
   endLivePeriod(stores);
-  playToGoal(stores);
+  recordPossessionAndGoal(stores);
 
   answerBreak(stores);
 
@@ -116,7 +116,7 @@ test('when a whole quarter follows the break, each later quarter moves on', () =
 test('three ended quarters become four, with no overtime', () => {
   const stores = startForgottenBreak({ regulationPeriodCount: 4 });
   for (let count = 0; count < 3; count += 1) {
-    playToGoal(stores);
+    recordPossessionAndGoal(stores);
     endLivePeriod(stores);
   }
 
@@ -128,10 +128,10 @@ test('three ended quarters become four, with no overtime', () => {
 
 test('after a stray possession tap at half-time, the second half starts at the next tap', () => {
   const stores = startTestGame();
-  playToGoal(stores);
+  recordPossessionAndGoal(stores);
   endLivePeriod(stores);
   leaveClockRunning(stores, 15 * MINUTE);
-  playToGoal(stores, 1);
+  recordPossessionAndGoal(stores, 1);
 
   answerBreak(stores);
 
@@ -149,14 +149,14 @@ describe('it is not offered', () => {
 
   test('when no later period is free', () => {
     const stores = startForgottenBreak();
-    playToGoal(stores);
+    recordPossessionAndGoal(stores);
     endLivePeriod(stores);
-    playToGoal(stores);
+    recordPossessionAndGoal(stores);
 
     expect(isBreakOffered(stores)).toBe(false);
   });
 
-  test('when the game ended with no play after the spell', () => {
+  test('when the game ended with no tap after the spell', () => {
     const stores = startForgottenBreak();
     endLiveGame(stores);
 
@@ -167,7 +167,7 @@ describe('it is not offered', () => {
     const stores = startTestGame();
     recordEvents(stores, 1, 'passComplete');
     leaveClockRunning(stores, 15 * MINUTE);
-    playToGoal(stores);
+    recordPossessionAndGoal(stores);
 
     expect(isBreakOffered(stores)).toBe(false);
   });

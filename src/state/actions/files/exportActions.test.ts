@@ -1,7 +1,8 @@
 import { buildSetup, buildTeams } from '../../../../test/support/builders';
-import { createClubStores, listCsvCells } from '../../../../test/support/clubFixture';
+import { createClubStores } from '../../../../test/support/clubFixture';
 import { MINUTE, setReadOnly, START_TIME } from '../../../../test/support/createTestPhone';
 import { dumpDatabase } from '../../../../test/support/databaseProbes';
+import { listCsvCells } from '../../../../test/support/readCsv';
 import {
   createTestTask,
   exportBackupText,

@@ -22,7 +22,7 @@ interface HistoryExport {
   damagedCount: number;
 }
 
-export interface BackupExport extends HistoryExport {
+interface BackupExport extends HistoryExport {
   savedAt: number;
   gameIds: string[];
 }

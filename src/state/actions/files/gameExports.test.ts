@@ -1,12 +1,9 @@
 import { buildGame, buildTeams } from '../../../../test/support/builders';
-import {
-  createClubStores,
-  launchScenarioStores,
-  listCsvCells,
-  parseCsvRows,
-  recordPlayerEvent,
-} from '../../../../test/support/clubFixture';
+import { createClubStores } from '../../../../test/support/clubFixture';
 import { SECOND, START_TIME } from '../../../../test/support/createTestPhone';
+import { launchScenarioStores } from '../../../../test/support/launchScenarioStores';
+import { recordPlayerEvent } from '../../../../test/support/playerSteps';
+import { listCsvCells, parseCsvRows } from '../../../../test/support/readCsv';
 import {
   getLiveGame,
   holdPossession,
@@ -22,7 +19,6 @@ import { incrementCount } from '../corrections/correctionActions';
 import { endLiveGame, endLivePeriod } from '../live/liveActions';
 import { undoLastEvent } from '../live/undoActions';
 import { saveSettings } from '../settingsActions';
-import { addPlayer } from '../teams/rosterActions';
 import { exportGameEvents, exportGamePlayers, exportGameTotals } from './gameExports';
 
 const LEADING_HEADERS = 'Game ID,Date,Sport,Status,Team,Opponent,Period';
@@ -182,9 +178,8 @@ test('an event names its player and its assist', () => {
 
 test('a players file has a fraction as two columns, and a row for no player', () => {
   const stores = startTestGame({ scoringSystemId: 'basketball' });
-  const maya = addPlayer(stores, 'Hawks', { shirtNumber: '7', name: 'Maya' });
-  recordPlayerEvent(stores, 'threePointer', maya);
-  recordPlayerEvent(stores, 'twoPointerMiss', maya);
+  recordPlayerEvent(stores, 1, 'threePointer', 'Maya #7');
+  recordPlayerEvent(stores, 1, 'twoPointerMiss', 'Maya #7');
   recordEvents(stores, 1, 'twoPointer');
   const headers = ['Player', 'Field goal (scored)', 'Field goal (attempts)', 'Points'];
 

@@ -1,7 +1,7 @@
 import { buildSetup, buildTeams, SPECIAL_CHARACTER_NAMES } from '../../../../test/support/builders';
-import { launchScenarioStores } from '../../../../test/support/clubFixture';
 import { DAY, MINUTE, START_TIME } from '../../../../test/support/createTestPhone';
 import { dumpDatabase } from '../../../../test/support/databaseProbes';
+import { launchScenarioStores } from '../../../../test/support/launchScenarioStores';
 import {
   AUTOMATIC_POSSESSION,
   createTestTask,

@@ -25,7 +25,7 @@ import { mapInBatches, TaskAbortedError, type Task } from '../../../serializatio
 import { readClock } from '../../clock';
 import { getInitialSelectedSide, getUnfinishedGame, type Stores } from '../../stores';
 import { invalidateQueries } from '../../writes/gameChanges';
-import { publishStoreSnapshot, readStoreSnapshot } from '../../writes/storeSnapshot';
+import { commitAndReload } from '../../writes/reloadStores';
 
 export interface RestoreResult {
   restoredCount: number;
@@ -50,13 +50,11 @@ function mergeSettings({ settingsStore, rosterStore }: Stores, selection: Backup
 /** Writes everything but the games, which refer to it. */
 function restoreHeader(stores: Stores, selection: Backup): void {
   const { database } = stores;
-  const snapshot = runInTransaction(database, () => {
+  commitAndReload(stores, () => {
     selection.competitions.forEach((competition) => upsertCompetition(database, competition));
     selection.players.forEach((player) => upsertPlayer(database, player));
     updateSettings(database, mergeSettings(stores, selection));
-    return readStoreSnapshot(stores);
   });
-  publishStoreSnapshot(stores, snapshot);
 }
 
 /** Only one game can be unfinished, so a second one arrives incomplete. It never becomes a result. */

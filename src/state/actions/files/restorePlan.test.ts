@@ -1,6 +1,7 @@
 import { buildSetup } from '../../../../test/support/builders';
 import { createClubStores } from '../../../../test/support/clubFixture';
 import { dumpDatabase } from '../../../../test/support/databaseProbes';
+import { getPlayers } from '../../../../test/support/playerSteps';
 import {
   deleteEverything,
   exportBackupText,
@@ -22,10 +23,6 @@ const ROSTER = ['Maya Reyes #00', 'Luca Bell', 'Zoe #9'];
 let source;
 let gameId;
 let text;
-
-function getPlayers(stores) {
-  return stores.rosterStore.getState().players;
-}
 
 function listPlayerNames(stores) {
   return getPlayers(stores).map(formatPlayer);

@@ -22,8 +22,8 @@ import {
 
 const FIVE_SETS = { scoringSystemId: 'volleyball', regulationPeriodCount: 5 };
 
-/** Plays and ends `periodCount` periods of 10 minutes, each of which starts with an event. */
-function playPeriods(stores, periodCount, type = 'goal') {
+/** Tracks and ends `periodCount` periods of 10 minutes, each of which starts with an event. */
+function recordPeriods(stores, periodCount, type = 'goal') {
   for (let index = 0; index < periodCount; index += 1) {
     recordEvents(stores, 1, type);
     advanceTime(stores, 10 * MINUTE);
@@ -78,7 +78,7 @@ describe('setting the time played', () => {
 
   test('cannot move the start before the last event of the previous period', () => {
     const stores = startTestGame();
-    playPeriods(stores, 1);
+    recordPeriods(stores, 1);
     recordEvents(stores, 1, 'goal');
 
     setLiveTimePlayed(stores, 2, HOUR);
@@ -99,7 +99,7 @@ describe('setting the time played', () => {
 
   test('of an ended period counts back from its end', () => {
     const stores = startTestGame();
-    playPeriods(stores, 1);
+    recordPeriods(stores, 1);
     advanceTime(stores, HOUR);
     endLiveGame(stores);
 
@@ -119,7 +119,7 @@ describe('returning to the previous period', () => {
     ['Overtime', 2, '2nd 11:00'],
   ])('after %s continues its clock', (_description, periodCount, expectedTime) => {
     const stores = startTestGame();
-    playPeriods(stores, periodCount);
+    recordPeriods(stores, periodCount);
     advanceTime(stores, MINUTE);
 
     returnFromPeriod(stores, periodCount + 1);
@@ -130,7 +130,7 @@ describe('returning to the previous period', () => {
 
   test('takes the events along', () => {
     const stores = startTestGame();
-    playPeriods(stores, 1);
+    recordPeriods(stores, 1);
     recordEvents(stores, 2, 'goal');
 
     returnFromPeriod(stores, 2);
@@ -141,7 +141,7 @@ describe('returning to the previous period', () => {
 
   test('takes the running possession along', () => {
     const stores = startTestGame();
-    playPeriods(stores, 1);
+    recordPeriods(stores, 1);
     holdPossession(stores, 2, MINUTE);
 
     returnFromPeriod(stores, 2);
@@ -171,7 +171,7 @@ describe('returning to the previous period', () => {
 
   test('from an ended period renumbers the later ones', () => {
     const stores = startTestGame();
-    playPeriods(stores, 2);
+    recordPeriods(stores, 2);
     recordEvents(stores, 1, 'goal');
     endLiveGame(stores);
 
@@ -182,7 +182,7 @@ describe('returning to the previous period', () => {
 
   test('twice acts once', () => {
     const stores = startTestGame();
-    playPeriods(stores, 2);
+    recordPeriods(stores, 2);
 
     returnFromPeriod(stores, 3);
     returnFromPeriod(stores, 3);
@@ -194,7 +194,7 @@ describe('returning to the previous period', () => {
 describe('changing the number of periods', () => {
   test('turns an overtime into a regulation period', () => {
     const stores = startTestGame();
-    playPeriods(stores, 3);
+    recordPeriods(stores, 3);
 
     setRegulationPeriodCount(stores, getLiveGame(stores).id, 4);
 
@@ -203,7 +203,7 @@ describe('changing the number of periods', () => {
 
   test('is refused below the number of sets played', () => {
     const stores = startTestGame(FIVE_SETS);
-    playPeriods(stores, 4, 'point');
+    recordPeriods(stores, 4, 'point');
 
     setRegulationPeriodCount(stores, getLiveGame(stores).id, 3);
 
@@ -221,7 +221,7 @@ describe('changing the number of periods', () => {
 
   test('leaves no set after the last one', () => {
     const stores = startTestGame(FIVE_SETS);
-    playPeriods(stores, 3, 'point');
+    recordPeriods(stores, 3, 'point');
 
     setRegulationPeriodCount(stores, getLiveGame(stores).id, 3);
 

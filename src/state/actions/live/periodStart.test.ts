@@ -60,7 +60,7 @@ describe('starting a period', () => {
     expect(getLiveGame(stores).periods).toMatchObject([{ startedAt: START_TIME }]);
   });
 
-  test('outlasts the Undo of its only event', () => {
+  test('persists after the Undo of its only event', () => {
     const stores = startTestGame();
     startLivePeriod(stores);
     recordEvents(stores, 1, 'goal');

@@ -12,12 +12,12 @@ import type { PlayerDetails } from '../../../domain/players/player';
 import { addPlayerSport } from '../../../domain/players/roster';
 import { playHaptic } from '../../feedback';
 import type { Stores } from '../../stores';
-import { changeGame, writeTransition } from '../../writes/gameChanges';
-import { commitRosterChanges } from '../../writes/rosterChanges';
+import { changeGame } from '../../writes/gameChanges';
+import { changeGameAndReload } from '../../writes/reloadStores';
 
 // Each action returns the changed event, or null if its write failed or the event was removed.
 
-export interface EventKey {
+interface EventKey {
   gameId: string;
   sequence: number;
 }
@@ -77,10 +77,7 @@ export function setEventNewPlayer(
     writeNewPlayer(stores.database, { ...details, id, teamName, isRetired: false });
     return assignPlayer(game, event, field, id);
   });
-  const changes = commitRosterChanges(stores, () => [
-    writeTransition(stores, key.gameId, transition),
-  ]);
-  return confirmChange(stores, changes?.[0]);
+  return confirmChange(stores, changeGameAndReload(stores, key.gameId, transition));
 }
 
 export function setScoreKind(stores: Stores, key: EventKey, type: EventType): StatEvent | null {

@@ -1,6 +1,6 @@
 import { buildSetup } from '../../../../test/support/builders';
 import {
-  playWin,
+  recordWin,
   readCompetition,
   readListings,
   readTable,
@@ -24,7 +24,7 @@ let league;
 
 beforeEach(() => {
   stores = launchTestStores();
-  playWin(stores, 'Hawks', 'Owls', { competition: 'League' });
+  recordWin(stores, 'Hawks', 'Owls', { competition: 'League' });
   league = readCompetition(stores);
 });
 
@@ -53,7 +53,7 @@ describe('renaming a competition', () => {
   });
 
   test.each([' ', 'CUP', 'x'.repeat(31)])('to "%s" is refused', (text) => {
-    playWin(stores, 'Hawks', 'Owls', { competition: 'Cup' });
+    recordWin(stores, 'Hawks', 'Owls', { competition: 'Cup' });
 
     expect(renameCompetition(stores, league, text)).toBe(false);
     expect(listGameCompetitions()).toEqual(['Cup', 'League']);
@@ -85,8 +85,8 @@ test('changed points apply to the games already played', () => {
 
 describe('choosing games', () => {
   test('adds several at once', () => {
-    playWin(stores, 'Hawks', 'Owls');
-    playWin(stores, 'Hawks', 'Owls', { competition: 'Cup' });
+    recordWin(stores, 'Hawks', 'Owls');
+    recordWin(stores, 'Hawks', 'Owls', { competition: 'Cup' });
 
     changeCompetitionGames(stores, league, {
       added: readListings(stores).slice(0, 2),
@@ -106,7 +106,7 @@ describe('choosing games', () => {
     ['another scoring system', 'Owls', { scoringSystemId: 'netball' }],
     ['a team against itself', 'hawks', {}],
   ])('refuses a game of %s', (_description, team2Name, setup) => {
-    playWin(stores, 'Hawks', team2Name, setup);
+    recordWin(stores, 'Hawks', team2Name, setup);
 
     changeCompetitionGames(stores, league, {
       added: readListings(stores).slice(0, 1),

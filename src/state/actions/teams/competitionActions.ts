@@ -13,13 +13,13 @@ import { listEligibleResults } from '../../../domain/competitions/standings';
 import type { GameListing } from '../../../domain/game/game';
 import { sanitizeName } from '../../../domain/teams/names';
 import type { Stores } from '../../stores';
-import { writeAcrossGames } from '../../writes/writeAcrossGames';
+import { tryWriteAndReload } from '../../writes/reloadStores';
 
 // Each action returns false if its write failed or its input is refused.
 
 export function renameCompetition(stores: Stores, competition: Competition, text: string): boolean {
   const { database } = stores;
-  return writeAcrossGames(stores, () => {
+  return tryWriteAndReload(stores, () => {
     const others = selectCompetitions(database).filter(({ name }) => name !== competition.name);
     if (findCompetitionNameError(text, others) !== null) {
       return false;
@@ -34,10 +34,9 @@ export function changeTableRules(
   competition: Competition,
   changes: Partial<TableRules>,
 ): boolean {
-  return writeAcrossGames(stores, () => {
+  return tryWriteAndReload(stores, () => {
     const rules = { ...competition.rules, ...changes };
     updateCompetition(stores.database, competition.name, { ...competition, rules });
-    return true;
   });
 }
 
@@ -55,7 +54,7 @@ export function changeCompetitionGames(
   if (listEligibleResults(competition, added).length < added.length) {
     return false;
   }
-  return writeAcrossGames(stores, () => {
+  return tryWriteAndReload(stores, () => {
     updateCompetitionOfGames(
       stores.database,
       added.map(({ id }) => id),
@@ -66,14 +65,10 @@ export function changeCompetitionGames(
       removed.map(({ id }) => id),
       null,
     );
-    return true;
   });
 }
 
 /** Its games stay, in no competition. */
 export function removeCompetition(stores: Stores, { name }: Competition): boolean {
-  return writeAcrossGames(stores, () => {
-    deleteCompetition(stores.database, name);
-    return true;
-  });
+  return tryWriteAndReload(stores, () => deleteCompetition(stores.database, name));
 }

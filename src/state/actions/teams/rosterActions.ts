@@ -10,14 +10,15 @@ import { changeSetup } from '../../../domain/setup/gameSetup';
 import { isSameName } from '../../../domain/teams/names';
 import { replaceTeam } from '../../../domain/teams/team';
 import type { Stores } from '../../stores';
-import { changeGameAndRosters, tryRosterWrite } from '../../writes/rosterChanges';
+import { changeGameAndReload, tryWriteAndReload } from '../../writes/reloadStores';
 import { saveSettings } from '../settingsActions';
 
 // Each action returns false or null if its write failed.
 
 export function addPlayer(stores: Stores, teamName: string, details: PlayerDetails): Player | null {
   const player = { ...details, id: stores.services.createId(), teamName, isRetired: false };
-  return tryRosterWrite(stores, () => writeNewPlayer(stores.database, player)) ? player : null;
+  const isSaved = tryWriteAndReload(stores, () => writeNewPlayer(stores.database, player));
+  return isSaved ? player : null;
 }
 
 export function editPlayer(
@@ -25,14 +26,14 @@ export function editPlayer(
   player: Player,
   changes: Partial<Pick<Player, 'shirtNumber' | 'name' | 'isRetired'>>,
 ): boolean {
-  return tryRosterWrite(stores, () =>
+  return tryWriteAndReload(stores, () =>
     writePlayerChange(stores.database, { ...player, ...changes }),
   );
 }
 
 /** Gives every event of `duplicate` to `player`, and deletes `duplicate`. */
 export function mergePlayers(stores: Stores, duplicate: Player, player: Player): boolean {
-  return tryRosterWrite(stores, () => {
+  return tryWriteAndReload(stores, () => {
     deletePlayer(stores.database, duplicate, player.id);
     writePlayerChange(stores.database, {
       ...player,
@@ -45,7 +46,7 @@ export function mergePlayers(stores: Stores, duplicate: Player, player: Player):
 
 /** Deletes the player and keeps their events. */
 export function removePlayer(stores: Stores, player: Player): boolean {
-  return tryRosterWrite(stores, () => deletePlayer(stores.database, player, null));
+  return tryWriteAndReload(stores, () => deletePlayer(stores.database, player, null));
 }
 
 export function setAutoAsk(stores: Stores, teamName: string, isAutoAsk: boolean): boolean {
@@ -64,7 +65,7 @@ export function nameGameTeam(
   side: Side,
   name: string,
 ): Game | null {
-  const change = changeGameAndRosters(stores, gameId, (game) =>
+  const change = changeGameAndReload(stores, gameId, (game) =>
     changeSetup(game, { teams: replaceTeam(game.teams, side, { ...game.teams[side], name }) }),
   );
   return change?.game ?? null;

@@ -1,6 +1,6 @@
 import { buildSetup, buildTeams } from '../../../../test/support/builders';
 import {
-  playWin,
+  recordWin,
   readCompetition,
   readListings,
   readTable,
@@ -20,7 +20,7 @@ let stores;
 
 beforeEach(() => {
   stores = launchTestStores();
-  playWin(stores, 'Hawks', 'Owls', IN_LEAGUE);
+  recordWin(stores, 'Hawks', 'Owls', IN_LEAGUE);
 });
 
 function listFixtures() {
@@ -32,7 +32,7 @@ function setAdjustments(...adjustments) {
 }
 
 test('a rename covers every spelling, on either side', () => {
-  playWin(stores, 'Bears', 'HAWKS');
+  recordWin(stores, 'Bears', 'HAWKS');
 
   renameTeam(stores, HAWKS, 'Eagles');
 
@@ -55,7 +55,7 @@ test('the next tap in the live game keeps the new name', () => {
 });
 
 test('a merge keeps the existing team’s spelling', () => {
-  playWin(stores, 'Eagles FC', 'Bears');
+  recordWin(stores, 'Eagles FC', 'Bears');
 
   renameTeam(stores, HAWKS, 'eagles fc');
 
@@ -111,7 +111,7 @@ test('a change of letter case does not double a deduction', () => {
 });
 
 test('a merge adds up the two teams’ adjustments', () => {
-  playWin(stores, 'Eagles', 'Owls', IN_LEAGUE);
+  recordWin(stores, 'Eagles', 'Owls', IN_LEAGUE);
   setAdjustments({ teamName: 'Hawks', points: -1 }, { teamName: 'Eagles', points: -2 });
 
   renameTeam(stores, HAWKS, 'Eagles');

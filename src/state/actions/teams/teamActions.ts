@@ -11,7 +11,7 @@ import { getNameKey } from '../../../domain/teams/names';
 import { planTeamRename } from '../../../domain/teams/teamRename';
 import type { Database } from '../../../services/Database';
 import type { Stores } from '../../stores';
-import { writeAcrossGames } from '../../writes/writeAcrossGames';
+import { tryWriteAndReload } from '../../writes/reloadStores';
 
 function moveAdjustments(database: Database, oldName: string, newName: string): void {
   for (const competition of selectCompetitions(database)) {
@@ -28,7 +28,7 @@ function moveAdjustments(database: Database, oldName: string, newName: string): 
  */
 export function renameTeam(stores: Stores, nameKey: string, text: string): boolean {
   const { database } = stores;
-  return writeAcrossGames(stores, () => {
+  return tryWriteAndReload(stores, () => {
     const { listings } = selectGameList(database);
     const { name, error } = planTeamRename(listings, nameKey, text);
     const appearances = listings

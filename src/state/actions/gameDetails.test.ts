@@ -9,8 +9,7 @@ import {
 } from '../../../test/support/storeSteps';
 import { getWinner } from '../../domain/game/score';
 import { putBackEvent } from './corrections/putBackActions';
-import { setGameDate, setShootout } from './editGameActions';
-import { changeGameSetup } from './gameActions';
+import { changeGameSetup, setGameDate, setShootout } from './gameActions';
 import { endLiveGame } from './live/liveActions';
 import { undoLastEvent } from './live/undoActions';
 
