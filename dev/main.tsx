@@ -3,10 +3,11 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../src/app/App';
 import type { Database } from '../src/services/Database';
 import { browserClock, createBrowserServices } from './createBrowserServices';
+import { keepFocusAfterTouch } from './keepFocusAfterTouch';
 import { measureTransactions } from './measureTransactions';
-import './preview.css';
 import { loadScenario } from './scenarios';
 import { wrapLocalStorageDatabase, wrapWasmDatabase } from './wasmDatabase';
+import './preview.css';
 
 const sqlite = await initializeSqlite();
 const parameters = new URLSearchParams(location.search);
@@ -22,6 +23,7 @@ const database = parameters.has('timeTransactions')
   ? measureTransactions(createDatabase())
   : createDatabase();
 const services = createBrowserServices(() => database);
+keepFocusAfterTouch();
 
 // The benchmark measures the launch from this mark, which excludes generating the sample games.
 performance.mark('appLaunch');
