@@ -146,7 +146,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surface,
   },
