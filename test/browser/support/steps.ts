@@ -21,12 +21,18 @@ export async function openScenario(page, scenario) {
   await page.evaluate(() => document.fonts.ready);
 }
 
+/** A tap resolves before React has rendered its result. An idle page has no render pending. */
+export async function waitUntilIdle(page) {
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve())));
+}
+
 /** Opens one of `STATES`, with Reduce Motion on so that it is not captured mid-transition. */
 export async function openState(page, [scenario, ...steps]) {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openScenario(page, scenario);
   for (const step of steps) {
     await (typeof step === 'string' ? tapControls(page, step) : step(page));
+    await waitUntilIdle(page);
   }
 }
 

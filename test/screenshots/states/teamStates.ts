@@ -1,3 +1,4 @@
+import { pressBack } from '../../browser/support/steps';
 import { fillField, scrollTo, tapButton } from '../stateSteps';
 
 const TEAM_PAGE = ['tab.teams', 'teams.teamRow'];
@@ -25,4 +26,11 @@ export const TEAM_STATES = {
   'team-results-only': ['league&games=0&players=0', 'tab.teams', tapButton(/^Harbour City/)],
   'team-idle-clock': ['manyIdleSpells', ...TEAM_PAGE, scrollTo('team.idleGame')],
   'team-rename': ['season', ...TEAM_PAGE, 'team.rename', fillField('dialog.name', 'owls')],
+  'team-rename-discard': [
+    'season&games=1',
+    ...TEAM_PAGE,
+    'team.rename',
+    fillField('dialog.name', 'Eagles'),
+    pressBack,
+  ],
 };
