@@ -36,7 +36,7 @@ async function renderShareSheet(game = GAME) {
   return shareService;
 }
 
-/** Returns the cells of `columns` for each row of the last shared file. */
+/** Returns the cells of `headers` for each row of the last shared file. */
 function readSharedCsv(shareService, headers) {
   const [file] = shareService.shareFile.mock.lastCall;
   return listCsvCells(file, headers);

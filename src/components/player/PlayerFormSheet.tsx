@@ -31,7 +31,9 @@ export function PlayerFormSheet({
 
   function handleSave(): void {
     const details = form.submit();
-    submitSheet(() => details !== null && onSave(details));
+    if (details) {
+      submitSheet(() => onSave(details));
+    }
   }
 
   return (

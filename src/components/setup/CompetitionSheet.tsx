@@ -33,7 +33,9 @@ export function CompetitionSheet({ setup, onSelect }: CompetitionSheetProps): Re
 
   function pickName(name: string | null): void {
     setText(name ?? '');
-    submitSheet(() => findError(name) === null && onSelect(name) !== false);
+    if (findError(name) === null) {
+      submitSheet(() => onSelect(name) !== false);
+    }
   }
 
   return (

@@ -25,6 +25,9 @@ export const SCORING_SYSTEMS: ScoringSystem[] = [
   POINTS,
 ];
 
+/** The system of a game whose label names no one sport. */
+export const DEFAULT_SYSTEM_ID = GOALS.id;
+
 /** Returns the system of a game, a setup or a competition. */
 export function getScoringSystem({ scoringSystemId }: { scoringSystemId: string }): ScoringSystem {
   const system = SCORING_SYSTEMS.find(({ id }) => id === scoringSystemId);

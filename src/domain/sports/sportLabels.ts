@@ -1,6 +1,5 @@
 import type { Sport } from './scoringSystem';
-import { SCORING_SYSTEMS } from './scoringSystems';
-import { GOALS } from './systems/goals';
+import { DEFAULT_SYSTEM_ID, SCORING_SYSTEMS } from './scoringSystems';
 
 export interface KnownSport extends Sport {
   scoringSystemId: string;
@@ -39,7 +38,7 @@ export function findSport(label: string | null): KnownSport | null {
   return otherSports.length === 0 ? sport : null;
 }
 
-/** Returns the id of the system that `label` gives. A label that names no one sport gives Goals. */
+/** Returns the id of the system that `label` gives. */
 export function getLabelSystemId(label: string | null): string {
-  return findSport(label)?.scoringSystemId ?? GOALS.id;
+  return findSport(label)?.scoringSystemId ?? DEFAULT_SYSTEM_ID;
 }

@@ -14,7 +14,7 @@ import { getMinRegulationPeriodCount } from '../../domain/game/lifecycle';
 import { isResult } from '../../domain/game/score';
 import { canHaveShootout } from '../../domain/game/shootout';
 import { getPeriodNoun, getPeriodPhrase } from '../../domain/periods/periods';
-import { canChangeScoringSystem, type SetupChanges } from '../../domain/setup/gameSetup';
+import { canChangeScoringSystem, type SetupChanges } from '../../domain/setup/setupChanges';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { changeGameSetup, setGameDate, setShootout } from '../../state/actions/gameActions';
 import { setRegulationPeriodCount } from '../../state/actions/live/periodActions';

@@ -4,10 +4,9 @@ import { ICONS } from '../../components/game/icons';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { DoneButton, StackTitleBar } from '../../components/TitleBar';
 import { getUsualPeriodCount } from '../../domain/setup/setupOptions';
-import { SCORING_SYSTEMS } from '../../domain/sports/scoringSystems';
+import { DEFAULT_SYSTEM_ID, SCORING_SYSTEMS } from '../../domain/sports/scoringSystems';
 import { findSport } from '../../domain/sports/sportLabels';
 import { suggestSports } from '../../domain/sports/sportSuggestions';
-import { GOALS } from '../../domain/sports/systems/goals';
 import { isLiveGameInStack } from '../../navigation/navigation';
 import { useNavigationState } from '../../navigation/NavigationContext';
 import { useGameList } from '../../state/queries/useGameList';
@@ -63,11 +62,12 @@ function SelectableTopics(): ReactNode {
   const option =
     SPORT_OPTIONS.find(({ value }) => value === sport) ??
     SPORT_OPTIONS.find(
-      ({ scoringSystemId }) => scoringSystemId === (latestGame?.scoringSystemId ?? GOALS.id),
+      ({ scoringSystemId }) =>
+        scoringSystemId === (latestGame?.scoringSystemId ?? DEFAULT_SYSTEM_ID),
     );
   const choice = {
     sport: option?.value ?? null,
-    scoringSystemId: option?.scoringSystemId ?? GOALS.id,
+    scoringSystemId: option?.scoringSystemId ?? DEFAULT_SYSTEM_ID,
   };
   return (
     <>

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { AutomaticPossessionRow } from '../../components/setup/AutomaticPossessionRow';
 import { CountersRow } from '../../components/setup/CountersRow';
 import { LayoutPicker } from '../../components/setup/LayoutPicker';
-import type { SetupChanges } from '../../domain/setup/gameSetup';
+import type { SetupChanges } from '../../domain/setup/setupChanges';
 import { supportsAutomaticPossession } from '../../domain/setup/setupOptions';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { changeLiveSetup } from '../../state/actions/live/liveActions';

@@ -29,7 +29,7 @@ function formatDetails(game: Game, dateStyle: DateStyle): string {
   return joinDetails(formatDateTime(game.playedAt, dateStyle), game.sport, game.competition);
 }
 
-/** Returns the score, the status and the number of plays, which tells equal scores apart. */
+/** Returns the score, the status and the number of events, which tells equal scores apart. */
 function listCopyLines(game: Game | null): [score: string, ...details: string[]] {
   if (!game) {
     return [NO_VALUE, 'Damaged'];

@@ -64,6 +64,7 @@ export function PlayersCard({ identity, games, filter }: PlayersCardProps): Reac
   }
   const { columns, rows } = boxScore;
   const isCollapsed = !isExpanded && rows.length > COLLAPSED_ROW_COUNT + 1;
+  const expandLabel = `Show ${rows.length - COLLAPSED_ROW_COUNT} more`;
   return (
     <Card
       title="Players"
@@ -98,13 +99,13 @@ export function PlayersCard({ identity, games, filter }: PlayersCardProps): Reac
           <>
             <Divider />
             <Pressable
-              label={`Show ${rows.length - COLLAPSED_ROW_COUNT} more`}
+              label={expandLabel}
               onPress={() => setIsExpanded(true)}
               feedback="opacity"
               style={styles.link}
               testID="team.morePlayers"
             >
-              <Text variant="labelSmall">{`Show ${rows.length - COLLAPSED_ROW_COUNT} more`}</Text>
+              <Text variant="labelSmall">{expandLabel}</Text>
             </Pressable>
           </>
         )}

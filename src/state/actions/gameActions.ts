@@ -7,7 +7,7 @@ import type { GameSetup } from '../../domain/game/game';
 import type { GameChange } from '../../domain/game/gameChange';
 import { closeReplacedGame, createGame, reopenGame } from '../../domain/game/lifecycle';
 import { mapSides, type BySide } from '../../domain/game/sides';
-import { changeSetup, type SetupChanges } from '../../domain/setup/gameSetup';
+import { changeSetup, type SetupChanges } from '../../domain/setup/setupChanges';
 import { readClock } from '../clock';
 import { getInitialSelectedSide, getUnfinishedGame, type Stores } from '../stores';
 import { changeGame, commitChanges, writeTransition } from '../writes/gameChanges';

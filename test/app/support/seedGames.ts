@@ -28,7 +28,7 @@ export function advanceClock(durationMs) {
   return (stores) => stores.services.clock.advanceTime(durationMs);
 }
 
-/** Gives `team` possession and advances the clock, which is left running. */
+/** Gives `side` possession and advances the clock, which is left running. */
 export function holdPossession(side, durationMs) {
   return (stores) => {
     setPossession(stores, side);

@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { countTypes, getEventCounts } from '../../game/eventCounts';
 import { mapSides, SIDES, type Side } from '../../game/sides';
+import { PASSES_COMPLETED } from '../../sports/passes';
 import { getScoringSystem } from '../../sports/scoringSystems';
 import type { GameAnalysis } from '../gameAnalysis';
 import {
@@ -33,7 +34,7 @@ export function listComparedMetrics({ game, tracking }: GameAnalysis): ComparedM
   const metrics = [POSSESSION_PCT, ...listEventMetrics(game)];
   const headlineMetrics = getScoringSystem(game)
     // The number of passes only restates possession.
-    .headlineKeys.filter((key) => !(key === 'passesCompleted' && tracking[1].possession))
+    .headlineKeys.filter((key) => !(key === PASSES_COMPLETED.key && tracking[1].possession))
     .flatMap((key) => metrics.filter((metric) => metric.key === key));
   return [...headlineMetrics, ...metrics.filter(({ group }) => group === 'counters')];
 }

@@ -9,7 +9,7 @@ import {
 } from '../../../domain/game/possession';
 import { addLiveEvent } from '../../../domain/game/recording';
 import type { BySide, Side } from '../../../domain/game/sides';
-import { changeSetup, type SetupChanges } from '../../../domain/setup/gameSetup';
+import { changeSetup, type SetupChanges } from '../../../domain/setup/setupChanges';
 import { getEventDefinition } from '../../../domain/sports/eventDefinitions';
 import { getScoringSystem } from '../../../domain/sports/scoringSystems';
 import type { HapticPattern } from '../../../services/device';

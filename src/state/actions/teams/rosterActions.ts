@@ -6,7 +6,7 @@ import {
 import type { Game } from '../../../domain/game/game';
 import type { Side } from '../../../domain/game/sides';
 import type { Player, PlayerDetails } from '../../../domain/players/player';
-import { changeSetup } from '../../../domain/setup/gameSetup';
+import { changeSetup } from '../../../domain/setup/setupChanges';
 import { isSameName } from '../../../domain/teams/names';
 import { replaceTeam } from '../../../domain/teams/team';
 import type { Stores } from '../../stores';
