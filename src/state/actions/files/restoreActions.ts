@@ -26,6 +26,7 @@ import { readClock } from '../../clock';
 import { getInitialSelectedSide, getUnfinishedGame, type Stores } from '../../stores';
 import { invalidateQueries } from '../../writes/gameChanges';
 import { commitAndReload } from '../../writes/reloadStores';
+import { transferRestoredPlayers } from './restoredPlayers';
 
 export interface RestoreResult {
   restoredCount: number;
@@ -120,6 +121,7 @@ export async function restoreSelection(
       restoreGame(stores, game);
       restoredCount += 1;
     });
+    transferRestoredPlayers(stores);
     return { restoredCount, stopCause: null };
   } catch (error) {
     if (error instanceof TaskAbortedError) {
