@@ -50,8 +50,9 @@ function getTimestamp(item: RowItem): number {
   return item.kind === 'event' ? item.event.occurredAt : item.segment.startedAt;
 }
 
+/** In a restored game, an event and a segment can have the same sequence. */
 export function getTimelineItemKey(item: TimelineItem): string {
-  return item.kind === 'divider' ? `divider.${item.period}` : String(getRow(item).sequence);
+  return `${item.kind}.${item.kind === 'divider' ? item.period : getRow(item).sequence}`;
 }
 
 function createSegmentItem(segment: PossessionSegment): SegmentItem {

@@ -1,22 +1,27 @@
 import { buildGame, buildSetup } from '../../../test/support/builders';
+import { sharePossession } from '../../../test/support/clockSteps';
 import { MINUTE, SECOND } from '../../../test/support/createTestPhone';
 import { changeEventAt, changeSegmentAt, recordPasses } from '../../../test/support/repairSteps';
 import {
   advanceTime,
+  exportBackupText,
   getLiveGame,
   holdPossession,
+  launchTestStores,
   readRecord,
   recordEvents,
+  restoreBackupText,
   startTestGame,
 } from '../../../test/support/storeSteps';
 import { formatScoreParts } from '../../domain/formatting/formatScore';
 import { createCounters } from '../../domain/setup/gameCounters';
 import { formatEventTime } from '../../domain/timeline/timeline';
 import { listTimelineFilters } from '../../domain/timeline/timelineFilters';
-import { buildTimeline } from '../../domain/timeline/timelineItems';
+import { buildTimeline, getTimelineItemKey } from '../../domain/timeline/timelineItems';
 import {
   editTimelineEvent,
   incrementCount,
+  removeTimelineEvent,
   removeTimelineSegment,
 } from '../actions/corrections/correctionActions';
 import {
@@ -223,4 +228,18 @@ describe("an event's time", () => {
 
     expect(readTimes(stores)).toEqual(['Added later']);
   });
+});
+
+test('a removed event and a removed segment of a restored game have different keys', async () => {
+  const source = startTestGame();
+  recordEvents(source, 1, 'goal');
+  sharePossession(source, 1);
+  changeEventAt(source, 0, removeTimelineEvent);
+  changeSegmentAt(source, 0, removeTimelineSegment);
+  const stores = launchTestStores();
+  await restoreBackupText(stores, await exportBackupText(source));
+
+  const [, ...rowKeys] = buildTimeline(readRecord(stores), 'removed').map(getTimelineItemKey);
+
+  expect(new Set(rowKeys).size).toBe(2);
 });
