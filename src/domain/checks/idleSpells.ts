@@ -71,7 +71,7 @@ export function listSegmentSpells(
  */
 export function listIdleSpells(record: GameRecord, timestamp: number): IdleSpell[] {
   const { game, segments } = record;
-  if (!hasTimeForBothSides(game, timestamp)) {
+  if (getScoringSystem(game).hasNoPossession || !hasTimeForBothSides(game, timestamp)) {
     return [];
   }
   // A kept start lies inside its spell when the last tap was Undo, which leaves no timed row.

@@ -1,4 +1,10 @@
 import {
+  leaveClockRunning,
+  readOpenCheck,
+  sharePossession,
+} from '../../../test/support/clockSteps';
+import { MINUTE } from '../../../test/support/createTestPhone';
+import {
   getLiveGame,
   holdPossession,
   readRecord,
@@ -115,6 +121,16 @@ describe('a change of scoring system', () => {
     holdPossession(stores, 1, 5000);
 
     expect(applyChanges(stores, { scoringSystemId: 'volleyball' }).openSegment).toBeNull();
+  });
+
+  test('to one without possession leaves no idle time to ask about', () => {
+    const stores = startTestGame();
+    sharePossession(stores, 1);
+    leaveClockRunning(stores, 20 * MINUTE);
+
+    applyChanges(stores, { scoringSystemId: 'volleyball' });
+
+    expect(readOpenCheck(stores)).toBeNull();
   });
 
   test('keeps only the undone events that the new system defines', () => {

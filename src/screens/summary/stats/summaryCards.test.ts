@@ -1,7 +1,9 @@
 import { readAnalysis, recordCounts, recordScores } from '../../../../test/support/analysisSteps';
 import { BASKETBALL_SETUP, VOLLEYBALL_SETUP } from '../../../../test/support/builders';
+import { sharePossession } from '../../../../test/support/clockSteps';
 import { MINUTE } from '../../../../test/support/createTestPhone';
-import { holdPossession, startTestGame } from '../../../../test/support/storeSteps';
+import { getLiveGame, holdPossession, startTestGame } from '../../../../test/support/storeSteps';
+import { changeGameSetup } from '../../../state/actions/gameActions';
 import { endLivePeriod } from '../../../state/actions/live/liveActions';
 import { listPeriodMetrics, listSummaryCards } from './summaryCards';
 
@@ -61,4 +63,13 @@ test('the table by period offers the score and what was tracked', () => {
   const analysis = readAnalysis(startTwoPeriodGame({ shotOnNet: 1 }));
 
   expect(listPeriodMetrics(analysis).map(({ label }) => label)).toEqual(['Goals', 'Shots on net']);
+});
+
+test('possession from before a change to volleyball has no card', () => {
+  const stores = startTestGame();
+  sharePossession(stores, 1);
+
+  changeGameSetup(stores, getLiveGame(stores).id, { sport: 'Volleyball' });
+
+  expect(readCards(stores)).not.toContain('possession');
 });

@@ -63,7 +63,8 @@ export function listSummaryCards(analysis: GameAnalysis, scope: ScopeStatistics)
   const hasData = (group: RowGroup): boolean =>
     listRowMetrics(analysis, group).some(({ key }) => hasValue(key));
   const groups = EVENT_GROUPS.filter((group) => listRowMetrics(analysis, group).length > 0);
-  const hasPossessionTime = hasValue('possessionMs');
+  // A game keeps the time that it had before its scoring system changed.
+  const hasPossessionTime = hasValue('possessionMs') && !getScoringSystem(game).hasNoPossession;
   const hasAnyData = game.periodCounts.length > 0 || tracking[1].possession;
   const showsUntrackedRows = getScoringSystem(game).metrics.some((row) => row.isShownUntracked);
 
