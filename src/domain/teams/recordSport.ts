@@ -63,3 +63,15 @@ export function isSameSport(first: SportSetup, second: SportSetup): boolean {
     ? getRecordSport(first).key === getRecordSport(second).key
     : getRecordSystemId(first) === getRecordSystemId(second);
 }
+
+/**
+ * Returns those of a team's `games`, which are newest first, that share the sport of `game`. With no
+ * label, that is the latest sport of its scoring system.
+ */
+export function listSameSportGames<Game extends SportSetup>(
+  games: Game[],
+  game: SportSetup,
+): Game[] {
+  const labelledGame = [game, ...games].find((other) => other.sport && isSameSport(other, game));
+  return games.filter((other) => isSameSport(other, labelledGame ?? game));
+}
