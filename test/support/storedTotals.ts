@@ -8,8 +8,10 @@ import { countPlayerEvents } from '../../src/domain/players/playerCounts';
 import { readAllRecords } from './storeSteps';
 
 /** Compares the stored totals of every finished game with a recount of its rows. */
-export function expectStoredTotalsToEqualRecount(stores) {
-  const records = readAllRecords(stores).filter(Boolean);
+export function expectStoredTotalsToEqualRecount(
+  stores,
+  records = readAllRecords(stores).filter(Boolean),
+) {
   const listTotals = selectListTotals(
     stores.database,
     records.map(({ game }) => game.id),
