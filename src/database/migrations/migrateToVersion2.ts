@@ -32,10 +32,16 @@ const COPY_EVENTS = `INSERT INTO new_stat_events
   SELECT game_id, sequence, team, type, period, occurred_at, is_voided, is_correction, NULL, NULL
   FROM stat_events`;
 
+// SQLite evaluates a correlated table expression again at each use, so the events are counted first.
+const COUNT_EVENTS = [
+  `CREATE TEMP TABLE event_counts AS
+    SELECT game_id, team, type, period, count(*) AS count FROM stat_events
+    WHERE is_voided = 0 GROUP BY game_id, team, type, period`,
+  'CREATE INDEX event_counts_by_game ON event_counts (game_id)',
+];
+
 const PERIOD_COUNTS = `(
-  WITH counts AS MATERIALIZED (
-    SELECT team, type, period, count(*) AS count FROM stat_events
-    WHERE game_id = games.id AND is_voided = 0 GROUP BY team, type, period)
+  WITH counts AS (SELECT * FROM event_counts WHERE game_id = games.id)
   SELECT json_group_array(json_object(
     '1', json((SELECT json_group_object(type, count) FROM counts WHERE team = 1 AND period = number.value)),
     '2', json((SELECT json_group_object(type, count) FROM counts WHERE team = 2 AND period = number.value))
@@ -63,7 +69,9 @@ const INSERT_TOTALS = `INSERT INTO game_totals
 
 const STATEMENTS = [
   ...VERSION_2_TABLES,
+  ...COUNT_EVENTS,
   INSERT_TOTALS,
+  'DROP TABLE event_counts',
   // Dropped before the events are copied, so that the copy reuses its pages.
   'DROP INDEX counted_events',
   COPY_GAMES,
