@@ -1,5 +1,3 @@
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 import { BUTTON_LAYOUTS, PERIOD_ORIGINS } from './game/game';
 import { SIDES, type BySide } from './game/sides';
@@ -14,8 +12,13 @@ import { TEAM_COLORS } from './teams/team';
 
 const MAX_TIMESTAMP = Date.UTC(9999, 0, 1);
 
-export function createIntegerSchema(minimum: number, maximum: number): v.GenericSchema<number> {
-  return v.pipe(v.number(), v.integer(), v.minValue(minimum), v.maxValue(maximum));
+/** One predicate rather than a pipe of four, because a list of games validates thousands of integers. */
+function createIntegerSchema(minimum: number, maximum: number): v.GenericSchema<number> {
+  return v.custom<number>(
+    (value) =>
+      typeof value === 'number' && Number.isInteger(value) && value >= minimum && value <= maximum,
+    `Expected an integer from ${minimum} to ${maximum}`,
+  );
 }
 
 export const countSchema = createIntegerSchema(0, Number.MAX_SAFE_INTEGER);
@@ -33,7 +36,8 @@ export const shirtNumberSchema = v.pipe(v.string(), v.regex(/^\d{1,3}$/));
 export const localDateTimeSchema = v.pipe(
   v.string(),
   v.regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d$/),
-  v.check((text) => isValid(parseISO(text))),
+  // An impossible date, such as 30 February, does not survive the round trip.
+  v.check((text) => new Date(`${text}Z`).toJSON() === `${text}.000Z`),
 );
 
 export function createEventTypeSchema(system: ScoringSystem): v.GenericSchema<string> {

@@ -7,7 +7,7 @@ import type { Table, TableRow } from './table';
 // `game_id`. A game's rows cross the native boundary as one JSON string of arrays, which is several
 // times faster than a statement or an object for each row.
 
-export interface ChildQuery<Row, Value> {
+interface ChildQuery<Row, Value> {
   /** SQL after WHERE. */
   clauses: string;
   parameters: SqlValue[];

@@ -23,9 +23,9 @@ const COMPETITIONS = defineTable('competitions', listFields(competitionRowSchema
 
 /** Returns the competitions in the order in which they were created, without damaged rows. */
 export function selectCompetitions(database: Database): Competition[] {
-  return database
-    .executeSql(`${COMPETITIONS.selectSql} ORDER BY rowid`)
-    .flatMap((row) => readUnlessDamaged(() => v.parse(competitionRowSchema, row)) ?? []);
+  return COMPETITIONS.selectRows(database, 'ORDER BY rowid').flatMap(
+    (row) => readUnlessDamaged(() => v.parse(competitionRowSchema, row)) ?? [],
+  );
 }
 
 /** Inserts `competition` unless one has its name, in any spelling. Returns the stored one. */

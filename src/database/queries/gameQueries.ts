@@ -26,7 +26,7 @@ function selectFirstGame(
   clauses: string,
   parameters: SqlValue[] = [],
 ): Game | null {
-  const [row] = database.executeSql(`${GAMES.selectSql} ${clauses} LIMIT 1`, parameters);
+  const [row] = GAMES.selectRows(database, `${clauses} LIMIT 1`, parameters);
   if (!row) {
     return null;
   }
@@ -50,7 +50,7 @@ export function selectUnfinishedGame(database: Database): Game | null {
 }
 
 export function selectGameRecord(database: Database, gameId: string): GameRecord | null {
-  const [row] = database.executeSql(`${GAMES.selectSql} WHERE id = ?`, [gameId]);
+  const [row] = GAMES.selectRows(database, 'WHERE id = ?', [gameId]);
   return row ? readUnlessDamaged(() => selectRecordOfGame(database, parseGameRow(row))) : null;
 }
 
@@ -91,9 +91,9 @@ function parseGameList(database: Database, rows: SqlRow[]): GameList {
 
 /** Returns the unfinished game, however old, and the newest `limit` games. SQLite reads -1 as all. */
 export function selectGameList(database: Database, limit: number = -1): GameList {
-  const rows = database.executeSql(
-    `${GAMES.selectSql}
-     WHERE state <> 'finished' OR rowid IN (SELECT rowid FROM games ${NEWEST_FIRST} LIMIT ?)
+  const rows = GAMES.selectRows(
+    database,
+    `WHERE state <> 'finished' OR rowid IN (SELECT rowid FROM games ${NEWEST_FIRST} LIMIT ?)
      ${NEWEST_FIRST}`,
     [limit],
   );
@@ -113,9 +113,9 @@ export function selectEarlierResults(
     .executeSql('SELECT team1_name AS name FROM games UNION SELECT team2_name FROM games')
     .map((row) => String(row.name))
     .filter((name) => getNameKey(name) === nameKey);
-  const rows = database.executeSql(
-    `${GAMES.selectSql}
-     WHERE played_at < ? AND state = 'finished' AND is_incomplete = 0 AND entered_result IS NULL
+  const rows = GAMES.selectRows(
+    database,
+    `WHERE played_at < ? AND state = 'finished' AND is_incomplete = 0 AND entered_result IS NULL
        AND EXISTS (SELECT 1 FROM json_each(?) WHERE value IN (team1_name, team2_name))
      ${NEWEST_FIRST} LIMIT ?`,
     [playedAt, JSON.stringify(spellings), limit],

@@ -26,9 +26,9 @@ const PLAYER_UPDATES = defineTable('players', listFields(v.omit(playerRowSchema,
 
 /** Returns every team's players in the order in which they were added, without damaged rows. */
 export function selectPlayers(database: Database): Player[] {
-  return database
-    .executeSql(`${PLAYERS.selectSql} ORDER BY rowid`)
-    .flatMap((row) => readUnlessDamaged(() => v.parse(playerRowSchema, row)) ?? []);
+  return PLAYERS.selectRows(database, 'ORDER BY rowid').flatMap(
+    (row) => readUnlessDamaged(() => v.parse(playerRowSchema, row)) ?? [],
+  );
 }
 
 /** Reads only the two partial indexes, so events without a player cost nothing. */

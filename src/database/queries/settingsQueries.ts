@@ -19,7 +19,7 @@ const SETTINGS = defineTable('settings', listFields(settingsRowSchema));
 const lastNamesRowSchema = v.object({ last_team1_name: v.string(), last_team2_name: v.string() });
 
 export function selectSettings(database: Database): Settings {
-  const [row] = database.executeSql(SETTINGS.selectSql);
+  const [row] = SETTINGS.selectRows(database);
   return v.parse(settingsRowSchema, row);
 }
 

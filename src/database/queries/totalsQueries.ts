@@ -43,8 +43,9 @@ export function selectListTotals(
   database: Database,
   gameIds: string[],
 ): Map<string, ListTotals | null> {
-  const rows = database.executeSql(
-    `${LIST_TOTALS.selectSql} WHERE game_id IN (SELECT value FROM json_each(?))`,
+  const rows = LIST_TOTALS.selectRows(
+    database,
+    'WHERE game_id IN (SELECT value FROM json_each(?))',
     [JSON.stringify(gameIds)],
   );
   return new Map(

@@ -21,9 +21,11 @@ export function addToPeriodCounts(
     periodCounts.push(createSideCounts());
   }
   const counts = (periodCounts[period - 1] ??= createSideCounts())[side];
-  counts[type] = (counts[type] ?? 0) + count;
-  if (counts[type] === 0) {
+  const total = (counts[type] ?? 0) + count;
+  if (total === 0) {
     delete counts[type];
+  } else {
+    counts[type] = total;
   }
 }
 
@@ -37,7 +39,7 @@ export function countEvents(events: StatEvent[]): PeriodCounts {
   return periodCounts;
 }
 
-export function hasAnyEvent(counts: BySide<EventCounts>): boolean {
+function hasAnyEvent(counts: BySide<EventCounts>): boolean {
   return SIDES.some((side) => Object.keys(counts[side]).length > 0);
 }
 

@@ -12,7 +12,7 @@ import { useCloseScreen } from '../../navigation/NavigationContext';
 import { addResult } from '../../state/actions/resultActions';
 import { readClock } from '../../state/clock';
 import { useCompetition } from '../../state/queries/useCompetitions';
-import { useInitialListings } from '../../state/queries/useGameList';
+import { useInitialListings } from '../../state/queries/useListings';
 import { useStores } from '../../state/StoresContext';
 import { Button } from '../../ui/controls/Button';
 import { ResultFormFields } from './ResultFormFields';

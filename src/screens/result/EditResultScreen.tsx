@@ -6,7 +6,7 @@ import { convertToResultForm } from '../../domain/setup/resultForm';
 import { useCloseScreen, useNavigation } from '../../navigation/NavigationContext';
 import { updateResult } from '../../state/actions/resultActions';
 import { useGame } from '../../state/queries/useGame';
-import { useInitialListings } from '../../state/queries/useGameList';
+import { useInitialListings } from '../../state/queries/useListings';
 import { useStores } from '../../state/StoresContext';
 import { Button } from '../../ui/controls/Button';
 import { ResultFormFields } from './ResultFormFields';

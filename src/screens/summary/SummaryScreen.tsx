@@ -92,15 +92,17 @@ function Summary({ record, initialPeriod }: SummaryProps): ReactNode {
         testID={`summary.${pane}`}
       >
         {game.enteredResult ? (
-          <EmptyState
-            icon={ClipboardPen}
-            title="Result only"
-            message="This game wasn’t tracked. It counts in records and tables, but has no statistics."
-          />
+          <>
+            <EmptyState
+              icon={ClipboardPen}
+              title="Result only"
+              message="This game wasn’t tracked. It counts in records and tables, but has no statistics."
+            />
+            <FinishedGameActions game={game} />
+          </>
         ) : (
           panes
         )}
-        {pane === 'stats' && isFinished && <FinishedGameActions game={game} />}
         {timeline.controls}
       </CollapsingHeaderList>
       {!isFinished && !isShort && (

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { selectEarlierResults, selectGame } from '../../database/queries/gameQueries';
-import { isSameSport } from '../../domain/teams/recordSport';
+import { selectEarlierResults } from '../../database/queries/gameQueries';
+import { listSameSportGames } from '../../domain/teams/recordSport';
 import type { GameFacts } from '../../domain/game/game';
 import { mapSides, type BySide, type Side } from '../../domain/game/sides';
 import { getNameKey } from '../../domain/teams/names';
@@ -15,21 +15,18 @@ const MAX_EARLIER_GAME_COUNT = 30;
 function selectEarlierFigures(database: Database, game: GameFacts, side: Side): TeamFigure[] {
   const { name } = game.teams[side];
   const listings = selectEarlierResults(database, name, game.playedAt, MAX_EARLIER_GAME_COUNT);
-  const history = listTeamHistories(listings.filter((listing) => isSameSport(listing, game))).find(
+  const history = listTeamHistories(listSameSportGames(listings, game)).find(
     ({ nameKey }) => nameKey === getNameKey(name),
   );
   return calculateTeamFigures(game, history?.games ?? []);
 }
 
 /** Returns each team's figures over its latest results of the same sport before the game. */
-export function useEarlierFigures(gameId: string): BySide<TeamFigure[]> {
+export function useEarlierFigures(game: GameFacts): BySide<TeamFigure[]> {
   return useFocusedQuery(
     useCallback(
-      (database: Database) => {
-        const game = selectGame(database, gameId);
-        return mapSides((side) => (game ? selectEarlierFigures(database, game, side) : []));
-      },
-      [gameId],
+      (database: Database) => mapSides((side) => selectEarlierFigures(database, game, side)),
+      [game],
     ),
   );
 }

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { selectGameList } from '../../database/queries/gameQueries';
 import { selectLastTeamNames } from '../../database/queries/settingsQueries';
 import type { GameListing } from '../../domain/game/game';
 import { createDefaultSetup } from '../../domain/setup/gameSetup';
@@ -9,6 +8,7 @@ import { listRecentTeams, moveEnteredTeamsLast } from '../../domain/teams/recent
 import type { TeamIdentity } from '../../domain/teams/team';
 import type { Database } from '../../services/Database';
 import { useStores } from '../StoresContext';
+import { useInitialListings } from './useListings';
 
 interface NewGameDefaults {
   initialForm: NewGameForm;
@@ -18,8 +18,7 @@ interface NewGameDefaults {
 }
 
 /** Prefills the form from the last tracked game, so that a repeat fixture starts in two taps. */
-function selectNewGameDefaults(database: Database): NewGameDefaults {
-  const { listings } = selectGameList(database);
+function selectNewGameDefaults(database: Database, listings: GameListing[]): NewGameDefaults {
   const trackedGames = listTrackedGames(listings);
   const { teams, sport } = trackedGames[0] ?? createDefaultSetup(selectLastTeamNames(database));
   return {
@@ -32,6 +31,7 @@ function selectNewGameDefaults(database: Database): NewGameDefaults {
 /** Reads once, when the form opens. */
 export function useNewGameDefaults(): NewGameDefaults {
   const { database } = useStores();
-  const [defaults] = useState(() => selectNewGameDefaults(database));
+  const listings = useInitialListings();
+  const [defaults] = useState(() => selectNewGameDefaults(database, listings));
   return defaults;
 }

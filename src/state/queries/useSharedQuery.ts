@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import type { Database } from '../../services/Database';
 import type { Stores } from '../stores';
 import { useStores } from '../StoresContext';
@@ -23,4 +23,11 @@ function readSharedResult<Result>(stores: Stores, query: Query<Result>): Result 
 export function useSharedQuery<Result>(query: Query<Result>): Result {
   const stores = useStores();
   return useFocusedQuery(useCallback(() => readSharedResult(stores, query), [stores, query]));
+}
+
+/** Returns the shared result as it was when the screen opened. */
+export function useInitialSharedResult<Result>(query: Query<Result>): Result {
+  const stores = useStores();
+  const [result] = useState(() => readSharedResult(stores, query));
+  return result;
 }

@@ -11,6 +11,7 @@ import { useEarlierFigures } from '../../../state/queries/useEarlierFigures';
 import { useStores } from '../../../state/StoresContext';
 import { Columns } from '../../../ui/layout/Columns';
 import { useContentLayout } from '../../../ui/layout/layout';
+import { FinishedGameActions } from '../FinishedGameActions';
 import { positionCards, type PositionedCard } from './cardLayout';
 import { GameFlowCard } from './GameFlowCard';
 import { KeyPointsCard } from './KeyPointsCard';
@@ -62,7 +63,7 @@ export const StatsPane = memo(function StatsPane({
     [stores, record],
   );
   const scope = getScope(analysis, period);
-  const earlierFigures = useEarlierFigures(game.id);
+  const earlierFigures = useEarlierFigures(game);
   const keyPoints = useMemo(
     () => listKeyPoints(analysis, scope, earlierFigures),
     [analysis, scope, earlierFigures],
@@ -98,6 +99,10 @@ export const StatsPane = memo(function StatsPane({
         }
         right={right.length > 0 && renderCards(right)}
       />
+      {/* Rendered with the last card, so that Delete never moves under a finger. */}
+      {game.state === 'finished' && renderedHeight === Infinity && (
+        <FinishedGameActions game={game} />
+      )}
     </RunningClock>
   );
 });
