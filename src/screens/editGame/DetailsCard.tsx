@@ -1,5 +1,5 @@
 import Tag from 'lucide-react-native/icons/tag';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ICONS } from '../../components/game/icons';
 import { ShootoutSheet } from '../../components/game/ShootoutSheet';
 import { CompetitionRow } from '../../components/setup/CompetitionRow';
@@ -9,12 +9,8 @@ import { PeriodsRow } from '../../components/setup/PeriodsRow';
 import { ScoringRow } from '../../components/setup/ScoringRow';
 import { NoticeSheet } from '../../components/sheets/NoticeSheet';
 import { formatScore } from '../../domain/formatting/formatScore';
-import type { Game } from '../../domain/game/game';
-import { getMinRegulationPeriodCount } from '../../domain/game/lifecycle';
-import { isResult } from '../../domain/game/score';
-import { canHaveShootout } from '../../domain/game/shootout';
 import { getPeriodNoun, getPeriodPhrase } from '../../domain/periods/periods';
-import { canChangeScoringSystem, type SetupChanges } from '../../domain/setup/setupChanges';
+import type { SetupChanges } from '../../domain/setup/setupChanges';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { changeGameSetup, setGameDate, setShootout } from '../../state/actions/gameActions';
 import { setRegulationPeriodCount } from '../../state/actions/live/periodActions';
@@ -22,11 +18,16 @@ import { useStores } from '../../state/StoresContext';
 import { ValueRow } from '../../ui/controls/ListRow';
 import { Card, Divider } from '../../ui/layout/Card';
 import { EditSportSheet } from './editSheets';
+import type { GameDetails } from './gameDetails';
 
 const SCORING_LOCK_REASON =
   'The plays in this game were counted with it. To change it, remove every play first.';
 
-function ShootoutRow({ game }: { game: Game }): ReactNode {
+interface DetailsProps {
+  game: GameDetails;
+}
+
+function ShootoutRow({ game }: DetailsProps): ReactNode {
   const stores = useStores();
   const navigation = useNavigation();
   const sheet = (
@@ -48,20 +49,18 @@ function ShootoutRow({ game }: { game: Game }): ReactNode {
   );
 }
 
-/** Everything about a game that is not a count or a team. */
-export function DetailsCard({ game }: { game: Game }): ReactNode {
+function DetailRows({ game }: DetailsProps): ReactNode {
   const stores = useStores();
   const navigation = useNavigation();
   const saveChanges = (changes: SetupChanges): boolean => changeGameSetup(stores, game.id, changes);
 
   function savePeriodCount(count: number): boolean {
-    const minCount = getMinRegulationPeriodCount(game);
-    if (count >= minCount) {
+    if (count >= game.minPeriodCount) {
       return setRegulationPeriodCount(stores, game.id, count);
     }
     navigation.openSheet(
       <NoticeSheet
-        title={`This game has reached ${getPeriodPhrase(game, minCount)}`}
+        title={`This game has reached ${getPeriodPhrase(game, game.minPeriodCount)}`}
         message={`To have fewer, first move those plays to an earlier ${getPeriodNoun(game)} in Timeline.`}
       />,
     );
@@ -81,7 +80,7 @@ export function DetailsCard({ game }: { game: Game }): ReactNode {
       <ScoringRow
         setup={game}
         onChange={saveChanges}
-        lockReason={canChangeScoringSystem(game) ? undefined : SCORING_LOCK_REASON}
+        lockReason={game.isScoringLocked ? SCORING_LOCK_REASON : undefined}
         testID="edit.scoring"
       />
       <Divider />
@@ -100,7 +99,7 @@ export function DetailsCard({ game }: { game: Game }): ReactNode {
         onChange={(competition) => saveChanges({ competition })}
         testID="edit.competition"
       />
-      {isResult(game) && canHaveShootout(game) && (
+      {game.isShootoutEditable && (
         <>
           <Divider />
           <ShootoutRow game={game} />
@@ -109,3 +108,11 @@ export function DetailsCard({ game }: { game: Game }): ReactNode {
     </Card>
   );
 }
+
+/** Compares by value, because a finished game is read from the database again after each change. */
+function areDetailsEqual(previous: DetailsProps, next: DetailsProps): boolean {
+  return JSON.stringify(previous) === JSON.stringify(next);
+}
+
+/** Everything about a game that is not a count or a team. Memoized, so that a stepper tap skips it. */
+export const DetailsCard = memo(DetailRows, areDetailsEqual);

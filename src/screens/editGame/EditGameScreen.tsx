@@ -7,6 +7,7 @@ import { listEditablePeriods } from '../../domain/corrections/corrections';
 import { useGame } from '../../state/queries/useGame';
 import { ButtonPair } from '../../ui/controls/ButtonPair';
 import { DetailsCard } from './DetailsCard';
+import { getGameDetails } from './gameDetails';
 import { SteppersCard } from './SteppersCard';
 import { TeamButton } from './TeamButton';
 
@@ -35,7 +36,7 @@ export function EditGameScreen({ gameId }: { gameId: string }): ReactNode {
           testIDPrefix="edit.period"
         />
         <SteppersCard game={game} period={period} />
-        <DetailsCard game={game} />
+        <DetailsCard game={getGameDetails(game)} />
       </ScreenScrollView>
     </Screen>
   );

@@ -18,6 +18,7 @@ import { useCompetitions } from '../../state/queries/useCompetitions';
 import { useStores } from '../../state/StoresContext';
 import { ChipRow } from '../../ui/controls/Chip';
 import { SheetHeading } from '../../ui/layout/SheetHeading';
+import type { GameDetails } from './gameDetails';
 
 export function EditTeamSheet({ game, side }: { game: Game; side: Side }): ReactNode {
   const stores = useStores();
@@ -49,7 +50,7 @@ export function EditTeamSheet({ game, side }: { game: Game; side: Side }): React
   );
 }
 
-export function EditSportSheet({ game }: { game: Game }): ReactNode {
+export function EditSportSheet({ game }: { game: GameDetails }): ReactNode {
   const stores = useStores();
   const [sport, setSport] = useState(game.sport ?? '');
   const competitions = useCompetitions();

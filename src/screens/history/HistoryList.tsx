@@ -80,8 +80,7 @@ export function HistoryList({
   return (
     <View style={styles.container}>
       <CardList
-        // A new list for each query, so that its results start at the top.
-        key={query}
+        scrollResetKey={query}
         sections={sections}
         getItemKey={(listing) => listing.id}
         renderItem={(listing) => <GameRow listing={listing} />}

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useOpenLiveGame } from '../../components/game/useOpenLiveGame';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen';
 import { LayoutPicker } from '../../components/setup/LayoutPicker';
@@ -34,6 +34,11 @@ export function NewGameScreen(): ReactNode {
   const teamsError = findTeamsError(setup);
   const parsedSetup = competitionError === null ? parseSetup(setup) : null;
   useDiscardGuard(form !== initialForm);
+
+  const handleSportText = useCallback(
+    (text: string) => setForm((currentForm) => changeSportText(currentForm, text)),
+    [],
+  );
 
   function addChoices(choices: SetupChoices): void {
     setForm((currentForm) => ({ ...currentForm, choices: { ...currentForm.choices, ...choices } }));
@@ -71,7 +76,7 @@ export function NewGameScreen(): ReactNode {
           text={form.sportText}
           listings={listings}
           inputRef={sportInputRef}
-          onChangeText={(text) => setForm((currentForm) => changeSportText(currentForm, text))}
+          onChangeText={handleSportText}
         />
         <Section title="Buttons">
           <LayoutPicker setup={setup} onChange={addChoices} />

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { SportChips } from '../../components/setup/SportChips';
 import type { GameListing } from '../../domain/game/game';
 import { suggestSports } from '../../domain/sports/sportSuggestions';
@@ -15,7 +15,13 @@ interface SportFieldProps {
   onChangeText(text: string): void;
 }
 
-export function SportField({ text, listings, inputRef, onChangeText }: SportFieldProps): ReactNode {
+/** Memoized, so that typing a team's name does not re-render every sport's chip. */
+export const SportField = memo(function SportField({
+  text,
+  listings,
+  inputRef,
+  onChangeText,
+}: SportFieldProps): ReactNode {
   // The chips follow only what was typed, so that tapping one never moves it.
   const [sports, setSports] = useState(() => suggestSports(text, listings));
   const error = findNameError(text);
@@ -40,4 +46,4 @@ export function SportField({ text, listings, inputRef, onChangeText }: SportFiel
       </ChipRow>
     </Section>
   );
-}
+});

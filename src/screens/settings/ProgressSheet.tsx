@@ -13,14 +13,13 @@ export interface Progress {
   totalCount: number;
 }
 
-interface ProgressSheetProps {
+interface ProgressProps {
   title: string;
   progressStore: StoreApi<Progress>;
-  /** Absent for work that cannot be cancelled. */
-  onCancel?: () => void;
 }
 
-export function ProgressSheet({ title, progressStore, onCancel }: ProgressSheetProps): ReactNode {
+/** The only part of the sheet that re-renders after each batch. */
+function ProgressStatus({ title, progressStore }: ProgressProps): ReactNode {
   const styles = useStyles();
   const { completedCount, totalCount } = useStore(progressStore);
   const percentage = totalCount === 0 ? 0 : Math.round((completedCount * 100) / totalCount);
@@ -45,6 +44,19 @@ export function ProgressSheet({ title, progressStore, onCancel }: ProgressSheetP
       >
         <View style={[styles.fill, { width: `${percentage}%` }]} />
       </View>
+    </>
+  );
+}
+
+interface ProgressSheetProps extends ProgressProps {
+  /** Absent for work that cannot be cancelled. */
+  onCancel?: () => void;
+}
+
+export function ProgressSheet({ onCancel, ...props }: ProgressSheetProps): ReactNode {
+  return (
+    <>
+      <ProgressStatus {...props} />
       {onCancel && (
         <Button label="Cancel" variant="secondary" onPress={onCancel} testID="progress.cancel" />
       )}

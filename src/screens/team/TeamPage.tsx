@@ -17,6 +17,9 @@ import { TeamGameRow } from './TeamGameRow';
 import { TeamHeader } from './TeamHeader';
 import { TrendCard } from './TrendCard';
 
+/** The games usually start below the window, after the statistics. */
+const INITIAL_CELL_COUNT = 4;
+
 interface TeamPageProps {
   history: TeamHistory;
   competitionName?: string;
@@ -62,6 +65,7 @@ export function TeamPage({ history, competitionName, onRenamed }: TeamPageProps)
       sections={[{ key: 'games', title: 'Games', data: games }]}
       getItemKey={(game) => game.listing.id}
       renderItem={(game) => <TeamGameRow game={game} />}
+      initialNumToRender={INITIAL_CELL_COUNT}
       testID="team.list"
     >
       <TeamFilterChips games={history.games} filter={filter} onChange={setFilter} />

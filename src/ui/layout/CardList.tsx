@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { SectionList, View, type ScrollViewProps } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { CARD_PADDING, Divider } from './Card';
@@ -19,6 +19,8 @@ export interface CardListContent<Item> {
   renderItem(item: Item): ReactElement;
   /** False draws no line between two items. Defaults to true. */
   hasDividers?: boolean;
+  /** The number of items and section headers in the first render. Defaults to 10. */
+  initialNumToRender?: number;
   testID: string;
 }
 
@@ -29,6 +31,8 @@ interface CardListProps<Item>
   footer?: ReactElement;
   paddingBottom: number;
   onEndReached?(): void;
+  /** The list scrolls to its top when this changes, and keeps its rows mounted. */
+  scrollResetKey?: string;
 }
 
 function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
@@ -43,13 +47,22 @@ export function CardList<Item>({
   header,
   footer,
   paddingBottom,
+  scrollResetKey,
   ...props
 }: CardListProps<Item>): ReactNode {
   const styles = useStyles();
   const marginHorizontal = useContentLayout().paddingHorizontal;
+  const listRef = useRef<SectionList<Item, ListSection<Item>>>(null);
+  useEffect(() => {
+    if (scrollResetKey !== undefined) {
+      listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+    }
+  }, [scrollResetKey]);
+
   return (
     <SectionList<Item, ListSection<Item>>
       {...props}
+      ref={listRef}
       keyExtractor={getItemKey}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
@@ -78,7 +91,7 @@ export function CardList<Item>({
       renderScrollComponent={renderScrollView}
       keyboardShouldPersistTaps="handled"
       stickySectionHeadersEnabled={false}
-      windowSize={7}
+      windowSize={5}
       contentContainerStyle={{ paddingBottom }}
     />
   );

@@ -13,6 +13,7 @@ import { MARKER_SIZE } from './RowMarker';
 /** How far a row extends into its card's padding. */
 const ROW_OUTSET = SPACING.sm;
 const TIME_WIDTH = 54;
+export const MIN_ROW_HEIGHT = 54;
 /** The least text width at which "Own goal 2–1" fits on one line. */
 const MIN_INLINE_TEXT_WIDTH = 98;
 
@@ -104,7 +105,7 @@ export function TimelineRow({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 54,
+    minHeight: MIN_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: -ROW_OUTSET,

@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { GameRecord } from '../../../domain/game/game';
 import { listTimelineFilters, type TimelineFilter } from '../../../domain/timeline/timelineFilters';
 import {
@@ -11,6 +12,11 @@ import { EventRow } from './EventRow';
 import { PeriodDivider } from './PeriodDivider';
 import { SegmentRow } from './SegmentRow';
 import { TimelineControls } from './TimelineControls';
+import { MIN_ROW_HEIGHT } from './TimelineRow';
+
+/** A lower bound of the height above the first row. */
+const MIN_HEADER_HEIGHT = 200;
+const MIN_INITIAL_ROW_COUNT = 10;
 
 interface TimelinePane {
   /** Drawn above the list. */
@@ -41,6 +47,7 @@ export function useTimelinePane(record: GameRecord, isShown: boolean): TimelineP
     () => (isShown ? buildTimeline(record, filter) : []),
     [isShown, record, filter],
   );
+  const { height } = useSafeAreaFrame();
   return {
     controls: isShown ? (
       <TimelineControls
@@ -55,6 +62,11 @@ export function useTimelinePane(record: GameRecord, isShown: boolean): TimelineP
       getItemKey: getTimelineItemKey,
       renderItem: (item) => renderTimelineItem(record, item),
       hasDividers: false,
+      // Enough to fill a tall window in the first render.
+      initialNumToRender: Math.max(
+        MIN_INITIAL_ROW_COUNT,
+        Math.ceil((height - MIN_HEADER_HEIGHT) / MIN_ROW_HEIGHT),
+      ),
     },
   };
 }
