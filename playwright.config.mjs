@@ -4,6 +4,9 @@ import path from 'node:path';
 
 // The headless shell comes first, because it starts no browser UI for each test.
 const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+// Hermes interprets JavaScript. These flags turn off V8's compilers for JavaScript and leave
+// WebAssembly compiled, as SQLite is on a phone.
+const INTERPRETER_FLAGS = '--js-flags=--no-opt --no-maglev --no-sparkplug';
 const port = Number(process.env.PREVIEW_PORT ?? 4317);
 
 function findChromium() {
@@ -20,6 +23,9 @@ function findChromium() {
   return executablePath;
 }
 
+// With hinting, the headless shell rounds each glyph's width, unlike full Chromium.
+const launchOptions = { executablePath: findChromium(), args: ['--font-render-hinting=none'] };
+
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
@@ -30,13 +36,19 @@ export default defineConfig({
     baseURL: `http://localhost:${port}`,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
-    // With hinting, the headless shell rounds each glyph's width, unlike full Chromium.
-    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
+    launchOptions,
   },
   webServer: { command: `npm run build:preview && vite preview --port ${port} --strictPort`, port },
   projects: [
     { name: 'browser', testDir: 'test/browser' },
     { name: 'screenshots', testDir: 'test/screenshots', use: { deviceScaleFactor: 2 } },
-    { name: 'bench', testDir: 'bench', timeout: 900_000 },
+    {
+      name: 'bench',
+      testDir: 'bench',
+      timeout: 300_000,
+      use: {
+        launchOptions: { ...launchOptions, args: [...launchOptions.args, INTERPRETER_FLAGS] },
+      },
+    },
   ],
 });

@@ -55,7 +55,10 @@ function insertRoster(
   });
 }
 
-/** The parameter `live` picks the running game: `soccer`, `basketball`, `extremes` or `none`. */
+/**
+ * The parameter `live` picks the running game: `soccer`, `basketball`, `extremes` or `none`.
+ * `events` sets its size.
+ */
 function fillPlayers(context: ScenarioContext): void {
   const soccer = {
     setup: createSetup({}, ['corner', 'foul', 'yellowCard', 'redCard']),
@@ -92,7 +95,13 @@ function fillPlayers(context: ScenarioContext): void {
   const liveGames: Record<string, SampleOptions> = { soccer, basketball, extremes };
   const liveGame = liveGames[context.parameters.get('live') ?? 'soccer'];
   if (liveGame) {
-    insertSampleGame(context, { ...liveGame, isFinished: false });
+    insertSampleGame(context, {
+      ...liveGame,
+      eventCount: context.parameters.has('events')
+        ? context.getNumberParameter('events', 0)
+        : undefined,
+      isFinished: false,
+    });
   }
 }
 
