@@ -3,6 +3,7 @@ import {
   confirmScoreless,
   keepIdleTime,
   markIdleTimeAsBreak,
+  removeEndedIdleTime,
   removeIdleTime,
 } from '../../src/state/actions/corrections/checkActions';
 import { startGame } from '../../src/state/actions/gameActions';
@@ -44,6 +45,8 @@ describeFailedWrites(
     'returning to a period': ({ stores, gameId }) => returnToPreviousPeriod(stores, gameId, 2),
     'changing the periods': ({ stores, gameId }) => setRegulationPeriodCount(stores, gameId, 4),
     'removing idle time': ({ stores, gameId, spells }) => removeIdleTime(stores, gameId, spells),
+    'removing idle time from its toast': ({ stores, gameId, spells }) =>
+      removeEndedIdleTime(stores, gameId, spells[0]),
     'keeping idle time': ({ stores, gameId, spells }) => keepIdleTime(stores, gameId, spells),
     'marking a break': ({ stores, gameId, spells }) =>
       markIdleTimeAsBreak(stores, gameId, spells[0]),

@@ -4,11 +4,16 @@ import { isResult } from '../../src/domain/game/score';
 import { mapSides, SIDES } from '../../src/domain/game/sides';
 import { findFirstActivity } from '../../src/domain/periods/periodClock';
 import { hasCurrentPeriodStarted } from '../../src/domain/periods/periods';
+import { analyzeGame } from '../../src/domain/statistics/gameAnalysis';
+import { listKeyPoints } from '../../src/domain/statistics/keyPoints/keyPoints';
 import { getSourceSide, listEventMetrics } from '../../src/domain/statistics/metrics';
 import {
   calculateGameStatistics,
   calculateStatistics,
 } from '../../src/domain/statistics/statistics';
+import { DEFAULT_TEAM_FILTER, filterTeamGames } from '../../src/domain/teams/teamFilter';
+import { listTeamHistories } from '../../src/domain/teams/teamHistory';
+import { calculateTeamStatistics } from '../../src/domain/teams/teamStatistics';
 import { serializeBackupGame } from '../../src/serialization/backup/backupWriter';
 import { createStores, getUnfinishedGame } from '../../src/state/stores';
 import { readListings } from '../support/leagueSteps';
@@ -16,6 +21,8 @@ import { getPlayers } from '../support/playerSteps';
 import { expectStoredTotalsToEqualRecount } from '../support/storedTotals';
 import { getLiveGame } from '../support/storeSteps';
 import { describeInvariants, forEveryGame } from './scenarios/describeInvariants';
+
+const INVALID_VALUE_PATTERN = /NaN|Infinity|undefined/;
 
 function listCountMetrics(game) {
   return listEventMetrics(game).filter(({ outOfTypes }) => !outOfTypes);
@@ -100,6 +107,26 @@ function checkTables(stores) {
   }
 }
 
+function checkKeyPoints(record, _stores, timestamp) {
+  const analysis = analyzeGame(record, timestamp);
+  const keyPoints = [analysis.fullGame, ...analysis.periods].flatMap((scope) =>
+    listKeyPoints(analysis, scope, { 1: [], 2: [] }),
+  );
+
+  expect(keyPoints.map(({ figure, sentence }) => figure + sentence).join()).not.toMatch(
+    INVALID_VALUE_PATTERN,
+  );
+}
+
+function checkTeamTiles(stores) {
+  const tiles = listTeamHistories(readListings(stores)).flatMap((history) => {
+    const games = filterTeamGames(history.games, DEFAULT_TEAM_FILTER);
+    return calculateTeamStatistics(games[0].sport.scoringSystemId, games).tiles;
+  });
+
+  expect(tiles.map(({ value }) => String(value)).join()).not.toMatch(INVALID_VALUE_PATTERN);
+}
+
 function checkBackupWriter(record, _stores, timestamp) {
   expect(serializeBackupGame(record, timestamp)).not.toBeNull();
 }
@@ -118,6 +145,8 @@ describeInvariants(
     'a period that a tap started has an event or possession': forEveryGame(checkTapPeriods),
     'no team has the ball before a period starts': forEveryGame(checkPossessionSide),
     'each result of a competition counts in its table': checkTables,
+    'no key point has an invalid value': forEveryGame(checkKeyPoints),
+    'no tile of a team’s page has an invalid value': checkTeamTiles,
     'the backup writer accepts every game': forEveryGame(checkBackupWriter),
   },
 );

@@ -1,8 +1,10 @@
 import { isPass } from '../../../src/domain/game/events';
+import { getOpponent } from '../../../src/domain/game/sides';
 import { listScoreKinds } from '../../../src/domain/players/attribution';
 import { findRosterNameError } from '../../../src/domain/players/playerForm';
 import { canHaveRoster, listTeamPlayers } from '../../../src/domain/players/roster';
 import { getScoringSystem } from '../../../src/domain/sports/scoringSystems';
+import { editTimelineEvent } from '../../../src/state/actions/corrections/correctionActions';
 import {
   setEventNewPlayer,
   setEventPlayer,
@@ -50,6 +52,16 @@ function chooseScoreKind(stores, key, { itemIndex }, { game, event }) {
   }
 }
 
+function giveAttributedEventToOpponent(stores, game, { rowIndex }, { events }) {
+  const event = pickItem(
+    events.filter(({ playerId }) => playerId !== null),
+    rowIndex,
+  );
+  if (event) {
+    editTimelineEvent(stores, game.id, event.sequence, { side: getOpponent(event.side) });
+  }
+}
+
 function createPlayerHandler(changePlayer) {
   return (stores, step) => {
     const player = pickItem(getPlayers(stores), step.rowIndex);
@@ -83,6 +95,7 @@ export const ROSTER_STEPS = {
     ),
   ],
   chooseScoreKind: [5, createEventHandler(chooseScoreKind)],
+  giveToOpponent: [2, createGameHandler(giveAttributedEventToOpponent)],
   addPlayer: [
     1,
     (stores, { teamName, playerDetails }) => addPlayer(stores, teamName, playerDetails),

@@ -30,6 +30,18 @@ describe('replacing a game whose team was renamed after the backup', () => {
     expect(listRoster(stores, 'Falcons')).toEqual([]);
   });
 
+  test('returns the roster when it is repeated after the transfer failed', async () => {
+    stores.database.executeSql(
+      `CREATE TRIGGER refuse_update BEFORE UPDATE ON players BEGIN SELECT raise(ABORT, 'refused'); END`,
+    );
+    expect((await restoreBackupText(stores, text, [gameId])).stopCause).toBe('unknown');
+    stores.database.executeSql('DROP TRIGGER refuse_update');
+
+    await restoreBackupText(stores, text);
+
+    expect(listRoster(stores, 'Hawks')).toEqual(ROSTER);
+  });
+
   test('copies that game’s players if the new name has other games', async () => {
     recordWin(stores, 'Falcons', 'Owls');
 
