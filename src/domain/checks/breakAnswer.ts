@@ -89,7 +89,10 @@ function splitPeriod(record: GameRecord, spell: IdleSpell): GameChange {
     periods[period] = { startedAt, endedAt: nextEntry?.endedAt ?? game.finishedAt, origin: 'tap' };
   }
   const currentPeriod = game.currentPeriod + (insertsPeriod ? 1 : 0);
-  const possessionSide = currentPeriod > periods.length ? null : game.possessionSide;
+  const hasLaterPossession = record.segments.some(
+    (segment) => !segment.isVoided && segment.startedAt >= spell.endedAt,
+  );
+  const possessionSide = hasLaterPossession ? game.possessionSide : null;
   const splitGame = { ...game, periods, currentPeriod, possessionSide };
   // The break before the last period would otherwise become a break before overtime.
   const entersOvertime = insertsPeriod && currentPeriod > game.regulationPeriodCount;

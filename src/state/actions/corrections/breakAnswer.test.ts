@@ -81,6 +81,16 @@ test('during the second half, the clock keeps running', () => {
   expect(getLiveGame(stores)).toMatchObject({ currentPeriod: 2, openSegment: { period: 2 } });
 });
 
+test('a Pause during the break does not pause the second half', () => {
+  const stores = startForgottenBreak();
+  pausePossession(stores);
+  recordEvents(stores, 1, 'goal');
+
+  answerBreak(stores);
+
+  expect(getLiveStatus(getLiveGame(stores))).toEqual({ kind: 'playing', label: '2nd half' });
+});
+
 test('after a late End half, the second half is in play', () => {
   const stores = startForgottenBreak();
   recordPossessionAndGoal(stores, 1);
