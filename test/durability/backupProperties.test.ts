@@ -13,7 +13,7 @@ import {
 import { assertOfScenarios } from './scenarios/describeInvariants';
 import { runScenario } from './scenarios/scenarios';
 
-const OPTIONS = { seed: 20261012, runCount: 1 };
+const OPTIONS = { seed: 20261012, runCount: 3 };
 
 /** Leaves out what a backup omits: sequences, clock references and Undo's links. */
 function removeDeviceFields({ game, events, segments }) {

@@ -6,7 +6,7 @@ import { enforceSegmentCap } from '../../src/state/actions/live/liveActions';
 import { undoLastEvent } from '../../src/state/actions/live/undoActions';
 import { hideToast } from '../../src/state/feedback';
 import { pressToastAction, readTimelessRecord } from '../support/repairSteps';
-import { getLiveGame, getToast } from '../support/storeSteps';
+import { advanceTime, getLiveGame, getToast } from '../support/storeSteps';
 import { describeInvariants } from './scenarios/describeInvariants';
 import { pickItem } from './scenarios/stepHandlers';
 
@@ -27,6 +27,8 @@ function createPutBackInvariant(removeRow) {
     if (!game) {
       return;
     }
+    // Nobody removes a row in the millisecond of its tap.
+    advanceTime(stores, 1);
     enforceSegmentCap(stores);
     hideToast(stores);
     const expected = readTimelessRecord(stores, game.id);

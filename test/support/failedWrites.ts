@@ -63,12 +63,13 @@ function dumpWithoutIds({ database }) {
  */
 export function describeFailedWrites(actions, createFixture = createTwoGameFixture) {
   describe.each(Object.entries(actions))('%s', (_description, runAction) => {
-    let reference;
+    let expectedRows;
     let statements;
 
-    beforeEach(async () => {
-      reference = createFixture();
+    beforeAll(async () => {
+      const reference = createFixture();
       statements = await recordStatements(reference.stores.database, () => runAction(reference));
+      expectedRows = dumpWithoutIds(reference.stores);
     });
 
     test('is one transaction', () => {
@@ -98,7 +99,7 @@ export function describeFailedWrites(actions, createFixture = createTwoGameFixtu
 
       await runAction(fixture);
 
-      expect(dumpWithoutIds(fixture.stores)).toEqual(dumpWithoutIds(reference.stores));
+      expect(dumpWithoutIds(fixture.stores)).toEqual(expectedRows);
     });
   });
 }

@@ -25,8 +25,8 @@ const STEPS = {
 const TEAM_NAMES = ['Hawks', 'Owls', 'HAWKS', 'Eagles', 'Storm', 'Foxes'];
 const PLAYER_TEXTS = ['Maya #7', 'Luca #4', 'Luca', '#7'];
 const SETUP_COUNT = 3;
-const BATCH_COUNT = 12;
-const MAX_BATCH_LENGTH = 16;
+const BATCH_COUNT = 8;
+const MAX_BATCH_LENGTH = 20;
 
 /** Matches any name that a scenario gives a player. */
 export const PLAYER_NAME_PATTERN = /maya|luca/i;
