@@ -28,7 +28,7 @@ describe('a full-time backup of a game that was restored at half-time', () => {
   });
 
   test('names the game with both scores', () => {
-    expect(screen.getByText('Hawks vs Owls')).toBeOnTheScreen();
+    expect(screen.getByText('Hawks v Owls')).toBeOnTheScreen();
     expect([...listLabels(PHONE_COPY), ...listLabels(BACKUP_COPY)]).toEqual([
       'This phone · 1–0 · Not finished · 1 play',
       'Backup · 1–3 · Final · 4 plays',

@@ -1,8 +1,6 @@
-import { formatScoreline } from '../../domain/formatting/formatScore';
+import { formatFixture, formatScoreline } from '../../domain/formatting/formatScore';
 import type { Game } from '../../domain/game/game';
 import { hasBeenPlayed } from '../../domain/game/lifecycle';
-import { SIDES } from '../../domain/game/sides';
-import { getDistinctName } from '../../domain/teams/names';
 import { getTopEntry } from '../../navigation/navigation';
 import { useNavigation } from '../../navigation/NavigationContext';
 import { getUnfinishedGame } from '../../state/stores';
@@ -13,8 +11,7 @@ function describeUnfinishedGame(game: Game): string {
   if (hasBeenPlayed(game)) {
     return `${formatScoreline(game)} is still in progress.`;
   }
-  const names = SIDES.map((side) => getDistinctName(game.teams, side)).join(' v ');
-  return `${names} hasn’t started, so it will be kept as not played.`;
+  return `${formatFixture(game)} hasn’t started, so it will be kept as not played.`;
 }
 
 /**

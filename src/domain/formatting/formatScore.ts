@@ -7,7 +7,7 @@ import {
   getShootout,
   type ScoredGame,
 } from '../game/score';
-import { getOpponent, mapSides, type BySide, type Side } from '../game/sides';
+import { getOpponent, mapSides, SIDES, type BySide, type Side } from '../game/sides';
 import type { ScoringSystem } from '../sports/scoringSystem';
 import { getScoringSystem, isPlayedInSets } from '../sports/scoringSystems';
 import { findSport } from '../sports/sportLabels';
@@ -120,4 +120,9 @@ export function formatScoreline(game: GameFacts): string {
     formatNamedScore(game.teams, getGameScoreParts(game)),
     formatShootout(game),
   );
+}
+
+/** Formats as "Hawks v Owls". */
+export function formatFixture({ teams }: Pick<GameFacts, 'teams'>): string {
+  return SIDES.map((side) => getDistinctName(teams, side)).join(' v ');
 }

@@ -1,14 +1,9 @@
 import { formatLocalDate } from '../formatting/formatDate';
+import { formatFixture } from '../formatting/formatScore';
 import type { GameListing } from '../game/game';
 import { getOpponent, SIDES } from '../game/sides';
 import { memoize } from '../memoize';
-import {
-  findRequiredNameError,
-  getNameKey,
-  isFallbackName,
-  isolateName,
-  sanitizeName,
-} from './names';
+import { findRequiredNameError, getNameKey, isFallbackName, sanitizeName } from './names';
 
 interface TeamRename {
   /** The name that the team gets. A merge keeps the existing team's spelling. */
@@ -26,7 +21,7 @@ function findTeamNameError(name: string): string | null {
 
 function describeConflict({ teams, playedAt }: GameListing): string {
   const date = formatLocalDate(playedAt, 'd MMM yyyy');
-  return `The team would play itself in ${isolateName(teams[1].name)} v ${isolateName(teams[2].name)} (${date}). Choose another name, or edit that game first.`;
+  return `The team would play itself in ${formatFixture({ teams })} (${date}). Choose another name, or edit that game first.`;
 }
 
 /** Returns what renaming the team `nameKey` to `text` would do. `listings` are newest first. */

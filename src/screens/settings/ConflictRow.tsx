@@ -3,12 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatCount, joinDetails, NO_VALUE } from '../../domain/formatting/format';
 import { formatDateTime, type DateStyle } from '../../domain/formatting/formatDate';
-import { formatGameScore } from '../../domain/formatting/formatScore';
+import { formatFixture, formatGameScore } from '../../domain/formatting/formatScore';
 import { getEventCounts } from '../../domain/game/eventCounts';
 import type { Game } from '../../domain/game/game';
 import { getProgressLabel } from '../../domain/game/gameStatus';
-import { SIDES } from '../../domain/game/sides';
-import { getDistinctName } from '../../domain/teams/names';
 import type { GameConflict } from '../../state/actions/files/restorePlan';
 import { useDateStyle } from '../../state/StoresContext';
 import { ControlGroup } from '../../ui/controls/ControlGroup';
@@ -20,10 +18,6 @@ import { createStylesHook } from '../../ui/theme/theme';
 import { RADIUS, SPACING } from '../../ui/theme/tokens';
 
 const MARK_SIZE = 16;
-
-function formatFixture({ teams }: Game): string {
-  return SIDES.map((side) => getDistinctName(teams, side)).join(' vs ');
-}
 
 function formatDetails(game: Game, dateStyle: DateStyle): string {
   return joinDetails(formatDateTime(game.playedAt, dateStyle), game.sport, game.competition);
