@@ -41,6 +41,9 @@ function createPhoneProject(platform) {
 module.exports = {
   // The first render in a file compiles React Native, which is slow on an empty cache.
   testTimeout: 120_000,
+  maxWorkers: '100%',
+  // A worker's heap grows with each file that renders the app, which slows garbage collection.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject('unit', UNIT_DIRECTORIES),
     createPhoneProject('ios'),
