@@ -3,7 +3,12 @@ import type { ClosedSegment, Game, GameRecord, PossessionSegment } from '../game
 import { chainChange, type GameChange } from '../game/gameChange';
 import { isClosedSegment } from '../game/possession';
 import { updateEvent } from '../game/recording';
-import { getPeriodStart, isWithinPeriod, replacePeriod } from '../periods/periods';
+import {
+  getPeriodStart,
+  hasCurrentPeriodStarted,
+  isWithinPeriod,
+  replacePeriod,
+} from '../periods/periods';
 import { getKeptPlayers } from '../players/attribution';
 import { getScoringSystem, isPlayedInSets } from '../sports/scoringSystems';
 import { findNeighbors, getPossessionSide, replaceSegment } from './segmentCorrections';
@@ -94,8 +99,12 @@ export function restoreSegment(
   const isRunning =
     earlierGame?.openSegment?.sequence === segment.sequence &&
     game.periods[segment.period - 1]?.endedAt === null;
+  const possessionSide =
+    earlierGame && hasCurrentPeriodStarted(game)
+      ? earlierGame.possessionSide
+      : getPossessionSide(game, segment);
   return replaceSegment(
-    { ...game, possessionSide: getPossessionSide(game, segment) },
+    { ...game, possessionSide },
     segment,
     isRunning ? { ...clippedSegment, endedAt: null } : clippedSegment,
   );

@@ -229,3 +229,15 @@ describe('a removed segment', () => {
     expect(readPossessionMs(stores)).toEqual(expected);
   });
 });
+
+test('putting back the last possession of an ended last period gives nobody the ball', () => {
+  const stores = startTestGame({ regulationPeriodCount: 1 });
+  holdPossession(stores, 1, SECOND);
+  endLivePeriod(stores);
+  endLiveGame(stores);
+  changeSegmentAt(stores, 0, removeTimelineSegment);
+
+  pressToastAction(stores);
+
+  expect(getLiveGame(stores).possessionSide).toBeNull();
+});
