@@ -13,6 +13,7 @@ import {
 } from '../../../test/support/storeSteps';
 import { createCounters, toggleCounter } from '../../domain/setup/gameCounters';
 import { changeGameSetup } from './gameActions';
+import { pausePossession } from './live/liveActions';
 import { undoLastEvent } from './live/undoActions';
 
 function startCornerGame(buttonLayout = 'oneTeam') {
@@ -127,6 +128,7 @@ describe('a change of scoring system', () => {
     const stores = startTestGame();
     sharePossession(stores, 1);
     leaveClockRunning(stores, 20 * MINUTE);
+    pausePossession(stores);
 
     applyChanges(stores, { scoringSystemId: 'volleyball' });
 
