@@ -6,6 +6,7 @@ import { browserClock, createBrowserServices } from './createBrowserServices';
 import { keepFocusAfterTouch } from './keepFocusAfterTouch';
 import { measureTransactions } from './measureTransactions';
 import { loadScenario } from './scenarios';
+import { upgradeLocalStorage } from './upgradeLocalStorage';
 import { wrapLocalStorageDatabase, wrapWasmDatabase } from './wasmDatabase';
 import './preview.css';
 
@@ -14,6 +15,7 @@ const parameters = new URLSearchParams(location.search);
 
 function createDatabase(): Database {
   if (!parameters.has('scenario')) {
+    upgradeLocalStorage(sqlite);
     return wrapLocalStorageDatabase(new sqlite.oo1.JsStorageDb('local'));
   }
   return loadScenario(wrapWasmDatabase(new sqlite.oo1.DB(':memory:')), browserClock, parameters);
