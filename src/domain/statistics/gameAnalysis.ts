@@ -1,3 +1,4 @@
+import { listIdleSpells } from '../checks/idleSpells';
 import type { Game, GameListing, GameRecord } from '../game/game';
 import type { BySide } from '../game/sides';
 import { calculatePossessionByInterval, type PeriodFlow } from './gameFlow';
@@ -9,6 +10,8 @@ import { createListing, getTracking, type Tracking } from './tracking';
 export interface GameAnalysis extends GameStatistics {
   game: Game & GameListing;
   tracking: BySide<Tracking>;
+  /** True while a game check asks whether some of the possession time is real. */
+  hasIdleSpell: boolean;
   leads: PeriodLead[];
   /** Empty unless possession was tracked. */
   flows: PeriodFlow[];
@@ -22,6 +25,7 @@ export function analyzeGame(record: GameRecord, timestamp: number): GameAnalysis
     ...calculateGameStatistics(record, timestamp),
     game,
     tracking,
+    hasIdleSpell: listIdleSpells(record, timestamp).length > 0,
     leads: listPeriodLeads(record),
     flows: tracking[1].possession ? calculatePossessionByInterval(record, timestamp) : [],
   };

@@ -6,9 +6,17 @@ import {
   buildSetup,
 } from '../../../test/support/builders';
 import { MINUTE } from '../../../test/support/createTestPhone';
-import { advanceTime, holdPossession, startTestGame } from '../../../test/support/storeSteps';
+import {
+  advanceTime,
+  holdPossession,
+  readRecord,
+  startTestGame,
+} from '../../../test/support/storeSteps';
+import { listIdleSpells } from '../../domain/checks/idleSpells';
 import { calculateTeamFigures } from '../../domain/teams/teamFigures';
+import { keepIdleTime } from '../actions/corrections/checkActions';
 import { endLiveGame, endLivePeriod, pausePossession } from '../actions/live/liveActions';
+import { readLiveTimestamp } from '../clock';
 
 function buildCounters(...types) {
   return types.map((type) => ({ type, isHidden: false, sides: [1, 2] }));
@@ -89,20 +97,35 @@ describe('possession', () => {
     return stores;
   }
 
+  function keepAllIdleTime(stores) {
+    const record = readRecord(stores);
+    keepIdleTime(stores, record.game.id, listIdleSpells(record, readLiveTimestamp(stores)));
+  }
+
   test.each([
     [6, 2, ['Hawks had 75.0% possession.']],
     [5, 4, []],
     [3, 1, []],
-    [11, 2, []],
-  ])('of %i and %i minutes with no tap gives %j', (team1Minutes, team2Minutes, expected) => {
+  ])('of %i and %i minutes gives %j', (team1Minutes, team2Minutes, expected) => {
     const stores = startTimedGame(team1Minutes * MINUTE, team2Minutes * MINUTE);
     pausePossession(stores);
+    keepAllIdleTime(stores);
 
     expect(readKeyPoints(stores)).toEqual(expected);
   });
 
+  test.each([6, 11])('is not quoted while a check asks about %i idle minutes', (minutes) => {
+    const stores = startTimedGame(minutes * MINUTE, 2 * MINUTE);
+    pausePossession(stores);
+
+    expect(readKeyPoints(stores)).toEqual([]);
+  });
+
   test('is not quoted while the clock changes it', () => {
-    expect(readKeyPoints(startTimedGame(6 * MINUTE, 2 * MINUTE))).toEqual([]);
+    const stores = startTimedGame(6 * MINUTE, 2 * MINUTE);
+    keepAllIdleTime(stores);
+
+    expect(readKeyPoints(stores)).toEqual([]);
   });
 });
 

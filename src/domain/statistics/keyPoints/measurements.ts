@@ -49,9 +49,9 @@ export function listSources(metric: ComparedMetric): string[] {
   return [...(metric.outOfTypes ?? metric.types), ...(isScorePart ? ['scoreParts'] : [])];
 }
 
-/** Returns null unless the value was tracked, has enough data and is not changing. */
+/** Returns null unless the value was tracked, has enough data and is settled. */
 export function measureMetric(
-  { game, tracking }: GameAnalysis,
+  { game, tracking, hasIdleSpell }: GameAnalysis,
   { period, statistics, possessionTally }: ScopeStatistics,
   metric: ComparedMetric,
   side: Side,
@@ -64,7 +64,8 @@ export function measureMetric(
     const isLongEnough =
       SIDES.every((timedSide) => statistics[timedSide].possessionMs > 0) &&
       statistics[1].possessionMs + statistics[2].possessionMs >= MIN_POSSESSION_MS;
-    return isLongEnough && !possessionTally.openSegment ? { value, attemptCount: 0 } : null;
+    const isSettled = !possessionTally.openSegment && !hasIdleSpell;
+    return isLongEnough && isSettled ? { value, attemptCount: 0 } : null;
   }
   const counts = getEventCounts(game, period)[getSourceSide(metric, side)];
   const attemptCount = countTypes(counts, metric.outOfTypes ?? []);
