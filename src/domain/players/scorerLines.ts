@@ -126,12 +126,17 @@ export function listScorerLines(
   });
 }
 
+/** Returns the mark that keeps a number in the name apart from the first detail: "#4 · 1 pt". */
+export function getNameSeparator({ name, details }: ScorerLine): string {
+  return details.length > 0 && /\d$/.test(name) ? ' ·' : '';
+}
+
 /** Formats as "Maya 5′ 1st, 22′ 2nd". */
-export function formatScorerLine({ name, details }: ScorerLine): string {
-  const texts = details.map(({ value, periodName }) =>
+export function formatScorerLine(line: ScorerLine): string {
+  const texts = line.details.map(({ value, periodName }) =>
     [value, periodName].filter(Boolean).join(' '),
   );
-  return `${isolateName(name)} ${texts.join(', ')}`.trimEnd();
+  return `${isolateName(line.name)}${getNameSeparator(line)} ${texts.join(', ')}`.trimEnd();
 }
 
 /** Formats one side as "Maya 5′ 1st, 22′ 2nd; Ade 18′ 1st". */

@@ -36,6 +36,12 @@ test('a scorer’s line has the minute in progress and the period of each goal',
   expect(readScorers(startTwoGoalGame())).toBe('Maya 5′ 1st, 22′ 2nd');
 });
 
+test('a name that ends in a digit is separated from its total', () => {
+  const line = { name: '#4', details: [{ value: '1 pt', periodName: null }] };
+
+  expect(formatScorerLines([line])).toBe('#4 · 1 pt');
+});
+
 test('one period lists only its own goals', () => {
   expect(readScorers(startTwoGoalGame(), 2)).toBe('Maya 22′ 2nd');
 });

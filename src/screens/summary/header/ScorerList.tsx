@@ -7,6 +7,7 @@ import { SIDES, type BySide, type Side } from '../../../domain/game/sides';
 import {
   formatScorerLine,
   formatScorerLines,
+  getNameSeparator,
   type ScorerLine,
 } from '../../../domain/players/scorerLines';
 import { findSport } from '../../../domain/sports/sportLabels';
@@ -56,6 +57,7 @@ interface ScorerProps {
 /** Each detail is a view of its own, so that a line wraps only between details. */
 function Scorer({ line, teammateNames, side, width, size }: ScorerProps): ReactNode {
   const color = FIXED_COLORS.onHeader;
+  const separator = getNameSeparator(line);
   const nameWidth = line.details.length > 0 ? width - size * DETAIL_WIDTH : width;
   return (
     <View style={[styles.line, side === 1 && styles.rightAligned]}>
@@ -66,6 +68,11 @@ function Scorer({ line, teammateNames, side, width, size }: ScorerProps): ReactN
         width={nameWidth}
         color={color}
       />
+      {separator !== '' && (
+        <Text size={size} color={FIXED_COLORS.onHeaderMuted}>
+          {separator}
+        </Text>
+      )}
       {line.details.map(({ value, periodName }, index) => (
         <View key={index} style={styles.detail}>
           {value !== null && <Text size={size} color={color}>{` ${value}`}</Text>}
