@@ -83,6 +83,20 @@ describe('the 25th point of a set', () => {
     expect(readBothSides('live.score')).toEqual(['26', '0']);
   });
 
+  test.each(['toast.action', 'live.endPeriod'])(
+    'can still end the set through %s after a point of the next one',
+    async (testID) => {
+      await advanceTimers(MINUTE);
+      await pressStat('Owls Point');
+
+      await runAction(() => fireEvent.press(screen.getByTestId(testID)));
+      await pressControl('At 25–0');
+
+      expect(readText('live.endedSets')).toBe('25–0');
+      expect(readBothSides('live.score')).toEqual(['0', '1']);
+    },
+  );
+
   test('withdraws its offer when the set is ended from the bottom bar', async () => {
     await runAction(() => fireEvent.press(screen.getByTestId('live.endPeriod')));
 

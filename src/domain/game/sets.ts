@@ -1,6 +1,6 @@
 import { getScoringSystem } from '../sports/scoringSystems';
 import { getLeader, getPoints, getScore, type ScoredGame } from './score';
-import type { Side } from './sides';
+import type { BySide, Side } from './sides';
 
 interface SetStatus {
   /** The side that leads the current set. */
@@ -11,13 +11,16 @@ interface SetStatus {
   decidesMatch: boolean;
 }
 
-/** Returns null unless the game is played in sets and a side has set point or has won the set. */
-export function getSetStatus(game: ScoredGame): SetStatus | null {
+/**
+ * Returns null unless the game is played in sets and a side has set point or has won the set.
+ * `setPoints` defaults to the points of the current set.
+ */
+export function getSetStatus(game: ScoredGame, setPoints?: BySide<number>): SetStatus | null {
   const { scoreFormat } = getScoringSystem(game);
   if (scoreFormat.kind !== 'sets' || game.state === 'finished') {
     return null;
   }
-  const points = getPoints(game, game.currentPeriod);
+  const points = setPoints ?? getPoints(game, game.currentPeriod);
   const side = getLeader(points);
   if (side === null) {
     return null;

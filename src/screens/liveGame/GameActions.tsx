@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Game } from '../../domain/game/game';
 import { canEndPeriod, getPeriodNoun, isOvertimeNext } from '../../domain/periods/periods';
 import { useNavigation } from '../../navigation/NavigationContext';
+import { readMissedSetEnd } from '../../state/queries/readMissedSetEnd';
 import { requireLiveGame } from '../../state/stores';
 import { useLiveGame, useStores } from '../../state/StoresContext';
 import { Pressable, type PressableProps } from '../../ui/controls/Pressable';
@@ -14,6 +15,7 @@ import { FittedText } from '../../ui/text/FittedText';
 import { Icon } from '../../ui/theme/Icon';
 import { MIN_FONT_SIZE, MIN_TARGET_SIZE } from '../../ui/theme/tokens';
 import { EndGameSheet, EndPeriodSheet } from './endSheets';
+import { MissedSetEndSheet } from './MissedSetEndSheet';
 import { UndoButton } from './UndoButton';
 
 /** Each button's share of the row, in proportion to its longest label. */
@@ -48,6 +50,18 @@ export function GameActions({ width }: { width: number }): ReactNode {
   const labelSize = width < MIN_WIDTH_WITH_FULL_SIZE_LABELS ? MIN_FONT_SIZE : undefined;
   const getGame = (): Game => requireLiveGame(stores.gameStore.getState());
 
+  function openEndPeriodSheet(): void {
+    const game = getGame();
+    const missedEnd = readMissedSetEnd(stores, game);
+    navigation.openSheet(
+      missedEnd ? (
+        <MissedSetEndSheet game={game} missedEnd={missedEnd} />
+      ) : (
+        <EndPeriodSheet game={game} />
+      ),
+    );
+  }
+
   return (
     <View style={styles.row}>
       <UndoButton width={width * WIDTH_SHARES.undo} />
@@ -65,7 +79,7 @@ export function GameActions({ width }: { width: number }): ReactNode {
         labelSize={labelSize}
         label={periodActionLabel}
         isDisabled={!isPeriodActionEnabled}
-        onPress={() => navigation.openSheet(<EndPeriodSheet game={getGame()} />)}
+        onPress={openEndPeriodSheet}
         testID="live.endPeriod"
       />
       <ActionButton

@@ -9,13 +9,14 @@ import {
 } from '../../../domain/game/possession';
 import { addLiveEvent } from '../../../domain/game/recording';
 import type { BySide, Side } from '../../../domain/game/sides';
+import { endSetAtWinningPoint } from '../../../domain/periods/missedSetEnd';
 import { changeSetup, type SetupChanges } from '../../../domain/setup/setupChanges';
 import { getEventDefinition } from '../../../domain/sports/eventDefinitions';
 import { getScoringSystem } from '../../../domain/sports/scoringSystems';
 import type { HapticPattern } from '../../../services/device';
 import { playHaptic } from '../../feedback';
 import type { Stores } from '../../stores';
-import { changeLiveGame } from '../../writes/gameChanges';
+import { changeGameRecord, changeLiveGame } from '../../writes/gameChanges';
 
 function hasChangedClock({ segments = [] }: GameChange): boolean {
   return segments.length > 0;
@@ -100,6 +101,10 @@ export function enforceSegmentCap(stores: Stores): void {
 
 export function endLivePeriod(stores: Stores): boolean {
   return changeLiveGame(stores, endPeriod) !== null;
+}
+
+export function endSetWhereWon(stores: Stores, gameId: string): boolean {
+  return changeGameRecord(stores, gameId, endSetAtWinningPoint) !== null;
 }
 
 /** Without `shootout`, a reopened game keeps the one that it had. */

@@ -9,8 +9,19 @@ import { getScoringSystem } from '../../domain/sports/scoringSystems';
 import { getDistinctName } from '../../domain/teams/names';
 import type { Navigation } from '../../navigation/navigation';
 import { endLivePeriod } from '../../state/actions/live/liveActions';
+import { readMissedSetEnd } from '../../state/queries/readMissedSetEnd';
 import type { Stores, Toast } from '../../state/stores';
 import { endGameAndOpenSummary } from './endGameAndOpenSummary';
+import { MissedSetEndSheet } from './MissedSetEndSheet';
+
+function endSet(stores: Stores, navigation: Navigation, game: Game): void {
+  const missedEnd = readMissedSetEnd(stores, game);
+  if (missedEnd) {
+    navigation.openSheet(<MissedSetEndSheet game={game} missedEnd={missedEnd} />);
+  } else {
+    endLivePeriod(stores);
+  }
+}
 
 /** Offers to end the set or the game when `event` is a point after which the set is won. */
 export function createSetToast(
@@ -27,7 +38,7 @@ export function createSetToast(
   const points = getPoints(game, game.currentPeriod);
   const action =
     canEndPeriod(game) && !decidesMatch
-      ? { label: 'End set', onPress: () => endLivePeriod(stores) }
+      ? { label: 'End set', onPress: () => endSet(stores, navigation, game) }
       : { label: 'End Game', onPress: () => endGameAndOpenSummary(stores, navigation) };
   return {
     kind: 'info',
