@@ -96,5 +96,5 @@ export function GameActions({ width }: { width: number }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { height: MIN_TARGET_SIZE, flexDirection: 'row' },
-  action: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 1, paddingBottom: 3 },
+  action: { alignItems: 'center', justifyContent: 'flex-end', gap: 1, paddingBottom: 3 },
 });
