@@ -1,8 +1,7 @@
 import type { Clock } from '../services/device';
 
 const MAX_BATCH_SIZE = 10;
-/** Each batch is followed by a render and, on a phone, a wait for the next frame. */
-const MAX_BATCH_MS = 45;
+const MAX_BATCH_MS = 30;
 
 /** The context of long work that shows its progress and can be cancelled. */
 export interface Task {
