@@ -23,13 +23,13 @@ const BUTTON_CLEARANCE = 84;
 interface HistoryListProps {
   gameList: GameList;
   query: string;
-  onEndReached(): void;
+  onScroll(): void;
 }
 
 export function HistoryList({
   gameList: { listings, damagedGameIds },
   query,
-  onEndReached,
+  onScroll,
 }: HistoryListProps): ReactNode {
   const navigation = useNavigation();
   const { paddingHorizontal } = useContentLayout();
@@ -86,7 +86,7 @@ export function HistoryList({
         renderItem={(listing) => <GameRow listing={listing} />}
         header={header}
         footer={footer}
-        onEndReached={onEndReached}
+        onScroll={onScroll}
         paddingBottom={BUTTON_CLEARANCE}
         testID="history.list"
       />

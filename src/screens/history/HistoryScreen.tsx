@@ -11,7 +11,10 @@ import { EmptyHistory } from './EmptyHistory';
 import { HistoryList } from './HistoryList';
 import { SearchBar } from './SearchBar';
 
-/** The launch reads only this many games. A search or a scroll to the end reads the rest. */
+/**
+ * The launch reads only this many games. A search or the first scroll reads the rest, because a
+ * list that jumps to its end does not always call `onEndReached`.
+ */
 const FIRST_PAGE_SIZE = 30;
 
 interface SearchableHistoryProps {
@@ -49,7 +52,7 @@ function SearchableHistory({ gameList, onRequestAllGames }: SearchableHistoryPro
       ) : (
         <SearchBar query={query} onChangeQuery={setQuery} onCancel={() => setQuery(null)} />
       )}
-      <HistoryList gameList={gameList} query={query ?? ''} onEndReached={onRequestAllGames} />
+      <HistoryList gameList={gameList} query={query ?? ''} onScroll={onRequestAllGames} />
     </>
   );
 }

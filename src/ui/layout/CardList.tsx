@@ -30,7 +30,6 @@ interface CardListProps<Item>
   header?: ReactElement;
   footer?: ReactElement;
   paddingBottom: number;
-  onEndReached?(): void;
   /** The list scrolls to its top when this changes, and keeps its rows mounted. */
   scrollResetKey?: string;
 }
