@@ -72,7 +72,10 @@ test("one side's shots are shared beside a dash", () => {
   recordEvents(stores, 1, 'goal', 'shotOnNet', 'shotMiss');
   recordEvents(stores, 2, 'goal');
 
-  expect(readLines(stores).slice(3)).toEqual(['Shots on net: 2 – —', 'Shot attempts: 3 – —']);
+  expect(readLines(stores).slice(3)).toEqual([
+    'Shots on net: Hawks 2, Owls —',
+    'Shot attempts: Hawks 3, Owls —',
+  ]);
 });
 
 test('a tracked zero is shared as 0', () => {
@@ -111,7 +114,10 @@ test('a percentage with nothing to divide by on either side is left out', () => 
   const stores = startTestGame(BASKETBALL_SETUP);
   recordCounts(stores, 1, { twoPointer: 1, twoPointerMiss: 1 });
 
-  expect(readLines(stores).slice(3)).toEqual(['Field goal %: 50.0% – —', '3-pointers: 0 – 0']);
+  expect(readLines(stores).slice(3)).toEqual([
+    'Field goal %: Hawks 50.0%, Owls —',
+    '3-pointers: 0 – 0',
+  ]);
 });
 
 test("a first set in play has that set's points", () => {
