@@ -37,7 +37,7 @@ export function roundMetricValue({ unit }: Metric, value: number | null): number
   return unit === 'duration' && value !== null ? roundDownToSeconds(value) : value;
 }
 
-/** Formats as "Hawks 8, Owls 5", for a screen reader. */
+/** Formats as "Hawks 8, Owls 5". */
 export function describeMetricValues(
   metric: Metric,
   values: MetricValues,

@@ -100,7 +100,7 @@ describe('a run', () => {
 describe('a period', () => {
   test('that decided the game is reported', () => {
     expect(readAtFullTime(startGameWithScores(['12', '111']))).toEqual([
-      'Hawks won the 2nd half 3–0.',
+      'Hawks won the 2nd half by three goals to none.',
     ]);
   });
 

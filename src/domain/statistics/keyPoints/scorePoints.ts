@@ -50,11 +50,10 @@ function findDecisivePeriod(
   if (!hasEnded || margin <= Math.max(0, gameMargin - margin)) {
     return null;
   }
-  const figure = `${points}–${otherPoints}`;
   return {
     side,
-    figure,
-    sentence: `${getDistinctName(game.teams, side)} won ${getPeriodPhrase(game, period)} ${figure}.`,
+    figure: `${points}–${otherPoints}`,
+    sentence: `${getDistinctName(game.teams, side)} won ${getPeriodPhrase(game, period)} by ${spellCount(points)} ${getScoringSystem(game).scoreNoun}s to ${spellCount(otherPoints)}.`,
     effect:
       DECISIVE_PERIOD_WEIGHT *
       getCountEffect(
