@@ -21,9 +21,12 @@ export async function openScenario(page, scenario) {
   await page.evaluate(() => document.fonts.ready);
 }
 
-/** A tap resolves before React has rendered its result. An idle page has no render pending. */
-export async function waitUntilIdle(page) {
-  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve())));
+/** A tap resolves before React has rendered its result. A background task runs after that render. */
+async function waitUntilIdle(page) {
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await scheduler.postTask(() => {}, { priority: 'background' });
+  });
 }
 
 /** Opens one of `STATES`, with Reduce Motion on so that it is not captured mid-transition. */
