@@ -69,7 +69,7 @@ describe('a backup from before a team of five games was renamed', () => {
 
   test('shows the backup’s names too', () => {
     expect(listHeadings()).toEqual(['5 games differ']);
-    expect(screen.getAllByText('In the backup: Kites vs Owls')).toHaveLength(2);
+    expect(screen.getAllByText('In the backup: Kites v Owls')).toHaveLength(2);
   });
 
   test('lists the other games on request', async () => {

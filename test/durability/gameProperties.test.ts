@@ -1,4 +1,5 @@
 import { selectCompetitions } from '../../src/database/queries/competitionQueries';
+import { sumBy } from '../../src/domain/collections';
 import { listCompetitionResults } from '../../src/domain/competitions/standings';
 import { isResult } from '../../src/domain/game/score';
 import { mapSides, SIDES } from '../../src/domain/game/sides';
@@ -26,10 +27,6 @@ const INVALID_VALUE_PATTERN = /NaN|Infinity|undefined/;
 
 function listCountMetrics(game) {
   return listEventMetrics(game).filter(({ outOfTypes }) => !outOfTypes);
-}
-
-function sumValues(values) {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 function checkLaunch(stores) {
@@ -61,9 +58,7 @@ function checkPeriodSums(record, _stores, timestamp) {
   const countKeys = listCountMetrics(record.game).map(({ key }) => key);
   const keys = [...countKeys, 'points', 'possessionMs', 'possessionCount'];
   for (const side of SIDES) {
-    const sums = keys.map((key) =>
-      sumValues(periods.map(({ statistics }) => statistics[side][key])),
-    );
+    const sums = keys.map((key) => sumBy(periods, ({ statistics }) => statistics[side][key]));
 
     expect(sums).toEqual(keys.map((key) => fullGame.statistics[side][key]));
   }
@@ -71,10 +66,11 @@ function checkPeriodSums(record, _stores, timestamp) {
 
 function checkPossessionTimes({ game, segments }) {
   const sumSegments = (side) =>
-    sumValues(
-      segments
-        .filter((segment) => segment.side === side && segment.endedAt !== null && !segment.isVoided)
-        .map(({ startedAt, endedAt }) => endedAt - startedAt),
+    sumBy(
+      segments.filter(
+        (segment) => segment.side === side && segment.endedAt !== null && !segment.isVoided,
+      ),
+      ({ startedAt, endedAt }) => endedAt - startedAt,
     );
 
   expect(game.possessionMs).toEqual(mapSides(sumSegments));

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { sumBy } from '../../src/domain/collections';
 import { getPoints } from '../../src/domain/game/score';
 import { SIDES } from '../../src/domain/game/sides';
 import { canHaveAssist, canHavePlayer } from '../../src/domain/players/attribution';
@@ -16,26 +17,23 @@ import { getDirectory, getPlayers, readPlayerCounts } from '../support/playerSte
 import { describeInvariants, forEveryGame } from './scenarios/describeInvariants';
 import { PLAYER_NAME_PATTERN } from './scenarios/scenarios';
 
-function sumValues(values) {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 function expectRowsToSumToTeam(directory, record, side) {
   const { game, events } = record;
   const { rows, noPlayerFigures, totalFigures } = buildGameBoxScores(record, directory)[side];
   const addends = [...rows.map(({ figures }) => figures), noPlayerFigures].filter(Boolean);
-  const sumColumn = (index, key) => sumValues(addends.map((figures) => figures[index][key]));
+  const sumColumn = (index, key) => sumBy(addends, (figures) => figures[index][key]);
   const sums = totalFigures.map(({ attemptCount }, index) => ({
     count: sumColumn(index, 'count'),
     attemptCount: attemptCount === null ? null : sumColumn(index, 'attemptCount'),
   }));
-  const noPlayerPoints = events
-    .filter((event) => event.side === side && !event.isVoided && event.playerId === null)
-    .map(({ type }) => getEventDefinition(getScoringSystem(game), type).points);
+  const noPlayerPoints = sumBy(
+    events.filter((event) => event.side === side && !event.isVoided && event.playerId === null),
+    ({ type }) => getEventDefinition(getScoringSystem(game), type).points,
+  );
 
   expect(sums).toEqual(totalFigures);
   expect(sums.at(-1).count).toBe(getPoints(game, null)[side]);
-  expect(noPlayerFigures?.at(-1).count ?? 0).toBe(sumValues(noPlayerPoints));
+  expect(noPlayerFigures?.at(-1).count ?? 0).toBe(noPlayerPoints);
 }
 
 function expectValidPlayers(players, { game, events }, side) {

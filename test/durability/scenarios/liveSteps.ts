@@ -21,6 +21,7 @@ import {
   changeLiveSetup,
   endLiveGame,
   endLivePeriod,
+  endSetWhereWon,
   pausePossession,
   recordEvent,
   resumePossession,
@@ -85,6 +86,17 @@ function toggleLiveCounter(stores, game, { itemIndex }) {
   }
 }
 
+/** Records more points than a set needs, then ends the set where it was won. */
+function endMissedSet(stores, game, { side, delayMs }) {
+  const { scoreFormat, primaryType } = getScoringSystem(game);
+  const pointCount = scoreFormat.kind === 'sets' ? scoreFormat.setPoints + 2 : 0;
+  for (let pointIndex = 0; pointIndex < pointCount; pointIndex += 1) {
+    recordEvent(stores, { side, type: primaryType });
+    advanceTime(stores, delayMs);
+  }
+  endSetWhereWon(stores, game.id);
+}
+
 function endGame(stores, game, { isEnabled, shootout }) {
   endLiveGame(stores, isEnabled && canHaveShootout(game) ? shootout : undefined);
 }
@@ -97,7 +109,7 @@ function acceptIdleClockNotice(stores) {
   clearIdleClockNotice(stores);
 }
 
-function pressToastAction(stores) {
+function pressToastActionIfShown(stores) {
   const toast = getToast(stores);
   if (toast?.action) {
     runToastAction(stores, toast);
@@ -113,12 +125,13 @@ export const LIVE_STEPS = {
   pause: [2, createPossessionHandler(pausePossession)],
   resume: [2, createPossessionHandler(resumePossession)],
   undo: [7, createLiveHandler(undoLastEvent)],
-  pressToastAction: [10, pressToastAction],
+  pressToastActionIfShown: [10, pressToastActionIfShown],
   acceptIdleClockNotice: [2, acceptIdleClockNotice],
   changeLayout: [1, createLiveHandler(changeLayout)],
   toggleCounter: [1, createLiveHandler(toggleLiveCounter)],
   startPeriod: [1, createLiveHandler(startLivePeriod)],
   endPeriod: [8, createLiveHandler(endLivePeriod)],
+  endMissedSet: [3, createLiveHandler(endMissedSet)],
   endGame: [2, createLiveHandler(endGame)],
   startGame: [1, startStepGame],
 };

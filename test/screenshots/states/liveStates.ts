@@ -62,6 +62,11 @@ export const LIVE_STATES = {
   ),
   'live-volleyball': openSport('volleyball'),
   'live-volleyball-set-won': [...startSport('Volleyball'), ...Array(25).fill('live.stat.1.point')],
+  'live-missed-set-end': [
+    ...startSport('Volleyball'),
+    ...Array(27).fill('live.stat.1.point'),
+    'live.endPeriod',
+  ],
   'live-end-set': [...openSport('volleyball'), 'live.endPeriod'],
   'live-failed-write': ['failedWrite', 'live.pauseResume'],
   'live-menu': ['live', 'live.menu', 'layout.bothTeams', 'layout.automaticPossession'],

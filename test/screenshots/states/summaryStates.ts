@@ -54,7 +54,7 @@ export const SUMMARY_STATES = {
     'newGame.start',
     'dialog.confirm',
     'live.back',
-    'history.gameRow',
+    openGameRow(1),
   ],
   'summary-shots-only': ['season', openGameRow(4)],
   'summary-definitions': ['season', 'history.gameRow', tapButton('About Shooting')],
