@@ -104,3 +104,12 @@ test('the list of finished games reads no event or segment', async () => {
 test("a stat tap does not visit its game's other rows", async () => {
   expect(await listRowLookups(() => recordEvents(stores, 1, 'goal'))).toEqual([]);
 });
+
+test('a pass by the team in possession sets no indexed column of its game', async () => {
+  const statements = await recordStatements(stores.database, () =>
+    recordEvents(stores, 2, 'passComplete'),
+  );
+
+  const update = statements.find(({ sql }) => sql.startsWith('UPDATE games'));
+  expect(update.sql).not.toMatch(/played_at|created_at|state/);
+});

@@ -18,8 +18,8 @@ import {
   timestampSchema,
 } from '../../domain/fieldSchemas';
 import { GAME_STATES, type Game } from '../../domain/game/game';
-import type { SqlRow } from '../../services/Database';
-import { booleanColumnSchema, createJsonColumnSchema } from './columns';
+import type { Database, SqlRow } from '../../services/Database';
+import { booleanColumnSchema, createJsonColumnSchema, encodeValue, getColumnName } from './columns';
 import { defineTable, listFields, type TableRow } from './table';
 
 /** The fields of a game that are stored in its own row. */
@@ -71,11 +71,8 @@ const FIELDS = [...listFields(gameRowSchema), 'isBackedUp' as const];
 
 export const GAMES = defineTable('games', FIELDS);
 
-/** Without `id`: assigning a parent key makes SQLite visit every row that refers to it. */
-export const GAME_UPDATES = defineTable(
-  'games',
-  FIELDS.filter((field) => field !== 'id'),
-);
+/** The store's clock fields are newer than the row's if their write failed after a reboot. */
+const ALWAYS_UPDATED_FIELDS = ['updatedAt', 'clockReference', 'isBackedUp'];
 
 export function parseGameRow(row: SqlRow): StoredGame {
   const {
@@ -106,4 +103,25 @@ export function flattenGame(game: StoredGame): TableRow<(typeof FIELDS)[number]>
     // Any write makes the game newer than the last backup.
     isBackedUp: false,
   };
+}
+
+/**
+ * Sets only the columns that can differ from `previousGame`, because SQLite compiles the constraints
+ * and rewrites the index entries of every column that is set.
+ */
+export function updateGameRow(
+  database: Database,
+  previousGame: StoredGame,
+  game: StoredGame,
+): void {
+  const previousRow = flattenGame(previousGame);
+  const row = flattenGame(game);
+  const fields = FIELDS.filter(
+    (field) => row[field] !== previousRow[field] || ALWAYS_UPDATED_FIELDS.includes(field),
+  );
+  const assignments = fields.map((field) => `${getColumnName(field)} = ?`);
+  database.executeSql(`UPDATE games SET ${assignments.join(', ')} WHERE id = ?`, [
+    ...fields.map((field) => encodeValue(row[field])),
+    game.id,
+  ]);
 }

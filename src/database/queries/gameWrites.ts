@@ -3,7 +3,7 @@ import type { GameChange } from '../../domain/game/gameChange';
 import type { Side } from '../../domain/game/sides';
 import type { Database } from '../../services/Database';
 import { insertEvents, upsertEvent } from './eventQueries';
-import { flattenGame, GAME_UPDATES, GAMES } from './gameRows';
+import { flattenGame, GAMES, updateGameRow } from './gameRows';
 import { insertSegments, upsertSegment } from './segmentQueries';
 import { writeGameTotals } from './totalsQueries';
 
@@ -22,14 +22,12 @@ export function insertGame(database: Database, game: Game): void {
   insertGameRecord(database, { game, events: [], segments: [] });
 }
 
-export function writeGameChange(database: Database, change: GameChange): void {
+/** `previousGame` is the stored game to which `change` was applied. */
+export function writeGameChange(database: Database, previousGame: Game, change: GameChange): void {
   const { game, events = [], segments = [] } = change;
   events.forEach((event) => upsertEvent(database, game.id, event));
   segments.forEach((segment) => upsertSegment(database, game.id, segment));
-  database.executeSql(`${GAME_UPDATES.updateSql} WHERE id = ?`, [
-    ...GAME_UPDATES.encodeRow(flattenGame(game)),
-    game.id,
-  ]);
+  updateGameRow(database, previousGame, game);
   if (game.state === 'finished') {
     writeGameTotals(database, game);
   }

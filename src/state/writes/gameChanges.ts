@@ -61,7 +61,7 @@ export function writeTransition(
     }
     const datedGame = updateGameDate(game, change.game, timestamp, reading);
     const timedChange = { ...change, game: setClockReference(datedGame, timestamp, reading) };
-    writeGameChange(stores.database, timedChange);
+    writeGameChange(stores.database, game, timedChange);
     return { ...timedChange, game: refreshLatestEvent(stores, timedChange.game) };
   }
 

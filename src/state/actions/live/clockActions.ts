@@ -16,7 +16,7 @@ function updateClockReference(
     return;
   }
   try {
-    runInTransaction(database, () => writeGameChange(database, { game }));
+    runInTransaction(database, () => writeGameChange(database, liveGame, { game }));
   } catch (error) {
     // No toast: the user made no tap that they could try again.
     services.logError(error);
