@@ -1,9 +1,10 @@
+import { selectUnfinishedGame } from '../../src/database/queries/gameQueries';
 import { exportBackup, recordSavedBackup } from '../../src/state/actions/files/exportActions';
 import { saveWallClockChange } from '../../src/state/actions/live/clockActions';
 import { DAY, setReadOnly } from '../support/createTestPhone';
 import { dumpDatabase, failStatement, recordStatements } from '../support/databaseProbes';
 import { createTwoGameFixture } from '../support/failedWrites';
-import { createTestTask, readPossessionMs } from '../support/storeSteps';
+import { createTestTask, getLiveGame, readPossessionMs, recordEvents } from '../support/storeSteps';
 
 // The user made no tap that they could repeat, so these failures are only logged.
 
@@ -35,4 +36,16 @@ test('a change of the wall clock that cannot be saved adds no possession time', 
 
   expect(stores.services.logError).toHaveBeenCalledTimes(1);
   expect(readPossessionMs(stores)).toEqual(expectedMs);
+});
+
+test('the next tap stores a change of the wall clock that could not be saved', () => {
+  const { stores } = createTwoGameFixture();
+  stores.services.clock.shiftWallClock(DAY);
+  setReadOnly(stores.services, true);
+  saveWallClockChange(stores);
+  setReadOnly(stores.services, false);
+
+  recordEvents(stores, 1, 'goal');
+
+  expect(selectUnfinishedGame(stores.database)).toEqual(getLiveGame(stores));
 });
