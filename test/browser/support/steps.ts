@@ -1,3 +1,9 @@
+/**
+ * A tap resolves before React has rendered its result. The delay is fixed, because headless
+ * Chromium sometimes never runs an idle callback or a background task after a tap.
+ */
+const RENDER_DELAY_MS = 150;
+
 /** Locates an element on the uncovered screen. Covered screens stay mounted under aria-hidden. */
 export function getActive(page, testID) {
   return page.locator(`[data-testid="${testID}"]:not([aria-hidden="true"] *)`);
@@ -21,21 +27,13 @@ export async function openScenario(page, scenario) {
   await page.evaluate(() => document.fonts.ready);
 }
 
-/** A tap resolves before React has rendered its result. A background task runs after that render. */
-async function waitUntilIdle(page) {
-  await page.evaluate(async () => {
-    await new Promise(requestAnimationFrame);
-    await scheduler.postTask(() => {}, { priority: 'background' });
-  });
-}
-
 /** Opens one of `STATES`, with Reduce Motion on so that it is not captured mid-transition. */
 export async function openState(page, [scenario, ...steps]) {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openScenario(page, scenario);
   for (const step of steps) {
     await (typeof step === 'string' ? tapControls(page, step) : step(page));
-    await waitUntilIdle(page);
+    await page.waitForTimeout(RENDER_DELAY_MS);
   }
 }
 
