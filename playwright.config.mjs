@@ -40,7 +40,7 @@ export default defineConfig({
   },
   webServer: { command: `npm run build:preview && vite preview --port ${port} --strictPort`, port },
   projects: [
-    // Chromium can delay a layout pass beyond any wait. A test that needs a retry is listed as flaky.
+    // A headless page occasionally stalls after a tap. A test that needs a retry is listed as flaky.
     { name: 'browser', testDir: 'test/browser', retries: 2 },
     { name: 'screenshots', testDir: 'test/screenshots', use: { deviceScaleFactor: 2 } },
     {
